@@ -1,0 +1,51 @@
+// Builds the bundled guide from guide-source/. With --check, only says whether it is up to date.
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+
+const SOURCE = new URL('../guide-source/', import.meta.url);
+const OUTPUT = new URL('../assets/guide/species.json', import.meta.url);
+
+const readSource = (path) => JSON.parse(readFileSync(new URL(path, SOURCE), 'utf8'));
+
+const profiles = readSource('profiles.json');
+const deficiencies = readSource('deficiencies.json');
+
+function lookUp(library, id, species) {
+  if (!Object.hasOwn(library, id)) throw new Error(`${species.key} refers to unknown "${id}"`);
+  return library[id];
+}
+
+function toGuideEntry(species) {
+  return {
+    key: species.key,
+    commonName: species.commonName,
+    scientificName: species.scientificName,
+    wikipediaTitle: species.wikipediaTitle,
+    soilText: species.soilText,
+    deficiencies: species.deficiencies.map((id) => lookUp(deficiencies, id, species)),
+    standardPlan: lookUp(profiles, species.profile, species).rows.map(({ product, ...row }) => ({
+      product,
+      phaseName: null,
+      ...row,
+    })),
+  };
+}
+
+const entries = readdirSync(new URL('species/', SOURCE))
+  .filter((file) => file.endsWith('.json'))
+  .flatMap((file) => readSource(`species/${file}`))
+  .map(toGuideEntry)
+  .sort((a, b) => a.commonName.localeCompare(b.commonName, 'en'));
+
+// One species a line, so that a diff shows which ones changed.
+const built = `[\n${entries.map((entry) => JSON.stringify(entry)).join(',\n')}\n]\n`;
+
+if (!process.argv.includes('--check')) {
+  mkdirSync(new URL('.', OUTPUT), { recursive: true });
+  writeFileSync(OUTPUT, built);
+  console.log(`Wrote ${entries.length} guide entries.`);
+} else if (existsSync(OUTPUT) && readFileSync(OUTPUT, 'utf8') === built) {
+  console.log('The guide is up to date.');
+} else {
+  console.error('assets/guide/species.json is out of date. Run: npm run build:guide');
+  process.exitCode = 1;
+}
