@@ -1,0 +1,54 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// A folder imports only from layers after its own. `db` and `rules` share a layer.
+const layers = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['redux'],
+  ['db', 'rules'],
+  ['utils'],
+  ['types'],
+];
+
+const zones = layers.flatMap((layer, depth) =>
+  layer.map((folder) => ({
+    target: folder,
+    from: [...layers.slice(0, depth + 1).flat(), 'bench', 'tests'].filter(
+      (from) => from !== folder,
+    ),
+    message: 'Imports run one way: see docs/architecture.md.',
+  })),
+);
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-phone', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] },
+  },
+  {
+    files: ['rules/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', 'expo*', '@react*', '@reduxjs/*'] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.object.name='Date'][callee.property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Rules take the time as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['*.js', '{bench,plugins,scripts,tests}/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);
