@@ -1,0 +1,81 @@
+// The stored keys and values. docs/storage.md describes them.
+import type { Collection } from '@/types/records';
+import type { AnyRecord } from '../garden';
+
+export const FORMAT_VERSION = 1;
+
+/** The part of AsyncStorage in use. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  multiSet(pairs: readonly [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface PageAddress {
+  collection: Collection;
+  number: number;
+  commit: number;
+}
+
+/** Records of one owner. A page with none marks its number as deleted. */
+export interface Page extends PageAddress {
+  records: readonly AnyRecord[];
+}
+
+export const HEAD_KEY = 'garden:schema';
+export const indexKey = (collection: Collection) => `garden:${collection}`;
+export const pageKey = (page: PageAddress) =>
+  `garden:${page.collection}:${page.number}:${page.commit}`;
+export const setAsideKey = (key: string, now: number) => `damaged:${now}:${key}`;
+
+export function parsePageKey(key: string): PageAddress | undefined {
+  const match = /^garden:(\w+):(\d+):(\d+)$/.exec(key);
+  if (!match) return undefined;
+  return { collection: match[1] as Collection, number: Number(match[2]), commit: Number(match[3]) };
+}
+
+export function parseJson(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
+export const headText = (commit: number) => JSON.stringify({ version: FORMAT_VERSION, commit });
+
+export function parseHead(text: string | null | undefined) {
+  const { version, commit } = Object(parseJson(text)) as Record<string, unknown>;
+  return {
+    isNewer: typeof version === 'number' && version > FORMAT_VERSION,
+    commit: version === FORMAT_VERSION && Number.isInteger(commit) ? Number(commit) : undefined,
+  };
+}
+
+type Run = [first: number, last: number];
+
+/** Page numbers as runs, which keeps the index tiny however long the history. */
+export function indexText(pageNumbers: number[]) {
+  const runs: Run[] = [];
+  for (const number of pageNumbers.sort((a, b) => a - b)) {
+    const run = runs.at(-1);
+    if (run?.[1] === number - 1) run[1] = number;
+    else runs.push([number, number]);
+  }
+  return JSON.stringify(runs);
+}
+
+/** Whether the index is readable and every page that it lists is there. */
+export function indexHolds(text: string, hasPage: (number: number) => boolean) {
+  const runHolds = (run: unknown) => {
+    if (!Array.isArray(run) || run.length !== 2) return false;
+    let number = run[0];
+    while (number < run[1] && hasPage(number)) number++;
+    return number === run[1] && hasPage(number);
+  };
+  const runs = parseJson(text);
+  return Array.isArray(runs) && runs.every(runHolds);
+}

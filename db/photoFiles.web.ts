@@ -1,0 +1,21 @@
+// A browser has no documents folder, and localStorage is too small for photos.
+import { del, get, set } from 'idb-keyval';
+import type { PhotoFiles } from '@/types/photoFiles';
+
+const addresses = new Map<string, string>();
+
+export const photoFiles: PhotoFiles = {
+  async save(source, uri) {
+    await set(uri, await (await fetch(source)).blob());
+  },
+  async erase(uri) {
+    await del(uri);
+    URL.revokeObjectURL(addresses.get(uri) ?? '');
+    addresses.delete(uri);
+  },
+  async locate(uri) {
+    const blob = await get<Blob>(uri);
+    if (blob && !addresses.has(uri)) addresses.set(uri, URL.createObjectURL(blob));
+    return addresses.get(uri) ?? null;
+  },
+};

@@ -1,0 +1,3 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+export const newId = () => nanoid(12);

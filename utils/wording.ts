@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { dayOf, daysBetween, instantOf } from './days';
+
+export const count = (amount: number, noun: string, plural = `${noun}s`) =>
+  `${amount} ${amount === 1 ? noun : plural}`;
+
+export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "A, B and 3 more", for sentences that must stay short. */
+export function nameList(records: readonly { name: string }[], most = 6) {
+  const names = records.slice(0, most).map(({ name }) => name);
+  const last = records.length > most ? `${records.length - most} more` : names.pop();
+  return names.length > 0 ? `${names.join(', ')} and ${last}` : (last ?? '');
+}
+
+/** "14 Mar", with the year when it is not today's. */
+export const dayText = (day: string, today: string) =>
+  format(instantOf(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+
+export const daySpanText = (from: string, to: string, today: string) =>
+  `${dayText(from, today)} – ${dayText(to, today)}`;
+
+export function relativeDayText(instant: number, today: string) {
+  const days = daysBetween(today, dayOf(instant));
+  if (days === 0) return 'today';
+  if (days === 1) return 'tomorrow';
+  if (days === -1) return 'yesterday';
+  return days > 0 ? `in ${days} days` : `${-days} days ago`;
+}
+
+export const weekSpanText = (from: number, to: number) =>
+  from === to ? `Week ${from}` : `Weeks ${from}–${to}`;
