@@ -1,0 +1,71 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { recordsIn } from '@/db/garden';
+import type { Collection, Settings } from '@/types/records';
+import { groupBy, NONE } from '@/utils/lists';
+import type { RootState } from '../store';
+
+export const DEFAULT_SETTINGS: Settings = {
+  id: 'settings',
+  units: 'metric',
+  noticeSeen: false,
+  cameraPlantId: null,
+};
+
+const all =
+  <C extends Collection>(collection: C) =>
+  (state: RootState) =>
+    recordsIn(state.garden, collection);
+
+const ownedBy =
+  <C extends Collection>(collection: C) =>
+  (state: RootState, ownerId: string | null | undefined) =>
+    ownerId ? recordsIn(state.garden, collection, ownerId) : NONE;
+
+function byId<Item extends { id: string }>(selectAll: (state: RootState) => readonly Item[]) {
+  const index = weakMapMemoize(
+    (items: readonly Item[]) => new Map(items.map((item) => [item.id, item])),
+  );
+  return (state: RootState, id: string | null | undefined) =>
+    id ? index(selectAll(state)).get(id) : undefined;
+}
+
+function grouped<Item>(
+  selectAll: (state: RootState) => readonly Item[],
+  keyOf: (item: Item) => string | null,
+) {
+  const index = weakMapMemoize((items: readonly Item[]) => groupBy(items, keyOf));
+  return (state: RootState, key: string | undefined): readonly Item[] =>
+    (key && index(selectAll(state)).get(key)) || NONE;
+}
+
+export const selectLocations = all('locations');
+export const selectCrops = all('crops');
+export const selectPlants = all('plants');
+export const selectProducts = all('products');
+export const selectPlans = all('plans');
+
+export const selectLocation = byId(selectLocations);
+export const selectCrop = byId(selectCrops);
+export const selectPlant = byId(selectPlants);
+export const selectProduct = byId(selectProducts);
+export const selectPlan = byId(selectPlans);
+
+export const selectPhases = ownedBy('phases');
+export const selectWaterings = ownedBy('waterings');
+export const selectFeedings = ownedBy('feedings');
+export const selectPhotos = ownedBy('photos');
+export const selectPlanRows = ownedBy('planRows');
+
+export const selectPlantsOfCrop = grouped(selectPlants, (plant) => plant.cropId);
+export const selectCropsOnPlan = grouped(selectCrops, (crop) => crop.planId);
+export const selectCropsAtLocation = grouped(selectCrops, (crop) => crop.locationId);
+
+export const selectActiveCrops = createSelector(selectCrops, (crops) =>
+  crops.filter((crop) => !crop.archived),
+);
+
+export const selectSettings = (state: RootState) =>
+  recordsIn(state.garden, 'settings')[0] ?? DEFAULT_SETTINGS;
+
+export const selectNow = (state: RootState) => state.clock.now;
+export const selectToday = (state: RootState) => state.clock.today;

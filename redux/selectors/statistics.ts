@@ -1,0 +1,38 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { tidy } from '@/rules/numberText';
+import { productTotals, waterTotal } from '@/rules/statistics';
+import type { TimeRange } from '@/rules/weightSeries';
+import { groupBy, NONE, sum } from '@/utils/lists';
+import type { RootState } from '../store';
+import { selectCrops, selectPlants, selectProducts } from './records';
+
+const givenRange = (_: RootState, range: TimeRange) => range;
+
+export const selectWaterTotals = createSelector(
+  [selectCrops, selectPlants, (state: RootState) => state.garden.waterings, givenRange],
+  (crops, allPlants, waterings, range) => {
+    const plantsByCrop = groupBy(allPlants, (plant) => plant.cropId);
+    const perCrop = crops.map((crop) => {
+      const plants = (plantsByCrop.get(crop.id) ?? NONE).map((plant) => ({
+        plant,
+        ml: waterTotal(waterings[plant.id] ?? NONE, range),
+      }));
+      return { crop, plants, ml: tidy(sum(plants.map(({ ml }) => ml))) };
+    });
+    return { perCrop, ml: tidy(sum(perCrop.map(({ ml }) => ml))) };
+  },
+);
+
+export const selectProductTotals = createSelector(
+  [selectProducts, (state: RootState) => state.garden.feedings, givenRange],
+  (products, feedings, range) => {
+    const totals = groupBy(
+      productTotals(Object.values(feedings), range),
+      (total) => total.productId,
+    );
+    return products.flatMap((product) => {
+      const amounts = totals.get(product.id);
+      return amounts ? [{ product, amounts }] : [];
+    });
+  },
+);

@@ -1,0 +1,78 @@
+import { plantRemoval } from '@/db/cascade';
+import { put, recordsIn, type Change, type Garden } from '@/db/garden';
+import type { CropInput } from '@/rules/cropForm';
+import { findByName } from '@/rules/fields';
+import type { Crop, Location } from '@/types/records';
+import { newId } from '@/utils/newId';
+import { Refusal } from '@/utils/refusal';
+import { nameList } from '@/utils/wording';
+import type { AppThunk } from '../store';
+import { copyChanges, replaceAll, standardPlanOf } from './changes';
+import { eraseLooseFiles } from './photos';
+
+function plantChanges(garden: Garden, { id: cropId, plants }: CropInput): Change[] {
+  const stored = recordsIn(garden, 'plants');
+  const dropped = stored.filter(
+    (plant) => plant.cropId === cropId && !plants.some(({ id }) => id === plant.id),
+  );
+  // Plants are listed by age, so new ones are a millisecond apart in the order typed.
+  const firstNewAt = Math.max(Date.now(), (stored.at(-1)?.createdAt ?? 0) + 1);
+  return [
+    ...dropped.flatMap((plant) => plantRemoval(garden, plant)),
+    ...plants.map((plant, index) => {
+      const createdAt = stored.find(({ id }) => id === plant.id)?.createdAt ?? firstNewAt + index;
+      return put('plants', { ...plant, cropId, createdAt });
+    }),
+  ];
+}
+
+export const saveCrop =
+  (input: CropInput): AppThunk =>
+  async (dispatch, _, { repository }) => {
+    await repository.commit((garden) => {
+      const { id, name, startDate, locationName, plan } = input;
+      const createdAt = Date.now();
+      const known = findByName(recordsIn(garden, 'locations'), locationName);
+      const location = known ?? { id: newId(), name: locationName, createdAt };
+      const copyId = newId();
+      const planId = plan.standard ? copyId : plan.planId;
+      const kept = { archived: false, createdAt, ...repository.get('crops', id) };
+      const phases = input.phases.map((phase, order) => ({ ...phase, cropId: id, order }));
+      return [
+        ...(known ? [] : [put('locations', location)]),
+        ...(plan.standard ? copyChanges(garden, copyId, standardPlanOf(plan.standard)) : []),
+        put('crops', { ...kept, id, name, locationId: location.id, startDate, planId }),
+        ...replaceAll(garden, 'phases', id, phases),
+        ...plantChanges(garden, input),
+      ];
+    });
+    await dispatch(eraseLooseFiles());
+  };
+
+export const changeCrop =
+  (cropId: string, patch: Partial<Pick<Crop, 'archived' | 'planId'>>): AppThunk =>
+  (_, __, { repository }) =>
+    repository.commit(() => {
+      const crop = repository.get('crops', cropId);
+      return crop ? [put('crops', { ...crop, ...patch })] : [];
+    });
+
+export const deleteCrop =
+  (cropId: string): AppThunk =>
+  async (dispatch, _, { repository }) => {
+    await repository.removeWhere(cropId);
+    await dispatch(eraseLooseFiles());
+  };
+
+export const renameLocation =
+  (location: Location, name: string): AppThunk =>
+  (_, __, { repository }) =>
+    repository.put('locations', { ...location, name });
+
+export const deleteLocation =
+  (location: Location): AppThunk =>
+  async (_, __, { repository }) => {
+    const users = repository.list('crops').filter((crop) => crop.locationId === location.id);
+    if (users.length > 0) throw new Refusal(`${location.name} is used by ${nameList(users)}.`);
+    await repository.remove('locations', location.id);
+  };

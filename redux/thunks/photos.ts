@@ -1,0 +1,54 @@
+import { photoRemoval } from '@/db/cascade';
+import { put, remove } from '@/db/garden';
+import type { Photo } from '@/types/records';
+import { newId } from '@/utils/newId';
+import { notEnoughSpace } from '@/utils/refusal';
+import type { AppThunk } from '../store';
+
+// Marked as loose, but not to be erased: their records are on the way.
+const beingAdded = new Set<string>();
+
+/** Never fails: a file that cannot be erased now stays marked for the next start. */
+export const eraseLooseFiles =
+  (): AppThunk =>
+  async (_, __, { repository, photoFiles }) => {
+    const loose = repository.list('looseFiles').filter(({ id }) => !beingAdded.has(id));
+    const results = await Promise.allSettled(loose.map(({ id }) => photoFiles.erase(id)));
+    const erased = loose.filter((_, index) => results[index]!.status === 'fulfilled');
+    await repository.commit(() => erased.map((file) => remove('looseFiles', file))).catch(() => {});
+  };
+
+export const addPhoto =
+  (plantId: string, source: string, takenAt: number): AppThunk =>
+  async (dispatch, _, { repository, photoFiles }) => {
+    const id = newId();
+    const uri = `photos/${id}.jpg`;
+    beingAdded.add(uri);
+    try {
+      // The file is loose until its record exists, so a kill in between leaves nothing behind.
+      await repository.put('looseFiles', { id: uri });
+      await photoFiles.save(source, uri);
+      await repository.commit(() =>
+        repository.get('plants', plantId)
+          ? [put('photos', { id, plantId, uri, takenAt }), remove('looseFiles', { id: uri })]
+          : [],
+      );
+    } catch (cause) {
+      throw notEnoughSpace(cause);
+    } finally {
+      beingAdded.delete(uri);
+      await dispatch(eraseLooseFiles());
+    }
+  };
+
+export const deletePhoto =
+  (photo: Photo): AppThunk =>
+  async (dispatch, _, { repository }) => {
+    await repository.commit(() => photoRemoval(photo));
+    await dispatch(eraseLooseFiles());
+  };
+
+export const locatePhoto =
+  (photo: Photo): AppThunk<string | null> =>
+  (_, __, { photoFiles }) =>
+    photoFiles.locate(photo.uri);

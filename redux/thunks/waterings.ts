@@ -1,0 +1,44 @@
+import { put, remove } from '@/db/garden';
+import { buildEntry, type Amounts } from '@/rules/entries';
+import type { Plant, WateringEvent } from '@/types/records';
+import { newId } from '@/utils/newId';
+import type { AppThunk } from '../store';
+import { commitWithUndo } from './changes';
+
+export interface EntryInput {
+  plant: Plant;
+  amounts: Amounts;
+  note?: string;
+  /** Given when the threshold was set along with the entry. */
+  thresholdG?: number | null;
+  /** The entry that this one corrects. */
+  replaces?: WateringEvent;
+}
+
+export function entryChanges(input: EntryInput, at: number) {
+  const { amounts, note, replaces, thresholdG = input.plant.dryThresholdG } = input;
+  const plant = { ...input.plant, dryThresholdG: thresholdG };
+  const setsThreshold = thresholdG !== input.plant.dryThresholdG;
+  const entry = buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
+  const keepsThreshold = replaces?.plantId === plant.id && !setsThreshold;
+  return [
+    ...(setsThreshold ? [put('plants', plant)] : []),
+    ...(replaces ? [remove('waterings', replaces)] : []),
+    put('waterings', keepsThreshold ? { ...entry, thresholdG: replaces.thresholdG } : entry),
+  ];
+}
+
+/** Stores all of the entries or none. With no `at`, a new entry is logged now. */
+export const saveEntries = (inputs: readonly EntryInput[], at: number | null = null) =>
+  commitWithUndo(() => {
+    const now = Date.now();
+    return inputs.flatMap((input) => entryChanges(input, at ?? input.replaces?.at ?? now));
+  });
+
+export const deleteEntry = (entry: WateringEvent) =>
+  commitWithUndo(() => [remove('waterings', entry)]);
+
+export const setThreshold =
+  (plant: Plant, dryThresholdG: number | null): AppThunk =>
+  (_, __, { repository }) =>
+    repository.put('plants', { ...plant, dryThresholdG });

@@ -1,0 +1,43 @@
+import type { Plant, WateringEvent } from '@/types/records';
+import { valuesOf } from './checked';
+import { readWater, readWeight } from './fields';
+import { tidy } from './numberText';
+import { BLANK, isBlank, type Notation, type NumberDraft } from './units';
+
+export type Amounts = Pick<WateringEvent, 'weightBeforeG' | 'waterMl'>;
+
+export interface AmountsDraft {
+  weight: NumberDraft;
+  water: NumberDraft;
+}
+
+export const NO_AMOUNTS: AmountsDraft = { weight: BLANK, water: BLANK };
+
+export function checkAmounts({ weight, water }: AmountsDraft, notation: Notation) {
+  const fields = {
+    weightBeforeG: readWeight(weight, notation),
+    waterMl: readWater(water, notation),
+  };
+  const isEmpty = isBlank(weight) && isBlank(water);
+  return { fields, isEmpty, amounts: isEmpty ? undefined : valuesOf(fields) };
+}
+
+export const weightAfter = ({ weightBeforeG, waterMl }: Amounts) =>
+  weightBeforeG === null || waterMl === null ? null : tidy(weightBeforeG + waterMl);
+
+export const buildEntry = (
+  id: string,
+  plant: Pick<Plant, 'id' | 'dryThresholdG'>,
+  at: number,
+  amounts: Amounts,
+  note = '',
+): WateringEvent => ({
+  id,
+  plantId: plant.id,
+  at,
+  weightBeforeG: amounts.weightBeforeG,
+  waterMl: amounts.waterMl,
+  weightAfterG: weightAfter(amounts),
+  thresholdG: plant.dryThresholdG,
+  note,
+});

@@ -1,0 +1,37 @@
+// What the log says about a weight while it is typed. `earlier` holds the entries before it.
+import type { WateringEvent } from '@/types/records';
+import { compareEntries } from '@/utils/order';
+import { weighingBefore } from './dailyLoss';
+import { LIMITS } from './limits';
+import { tidy } from './numberText';
+import { followReading, outlookOf, readPot } from './status';
+
+type Entries = readonly WateringEvent[];
+
+const REPOTTED_FACTOR = 1.25;
+
+/** The pot's weight just after it was last watered, if it had been weighed by then. */
+export function lastWeightAfterWatering(earlier: Entries) {
+  const watering = earlier.findLastIndex((entry) => entry.waterMl !== null);
+  const reading = weighingBefore(earlier, watering + 1);
+  if (reading < 0) return null;
+  return tidy(Math.max(...followReading(earlier, reading, null).map((point) => point.weightG)));
+}
+
+/** The water that brings the pot back to its last weight after watering. */
+export function refillAmount(earlier: Entries, weightG: number) {
+  const ml = tidy(Number(((lastWeightAfterWatering(earlier) ?? 0) - weightG).toFixed(9)));
+  return ml >= 1 && ml <= LIMITS.waterMl ? ml : null;
+}
+
+export function doubtAbout(earlier: Entries, weightG: number) {
+  const lastG = earlier[weighingBefore(earlier, earlier.length)]?.weightBeforeG;
+  if (!lastG) return null;
+  if (weightG < lastG / 2) return { kind: 'light', comparedG: lastG } as const;
+  // A repotted plant that was only weighed since should not be doubted a second time.
+  const fullG = Math.max(lastWeightAfterWatering(earlier) ?? 0, lastG);
+  return weightG > fullG * REPOTTED_FACTOR ? ({ kind: 'heavy', comparedG: fullG } as const) : null;
+}
+
+export const outlookAfter = (earlier: Entries, entry: WateringEvent, thresholdG: number | null) =>
+  outlookOf(readPot([...earlier, entry].sort(compareEntries), thresholdG), entry.at);

@@ -1,0 +1,41 @@
+import type { DoseUnit } from '@/types/records';
+import { HOUR_MS } from '@/utils/days';
+import { valuesOf, type Checked } from './checked';
+import { amountFor, type Dose } from './dosing';
+import { readNutrientAmount } from './fields';
+import type { Marks } from './numberText';
+import { BLANK, numberDraft, type NumberDraft } from './units';
+
+export interface FeedLine {
+  id: string;
+  product: string;
+  unit: DoseUnit;
+  /** The plan's dose. It sets the amount until one is typed. */
+  dosePerL: number | null;
+  typed: NumberDraft | null;
+}
+
+export const plannedLine = (dose: Dose): FeedLine => ({
+  ...dose,
+  id: `${dose.unit} ${dose.product}`,
+  typed: null,
+});
+
+export function checkLine(line: FeedLine, waterMl: number | null, marks: Marks) {
+  const { product, unit, dosePerL, typed } = line;
+  const planned = dosePerL && waterMl ? numberDraft(amountFor(dosePerL, waterMl), marks) : BLANK;
+  const draft = typed ?? planned;
+  const amount: Checked<number> = readNutrientAmount(draft, marks);
+  const values = valuesOf({ amount });
+  return { draft, error: amount.error, feed: values && { product, unit, ...values } };
+}
+
+export type Feed = NonNullable<ReturnType<typeof checkLine>['feed']>;
+
+/** Feed given in the hour after a watering is most likely that same water. */
+export const wasJustWatered = (
+  entries: readonly { at: number; waterMl: number | null }[],
+  at: number,
+) =>
+  // The log's clock ticks by the minute, so a fresh entry can be a little ahead of it.
+  entries.some((entry) => entry.waterMl !== null && Math.abs(at - entry.at) <= HOUR_MS);

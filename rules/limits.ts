@@ -1,0 +1,19 @@
+const PHASE_DAYS = 365;
+const PHASES = 20;
+
+export const LIMITS = {
+  nameLength: 80,
+  noteLength: 1000,
+  waterMl: 20_000,
+  weightG: 200_000,
+  nutrientAmount: 5000,
+  dosePerL: 1000,
+  mixMl: 1_000_000,
+  scalePercent: 1000,
+  phaseDays: PHASE_DAYS,
+  phases: PHASES,
+  /** The weeks of the longest possible crop. */
+  weeks: Math.ceil((PHASE_DAYS * PHASES) / 7),
+  firstDay: '1970-01-02',
+  lastDay: '2199-12-31',
+};

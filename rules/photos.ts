@@ -1,0 +1,26 @@
+import type { Photo } from '@/types/records';
+import { dayOf, instantOf } from '@/utils/days';
+import { groupBy } from '@/utils/lists';
+import { readDay } from './fields';
+import { weekOn } from './phases';
+
+const LONG_SIDE_PX = 2000;
+
+/** The side to resize, or null for a photo that is small enough. */
+export function shrunkSize({ width, height }: { width: number; height: number }) {
+  if (Math.max(width, height) <= LONG_SIDE_PX) return null;
+  return width >= height ? { width: LONG_SIDE_PX } : { height: LONG_SIDE_PX };
+}
+
+/** Reads EXIF's "2026:03:14 09:30:00", a local time. Cameras with no clock write zeros. */
+export function timeTaken(exifDate: unknown, now: number) {
+  const match = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d):(\d\d)/.exec(String(exifDate));
+  const day = match && readDay(match.slice(1, 4).join('-')).value;
+  return day ? Math.min(instantOf(day, match[4]) + Number(match[5]) * 1000, now) : now;
+}
+
+/** Newest week first. Week 0 holds all that was taken before the crop started. */
+export function photosByWeek(photos: readonly Photo[], startDate: string) {
+  const weekOf = (photo: Photo) => Math.max(weekOn(startDate, dayOf(photo.takenAt)), 0);
+  return [...groupBy(photos, weekOf)].map(([week, taken]) => ({ week, photos: taken })).reverse();
+}

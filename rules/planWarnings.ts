@@ -1,0 +1,42 @@
+import { groupBy } from '@/utils/lists';
+import { nameList } from '@/utils/wording';
+import { periodText } from './dosing';
+import { findByName, nameKey, sameName } from './fields';
+import type { Season } from './phases';
+import type { ReadRow } from './planForm';
+
+const canCoincide = (a: ReadRow, b: ReadRow) =>
+  a.weekFrom <= b.weekTo &&
+  b.weekFrom <= a.weekTo &&
+  (a.phaseName === null || b.phaseName === null || sameName(a.phaseName, b.phaseName));
+
+/** What is allowed but may be a slip, by row id. */
+export function rowWarnings(
+  rows: readonly ReadRow[],
+  crops: readonly { name: string; season: Season }[],
+) {
+  const warnings = new Map<string, string>();
+  for (const sameProduct of groupBy(rows, (row) => nameKey(row.product)).values()) {
+    for (const row of sameProduct) {
+      const notes = [];
+      const other = sameProduct.find(
+        (candidate) => candidate !== row && canCoincide(row, candidate),
+      );
+      if (other)
+        notes.push(
+          `Overlaps another row of this product (${periodText(other)}): the doses add up.`,
+        );
+      const { phaseName } = row;
+      const lacking = phaseName
+        ? crops.filter(({ season }) => !findByName(season.phases, phaseName))
+        : [];
+      if (lacking.length > 0) {
+        notes.push(
+          `No phase named “${phaseName}” in ${nameList(lacking)}, so this row is not used there.`,
+        );
+      }
+      if (notes.length > 0) warnings.set(row.id, notes.join(' '));
+    }
+  }
+  return warnings;
+}

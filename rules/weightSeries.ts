@@ -1,0 +1,72 @@
+import type { WateringEvent } from '@/types/records';
+import { groupBy } from '@/utils/lists';
+import { firstIndex } from '@/utils/order';
+import { weighingBefore } from './dailyLoss';
+import { followReading, type Pot, type WeightPoint } from './status';
+
+export interface TimeRange {
+  from: number;
+  to: number;
+}
+
+export const within = <Timed extends { at: number }>(
+  sorted: readonly Timed[],
+  { from, to }: TimeRange,
+) =>
+  sorted.slice(
+    firstIndex(sorted, ({ at }) => at >= from),
+    firstIndex(sorted, ({ at }) => at > to),
+  );
+
+/** The part of a line inside the range, cut where it crosses the edges. */
+export function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {
+  const crossing = (at: number) => {
+    const index = firstIndex(line, (point) => point.at >= at);
+    const [a, b] = [line[index - 1], line[index]];
+    if (!a || !b || b.at === at) return [];
+    return [{ at, weightG: a.weightG + ((b.weightG - a.weightG) * (at - a.at)) / (b.at - a.at) }];
+  };
+  return [...crossing(range.from), ...within(line, range), ...crossing(range.to)];
+}
+
+/** The saw-tooth of drying and watering, and its dashed continuation to the suggested date. */
+export function weightSeries(entries: readonly WateringEvent[], pot: Pot, range: TimeRange) {
+  const firstInRange = firstIndex(entries, ({ at }) => at >= range.from);
+  const line: WeightPoint[] = [];
+  for (let index = Math.max(weighingBefore(entries, firstInRange), 0); entries[index]; index++) {
+    if (entries[index]!.weightBeforeG === null) continue;
+    for (const point of followReading(entries, index, pot.drying)) line.push(point);
+    if (entries[index]!.at > range.to) break;
+  }
+  const { latest, dueAt, drying } = pot;
+  const isDrying = latest && drying && dueAt !== null && dueAt > latest.at;
+  const projection = isDrying ? [latest, { at: dueAt, weightG: drying.thresholdG }] : [];
+  return { line: clip(line, range), projection: clip(projection, range) };
+}
+
+/** Keeps each slice's lightest and heaviest point, which is all that a pixel column can show. */
+export function thin(line: readonly WeightPoint[], { from, to }: TimeRange, slices: number) {
+  if (line.length <= 2 * slices) return line;
+  const bySlice = groupBy(line, ({ at }) => Math.floor(((at - from) / (to - from)) * slices));
+  return [...bySlice.values()].flatMap((points) => {
+    const low = points.reduce((a, b) => (b.weightG < a.weightG ? b : a));
+    const high = points.reduce((a, b) => (b.weightG > a.weightG ? b : a));
+    return points.filter((point) => point === low || point === high || point === line.at(-1));
+  });
+}
+
+/** Round axis values that enclose `low` and `high` in about four steps. */
+export function axisTicks(low: number, high: number) {
+  const rough = Math.max(high - low, high / 10) / 4;
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = power * [1, 2, 5, 10].find((factor) => factor * power >= rough)!;
+  const first = Math.max(Math.ceil(low / step) - 1, 0);
+  const last = Math.floor(high / step) + 1;
+  return Array.from({ length: last - first + 1 }, (_, index) => (first + index) * step);
+}
+
+export function nearest<Timed extends { at: number }>(sorted: readonly Timed[], time: number) {
+  const index = firstIndex(sorted, ({ at }) => at >= time);
+  const [before, after] = [sorted[index - 1], sorted[index]];
+  return before && (!after || time - before.at < after.at - time) ? before : after;
+}
