@@ -5,7 +5,7 @@ import { weekSpanText } from '@/utils/wording';
 import { nameKey, sameName } from './fields';
 import { LIMITS } from './limits';
 import { tidy } from './numberText';
-import { firstDayOfWeek, phaseOn, weekOn, type Season } from './phases';
+import { firstDayOfWeek, positionOn, weekOn, type CropPosition, type Season } from './phases';
 
 export interface Dose {
   product: string;
@@ -41,14 +41,14 @@ export const distinctNames = (names: readonly (string | null)[]) => {
 export const phaseNamesIn = (rows: readonly Period[]) =>
   distinctNames(rows.map((row) => row.phaseName));
 
-const isActive = (row: Period, week: number, phaseName: string | undefined) =>
+const isActive = (row: Period, { week, phaseName }: CropPosition) =>
   row.weekFrom <= week &&
   week <= row.weekTo &&
   (row.phaseName === null || (phaseName !== undefined && sameName(row.phaseName, phaseName)));
 
 /** Active rows of one product add up, but millilitres never add to grams. */
-export function dosesIn(rows: readonly DoseRow[], week: number, phaseName?: string): Dose[] {
-  const active = rows.filter((row) => isActive(row, week, phaseName));
+export function dosesIn(rows: readonly DoseRow[], position: CropPosition): Dose[] {
+  const active = rows.filter((row) => isActive(row, position));
   return [...groupBy(active, (row) => `${row.unit} ${nameKey(row.product)}`).values()].map(
     (same) => ({
       product: same[0]!.product,
@@ -59,7 +59,7 @@ export function dosesIn(rows: readonly DoseRow[], week: number, phaseName?: stri
 }
 
 export const dosesOn = (rows: readonly DoseRow[], season: Season, day: string) =>
-  dosesIn(rows, weekOn(season.startDate, day), phaseOn(season, day)?.name);
+  dosesIn(rows, positionOn(season, day));
 
 export const amountFor = (dosePerL: number, waterMl: number) => tidy((dosePerL * waterMl) / 1000);
 

@@ -2,7 +2,7 @@ import type { Plant, WateringEvent } from '@/types/records';
 import { valuesOf } from './checked';
 import { readWater, readWeight } from './fields';
 import { tidy } from './numberText';
-import { BLANK, isBlank, type Notation, type NumberDraft } from './units';
+import { isBlank, waterText, weightText, type Notation, type NumberDraft } from './units';
 
 export type Amounts = Pick<WateringEvent, 'weightBeforeG' | 'waterMl'>;
 
@@ -10,8 +10,6 @@ export interface AmountsDraft {
   weight: NumberDraft;
   water: NumberDraft;
 }
-
-export const NO_AMOUNTS: AmountsDraft = { weight: BLANK, water: BLANK };
 
 export function checkAmounts({ weight, water }: AmountsDraft, notation: Notation) {
   const fields = {
@@ -41,3 +39,8 @@ export const buildEntry = (
   thresholdG: plant.dryThresholdG,
   note,
 });
+
+export const amountsText = ({ weightBeforeG, waterMl }: Amounts, notation: Notation) =>
+  [weightBeforeG && weightText(weightBeforeG, notation), waterMl && waterText(waterMl, notation)]
+    .filter(Boolean)
+    .join(' + ');

@@ -1,6 +1,5 @@
 // What the log says about a weight while it is typed. `earlier` holds the entries before it.
 import type { WateringEvent } from '@/types/records';
-import { compareEntries } from '@/utils/order';
 import { weighingBefore } from './dailyLoss';
 import { LIMITS } from './limits';
 import { tidy } from './numberText';
@@ -9,6 +8,10 @@ import { followReading, outlookOf, readPot } from './status';
 type Entries = readonly WateringEvent[];
 
 const REPOTTED_FACTOR = 1.25;
+
+/** A new entry with no time of its own follows all the others. */
+export const entriesBefore = (entries: Entries, at: number | undefined, ownId?: string) =>
+  at === undefined ? entries : entries.filter((entry) => entry.at <= at && entry.id !== ownId);
 
 /** The pot's weight just after it was last watered, if it had been weighed by then. */
 export function lastWeightAfterWatering(earlier: Entries) {
@@ -33,5 +36,7 @@ export function doubtAbout(earlier: Entries, weightG: number) {
   return weightG > fullG * REPOTTED_FACTOR ? ({ kind: 'heavy', comparedG: fullG } as const) : null;
 }
 
+export type Doubt = NonNullable<ReturnType<typeof doubtAbout>>;
+
 export const outlookAfter = (earlier: Entries, entry: WateringEvent, thresholdG: number | null) =>
-  outlookOf(readPot([...earlier, entry].sort(compareEntries), thresholdG), entry.at);
+  outlookOf(readPot([...earlier, entry], thresholdG), entry.at);

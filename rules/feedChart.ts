@@ -3,14 +3,10 @@
 import { groupBy } from '@/utils/lists';
 import { isPhaseRow, phaseNamesIn, weekSpan } from './dosing';
 import { nameKey, sameName } from './fields';
+import type { CropPosition } from './phases';
 import type { ReadRow } from './planForm';
 
 const MOST_SINGLE_WEEKS = 4;
-
-export interface CropPosition {
-  week: number;
-  phaseName?: string;
-}
 
 export interface Bar {
   row: ReadRow;

@@ -2,7 +2,7 @@ import type { DoseUnit } from '@/types/records';
 import { HOUR_MS } from '@/utils/days';
 import { valuesOf, type Checked } from './checked';
 import { amountFor, type Dose } from './dosing';
-import { readNutrientAmount } from './fields';
+import { readNutrientAmount, type Moment } from './fields';
 import type { Marks } from './numberText';
 import { BLANK, numberDraft, type NumberDraft } from './units';
 
@@ -14,6 +14,25 @@ export interface FeedLine {
   dosePerL: number | null;
   typed: NumberDraft | null;
 }
+
+interface FeedingDraft {
+  /** Null for the whole crop. */
+  plantId: string | null;
+  moment: Moment | null;
+  water: NumberDraft;
+  /** Null until the switch is touched. */
+  logsWater: boolean | null;
+  /** Null while the lines follow the plan for the chosen date. */
+  lines: readonly FeedLine[] | null;
+}
+
+export const blankFeeding = (plantId: string | null): FeedingDraft => ({
+  plantId,
+  moment: null,
+  water: BLANK,
+  logsWater: null,
+  lines: null,
+});
 
 export const plannedLine = (dose: Dose): FeedLine => ({
   ...dose,

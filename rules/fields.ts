@@ -116,3 +116,9 @@ export function readMoment(moment: Moment | null, now: number): Checked<number |
   if (Number.isNaN(value)) return { error: 'Enter a time.' };
   return value > now ? { error: 'A log cannot be in the future.' } : { value };
 }
+
+export const withProductRenamed = <Line extends { product: string }>(
+  lines: readonly Line[],
+  from: string,
+  to: string,
+) => lines.map((line) => (sameName(line.product, from) ? { ...line, product: to } : line));

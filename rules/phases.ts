@@ -31,6 +31,16 @@ export const phaseOn = ({ phases }: Season, day: string) =>
 export const weekOn = (startDate: string, day: string) =>
   Math.floor(daysBetween(startDate, day) / 7) + 1;
 
+export interface CropPosition {
+  week: number;
+  phaseName?: string;
+}
+
+export const positionOn = (season: Season, day: string): CropPosition => ({
+  week: weekOn(season.startDate, day),
+  phaseName: phaseOn(season, day)?.name,
+});
+
 export const firstDayOfWeek = (startDate: string, week: number) =>
   addDays(startDate, (week - 1) * 7);
 

@@ -19,8 +19,15 @@ export function timeTaken(exifDate: unknown, now: number) {
   return day ? Math.min(instantOf(day, match[4]) + Number(match[5]) * 1000, now) : now;
 }
 
-/** Newest week first. Week 0 holds all that was taken before the crop started. */
-export function photosByWeek(photos: readonly Photo[], startDate: string) {
+export const PHOTOS_PER_LINE = 3;
+
+/** The gallery's lines, newest week first. The first line of a week carries its title. */
+export function galleryLines(photos: readonly Photo[], startDate: string) {
   const weekOf = (photo: Photo) => Math.max(weekOn(startDate, dayOf(photo.takenAt)), 0);
-  return [...groupBy(photos, weekOf)].map(([week, taken]) => ({ week, photos: taken })).reverse();
+  return [...groupBy(photos, weekOf)].reverse().flatMap(([week, taken]) =>
+    Array.from({ length: Math.ceil(taken.length / PHOTOS_PER_LINE) }, (_, line) => ({
+      title: line > 0 ? null : week > 0 ? `Week ${week}` : 'Before the crop started',
+      photos: taken.slice(line * PHOTOS_PER_LINE, (line + 1) * PHOTOS_PER_LINE),
+    })),
+  );
 }

@@ -4,6 +4,8 @@ const fold = (text: string) =>
     .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase();
 
+export type Search<Item> = (query: string) => readonly Item[];
+
 /**
  * Finds items that hold every word, blind to case and accents. An exact title comes first, then
  * titles that start with the query. The query is only ever compared as text.

@@ -11,6 +11,12 @@ export const MISSING_ACTIONS = {
   recentWeight: 'Weigh again',
 };
 
+export const MISSING_REASONS = {
+  threshold: 'This plant has no dry threshold yet.',
+  weight: 'This pot has not been weighed yet.',
+  recentWeight: 'Its last entry is more than seven days old.',
+};
+
 export function estimateText({ estimateG, basis }: Outlook, notation: Notation) {
   if (estimateG === null) return 'Not weighed';
   if (basis === 'estimated') return `≈ ${roughWeightText(estimateG, notation)}`;

@@ -1,4 +1,5 @@
 import type { WateringEvent } from '@/types/records';
+import { addDays, DAY_MS, dayOf, instantOf } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
 import { firstIndex } from '@/utils/order';
 import { weighingBefore } from './dailyLoss';
@@ -17,6 +18,19 @@ export const within = <Timed extends { at: number }>(
     firstIndex(sorted, ({ at }) => at >= from),
     firstIndex(sorted, ({ at }) => at > to),
   );
+
+const SHORTEST_RANGE_MS = 2 * DAY_MS;
+
+/** The last `days`, from no earlier than the first weighing, and on to the suggested date. */
+export function recentRange(pot: Pot, firstAt: number, now: number, days: number): TimeRange {
+  const present = Math.max(now, pot.latest?.at ?? 0);
+  const from = Math.max(firstAt, present - days * DAY_MS);
+  // A pot that barely dries must not squeeze its history into a corner.
+  const farthest = present + Math.max(present - from, 14 * DAY_MS);
+  const to = Math.max(present, Math.min(pot.dueAt ?? 0, farthest));
+  const margin = Math.max((SHORTEST_RANGE_MS - (to - from)) / 2, (to - from) / 40);
+  return { from: from - margin, to: to + margin };
+}
 
 /** The part of a line inside the range, cut where it crosses the edges. */
 export function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {
@@ -63,6 +77,14 @@ export function axisTicks(low: number, high: number) {
   const first = Math.max(Math.ceil(low / step) - 1, 0);
   const last = Math.floor(high / step) + 1;
   return Array.from({ length: last - first + 1 }, (_, index) => (first + index) * step);
+}
+
+/** At most `most` midnights inside the range, whole days apart. */
+export function dayTicks({ from, to }: TimeRange, most: number) {
+  const step = Math.ceil((to - from) / DAY_MS / most);
+  const first = addDays(dayOf(from - 1), 1);
+  const days = Array.from({ length: most }, (_, index) => addDays(first, index * step));
+  return days.filter((day) => instantOf(day) <= to);
 }
 
 export function nearest<Timed extends { at: number }>(sorted: readonly Timed[], time: number) {

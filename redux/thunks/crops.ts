@@ -73,6 +73,7 @@ export const deleteLocation =
   (location: Location): AppThunk =>
   async (_, __, { repository }) => {
     const users = repository.list('crops').filter((crop) => crop.locationId === location.id);
-    if (users.length > 0) throw new Refusal(`${location.name} is used by ${nameList(users)}.`);
+    if (users.length > 0)
+      throw new Refusal(`${location.name} cannot be deleted: it is used by ${nameList(users)}.`);
     await repository.remove('locations', location.id);
   };

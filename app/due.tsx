@@ -1,0 +1,1 @@
+export { DuePlants as default } from '@/components/Overview/DuePlants';

@@ -1,0 +1,1 @@
+export { Locations as default } from '@/components/Locations/Locations';

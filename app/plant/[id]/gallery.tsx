@@ -1,0 +1,4 @@
+import { Gallery } from '@/components/Gallery/Gallery';
+import { plantRoute } from '@/components/shared/plantRoute';
+
+export default plantRoute(Gallery);

@@ -1,0 +1,53 @@
+import { DoseList } from '@/components/shared/DoseList';
+import { MixButton } from '@/components/shared/MixButton';
+import { PlanChooser } from '@/components/shared/PlanChooser';
+import { Button } from '@/components/ui/Button';
+import { Heading, Label } from '@/components/ui/Label';
+import { Card, layout, Wrap } from '@/components/ui/layout';
+import { useCropPlan } from '@/hooks/useCropPlan';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { useAppDispatch } from '@/hooks/useStore';
+import { changeCrop } from '@/redux/thunks/crops';
+import { copyStandardPlan } from '@/redux/thunks/plans';
+import type { PlanChoice } from '@/rules/cropForm';
+import { dosesOn } from '@/rules/dosing';
+import { positionOn, progressText } from '@/rules/phases';
+import type { Crop, Plant } from '@/types/records';
+import { openPlanEditor } from '@/utils/routes';
+
+export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[] }) {
+  const dispatch = useAppDispatch();
+  const run = useSingleRun();
+  const { plan, rows, season, today } = useCropPlan(crop);
+  const position = positionOn(season, today);
+
+  const attach = ({ planId, standard }: PlanChoice) =>
+    run(async () => {
+      if (standard) await dispatch(copyStandardPlan(standard, [crop.id]));
+      else await dispatch(changeCrop(crop.id, { planId }));
+    });
+
+  return (
+    <Card>
+      <Heading>Fertilizer plan</Heading>
+      <PlanChooser choice={crop} plants={plants} onChoose={attach} />
+      {plan && (
+        <>
+          <Label kind="caption" style={layout.divided}>
+            {position.week >= 1 ? `This week (week ${position.week})` : progressText(season, today)}
+          </Label>
+          <DoseList doses={dosesOn(rows, season, today)} />
+          <Wrap>
+            <MixButton rows={rows} position={position} />
+            <Button
+              label="Edit plan"
+              icon="pencil-outline"
+              onPress={() => openPlanEditor(plan.id)}
+              style={layout.grow}
+            />
+          </Wrap>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { DoseList } from '@/components/shared/DoseList';
+import { Label } from '@/components/ui/Label';
+import { layout } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/Tap';
+import { useCropPlan } from '@/hooks/useCropPlan';
+import { dosesOn } from '@/rules/dosing';
+import { positionOn } from '@/rules/phases';
+import type { Crop } from '@/types/records';
+import { openCrop } from '@/utils/routes';
+
+export function CropDoses({ crop, day }: { crop: Crop; day: string }) {
+  const { plan, rows, season } = useCropPlan(crop);
+  const { week, phaseName = 'Finished' } = positionOn(season, day);
+  const stage = week >= 1 ? `Week ${week} · ${phaseName}` : 'Not started';
+  return (
+    <Tap onPress={() => openCrop(crop.id)} style={layout.card}>
+      <Label kind="name">{crop.name}</Label>
+      <Label kind="caption">{plan ? `${stage} · ${plan.name}` : stage}</Label>
+      {plan ? (
+        <DoseList doses={dosesOn(rows, season, day)} />
+      ) : (
+        <Label kind="small">No plan. Open the crop to choose one.</Label>
+      )}
+    </Tap>
+  );
+}

@@ -1,0 +1,68 @@
+import { StandardPlan } from '@/components/shared/StandardPlan';
+import { Button } from '@/components/ui/Button';
+import { Heading, Label } from '@/components/ui/Label';
+import { Card, Fields, Fill, layout, Stack, Wrap } from '@/components/ui/layout';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
+import { openWikipedia } from '@/hooks/guide';
+import { usePlanCopy } from '@/hooks/usePlanCopy';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { copyStandardPlan } from '@/redux/thunks/plans';
+import type { GuideSpecies } from '@/types/records';
+
+const Cell = ({ caption, text }: { caption: string; text: string }) => (
+  <Fill>
+    <Label kind="caption">{caption}</Label>
+    <Label kind="small">{text}</Label>
+  </Fill>
+);
+
+export function GuideEntry({ species }: { species: GuideSpecies }) {
+  const run = useSingleRun();
+  const openCopy = usePlanCopy();
+  return (
+    <Screen
+      title={species.commonName}
+      context={species.scientificName}
+      footer={
+        <Wrap>
+          <Button
+            label="Wikipedia"
+            icon="wikipedia"
+            onPress={() => run(() => openWikipedia(species))}
+            style={layout.grow}
+          />
+          <Button
+            label="Use standard plan"
+            tone="primary"
+            onPress={() => openCopy(copyStandardPlan(species))}
+            style={layout.grow}
+          />
+        </Wrap>
+      }
+    >
+      <Page>
+        <Card>
+          <Heading>Standard plan</Heading>
+          <StandardPlan species={species} />
+        </Card>
+        <Card>
+          <Heading>Soil</Heading>
+          <Label>{species.soilText}</Label>
+        </Card>
+        <Card>
+          <Heading>Deficiencies</Heading>
+          {species.deficiencies.map(({ nutrient, symptom, remedy }) => (
+            <Stack key={nutrient + symptom} style={layout.divided}>
+              <Label kind="strong">{nutrient}</Label>
+              <Fields>
+                <Cell caption="Symptom" text={symptom} />
+                <Cell caption="Remedy" text={remedy} />
+              </Fields>
+            </Stack>
+          ))}
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

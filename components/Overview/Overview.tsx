@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button, IconButton } from '@/components/ui/Button';
+import { MessageCard } from '@/components/ui/Notice';
+import { ListPage } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
+import { useSelect } from '@/hooks/useStore';
+import { selectCropSummaries } from '@/redux/selectors/status';
+import { sortByLastWatering, type SortOrder } from '@/rules/cropOrder';
+import { openCropEditor } from '@/utils/routes';
+import { count } from '@/utils/wording';
+import { CropCard } from './CropCard';
+import { ALL, CropFilters, filterKeyOf } from './CropFilters';
+import { DueBanner } from './DueBanner';
+import { Sections } from './Sections';
+import { StartupNotices } from './StartupNotices';
+
+const createCrop = { label: 'Create crop', icon: 'plus', onPress: () => openCropEditor() } as const;
+
+export function Overview() {
+  const summaries = useSelect(selectCropSummaries);
+  const [chosenFilter, setFilter] = useState(ALL);
+  const [order, setOrder] = useState<SortOrder>('oldest');
+
+  const filterKeys = new Set(summaries.map(({ crop }) => filterKeyOf(crop)));
+  // A chip goes when its last crop does.
+  const filter = filterKeys.has(chosenFilter) ? chosenFilter : ALL;
+  const active = summaries.filter(({ crop }) => !crop.archived);
+  const shown =
+    filter === ALL ? active : summaries.filter(({ crop }) => filterKeyOf(crop) === filter);
+
+  return (
+    <Screen
+      isHome
+      title="Home Plant Care"
+      context={active.length > 0 ? count(active.length, 'crop') : undefined}
+      actions={
+        <IconButton
+          label="Settings"
+          icon="cog-outline"
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+      floating={shown.length > 0 && createCrop}
+    >
+      <ListPage
+        data={sortByLastWatering(shown, order)}
+        initialNumToRender={5}
+        keyExtractor={({ crop }) => crop.id}
+        renderItem={({ item }) => <CropCard {...item} />}
+        ListHeaderComponent={
+          <>
+            <StartupNotices />
+            <Sections />
+            <DueBanner />
+            {summaries.length > 0 && (
+              <CropFilters
+                keys={filterKeys}
+                filter={filter}
+                onFilter={setFilter}
+                order={order}
+                onOrder={setOrder}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <MessageCard
+            icon="sprout"
+            title={summaries.length > 0 ? 'All crops are archived' : 'No crops yet'}
+            text="A crop is one plant or several that you grow together."
+          >
+            <Button {...createCrop} tone="primary" />
+          </MessageCard>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StandardPlanSheet } from '@/components/shared/StandardPlanSheet';
+import { Button } from '@/components/ui/Button';
+import { layout, Wrap } from '@/components/ui/layout';
+import { MessageCard } from '@/components/ui/Notice';
+import { ListPage } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
+import { usePlanCopy } from '@/hooks/usePlanCopy';
+import { useSelect } from '@/hooks/useStore';
+import { selectPlans, selectPlants } from '@/redux/selectors/records';
+import { copyStandardPlan } from '@/redux/thunks/plans';
+import { openPlanEditor } from '@/utils/routes';
+import { count } from '@/utils/wording';
+import { PlanCard } from './PlanCard';
+
+export function Plans() {
+  const plans = useSelect(selectPlans);
+  const plants = useSelect(selectPlants);
+  const openCopy = usePlanCopy();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const standard = {
+    label: 'Use standard plan',
+    icon: 'book-open-variant',
+    onPress: () => setIsChoosing(true),
+  } as const;
+
+  return (
+    <Screen
+      title="Fertilizer plans"
+      context={count(plans.length, 'plan')}
+      footer={
+        <Wrap>
+          {plans.length > 0 && <Button {...standard} style={layout.grow} />}
+          <Button
+            label="New plan"
+            icon="plus"
+            tone={plans.length > 0 ? 'primary' : 'plain'}
+            onPress={() => openPlanEditor()}
+            style={layout.grow}
+          />
+        </Wrap>
+      }
+    >
+      <ListPage
+        data={plans}
+        initialNumToRender={5}
+        renderItem={({ item }) => <PlanCard plan={item} />}
+        ListEmptyComponent={
+          <MessageCard
+            icon="clipboard-text-outline"
+            title="No plans yet"
+            text="Start from the standard plan for your plant, or type in the chart from your bottle as a new plan."
+          >
+            <Button {...standard} tone="primary" />
+          </MessageCard>
+        }
+      />
+      {isChoosing && (
+        <StandardPlanSheet
+          preferred={plants.map((plant) => plant.speciesKey)}
+          onUse={(species) => openCopy(copyStandardPlan(species))}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

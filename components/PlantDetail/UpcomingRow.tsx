@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { DoseList } from '@/components/shared/DoseList';
+import { Icon } from '@/components/ui/Icon';
+import { Label } from '@/components/ui/Label';
+import { Card, Fill, layout, Row } from '@/components/ui/layout';
+import { colors, radius, space } from '@/components/ui/theme';
+import type { Upcoming } from '@/rules/timeline';
+import { dayText } from '@/utils/wording';
+
+export const TodayMark = ({ today }: { today: string }) => (
+  <Row>
+    <Label kind="strong" color={colors.white} style={styles.today}>
+      Today, {dayText(today, today)}
+    </Label>
+    <View style={styles.rule} />
+  </Row>
+);
+
+export const UpcomingRow = ({
+  event,
+  today,
+  isFed,
+}: {
+  event: Upcoming;
+  today: string;
+  isFed: boolean;
+}) => (
+  <Card style={[layout.row, styles.row]}>
+    <Icon name={isFed ? 'check' : event.feeding ? 'calendar-clock-outline' : 'flag-outline'} />
+    <Fill>
+      <Label kind="caption">{isFed ? 'Fed this week' : dayText(event.day, today)}</Label>
+      <Label kind="strong">{event.title}</Label>
+      {event.feeding && <DoseList doses={event.feeding.doses} />}
+    </Fill>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  today: {
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.small,
+    backgroundColor: colors.coralDark,
+  },
+  rule: { flex: 1, height: 2, backgroundColor: colors.coralDark },
+  row: { paddingVertical: space.s, gap: space.m },
+});

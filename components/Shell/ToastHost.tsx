@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Label } from '@/components/ui/Label';
+import { Row } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/Tap';
+import { colors, radius, size, space } from '@/components/ui/theme';
+import type { ToastExtras } from '@/utils/toast';
+
+// Above a screen's footer and its floating button.
+const CLEARANCE = size.floating + space.xl + space.xs;
+
+function toastCard({
+  type,
+  text1,
+  props: { onUndo },
+  isVisible,
+  hide,
+}: ToastConfigParams<ToastExtras>) {
+  // The library only slides a hidden toast away, which would leave its Undo within reach.
+  if (!isVisible) return null;
+  const backgroundColor = type === 'error' ? colors.coralDark : colors.toast;
+  return (
+    <Row role="status" style={[styles.toast, { backgroundColor }]}>
+      <Label color={colors.white} numberOfLines={4} style={styles.text}>
+        {text1}
+      </Label>
+      {onUndo && (
+        <Tap
+          style={styles.undo}
+          onPress={() => {
+            hide();
+            onUndo();
+          }}
+        >
+          <Label kind="name" color={colors.leafPale} style={styles.undoText}>
+            Undo
+          </Label>
+        </Tap>
+      )}
+    </Row>
+  );
+}
+
+const config = { success: toastCard, error: toastCard };
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast config={config} position="bottom" bottomOffset={bottom + CLEARANCE} keyboardOffset={0} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { maxWidth: '92%', paddingHorizontal: space.l, borderRadius: radius.floating },
+  text: { paddingVertical: space.m },
+  undo: { paddingLeft: space.s, flexShrink: 0 },
+  undoText: { textDecorationLine: 'underline' },
+});

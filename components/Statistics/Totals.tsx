@@ -1,0 +1,29 @@
+import { Heading, Label } from '@/components/ui/Label';
+import { Card } from '@/components/ui/layout';
+import { NamedValue } from '@/components/ui/NamedValue';
+import { useNotation } from '@/hooks/useNotation';
+import { useSelect } from '@/hooks/useStore';
+import { selectProductTotals } from '@/redux/selectors/statistics';
+import { amountText, waterText } from '@/rules/units';
+import type { TimeRange } from '@/rules/weightSeries';
+
+export function Totals({ range, waterMl }: { range: TimeRange; waterMl: number }) {
+  const notation = useNotation();
+  const products = useSelect(selectProductTotals, range);
+  return (
+    <Card>
+      <Heading>Totals</Heading>
+      <NamedValue name="All water" value={waterText(waterMl, notation)} />
+      {products.length === 0 && <Label kind="small">No fertilizer was logged on these days.</Label>}
+      {products.map(({ product, amounts }) => (
+        <NamedValue
+          key={product.id}
+          name={product.name}
+          value={amounts
+            .map(({ amount, unit }) => amountText(amount, unit, notation))
+            .join(' and ')}
+        />
+      ))}
+    </Card>
+  );
+}

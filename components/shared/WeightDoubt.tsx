@@ -1,0 +1,17 @@
+import { Hint } from '@/components/ui/Notice';
+import { useNotation } from '@/hooks/useNotation';
+import type { Doubt } from '@/rules/entryAdvice';
+import { weightText } from '@/rules/units';
+
+export function WeightDoubt({ doubt }: { doubt: Doubt }) {
+  const compared = weightText(doubt.comparedG, useNotation());
+  return (
+    <Hint
+      text={
+        doubt.kind === 'light'
+          ? `Check this number: the pot last weighed ${compared}.`
+          : `Typo, or repotted? It last weighed ${compared} at most. A new pot needs a new dry threshold.`
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { Ref } from 'react';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
+import { layout } from './layout';
+import { size, space } from './theme';
+
+// The end of a page scrolls clear of the floating button and of toasts.
+const styles = StyleSheet.create({ end: { paddingBottom: size.floating + space.xl } });
+
+const scrolling = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: [layout.page, styles.end],
+  tabIndex: 0,
+} satisfies ScrollViewProps;
+
+export const Page = (props: ScrollViewProps) => <ScrollView {...scrolling} {...props} />;
+
+/** A page of any length. It draws one screenful first, and keeps only a few around it. */
+export const ListPage = <Item,>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) => (
+  <FlatList
+    {...scrolling}
+    initialNumToRender={8}
+    maxToRenderPerBatch={6}
+    windowSize={5}
+    // Android would take the focus from a field that scrolls out of sight.
+    removeClippedSubviews={false}
+    ListHeaderComponentStyle={layout.stack}
+    ListFooterComponentStyle={layout.stack}
+    {...props}
+  />
+);

@@ -1,0 +1,100 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Heading } from './Label';
+import { layout, Row } from './layout';
+import { colors, radius, space } from './theme';
+
+// Nearly full height, so that fields at its top stay above the keyboard.
+const SNAP_POINTS = ['92%'];
+const KEYBOARD_ROOM = 340;
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+}
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.25}
+    accessibilityLabel="Dismiss"
+  />
+);
+
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, styles.background]} />
+);
+
+/** Open for as long as it is rendered. Its children keep their own state, as they are in a portal. */
+export function Sheet({ title, onClose, children }: SheetProps & { children: ReactNode }) {
+  const modal = useRef<BottomSheetModal>(null);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      modal.current?.dismiss();
+      return true;
+    });
+    return () => listener.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      snapPoints={SNAP_POINTS}
+      topInset={top}
+      enableDynamicSizing={false}
+      // The default would make iOS read the whole sheet as one control.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      handleComponent={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      onDismiss={onClose}
+    >
+      <View role="dialog" aria-modal aria-label={title} style={layout.fill}>
+        <Row style={styles.top}>
+          <Heading kind="title" style={layout.fill}>
+            {title}
+          </Heading>
+          <IconButton label="Close" icon="close" onPress={onClose} />
+        </Row>
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { backgroundColor: colors.white, borderRadius: radius.floating },
+  top: { padding: space.m, paddingBottom: 0 },
+  content: { ...layout.page, paddingBottom: KEYBOARD_ROOM },
+});
+
+export const sheetScrolling = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: styles.content,
+} as const;
+
+export const SheetPage = ({ children }: { children: ReactNode }) => (
+  <BottomSheetScrollView {...sheetScrolling}>{children}</BottomSheetScrollView>
+);

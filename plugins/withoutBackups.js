@@ -1,0 +1,69 @@
+// Keeps records and photos out of the systems' backups and phone-to-phone transfers.
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAppDelegate,
+  withDangerousMod,
+  withInfoPlist,
+} = require('expo/config-plugins');
+const { mkdirSync, writeFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+// The flag is set at each launch, on the folder, since iOS has no setting for it.
+const EXCLUDE_PHOTOS = `
+    var photos = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("photos", isDirectory: true)
+    try? FileManager.default.createDirectory(at: photos, withIntermediateDirectories: true)
+    var photoValues = URLResourceValues()
+    photoValues.isExcludedFromBackup = true
+    try? photos.setResourceValues(photoValues)
+`;
+
+const LAUNCH_METHOD = /didFinishLaunchingWithOptions[^{]*\{/;
+
+const withoutIosPhotos = (config) =>
+  withAppDelegate(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!LAUNCH_METHOD.test(contents)) throw new Error('The app delegate has no launch method.');
+    if (!contents.includes(EXCLUDE_PHOTOS)) {
+      mod.modResults.contents = contents.replace(LAUNCH_METHOD, `$&${EXCLUDE_PHOTOS}`);
+    }
+    return mod;
+  });
+
+const withoutIosRecords = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.RCTAsyncStorageExcludeFromBackup = true;
+    return mod;
+  });
+
+// From Android 12, `allowBackup: false` no longer stops a transfer to a new phone.
+const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref']
+  .map((domain) => `<exclude domain="${domain}" path="." />`)
+  .join('');
+const EXTRACTION_RULES = `<data-extraction-rules>
+  <cloud-backup>${EXCLUDE_ALL}</cloud-backup>
+  <device-transfer>${EXCLUDE_ALL}</device-transfer>
+</data-extraction-rules>
+`;
+
+const withAndroidRulesFile = (config) =>
+  withDangerousMod(config, [
+    'android',
+    (mod) => {
+      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(join(folder, 'no_extraction.xml'), EXTRACTION_RULES);
+      return mod;
+    },
+  ]);
+
+const withAndroidRules = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:dataExtractionRules'] = '@xml/no_extraction';
+    return mod;
+  });
+
+module.exports = (config) =>
+  withAndroidRules(withAndroidRulesFile(withoutIosRecords(withoutIosPhotos(config))));

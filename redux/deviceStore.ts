@@ -1,0 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { photoFiles } from '@/db/photoFiles';
+import { createStorageRepository } from '@/db/storageRepository';
+import { createAppStore } from './store';
+
+export const createDeviceStore = () =>
+  createAppStore({ repository: createStorageRepository(AsyncStorage), photoFiles });

@@ -1,0 +1,3 @@
+declare module 'exifr/dist/mini.esm.js' {
+  export { parse } from 'exifr';
+}

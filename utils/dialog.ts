@@ -1,0 +1,56 @@
+// Our own dialogs, because `Alert.alert` does nothing in a browser.
+import { Keyboard } from 'react-native';
+
+export interface Choice {
+  label: string;
+  isDestructive?: boolean;
+}
+
+export interface Question {
+  title: string;
+  message?: string;
+  choices: Choice[];
+  cancelLabel?: string;
+}
+
+type OpenQuestion = Question & { answer(choice?: Choice): void };
+
+let open: OpenQuestion | null = null;
+let notify = () => {};
+
+export const openQuestion = () => open;
+
+export function watchQuestions(listener: () => void) {
+  notify = listener;
+  return () => void (notify = () => {});
+}
+
+function ask<Option extends Choice>(question: Question & { choices: Option[] }) {
+  open?.answer();
+  Keyboard.dismiss();
+  return new Promise<Option | undefined>((resolve) => {
+    const asked: OpenQuestion = {
+      ...question,
+      answer(choice) {
+        resolve(choice as Option | undefined);
+        // A follow-up question takes over this dialog: iOS drops a modal shown while one closes.
+        setTimeout(() => {
+          if (open === asked) open = null;
+          notify();
+        });
+      },
+    };
+    open = asked;
+    notify();
+  });
+}
+
+export const confirm = async (label: string, question: Omit<Question, 'choices'>) =>
+  Boolean(await ask({ ...question, choices: [{ label, isDestructive: true }] }));
+
+export type Action = Choice & { run(): unknown };
+
+/** What a long press on a row offers. */
+export async function offerActions(title: string, choices: Action[]) {
+  (await ask<Action>({ title, choices }))?.run();
+}

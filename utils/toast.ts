@@ -1,0 +1,27 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { Refusal } from './refusal';
+
+export interface ToastExtras {
+  onUndo?: () => void;
+}
+
+function show(type: 'success' | 'error', text1: string, props: ToastExtras = {}) {
+  Toast.show({
+    type,
+    text1,
+    props,
+    visibilityTime: props.onUndo || type === 'error' ? 8000 : 3000,
+  });
+  AccessibilityInfo.announceForAccessibility(text1);
+}
+
+export const showDone = (message: string, onUndo?: () => void) =>
+  show('success', message, { onUndo });
+
+export function showFailure(error: unknown) {
+  // On Android the toast would stay behind the keyboard.
+  Keyboard.dismiss();
+  if (!(error instanceof Refusal)) console.error(error);
+  show('error', error instanceof Refusal ? error.message : 'That did not work. Try again.');
+}
