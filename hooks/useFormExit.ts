@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { confirm } from '@/utils/dialog';
 import { goBack } from '@/utils/routes';
+import { useBrowserGuard } from './useBrowserGuard';
 import { useSingleRun } from './useSingleRun';
 
 const DISCARD = {
@@ -15,6 +16,7 @@ const DISCARD = {
 export function useLeaveGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
+  useBrowserGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (mayLeave.current || (await confirm('Discard', DISCARD))) navigation.dispatch(data.action);
   });

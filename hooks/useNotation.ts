@@ -13,7 +13,7 @@ const marks = {
   decimal: decimalSeparator === ',' ? ',' : '.',
   group: /^[.,]$/.test(digitGroupingSeparator ?? '') ? digitGroupingSeparator! : '\u202f',
 };
-const timePattern = getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm a';
+const timePattern = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm';
 
 const notations: Record<Units, Notation> = {
   metric: { ...marks, units: 'metric' },

@@ -1,5 +1,11 @@
-import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useRef, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Stack } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
@@ -11,10 +17,10 @@ import type { CropPosition } from '@/rules/phases';
 import type { ReadRow } from '@/rules/planForm';
 import { doseText } from '@/rules/units';
 
-const NAME_WIDTH = 84;
-const COLUMN_WIDTH = 56;
+const COLUMN_WIDTH = 48;
 const HEAD_HEIGHT = 34;
-const LANE_HEIGHT = size.target + 6;
+const NAME_HEIGHT = 20;
+const LANE_HEIGHT = size.target + 4;
 
 interface BarProps {
   row: ReadRow;
@@ -47,6 +53,7 @@ interface FeedChartProps {
 
 export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: FeedChartProps) {
   const scale = Math.max(useWindowDimensions().fontScale, 1);
+  const scroller = useRef<ScrollView>(null);
   const [room, setRoom] = useState(0);
   if (rows.length === 0)
     return (
@@ -57,31 +64,29 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
 
   const { columns, products } = layOutFeedChart(rows, crops);
   const columnWidth = Math.max(COLUMN_WIDTH * scale, Math.floor(room / columns.length));
-  const [head, laneHeight] = [{ height: HEAD_HEIGHT * scale }, LANE_HEIGHT * scale];
+  const [headHeight, nameHeight] = [HEAD_HEIGHT * scale, NAME_HEIGHT * scale];
+  const laneHeight = LANE_HEIGHT * scale;
   const begun = crops.filter((crop) => crop.week >= 1);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setRoom(layout.width);
+    const currentEnd = (columns.findIndex((column) => column.isCurrent) + 1) * columnWidth;
+    if (room === 0 && currentEnd > layout.width) {
+      scroller.current?.scrollTo({ x: currentEnd - layout.width / 2, animated: false });
+    }
+  }
 
   return (
     <Stack role="group" aria-label="Feed chart">
-      <View style={styles.across}>
-        <View style={{ width: NAME_WIDTH * Math.min(scale, 1.4) }}>
-          <View style={head} />
-          {products.map(({ name, lanes }) => (
-            <View
-              key={name}
-              style={[styles.product, styles.name, { height: laneHeight * lanes.length }]}
-            >
-              <Label kind="caption" color={colors.ink} numberOfLines={3}>
-                {name}
-              </Label>
-            </View>
-          ))}
-        </View>
+      <View>
         <ScrollView
+          ref={scroller}
           horizontal
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
-          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+          onLayout={measure}
         >
-          <View style={{ width: columnWidth * columns.length }}>
+          <View style={{ width: columnWidth * columns.length, paddingTop: headHeight }}>
             <View style={[StyleSheet.absoluteFill, styles.across]}>
               {columns.map(({ label, isCurrent }, index) => (
                 <View
@@ -94,24 +99,23 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
                     numberOfLines={2}
                     style={styles.centred}
                   >
-                    {isCurrent ? `${label}\nnow` : label}
+                    {label.replace(/^Wk /, isCurrent ? 'Now\n' : 'Week\n')}
                   </Label>
                 </View>
               ))}
             </View>
-            <View style={head} />
             {products.flatMap(({ name, lanes }) =>
               lanes.map((bars, lane) => (
                 <View
                   key={`${lane} ${name}`}
-                  style={[{ height: laneHeight }, lane === 0 && styles.product]}
+                  style={{ height: laneHeight, marginTop: lane === 0 ? nameHeight : 0 }}
                 >
                   {bars.map(({ row, column, span }) => (
                     <Bar
                       key={row.id}
                       row={row}
-                      left={column * columnWidth + 2}
-                      width={span * columnWidth - 4}
+                      left={column * columnWidth + 1}
+                      width={span * columnWidth - 2}
                       onPress={onPressRow}
                     />
                   ))}
@@ -120,7 +124,23 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
             )}
           </View>
         </ScrollView>
+        {/* The names lie over the chart, so they stay while it scrolls and take none of its width. */}
+        <View style={[styles.names, { top: headHeight }]}>
+          {products.map(({ name, lanes }) => (
+            <View
+              key={name}
+              style={[styles.product, { height: nameHeight + laneHeight * lanes.length }]}
+            >
+              <Label kind="caption" color={colors.ink} numberOfLines={1} style={styles.name}>
+                {name}
+              </Label>
+            </View>
+          ))}
+        </View>
       </View>
+      {room > 0 && columnWidth * columns.length > room + 1 && (
+        <Label kind="caption">Swipe the chart sideways for the rest.</Label>
+      )}
       {begun.length > 0 && (
         <Label kind="caption" color={colors.coralInk}>
           Now: {begun.map(({ name, week }) => `${name} in week ${week}`).join(', ')}
@@ -136,7 +156,13 @@ const styles = StyleSheet.create({
   column: { borderLeftWidth: 1, borderLeftColor: colors.border, paddingTop: 2 },
   current: { backgroundColor: colors.coralPale },
   product: { borderTopWidth: 1, borderTopColor: colors.border },
-  name: { justifyContent: 'center', paddingRight: space.xs },
+  names: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  name: {
+    alignSelf: 'flex-start',
+    paddingTop: 2,
+    paddingRight: space.xs,
+    backgroundColor: colors.card,
+  },
   bar: {
     position: 'absolute',
     top: 2,

@@ -10,7 +10,7 @@ export function WeightDoubt({ doubt }: { doubt: Doubt }) {
       text={
         doubt.kind === 'light'
           ? `Check this number: the pot last weighed ${compared}.`
-          : `Typo, or repotted? It last weighed ${compared} at most. A new pot needs a new dry threshold.`
+          : `Typo, or repotted? That is far above its last full weight, ${compared}. A new pot needs a new dry threshold.`
       }
     />
   );

@@ -33,17 +33,12 @@ export function Button({ label, icon, tone = 'plain', style, ...props }: ButtonP
 }
 
 /** A square button. Its label is only spoken. */
-export function IconButton({
-  label,
-  icon,
-  tone = 'plain',
-  style,
-  ...props
-}: ButtonProps & { icon: IconName }) {
+export function IconButton(props: ButtonProps & { icon: IconName; iconSize?: number }) {
+  const { label, icon, iconSize, tone = 'plain', style, ...tap } = props;
   const { backgroundColor, ink } = TONES[tone];
   return (
-    <Tap aria-label={label} {...props} style={[styles.raised, { backgroundColor }, style]}>
-      <Icon name={icon} size={tone === 'primary' ? 26 : 22} color={ink} />
+    <Tap aria-label={label} {...tap} style={[styles.raised, { backgroundColor }, style]}>
+      <Icon name={icon} size={iconSize} color={ink} />
     </Tap>
   );
 }
@@ -52,6 +47,7 @@ export const WaterButton = ({ name, onPress }: { name: string; onPress(): void }
   <IconButton
     label={`Water/Weigh ${name}`}
     icon="watering-can"
+    iconSize={28}
     tone="primary"
     onPress={onPress}
     style={styles.water}

@@ -59,7 +59,8 @@ export function Field(props: FieldProps) {
           aria-invalid={isMarked}
           maxLength={input.multiline ? MOST_TYPED.note : MOST_TYPED.line}
           placeholderTextColor={colors.muted}
-          selectTextOnFocus={look === 'compact'}
+          // Off once focused or while empty, or a late selection would swallow the first digit.
+          selectTextOnFocus={look === 'compact' && input.value !== '' && !isFocused}
           enterKeyHint={onNext ? 'next' : input.multiline ? undefined : 'done'}
           submitBehavior={onNext && 'submit'}
           onSubmitEditing={onNext}
@@ -76,7 +77,7 @@ export function Field(props: FieldProps) {
         )}
         {!look && input.value !== '' && (
           <Tap aria-label="Clear" tabIndex={-1} onPress={clear} style={styles.clear}>
-            <Icon name="close-box" color={colors.muted} />
+            <Icon name="close" size={18} color={colors.muted} />
           </Tap>
         )}
       </View>

@@ -35,7 +35,11 @@ export function Screen({ footer, floating, children, ...header }: ScreenProps) {
         )}
       </KeyboardAvoidingView>
       {floating && (
-        <IconButton {...floating} style={[styles.floating, { bottom: bottom + space.l }]} />
+        <IconButton
+          {...floating}
+          iconSize={32}
+          style={[styles.floating, { bottom: bottom + space.l }]}
+        />
       )}
     </View>
   );

@@ -1,0 +1,75 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './support/app';
+import { SCREENS, showcase } from './support/garden';
+import { drawPhoto, pickFile } from './support/photos';
+
+const OVERLAYS = {
+  'first run': [null, '/'],
+  'standard plans': [showcase, SCREENS.plans, (app) => app.tap('Use standard plan')],
+  mix: [showcase, SCREENS.crop, (app) => app.tap('Mix for my can')],
+  products: [showcase, SCREENS['plan-editor'], (app) => app.tap('Product: Bloom')],
+  adapt: [showcase, SCREENS['plan-editor'], (app) => app.tap('Adapt')],
+  weeks: [showcase, SCREENS.dashboard, (app) => app.tap('Week: This week')],
+  dialog: [showcase, SCREENS.plans, (app) => app.tap('Delete Tomato feed')],
+  doubt: [showcase, SCREENS.log, (app) => app.type('Weight before', '3000')],
+  photo: [
+    showcase,
+    SCREENS.gallery,
+    async (app, page) => {
+      await pickFile(page, app.button('Add photo'), await drawPhoto(page));
+      await app.tap(/^Photo of/);
+    },
+  ],
+};
+
+const screens = Object.entries(SCREENS).map(([name, path]) => [name, [showcase, path]]);
+
+/** A browser has no system text size, so every text but the icons is enlarged in place. */
+function enlargeText(factor) {
+  const texts = [...document.querySelectorAll('[dir=auto], input, textarea')]
+    .filter((text) => !text.closest('[aria-hidden=true], [aria-label="Feed chart"]'))
+    .map((text) => [text, parseFloat(getComputedStyle(text).fontSize)]);
+  for (const [text, size] of texts) text.style.fontSize = `${size * factor}px`;
+}
+
+/** Texts and controls that are cut off at the side, and controls too small for a thumb. */
+function findMisfits() {
+  const scrollsSideways = (element) =>
+    element &&
+    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto], input, button, [role=radio]')]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    .filter((element) => {
+      const { left, right, width, height } = element.getBoundingClientRect();
+      const isText = element.matches('[dir=auto]:not(input, textarea)');
+      const sticksOut =
+        (left < -1 || right > window.innerWidth + 1) && !scrollsSideways(element.parentElement);
+      const overflows =
+        isText &&
+        (element.scrollWidth > element.clientWidth + 1 ||
+          element.scrollHeight > element.clientHeight + 2);
+      const isTiny = element.matches('button, [role=radio]') && Math.min(width, height) < 43.5;
+      return sticksOut || overflows || isTiny;
+    })
+    .map((element) => element.ariaLabel ?? element.textContent);
+}
+
+for (const [name, [garden, path, act]] of [...screens, ...Object.entries(OVERLAYS)]) {
+  test(`${name}: passes axe, and fits 320 points with usual and large text`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 700 });
+    await app.open(garden, path);
+    await act?.(app, page);
+    await page.clock.runFor(1000);
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+
+    expect(await page.evaluate(findMisfits)).toEqual([]);
+    await page.evaluate(enlargeText, 1.5);
+    expect(await page.evaluate(findMisfits)).toEqual([]);
+  });
+}

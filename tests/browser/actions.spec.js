@@ -1,0 +1,115 @@
+// How many actions the common jobs take, counted from the overview.
+import { expect, test } from './support/app';
+import { basil, showcase, steady } from './support/garden';
+
+const POTS = ['A', 'B', 'C', 'D', 'E', 'F'];
+const shelf = (entriesOf) => ({
+  crops: [
+    { name: 'Shelf', plants: POTS.map((name, index) => ({ name, entries: entriesOf(index) })) },
+  ],
+});
+
+async function amountsByPlant(app) {
+  await expect(app.toast()).toContainText('logged');
+  const entries = (await app.stored('waterings')).sort((a, b) => a.at - b.at);
+  return Object.fromEntries(entries.map(({ plantId, waterMl }) => [plantId, waterMl]));
+}
+
+test('one typed watering takes 3 actions', async ({ app }) => {
+  await app.open(basil());
+  await app.tap('Water/Weigh Herbs');
+  await app.type('Water amount', '250');
+  await app.tap('Save');
+  expect(await amountsByPlant(app)).toEqual({ Basil: 250 });
+  expect(app.actions).toBe(3);
+});
+
+test('a watering with a weight takes 4 actions', async ({ app }) => {
+  await app.open(basil());
+  await app.tap('Water/Weigh Herbs');
+  await app.type('Weight before', '850');
+  await app.type('Water amount', '250');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('850 g + 250 ml logged');
+  expect(app.actions).toBe(4);
+});
+
+test('a repeat takes 2 actions, and can be done again', async ({ app }) => {
+  await app.open(basil({ entries: steady(4) }));
+  await app.tap(app.card('Herbs'));
+  await app.swipeLeft(app.card('Basil'));
+  await expect(app.toast()).toContainText('Basil: 300 ml logged');
+  expect(app.actions).toBe(2);
+  await expect(app.card('Basil')).toContainText('OK');
+  expect(await app.stored('waterings')).toHaveLength(5);
+
+  await app.tap('Undo');
+  await expect(app.card('Basil')).toContainText('Water now');
+  await app.swipeLeft(app.card('Basil'));
+  await expect(app.card('Basil')).toContainText('OK');
+  await app.tap(app.card('Basil'));
+  await expect(app.heading('Basil')).toBeVisible();
+});
+
+test('six plants with their own amounts take 8 actions', async ({ app }) => {
+  await app.open(shelf(() => []));
+  await app.tap('Water/Weigh Shelf');
+  for (const [index, name] of POTS.entries())
+    await app.type(`Water amount, ${name}`, `${index + 1}00`);
+  await app.tap('Save');
+  expect(await amountsByPlant(app)).toEqual({ A: 100, B: 200, C: 300, D: 400, E: 500, F: 600 });
+  expect(app.actions).toBe(8);
+});
+
+test('six repeats take 3 actions', async ({ app }) => {
+  await app.open(shelf((index) => [[3, null, 50 + index]]));
+  await app.tap('Water/Weigh Shelf');
+  await app.tap('Fill in last amounts');
+  await app.tap('Save');
+  expect(await amountsByPlant(app)).toEqual({ A: 50, B: 51, C: 52, D: 53, E: 54, F: 55 });
+  expect(await app.stored('waterings')).toHaveLength(12);
+  expect(app.actions).toBe(3);
+});
+
+test('copying a plan and changing a dose takes 4 actions', async ({ app }) => {
+  await app.open(showcase);
+  await app.tap('Plans');
+  await app.tap('Copy Kitchen herbs');
+  await app.type('Dose, row 1', '0,75');
+  await app.tap('Save');
+  await expect(app.card('Kitchen herbs (copy)')).toBeVisible();
+  const rows = (await app.stored('planRows')).filter((row) => row.product === 'Seaweed');
+  expect(
+    Object.fromEntries(
+      rows.map((row) => [row.planId === 'Kitchen herbs' ? 'original' : 'copy', row.dosePerL]),
+    ),
+  ).toEqual({ original: 1.5, copy: 0.75 });
+  expect(app.actions).toBe(4);
+});
+
+test('a searched standard plan is on a crop in 5 actions', async ({ app }) => {
+  await app.open(basil());
+  await app.tap(app.card('Herbs'));
+  await app.tap('Use standard plan');
+  await app.type('Search species', 'tomato');
+  await app.tap(app.card('Tomato'));
+  await app.tap('Use this plan');
+  await expect(app.button('Plan: Tomato (copy)')).toBeVisible();
+  await expect(app.dialog()).toBeHidden();
+  await expect(app.figure('Balanced feed 20-20-20: 0.25 g/L')).toBeVisible();
+  expect(app.actions).toBe(5);
+});
+
+test('through the Crop Editor it takes 7 actions', async ({ app }) => {
+  await app.open(basil());
+  await app.tap(app.card('Herbs'));
+  await app.tap('Edit');
+  await app.tap('Use standard plan');
+  await app.type('Search species', 'tomato');
+  await app.tap(app.card('Tomato'));
+  await app.tap('Use this plan');
+  await expect(app.dialog()).toBeHidden();
+  await app.tap('Save');
+  await expect(app.figure('Balanced feed 20-20-20: 0.25 g/L')).toBeVisible();
+  expect(app.actions).toBe(7);
+});
