@@ -1,6 +1,7 @@
 import type { Crop, GuideSpecies, Location, Phase, Plant } from '@/types/records';
 import { allPresent, valuesOf } from './checked';
 import { readDay, readName, readPhaseDays, readWeight } from './fields';
+import { LIMITS } from './limits';
 import { seasonOf } from './phases';
 import {
   BLANK,
@@ -126,7 +127,7 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
   const plants = allPresent(usedRows.map((plant) => valuesOf(checkPlant(plant, notation))));
   const phases = allPresent(draft.phases.map((phase) => valuesOf(checkPhase(phase, notation))));
   const input =
-    values && plants && phases?.length
+    values && plants && phases && phases.length >= 1 && phases.length <= LIMITS.phases
       ? { ...values, id: draft.id, plan: draft.plan, plants, phases }
       : undefined;
   return { fields, input };

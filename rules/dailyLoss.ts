@@ -2,7 +2,7 @@ import type { WateringEvent } from '@/types/records';
 import { DAY_MS, HOUR_MS } from '@/utils/days';
 import { sum } from '@/utils/lists';
 
-export const INTERVALS_NEEDED = 3;
+const INTERVALS_NEEDED = 3;
 const SHORTEST_INTERVAL_MS = 12 * HOUR_MS;
 
 /** Far below any scale's last digit, and far above floating-point noise. */

@@ -1,6 +1,7 @@
 // What the log says about a weight while it is typed. `earlier` holds the entries before it.
 import type { WateringEvent } from '@/types/records';
-import { weighingBefore } from './dailyLoss';
+import { compareEntries, firstIndex } from '@/utils/order';
+import { GRAM_TOLERANCE, weighingBefore } from './dailyLoss';
 import { LIMITS } from './limits';
 import { tidy } from './numberText';
 import { followReading, outlookOf, readPot } from './status';
@@ -14,7 +15,7 @@ export const entriesBefore = (entries: Entries, at: number | undefined, ownId?: 
   at === undefined ? entries : entries.filter((entry) => entry.at <= at && entry.id !== ownId);
 
 /** The pot's weight just after it was last watered, if it had been weighed by then. */
-export function lastWeightAfterWatering(earlier: Entries) {
+function lastWeightAfterWatering(earlier: Entries) {
   const watering = earlier.findLastIndex((entry) => entry.waterMl !== null);
   const reading = weighingBefore(earlier, watering + 1);
   if (reading < 0) return null;
@@ -30,13 +31,18 @@ export function refillAmount(earlier: Entries, weightG: number) {
 export function doubtAbout(earlier: Entries, weightG: number) {
   const lastG = earlier[weighingBefore(earlier, earlier.length)]?.weightBeforeG;
   if (!lastG) return null;
-  if (weightG < lastG / 2) return { kind: 'light', comparedG: lastG } as const;
+  if (weightG < lastG / 2 - GRAM_TOLERANCE) return { kind: 'light', comparedG: lastG } as const;
   // A repotted plant that was only weighed since should not be doubted a second time.
   const fullG = Math.max(lastWeightAfterWatering(earlier) ?? 0, lastG);
-  return weightG > fullG * REPOTTED_FACTOR ? ({ kind: 'heavy', comparedG: fullG } as const) : null;
+  const isHeavy = weightG > fullG * REPOTTED_FACTOR + GRAM_TOLERANCE;
+  return isHeavy ? ({ kind: 'heavy', comparedG: fullG } as const) : null;
 }
 
 export type Doubt = NonNullable<ReturnType<typeof doubtAbout>>;
 
-export const outlookAfter = (earlier: Entries, entry: WateringEvent, thresholdG: number | null) =>
-  outlookOf(readPot([...earlier, entry], thresholdG), entry.at);
+export function outlookAfter(earlier: Entries, entry: WateringEvent, thresholdG: number | null) {
+  // Among entries of the same instant, it takes the place that it will have once saved.
+  const place = firstIndex(earlier, (other) => compareEntries(other, entry) > 0);
+  const entries = [...earlier.slice(0, place), entry, ...earlier.slice(place)];
+  return outlookOf(readPot(entries, thresholdG), entry.at);
+}

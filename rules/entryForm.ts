@@ -4,7 +4,7 @@ import { checkAmounts, type AmountsDraft } from './entries';
 import { readMoment, readNote, readWeight, type Moment } from './fields';
 import { quantityDraft, type Notation, type NumberDraft } from './units';
 
-export interface EntryDraft extends AmountsDraft {
+interface EntryDraft extends AmountsDraft {
   plant: Plant;
   moment: Moment | null;
   note: string;

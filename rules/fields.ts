@@ -1,5 +1,5 @@
 // Each kind of input and its limits, declared once for every form.
-import { dayOf, instantOf, isDay, timeOf } from '@/utils/days';
+import { dayOf, instantOf, isDay, isTime, timeOf } from '@/utils/days';
 import type { Checked } from './checked';
 import { LIMITS } from './limits';
 import { numberText, parseNumber, type Marks } from './numberText';
@@ -72,8 +72,11 @@ function readText(typed: string, most: number): Checked<string> {
 
 export const readNote = (typed: string) => readText(typed, LIMITS.noteLength);
 
+// Pasted text can hold nothing but zero-width and direction marks.
+const VISIBLE = /[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
+
 export const readName = (typed: string): Checked<string> =>
-  typed.trim() === '' ? { error: 'Enter a name.' } : readText(typed, LIMITS.nameLength);
+  VISIBLE.test(typed) ? readText(typed, LIMITS.nameLength) : { error: 'Enter a name.' };
 
 export const nameKey = (name: string) => name.trim().normalize('NFC').toLowerCase();
 
@@ -112,8 +115,8 @@ export function readMoment(moment: Moment | null, now: number): Checked<number |
   if (!moment) return { value: null };
   const day = readDay(moment.day);
   if (day.error !== undefined) return day;
+  if (!isTime(moment.time)) return { error: 'Enter a time.' };
   const value = instantOf(day.value, moment.time);
-  if (Number.isNaN(value)) return { error: 'Enter a time.' };
   return value > now ? { error: 'A log cannot be in the future.' } : { value };
 }
 

@@ -7,12 +7,14 @@ export interface Marks {
 }
 
 const MOST_CHARACTERS = 24;
+const SPACES_AND_DIRECTION_MARKS = /[\s\u061c\u200e\u200f]+/g;
 // Where the digit 0 stands in the Arabic, Persian, Devanagari, Bengali and full-width sets.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
 const toPlainDigits = (text: string) =>
   text.replace(/[^ -~]/g, (character) => {
-    if (character === '٫') return '.';
+    if (character === '٫' || character === '．') return '.';
+    if (character === '，') return ',';
     const code = character.charCodeAt(0);
     const zero = ZEROS.find((start) => code >= start && code <= start + 9);
     return zero === undefined ? character : String(code - zero);
@@ -23,8 +25,9 @@ export const tidy = (value: number) => Number(value.toPrecision(14));
 
 /** The one parser behind every number field. */
 export function parseNumber(typed: string, marks: Marks): Checked<number> {
-  const text = toPlainDigits(typed.replace(/\s/g, ''));
-  if (text.length > MOST_CHARACTERS) return { error: 'That is too long for a number.' };
+  const bare = typed.replace(SPACES_AND_DIRECTION_MARKS, '');
+  if (bare.length > MOST_CHARACTERS) return { error: 'That is too long for a number.' };
+  const text = toPlainDigits(bare);
   if (/^[-−]/.test(text)) return { error: 'The number cannot be negative.' };
   if (/[^\d.,]/.test(text)) return { error: 'Use digits only, with no letters or signs.' };
   if (!/\d/.test(text)) return { error: 'Enter a number.' };

@@ -4,7 +4,7 @@ import { count } from '@/utils/wording';
 
 type PhaseLength = Pick<Phase, 'name' | 'durationDays'>;
 
-export interface DatedPhase extends PhaseLength {
+interface DatedPhase extends PhaseLength {
   startDate: string;
   endDate: string;
 }

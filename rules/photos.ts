@@ -1,5 +1,5 @@
 import type { Photo } from '@/types/records';
-import { dayOf, instantOf } from '@/utils/days';
+import { dayOf, instantOf, isTime } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
 import { readDay } from './fields';
 import { weekOn } from './phases';
@@ -16,7 +16,8 @@ export function shrunkSize({ width, height }: { width: number; height: number })
 export function timeTaken(exifDate: unknown, now: number) {
   const match = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d):(\d\d)/.exec(String(exifDate));
   const day = match && readDay(match.slice(1, 4).join('-')).value;
-  return day ? Math.min(instantOf(day, match[4]) + Number(match[5]) * 1000, now) : now;
+  if (!day || !isTime(match[4]!)) return now;
+  return Math.min(instantOf(day, match[4]) + Number(match[5]) * 1000, now);
 }
 
 export const PHOTOS_PER_LINE = 3;

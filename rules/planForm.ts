@@ -50,9 +50,8 @@ function readWeeks(
 export function checkRow(draft: RowDraft, marks: Marks) {
   const phaseName: Checked<string | null> =
     draft.phaseName === null ? { value: null } : readName(draft.phaseName);
-  const product: Checked<string> = draft.product
-    ? { value: draft.product }
-    : { error: 'Choose a product.' };
+  const product: Checked<string> =
+    draft.product.trim() === '' ? { error: 'Choose a product.' } : readName(draft.product);
   const fields = {
     product,
     phaseName,
@@ -64,9 +63,7 @@ export function checkRow(draft: RowDraft, marks: Marks) {
   return { fields, row };
 }
 
-export type CheckedRow = ReturnType<typeof checkRow>;
-
-/** Starts the week after the last weekly row ends, with its product and its length. */
+/** Starts the week after the last weekly row ends, and lasts as long. */
 export function nextWeeklyRow(rows: readonly RowDraft[], id: string, marks: Marks): RowDraft {
   const last = rows.findLast((row) => row.weeks);
   const weeks = last && valuesOf(readWeeks(last, marks));
@@ -84,7 +81,11 @@ export function copyName(name: string, taken: readonly { name: string }[]) {
   const base = [...name.replace(/ \(copy(?: \d+)?\)$/i, '')];
   for (let number = 1; ; number++) {
     const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
-    const candidate = base.slice(0, LIMITS.nameLength - suffix.length).join('') + suffix;
+    const candidate =
+      base
+        .slice(0, LIMITS.nameLength - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
     if (!findByName(taken, candidate)) return candidate;
   }
 }

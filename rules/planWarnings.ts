@@ -22,10 +22,10 @@ export function rowWarnings(
       const other = sameProduct.find(
         (candidate) => candidate !== row && canCoincide(row, candidate),
       );
-      if (other)
-        notes.push(
-          `Overlaps another row of this product (${periodText(other)}): the doses add up.`,
-        );
+      if (other) {
+        const result = other.unit === row.unit ? 'the doses add up' : 'both doses are given';
+        notes.push(`Overlaps another row of this product (${periodText(other)}): ${result}.`);
+      }
       const { phaseName } = row;
       const lacking = phaseName
         ? crops.filter(({ season }) => !findByName(season.phases, phaseName))

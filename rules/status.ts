@@ -15,6 +15,8 @@ export const STATUS_WORDS: Record<Status, string> = {
 
 export const SOON_FACTOR = 1.15;
 const STALE_AFTER_MS = 7 * DAY_MS;
+// A pot that loses next to nothing must still get a date that a calendar can show.
+const LONGEST_DRYING_DAYS = 36_500;
 
 export function statusOfWeight(weightG: number | null, thresholdG: number | null): Status {
   if (weightG === null || thresholdG === null) return 'unknown';
@@ -25,7 +27,7 @@ export function statusOfWeight(weightG: number | null, thresholdG: number | null
 export const worstStatus = (statuses: readonly Status[]) =>
   WORST_FIRST.find((status) => statuses.includes(status)) ?? 'unknown';
 
-export interface Drying {
+interface Drying {
   dailyLossG: number;
   thresholdG: number;
 }
@@ -36,10 +38,11 @@ export interface WeightPoint {
 }
 
 /** When a pot that weighed this much reaches the threshold. */
-export const timeDry = ({ at, weightG }: WeightPoint, drying: Drying) =>
-  statusOfWeight(weightG, drying.thresholdG) === 'now'
-    ? at
-    : at + Math.round(((weightG - drying.thresholdG) / drying.dailyLossG) * DAY_MS);
+function timeDry({ at, weightG }: WeightPoint, { thresholdG, dailyLossG }: Drying) {
+  if (statusOfWeight(weightG, thresholdG) === 'now') return at;
+  const days = Math.min((weightG - thresholdG) / dailyLossG, LONGEST_DRYING_DAYS);
+  return at + Math.round(days * DAY_MS);
+}
 
 function weightAt(time: number, from: WeightPoint, drying: Drying | null) {
   if (!drying) return from.weightG;
@@ -107,11 +110,14 @@ export function outlookOf(pot: Pot, clock: number): Outlook {
   const now = Math.max(clock, latest.at);
   const estimateG = tidy(weightAt(now, latest, drying));
   const isDue = dueAt !== null && now >= dueAt;
-  const isAsRead = estimateG === (lastWeighing?.weightAfterG ?? lastWeighing?.weightBeforeG);
+  const isAsRead =
+    latest.at === lastWeighing?.at &&
+    estimateG === (lastWeighing.weightAfterG ?? lastWeighing.weightBeforeG);
   const hasDried = isDue && now > latest.at && estimateG === tidy(thresholdG!);
   const basis = hasDried ? 'floor' : isAsRead ? 'read' : 'estimated';
 
   let status = statusOfWeight(estimateG, thresholdG);
+  // The gram tolerance must not turn the icon before the suggested time.
   if (dueAt !== null && !isDue && status === 'now') status = 'soon';
   if (status === 'ok' && !drying && now - latest.at > STALE_AFTER_MS) {
     return { status: 'unknown', estimateG, basis, missing: 'recentWeight' };

@@ -26,7 +26,7 @@ export const unitOf = (quantity: Quantity, { units }: Notation) => UNITS[quantit
 export const toStored = (shown: number, quantity: Quantity, notation: Notation) =>
   tidy(shown * unitOf(quantity, notation).size);
 
-export function quantityText(stored: number, quantity: Quantity, notation: Notation) {
+function quantityText(stored: number, quantity: Quantity, notation: Notation) {
   const { size, decimals, label } = unitOf(quantity, notation);
   return `${numberText(stored / size, notation, decimals)} ${label}`;
 }

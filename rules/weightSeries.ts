@@ -33,7 +33,7 @@ export function recentRange(pot: Pot, firstAt: number, now: number, days: number
 }
 
 /** The part of a line inside the range, cut where it crosses the edges. */
-export function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {
+function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {
   const crossing = (at: number) => {
     const index = firstIndex(line, (point) => point.at >= at);
     const [a, b] = [line[index - 1], line[index]];

@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { readPot } from '@/rules/status';
+import {
+  axisTicks,
+  dayTicks,
+  nearest,
+  recentRange,
+  thin,
+  weightSeries,
+} from '@/rules/weightSeries';
+import { DAY_MS } from '@/utils/days';
+import { entry, onDay, SEEDED, STEADY } from './fixtures';
+
+const days = (from, to) => ({ from: onDay(from), to: onDay(to) });
+const points = (...pairs) => pairs.map(([day, weightG]) => ({ at: onDay(day), weightG }));
+const seriesOf = (entries, range) => weightSeries(entries, readPot(entries, 800), range);
+
+describe('the series', () => {
+  test('is empty with no weighing', () => {
+    expect(seriesOf([], days(0, 14))).toEqual({ line: [], projection: [] });
+    expect(seriesOf([entry(1, null, 300)], days(0, 14))).toEqual({ line: [], projection: [] });
+  });
+
+  test('puts one entry in the middle of two days', () => {
+    const entries = [entry(0, 850, 300)];
+    const range = recentRange(readPot(entries, 800), onDay(0), onDay(0), 14);
+    expect(range).toEqual(days(-1, 1));
+    expect(seriesOf(entries, range)).toEqual({ line: points([0, 850], [0, 1150]), projection: [] });
+  });
+
+  test('is a saw-tooth with a projection to the suggested date', () => {
+    expect(seriesOf(STEADY, days(5, 14))).toEqual({
+      line: points([5, 950], [6, 850], [6, 1150], [9, 850], [9, 1150]),
+      projection: points([9, 1150], [12.5, 800]),
+    });
+  });
+
+  test('is cut at the edges of the range', () => {
+    expect(seriesOf(STEADY, days(1, 2))).toEqual({
+      line: points([1, 1050], [2, 950]),
+      projection: [],
+    });
+    expect(seriesOf(STEADY, days(10, 11)).projection).toEqual(points([10, 1050], [11, 950]));
+  });
+
+  test('follows water with no weight', () => {
+    expect(seriesOf([...STEADY, entry(11, null, 100)], days(10, 14))).toEqual({
+      line: points([10, 1050], [11, 950], [11, 1050]),
+      projection: points([11, 1050], [13.5, 800]),
+    });
+  });
+
+  test('of 5,000 entries is thinned without losing a peak or its end', () => {
+    const weights = { 1234: 400, 4321: 3000 };
+    const entries = Array.from({ length: 5000 }, (_, day) => entry(day, weights[day] ?? 850, 300));
+    const range = recentRange(readPot(entries, 800), onDay(0), onDay(4999), Infinity);
+    const { line } = seriesOf(entries, range);
+    const thinned = thin(line, range, 300);
+    expect(line).toHaveLength(10_000);
+    expect(thinned.length).toBeLessThanOrEqual(601);
+    expect(thinned).toEqual(
+      expect.arrayContaining(points([1234, 400], [4321, 3300], [4999, 1150])),
+    );
+    expect(seriesOf(entries, days(4986, 5000)).line).toHaveLength(28);
+    expect(dayTicks(range, 4)).toHaveLength(4);
+  });
+});
+
+test('the range reaches the suggested date, unless that would squeeze the history', () => {
+  expect(recentRange(readPot(STEADY, 800), onDay(0), onDay(9), 14)).toEqual(days(-0.3125, 12.8125));
+  const slow = readPot(
+    [0, 1, 2, 3].map((day) => entry(day, 2000 - day)),
+    800,
+  );
+  expect((recentRange(slow, onDay(0), onDay(3), 14).to - onDay(0)) / DAY_MS).toBe(17.425);
+});
+
+describe('axes', () => {
+  test.each([
+    [800, 1150, [700, 800, 900, 1000, 1100, 1200]],
+    [850, 850, [800, 850, 900]],
+    [1, 200_000, [0, 50_000, 100_000, 150_000, 200_000, 250_000]],
+  ])('from %d to %d are round', (low, high, ticks) => {
+    expect(axisTicks(low, high)).toEqual(ticks);
+  });
+
+  test('enclose any weights in a few steps', () => {
+    const weight = fc.double({ min: 0.035, max: 220_000, noNaN: true });
+    fc.assert(
+      fc.property(weight, weight, (a, b) => {
+        const ticks = axisTicks(Math.min(a, b), Math.max(a, b));
+        expect(ticks[0]).toBeLessThanOrEqual(Math.min(a, b));
+        expect(ticks.at(-1)).toBeGreaterThanOrEqual(Math.max(a, b));
+        expect([2, 3, 4, 5, 6, 7]).toContain(ticks.length);
+      }),
+      SEEDED,
+    );
+  });
+
+  test('mark midnights whole days apart', () => {
+    expect(dayTicks(days(0, 14), 4)).toEqual([
+      '2026-06-02',
+      '2026-06-06',
+      '2026-06-10',
+      '2026-06-14',
+    ]);
+    expect(dayTicks(days(-1, 1), 4)).toEqual(['2026-06-01', '2026-06-02']);
+  });
+});
+
+test('a touch finds the nearest entry', () => {
+  expect([-5, 1.4, 1.6, 50].map((day) => STEADY.indexOf(nearest(STEADY, onDay(day))))).toEqual([
+    0, 0, 1, 3,
+  ]);
+  expect(nearest([], onDay(0))).toBeUndefined();
+});
