@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { confirm } from '@/utils/dialog';
 import { goBack } from '@/utils/routes';
+import { hideToast } from '@/utils/toast';
 import { useBrowserGuard } from './useBrowserGuard';
 import { useSingleRun } from './useSingleRun';
 
@@ -17,6 +18,9 @@ export function useLeaveGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   useBrowserGuard(isDirty);
+  useEffect(() => {
+    if (isDirty) hideToast();
+  }, [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (mayLeave.current || (await confirm('Discard', DISCARD))) navigation.dispatch(data.action);
   });

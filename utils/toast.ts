@@ -19,6 +19,9 @@ function show(type: 'success' | 'error', text1: string, props: ToastExtras = {})
 export const showDone = (message: string, onUndo?: () => void) =>
   show('success', message, { onUndo });
 
+/** Once the next job begins, an old Undo is only in the way, and would be taken for its own. */
+export const hideToast = () => Toast.hide();
+
 export function showFailure(error: unknown) {
   // On Android the toast would stay behind the keyboard.
   Keyboard.dismiss();

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { StatusCard } from '@/components/shared/StatusCard';
+import { StatusCard, StatusOrMissing } from '@/components/shared/StatusCard';
 import { WaterButton } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
 import { Wrap } from '@/components/ui/layout';
-import { StatusWord } from '@/components/ui/StatusIcon';
 import { space } from '@/components/ui/theme';
 import { useCropActions } from '@/hooks/useCropActions';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectLocation, selectPlantsOfCrop, selectToday } from '@/redux/selectors/records';
 import { selectSeason } from '@/redux/selectors/seasons';
+import { selectOutlook } from '@/redux/selectors/status';
 import { progressText } from '@/rules/phases';
 import type { Status } from '@/rules/status';
 import type { Crop } from '@/types/records';
@@ -30,6 +30,9 @@ export const CropCard = memo(function CropCard({ crop, status, lastWateredAt }: 
   const location = useSelect(selectLocation, crop.locationId);
   const plants = useSelect(selectPlantsOfCrop, crop.id);
   const season = useSelect(selectSeason, crop);
+  const missing = useAppSelector((state) =>
+    status === 'unknown' && plants[0] ? selectOutlook(state, plants[0]).missing : null,
+  );
   const { toggleArchive, askToDelete } = useCropActions();
   const lastDay = lastWateredAt === null ? null : dayOf(lastWateredAt);
 
@@ -53,7 +56,7 @@ export const CropCard = memo(function CropCard({ crop, status, lastWateredAt }: 
     >
       <Wrap style={styles.title}>
         <Label kind="name">{crop.name}</Label>
-        {status !== 'unknown' && <StatusWord status={status} />}
+        {plants.length > 0 && <StatusOrMissing status={status} missing={missing} />}
       </Wrap>
       <Label kind="small">{progressText(season, today)}</Label>
       <Wrap style={styles.figures}>

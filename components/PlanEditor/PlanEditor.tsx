@@ -40,7 +40,7 @@ export function PlanEditor({ plan }: { plan?: FertPlan }) {
   const { draft, edit, isDirty, editRows, readRows, renameProduct, adapt, undoable } =
     usePlanDraft(plan);
   const finish = useFormExit(isDirty);
-  const { focusedId, focusRow, listProps } = useRowFocus(draft.rows);
+  const { refFor, focusRow, listProps } = useRowFocus(draft.rows);
   const [pickingFor, setPickingFor] = useState<RowDraft>();
 
   const crops = useSelect(selectCropsInSeason, draft.cropIds);
@@ -123,7 +123,7 @@ export function PlanEditor({ plan }: { plan?: FertPlan }) {
           <PlanRowCard
             row={item}
             number={index + 1}
-            isFocused={item.id === focusedId}
+            focusRef={refFor(item)}
             warning={warnings.get(item.id)}
             phaseNames={phaseNames}
             onChange={changeRow}

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import { UnitToggle } from '@/components/Products/UnitToggle';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -18,7 +18,8 @@ import { checkRowOnce } from './usePlanDraft';
 interface PlanRowCardProps {
   row: RowDraft;
   number: number;
-  isFocused: boolean;
+  /** Given to the one row that is marked and scrolled to. */
+  focusRef: Ref<View> | undefined;
   warning: string | undefined;
   /** The phases of the attached crops. */
   phaseNames: readonly string[];
@@ -32,7 +33,7 @@ export const PlanRowCard = memo(function PlanRowCard(props: PlanRowCardProps) {
   const {
     row,
     number,
-    isFocused,
+    focusRef,
     warning,
     phaseNames,
     onChange,
@@ -57,7 +58,12 @@ export const PlanRowCard = memo(function PlanRowCard(props: PlanRowCardProps) {
   });
 
   return (
-    <Card role="group" aria-label={`Row ${number}`} style={isFocused && styles.focused}>
+    <Card
+      role="group"
+      aria-label={`Row ${number}`}
+      ref={focusRef}
+      style={focusRef && styles.focused}
+    >
       <Row>
         <SelectField
           label="Product"

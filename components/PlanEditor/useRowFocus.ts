@@ -1,35 +1,55 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import type { FlatList } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FlatList, View } from 'react-native';
 import type { RowDraft } from '@/rules/planForm';
 
-const RETRY_MS = 60;
+const STEP_MS = 50;
+const MOST_STEPS = 200;
+const ROOM_ABOVE = 80;
 
-/** Marks one row and scrolls to it, even if the list has not drawn it yet. */
+/** React Native's own types leave this method of a scroll view out. */
+interface HasInnerView {
+  getInnerViewRef(): View;
+}
+
+/**
+ * Marks one row and scrolls to it. The list only guesses where undrawn rows are, so this goes
+ * near, waits for the row to be drawn, and follows it until it stays put.
+ */
 export function useRowFocus(rows: readonly RowDraft[]) {
   const list = useRef<FlatList<RowDraft>>(null);
+  const focusedRow = useRef<View>(null);
   const [focus, setFocus] = useState<{ id: string }>();
-  const index = rows.findIndex((row) => row.id === focus?.id);
-  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  const scrollToRow = useCallback(() => {
-    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.2, animated: false });
-  }, [index]);
+  const scrollNear = useEffectEvent(() => {
+    const index = rows.findIndex((row) => row.id === focus?.id);
+    if (index >= 0) list.current?.scrollToIndex({ index, animated: false });
+  });
 
   useEffect(() => {
-    if (focus) scrollToRow();
-    return () => clearTimeout(retry.current);
-  }, [focus, scrollToRow]);
+    if (!focus) return;
+    let steps = 0;
+    let lastTop: number | undefined;
+    const timer = setInterval(() => {
+      if (++steps > MOST_STEPS || !list.current) return clearInterval(timer);
+      if (!focusedRow.current) return scrollNear();
+      const content = (
+        list.current.getNativeScrollRef() as unknown as HasInnerView
+      ).getInnerViewRef();
+      focusedRow.current.measureLayout(content, (_, top) => {
+        if (top === lastTop) clearInterval(timer);
+        lastTop = top;
+        list.current?.scrollToOffset({ offset: top - ROOM_ABOVE, animated: false });
+      });
+    }, STEP_MS);
+    return () => clearInterval(timer);
+  }, [focus]);
 
   return {
-    focusedId: focus?.id,
+    refFor: (row: RowDraft) => (row.id === focus?.id ? focusedRow : undefined),
     focusRow: useCallback((id: string) => setFocus({ id }), []),
     listProps: {
       ref: list,
       // The list draws further rows only as its end comes into view.
-      onScrollToIndexFailed() {
-        list.current?.scrollToEnd({ animated: false });
-        retry.current = setTimeout(scrollToRow, RETRY_MS);
-      },
+      onScrollToIndexFailed: () => list.current?.scrollToEnd({ animated: false }),
     },
   };
 }

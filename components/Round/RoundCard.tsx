@@ -14,12 +14,12 @@ import { useWaterNowHaptic } from '@/hooks/useWaterNowHaptic';
 import { selectWaterings } from '@/redux/selectors/records';
 import { selectOutlook } from '@/redux/selectors/status';
 import { checkAmounts, weightAfter } from '@/rules/entries';
-import { doubtAbout, entriesBefore } from '@/rules/entryAdvice';
+import { doubtAbout, entriesBefore, refillAmount } from '@/rules/entryAdvice';
 import { readWeight } from '@/rules/fields';
 import type { RoundRow } from '@/rules/roundForm';
 import { statusOfWeight } from '@/rules/status';
 import { estimateText } from '@/rules/statusText';
-import { weightText } from '@/rules/units';
+import { quantityDraft, weightText } from '@/rules/units';
 
 export type Column = 'weight' | 'water';
 
@@ -49,7 +49,13 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
   );
   const status = weightG ? readStatus : outlook.status;
   const afterG = amounts && weightAfter(amounts);
-  const doubt = weightG ? doubtAbout(entriesBefore(entries, at), weightG) : null;
+  const earlier = entriesBefore(entries, at);
+  const doubt = weightG ? doubtAbout(earlier, weightG) : null;
+  const refillMl = weightG ? refillAmount(earlier, weightG) : null;
+  // Says how much to pour, without filling it in or moving the rows.
+  const refillHint = refillMl
+    ? `Refill ${quantityDraft(refillMl, 'water', notation).text}`
+    : undefined;
   const hasNewThreshold =
     (row.threshold.stored ?? row.threshold.text) !== (plant.dryThresholdG ?? '');
   useWaterNowHaptic(readStatus, weightG);
@@ -60,6 +66,7 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
       label={`${name}, ${plant.name}`}
       caption={index === 0 ? name : null}
       quantity={column}
+      placeholder={column === 'water' ? refillHint : undefined}
       autoFocus={autoFocus === column}
       value={row[column]}
       onChange={(draft) => onChange(row.id, { [column]: draft })}

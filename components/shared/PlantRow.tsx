@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { WaterButton } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
-import { StatusWord } from '@/components/ui/StatusIcon';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { colors } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
@@ -11,12 +10,13 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { selectCrop, selectToday } from '@/redux/selectors/records';
 import { selectOutlook, selectPot } from '@/redux/selectors/status';
 import { saveEntries } from '@/redux/thunks/waterings';
-import { estimateText, MISSING_ACTIONS, timingText } from '@/rules/statusText';
+import { estimateText, timingText } from '@/rules/statusText';
 import { waterText } from '@/rules/units';
 import type { Plant } from '@/types/records';
 import { offerActions } from '@/utils/dialog';
 import { openGallery, openNutrientLog, openPlant, openWateringLog } from '@/utils/routes';
-import { StatusCard } from './StatusCard';
+import { capitalise } from '@/utils/wording';
+import { StatusCard, StatusOrMissing } from './StatusCard';
 
 function useRepeat(plant: Plant, waterMl: number | null | undefined) {
   const notation = useNotation();
@@ -45,6 +45,7 @@ export const PlantRow = memo(function PlantRow({
   const crop = useSelect(selectCrop, plant.cropId);
   const pot = useSelect(selectPot, plant);
   const outlook = useSelect(selectOutlook, plant);
+  const timing = timingText(pot, outlook, today);
   const repeat = useRepeat(plant, pot.lastWatering?.waterMl);
 
   const offerMore = () =>
@@ -70,15 +71,11 @@ export const PlantRow = memo(function PlantRow({
         >
           <Label kind="name">{plant.name}</Label>
           {showsCrop && <Label kind="caption">{crop?.name}</Label>}
-          {outlook.missing ? (
-            <Label kind="strong" color={colors.water}>
-              {MISSING_ACTIONS[outlook.missing]}
-            </Label>
-          ) : (
-            <StatusWord status={outlook.status} />
-          )}
+          <StatusOrMissing {...outlook} />
           <Label kind="small">
-            {estimateText(outlook, notation)} · {timingText(pot, outlook, today)}
+            {outlook.estimateG === null
+              ? capitalise(timing)
+              : `${estimateText(outlook, notation)} · ${timing}`}
           </Label>
         </StatusCard>
       )}

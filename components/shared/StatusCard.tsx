@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Label } from '@/components/ui/Label';
 import { Card, Fill, layout } from '@/components/ui/layout';
-import { StatusIcon } from '@/components/ui/StatusIcon';
+import { StatusIcon, StatusWord } from '@/components/ui/StatusIcon';
 import { Tap, type TapProps } from '@/components/ui/Tap';
-import { space } from '@/components/ui/theme';
-import type { Status } from '@/rules/status';
+import { colors, space } from '@/components/ui/theme';
+import type { Outlook, Status } from '@/rules/status';
+import { MISSING_ACTIONS } from '@/rules/statusText';
 
 interface StatusCardProps extends TapProps {
   status: Status;
@@ -22,6 +24,16 @@ export const StatusCard = ({ status, button, children, ...tap }: StatusCardProps
     {button}
   </Card>
 );
+
+/** The status in a word or, for a grey icon, what would give it one. */
+export const StatusOrMissing = ({ status, missing }: Pick<Outlook, 'status' | 'missing'>) =>
+  missing ? (
+    <Label kind="strong" color={colors.water}>
+      {MISSING_ACTIONS[missing]}
+    </Label>
+  ) : (
+    <StatusWord status={status} />
+  );
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.m },

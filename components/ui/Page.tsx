@@ -26,7 +26,7 @@ export const ListPage = <Item,>(props: FlatListProps<Item> & { ref?: Ref<FlatLis
     {...scrolling}
     initialNumToRender={8}
     maxToRenderPerBatch={6}
-    windowSize={5}
+    windowSize={3}
     // Android would take the focus from a field that scrolls out of sight.
     removeClippedSubviews={false}
     ListHeaderComponentStyle={layout.stack}

@@ -8,6 +8,7 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast } from '@/utils/toast';
 import { IconButton } from './Button';
 import { Heading } from './Label';
 import { layout, Row } from './layout';
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     modal.current?.present();
     return () => Keyboard.dismiss();
   }, []);

@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentProps, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from './theme';
 
 export const layout = StyleSheet.create({
@@ -21,7 +22,10 @@ export const layout = StyleSheet.create({
 });
 
 function styledView(name: keyof typeof layout) {
-  return function StyledView({ style, ...props }: ViewProps) {
+  return function StyledView({
+    style,
+    ...props
+  }: ComponentProps<typeof View> & { ref?: Ref<View> }) {
     return <View {...props} style={[layout[name], style]} />;
   };
 }

@@ -101,6 +101,9 @@ test('a bar of a 52-week chart leads to its row', async ({ app }) => {
   await app.open({ plans: [{ name: 'Year', rows }] }, '/plans/edit?id=Year');
   await app.tap('Grow, Week 48: 48 ml/L');
   await expect(app.field('Dose, row 48')).toBeInViewport();
+  await app.tap('Adapt');
+  await app.tap('Grow, Week 20: 20 ml/L');
+  await expect(app.field('Dose, row 20')).toBeInViewport();
 });
 
 test('the mix gives each amount for a can, and asks for a phase', async ({ app }) => {
@@ -181,7 +184,8 @@ test('acceptance 9: Wikipedia says "Needs connection" when offline', async ({
   context,
 }) => {
   await app.open({}, '/guide/tomato');
-  await page.waitForLoadState('networkidle');
+  // The icon font comes over the network here; a phone has it built in.
+  await page.evaluate(() => document.fonts.load('1em material-community'));
   await context.setOffline(true);
   await app.tap('Wikipedia');
   await expect(app.toast()).toHaveText('Needs connection');

@@ -12,6 +12,7 @@ test('"next" moves down the column, and empty rows are skipped', async ({ app, p
     await page.keyboard.press('Enter');
   }
   await expect(app.field('Water amount, Roma')).toBeFocused();
+  await expect(app.field('Water amount, Black Krim')).toHaveAttribute('placeholder', 'Refill 270');
   await expect(app.text('1,100 g after')).toBeVisible();
   await app.tap('Save');
   await expect(app.toast()).toContainText('2 plants logged');

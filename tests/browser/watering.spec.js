@@ -212,3 +212,13 @@ test.describe('on a German device', () => {
     await expect(app.text('1.162,5 g')).toBeVisible();
   });
 });
+
+test('an old Undo goes away when the next form is typed in', async ({ app }) => {
+  await app.open(basil(), LOG);
+  await app.type('Water amount', '300');
+  await app.tap('Save');
+  await app.tap('Water/Weigh Herbs');
+  await expect(app.button('Undo')).toBeVisible();
+  await app.type('Water amount', '1');
+  await expect(app.button('Undo')).toBeHidden({ timeout: 2000 });
+});
