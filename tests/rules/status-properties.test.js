@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { measureLoss } from '@/rules/dailyLoss';
 import { outlookOf, readPot } from '@/rules/status';
 import { DAY_MS, HOUR_MS } from '@/utils/days';
