@@ -75,6 +75,9 @@ export function recordsIn<C extends Collection>(garden: Garden, collection: C, o
 export const everyRecordIn = <C extends Collection>(garden: Garden, collection: C) =>
   Object.values(garden[collection]).flat() as RecordOf<C>[];
 
+export const withId = <Item>(records: readonly Item[], id: string) =>
+  records.find((record) => (record as AnyRecord).id === id);
+
 const changeOf =
   (action: Change['action']) =>
   <C extends Collection>(collection: C, record: RecordOf<C>): Change => ({
@@ -85,13 +88,6 @@ const changeOf =
 
 export const put = changeOf('put');
 export const remove = changeOf('remove');
-
-/** The change that brings back what `change` would replace. */
-export function reverse(garden: Garden, { collection, record }: Change): Change {
-  const list = recordsIn(garden, collection, ownerOf(collection, record));
-  const before = list.find(({ id }) => id === record.id);
-  return before ? put(collection, before) : remove(collection, record);
-}
 
 export function toEdits(changes: readonly Change[]): Edit[] {
   const edits = new Map<string, Edit>();

@@ -1,4 +1,5 @@
-import type { Collection, RecordOf } from '@/types/records';
+import { shapes, type Collection, type RecordOf } from '@/types/records';
+import { keepWellFormed } from '@/types/shape';
 import { cropRemoval } from './cascade';
 import {
   applyEdits,
@@ -7,6 +8,7 @@ import {
   put,
   remove,
   toEdits,
+  withId,
   type Change,
   type Edit,
   type Garden,
@@ -21,6 +23,14 @@ export interface Opened {
 }
 
 export type Repository = ReturnType<typeof createRepository>;
+
+/** A record that the next start would set aside, as one with NaN in it, must not pass for saved. */
+function checkReadsBack({ collection, records }: Edit) {
+  const readBack: unknown[] = JSON.parse(JSON.stringify([...records.values()].filter(Boolean)));
+  if (keepWellFormed(shapes[collection], readBack).length < readBack.length) {
+    throw new Error(`A record does not fit the shape of ${collection}.`);
+  }
+}
 
 export function createRepository(openStorage: () => Promise<Opened>) {
   let garden = emptyGarden;
@@ -45,14 +55,14 @@ export function createRepository(openStorage: () => Promise<Opened>) {
       if (!storage) throw new Error('The repository is not open.');
       const edits = toEdits(describe(garden));
       if (edits.length === 0) return;
+      edits.forEach(checkReadsBack);
       await storage.write(edits);
       publish(applyEdits(garden, edits));
     });
 
   const list = <C extends Collection>(collection: C) => everyRecordIn(garden, collection);
 
-  const get = <C extends Collection>(collection: C, id: string) =>
-    list(collection).find((record) => (record as { id: string }).id === id);
+  const get = <C extends Collection>(collection: C, id: string) => withId(list(collection), id);
 
   function removal(collection: Collection, id: string) {
     const record = get(collection, id);

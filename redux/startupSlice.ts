@@ -9,9 +9,10 @@ export const startupSlice = createSlice({
   name: 'startup',
   initialState: { stage: 'opening' } as Startup,
   reducers: {
-    opened: (_, { payload }: PayloadAction<{ damaged: boolean }>) => ({
+    // Opening repairs the damage, so a second opening must not take the notice away.
+    opened: (state, { payload }: PayloadAction<{ damaged: boolean }>) => ({
       stage: 'open',
-      showsDamage: payload.damaged,
+      showsDamage: payload.damaged || (state.stage === 'open' && state.showsDamage),
     }),
     openFailed: (_, { payload }: PayloadAction<string>) => ({ stage: 'failed', reason: payload }),
     damageNoted: () => ({ stage: 'open' as const, showsDamage: false }),

@@ -14,7 +14,7 @@ export const textOrNull = (value: unknown) => value === null || typeof value ===
 export const numberOrNull = (value: unknown) => value === null || typeof value === 'number';
 
 export const day = (value: unknown): value is string =>
-  text(value) && /^\d{4}-\d\d-\d\d$/.test(value);
+  text(value) && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(Date.parse(value));
 
 export const oneOf =
   <const Choice>(...choices: Choice[]) =>

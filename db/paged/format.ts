@@ -1,8 +1,8 @@
 // The stored keys and values. docs/storage.md describes them.
 import type { Collection } from '@/types/records';
-import type { AnyRecord } from '../garden';
+import { collections, type AnyRecord } from '../garden';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** The part of AsyncStorage in use. */
 export interface KeyValueStore {
@@ -31,11 +31,14 @@ export const pageKey = (page: PageAddress) =>
   `garden:${page.collection}:${page.number}:${page.commit}`;
 export const setAsideKey = (key: string, now: number) => `damaged:${now}:${key}`;
 
-export function parsePageKey(key: string): PageAddress | undefined {
-  const match = /^garden:(\w+):(\d+):(\d+)$/.exec(key);
-  if (!match) return undefined;
-  return { collection: match[1] as Collection, number: Number(match[2]), commit: Number(match[3]) };
-}
+/** The pages among these keys. Other keys are not ours to touch. */
+export const pageAddresses = (keys: readonly string[]) =>
+  keys.flatMap((key): PageAddress[] => {
+    const match = /^garden:(\w+):(\d+):(\d+)$/.exec(key);
+    const collection = match?.[1] as Collection;
+    if (!match || !collections.includes(collection)) return [];
+    return [{ collection, number: Number(match[2]), commit: Number(match[3]) }];
+  });
 
 export function parseJson(text: string | null | undefined): unknown {
   try {
@@ -45,19 +48,25 @@ export function parseJson(text: string | null | undefined): unknown {
   }
 }
 
-export const headText = (commit: number) => JSON.stringify({ version: FORMAT_VERSION, commit });
+export const headText = (commit: number, writer: string) =>
+  JSON.stringify({ version: FORMAT_VERSION, commit, writer });
 
-export function parseHead(text: string | null | undefined) {
-  const { version, commit } = Object(parseJson(text)) as Record<string, unknown>;
+export function parseHead(text: string | null) {
+  const { version, commit, writer } = Object(parseJson(text)) as Record<string, unknown>;
+  const isSound = version === FORMAT_VERSION && Number.isSafeInteger(commit) && Number(commit) >= 0;
   return {
     isNewer: typeof version === 'number' && version > FORMAT_VERSION,
-    commit: version === FORMAT_VERSION && Number.isInteger(commit) ? Number(commit) : undefined,
+    commit: isSound ? Number(commit) : undefined,
+    writer,
   };
 }
 
 type Run = [first: number, last: number];
 
-/** Page numbers as runs, which keeps the index tiny however long the history. */
+// An index only reveals lost pages, so one that deletions have riddled with gaps can stop short.
+const MOST_RUNS = 500;
+
+/** Page numbers as runs, which keeps the index small however long the history. */
 export function indexText(pageNumbers: number[]) {
   const runs: Run[] = [];
   for (const number of pageNumbers.sort((a, b) => a - b)) {
@@ -65,7 +74,7 @@ export function indexText(pageNumbers: number[]) {
     if (run?.[1] === number - 1) run[1] = number;
     else runs.push([number, number]);
   }
-  return JSON.stringify(runs);
+  return JSON.stringify(runs.slice(-MOST_RUNS));
 }
 
 /** Whether the index is readable and every page that it lists is there. */

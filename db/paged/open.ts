@@ -1,19 +1,30 @@
 import type { Collection } from '@/types/records';
+import { newId } from '@/utils/newId';
 import { notEnoughSpace, Refusal } from '@/utils/refusal';
-import { buildGarden, collections, orderOf, ownerOf, type AnyRecord, type Edit } from '../garden';
+import {
+  buildGarden,
+  collections,
+  orderOf,
+  ownerOf,
+  put,
+  toEdits,
+  type AnyRecord,
+  type Edit,
+} from '../garden';
 import type { Opened } from '../repository';
 import {
   HEAD_KEY,
   headText,
   indexKey,
   indexText,
+  pageAddresses,
   pageKey,
   parseHead,
   setAsideKey,
   type KeyValueStore,
   type Page,
 } from './format';
-import { readStored } from './read';
+import type { Stored } from './read';
 import { repage } from './repage';
 
 const ignore = () => {};
@@ -22,13 +33,13 @@ const ignore = () => {};
  * A commit writes its pages under new keys and then moves the head, one small write that makes
  * them all count at once. Everything after that is tidying, which any later call can finish.
  */
-export async function openPages(store: KeyValueStore): Promise<Opened> {
-  const stored = await readStored(store);
+export async function openPages(store: KeyValueStore, stored: Stored): Promise<Opened> {
   const { damage, indexTexts } = stored;
   const openedAt = Date.now();
+  const writer = newId();
   let { commit, leftoverKeys } = stored;
   let emptyPageKeys: string[] = [];
-  let lastNumber = stored.pages.at(-1)?.number ?? 0;
+  const lastNumbers = new Map(stored.pages.map((page) => [page.collection, page.number]));
   // False when the stored head may differ from `commit`: on iOS even a failed write can show.
   let headIsSure = false;
   const staleIndexes = new Set(collections);
@@ -42,20 +53,40 @@ export async function openPages(store: KeyValueStore): Promise<Opened> {
     } else emptyPageKeys.push(pageKey(page));
   }
 
+  function newNumber(collection: Collection) {
+    const number = (lastNumbers.get(collection) ?? 0) + 1;
+    lastNumbers.set(collection, number);
+    return number;
+  }
+
+  /** In a browser, a second tab shares the storage but not this memory. */
+  async function refuseIfOvertaken() {
+    const text = await store.getItem(HEAD_KEY);
+    if (text !== stored.headText && parseHead(text).writer !== writer) {
+      throw new Refusal('Your data changed in another window. Reload this one.');
+    }
+  }
+
   async function writeHead(next: number) {
     headIsSure = false;
-    await store.setItem(HEAD_KEY, headText(next));
+    await store.setItem(HEAD_KEY, headText(next, writer));
     commit = next;
     headIsSure = true;
   }
 
   async function tidy() {
     for (; damage[0]; damage.shift()) {
-      const { key, text, salvage } = damage[0];
+      const { key, text } = damage[0];
       if (text !== null) await store.setItem(setAsideKey(key, openedAt), text);
-      if (salvage) await store.setItem(key, salvage);
     }
-    if (!headIsSure) await writeHead(commit);
+    if (!headIsSure) {
+      // Listed anew, as another tab may have left some since. The next commit would adopt them.
+      const unfinished = pageAddresses(await store.getAllKeys()).filter(
+        (page) => page.commit > commit,
+      );
+      leftoverKeys = [...new Set([...leftoverKeys, ...unfinished.map(pageKey)])];
+      await writeHead(commit);
+    }
     if (leftoverKeys.length > 0) await store.multiRemove(leftoverKeys);
     leftoverKeys = [];
     for (const collection of staleIndexes) {
@@ -72,19 +103,12 @@ export async function openPages(store: KeyValueStore): Promise<Opened> {
     emptyPageKeys = [];
   }
 
-  let attempted = commit;
-
   async function write(edits: readonly Edit[]) {
-    // In a browser, a second tab shares the storage but not this memory.
-    const seen = parseHead(await store.getItem(HEAD_KEY)).commit ?? 0;
-    if (seen > (headIsSure ? commit : attempted)) {
-      throw new Refusal('Your data changed in another window. Reload this one.');
-    }
-
+    await refuseIfOvertaken();
     const next = commit + 1;
     const results = edits.map((edit) => ({
       edit,
-      ...repage(shelf(edit.collection).get(edit.owner) ?? [], edit, next, () => ++lastNumber),
+      ...repage(shelf(edit.collection).get(edit.owner) ?? [], edit, next, newNumber),
     }));
     const written = results.flatMap((result) => result.written);
     if (written.length === 0) return;
@@ -93,7 +117,6 @@ export async function openPages(store: KeyValueStore): Promise<Opened> {
       await tidy();
       leftoverKeys = written.map(({ page }) => pageKey(page));
       await store.multiSet(written.map(({ page, text }) => [pageKey(page), text]));
-      attempted = next;
       await writeHead(next);
     } catch (cause) {
       await tidy().catch(ignore);
@@ -110,6 +133,15 @@ export async function openPages(store: KeyValueStore): Promise<Opened> {
     await tidy().catch(ignore);
   }
 
+  /** Saving one of its records again replaces a damaged page as safely as any other commit. */
+  async function repair() {
+    const survivors = damage.flatMap(({ page }) =>
+      page?.records[0] ? [put(page.collection, page.records[0])] : [],
+    );
+    await tidy();
+    await write(toEdits(survivors));
+  }
+
   const garden = buildGarden((collection) => {
     const lists: Record<string, AnyRecord[]> = {};
     for (const [owner, pages] of shelf(collection)) {
@@ -120,6 +152,6 @@ export async function openPages(store: KeyValueStore): Promise<Opened> {
   });
 
   const damaged = damage.length > 0;
-  if (damaged) await tidy().catch(ignore);
+  if (damaged) await repair().catch(ignore);
   return { garden, damaged, write };
 }

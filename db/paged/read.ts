@@ -1,30 +1,31 @@
-import { shapes, type Collection } from '@/types/records';
-import { keepWellFormed } from '@/types/shape';
+import type { Collection } from '@/types/records';
 import { groupBy } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
-import { collections, type AnyRecord } from '../garden';
+import { collections } from '../garden';
 import {
   HEAD_KEY,
   indexHolds,
   indexKey,
+  pageAddresses,
   pageKey,
   parseHead,
   parseJson,
-  parsePageKey,
   type KeyValueStore,
   type Page,
   type PageAddress,
 } from './format';
+import { soundRecords } from './soundRecords';
 
 export interface Stored {
+  headText: string | null;
   commit: number;
   /** The current version of each page, by rising number. */
   pages: Page[];
   /** Pages that a commit replaced, and pages of a commit that never finished. */
   leftoverKeys: string[];
   indexTexts: Map<Collection, string | undefined>;
-  /** Keys that could not be read whole: their text, and what is left of it for a page. */
-  damage: { key: string; text: string | null; salvage?: string }[];
+  /** Keys that could not be read whole: their text, and what is left of a page. */
+  damage: { key: string; text: string | null; page?: Page }[];
 }
 
 function findCommit(headText: string | null, addresses: PageAddress[]) {
@@ -52,29 +53,39 @@ function currentVersions(addresses: PageAddress[], commit: number) {
   return [...current.values()].sort((a, b) => a.number - b.number);
 }
 
-/** Only reads. It rejects when a read fails, which must never pass for an empty garden. */
-export async function readStored(store: KeyValueStore): Promise<Stored> {
+/**
+ * Only reads. It rejects when a read fails, which must never pass for an empty garden.
+ * `unread` carries the keys of a failed read to the retry: iOS stops listing a key whose file it
+ * could not read, and the next write would drop that key for good.
+ */
+export async function readStored(store: KeyValueStore, unread: Set<string>): Promise<Stored> {
   const headText = await store.getItem(HEAD_KEY);
-  const addresses = (await store.getAllKeys())
-    .map(parsePageKey)
-    .filter((address): address is PageAddress => collections.includes(address?.collection!));
+  const keys = await store.getAllKeys();
+  if (keys.filter((key) => unread.has(key)).length < unread.size) {
+    throw new Refusal('Your data could not be read. Close the app fully and open it again.');
+  }
+  const addresses = pageAddresses(keys);
   const { commit, isSound } = findCommit(headText, addresses);
   const current = currentVersions(addresses, commit);
+  const pageKeys = current.map(pageKey);
   const texts = new Map(
-    await store.multiGet([...collections.map(indexKey), ...current.map(pageKey)]),
+    await store.multiGet([...collections.map(indexKey), ...pageKeys]).catch((error) => {
+      pageKeys.forEach((key) => unread.add(key));
+      throw error;
+    }),
   );
+  unread.clear();
   const damage: Stored['damage'] = isSound ? [] : [{ key: HEAD_KEY, text: headText }];
 
-  const pages = current.map((address): Page => {
-    const key = pageKey(address);
+  const pages = current.map((address, index): Page => {
+    const key = pageKeys[index]!;
     const text = texts.get(key) ?? null;
     const parsed = parseJson(text);
     const candidates = Array.isArray(parsed) ? parsed : [null];
-    const records = keepWellFormed(shapes[address.collection], candidates) as AnyRecord[];
-    if (records.length < candidates.length) {
-      damage.push({ key, text, salvage: JSON.stringify(records) });
-    }
-    return { ...address, records };
+    const records = soundRecords(address.collection, candidates);
+    const page = { ...address, records };
+    if (records.length < candidates.length) damage.push({ key, text, page });
+    return page;
   });
 
   const indexTexts: Stored['indexTexts'] = new Map();
@@ -89,5 +100,5 @@ export async function readStored(store: KeyValueStore): Promise<Stored> {
 
   const kept = new Set(current);
   const leftoverKeys = addresses.filter((address) => !kept.has(address)).map(pageKey);
-  return { commit, pages, leftoverKeys, indexTexts, damage };
+  return { headText, commit, pages, leftoverKeys, indexTexts, damage };
 }

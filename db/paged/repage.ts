@@ -1,3 +1,4 @@
+import type { Collection } from '@/types/records';
 import type { AnyRecord, Edit } from '../garden';
 import type { Page } from './format';
 
@@ -14,7 +15,8 @@ interface Chunk {
 
 function split(records: readonly AnyRecord[]): Chunk[] {
   const text = JSON.stringify(records);
-  if (records.length <= 1 || mostBytes(text) <= PAGE_BYTES) return [{ records, text }];
+  if (mostBytes(text) <= PAGE_BYTES) return [{ records, text }];
+  if (records.length === 1) throw new Error('A record is too large for a page.');
   const starts = [0];
   let bytes = 1;
   records.forEach((record, index) => {
@@ -36,7 +38,7 @@ export function repage(
   before: readonly Page[],
   edit: Edit,
   commit: number,
-  newNumber: () => number,
+  newNumber: (collection: Collection) => number,
 ) {
   const unplaced = new Map(edit.records);
   const isEdited = ({ id }: AnyRecord) => edit.records.has(id);
@@ -57,7 +59,7 @@ export function repage(
     if (old?.records === content) return void after.push(old);
     if (old) replaced.push(old);
     split(content).forEach(({ records, text }, part) => {
-      const number = old && part === 0 ? old.number : newNumber();
+      const number = old && part === 0 ? old.number : newNumber(edit.collection);
       const page = { collection: edit.collection, number, commit, records };
       written.push({ page, text });
       if (records.length > 0) after.push(page);

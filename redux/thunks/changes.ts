@@ -1,5 +1,5 @@
 // Pieces of commits that several thunks share.
-import { put, recordsIn, remove, reverse, type Change, type Garden } from '@/db/garden';
+import { put, recordsIn, remove, withId, type Garden } from '@/db/garden';
 import { distinctNames } from '@/rules/dosing';
 import { findByName } from '@/rules/fields';
 import { copyName } from '@/rules/planForm';
@@ -11,23 +11,27 @@ import type {
   Product,
   RecordOf,
 } from '@/types/records';
+import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
+import { Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';
 
 /** Takes back the commit that returned it. */
 export type Undo = AppThunk;
 
-export const commitWithUndo =
-  (describe: (garden: Garden) => Change[]): AppThunk<Undo> =>
-  async (_, __, { repository }) => {
-    let reversal: Change[] = [];
-    await repository.commit((garden) => {
-      const changes = describe(garden);
-      reversal = changes.map((change) => reverse(garden, change));
-      return changes;
-    });
-    return () => repository.commit(() => reversal);
-  };
+/** The plant as it is stored now: a form's own copy can be older. */
+export function storedPlant(garden: Garden, id: string) {
+  const plant = withId(recordsIn(garden, 'plants'), id);
+  if (!plant) throw new Refusal('That plant has been deleted.');
+  return plant;
+}
+
+export function refuseTakenName(
+  records: readonly { id: string; name: string }[],
+  { id, name }: { id: string; name: string },
+) {
+  if (findByName(withoutId(records, id), name)) throw new Refusal('That name is taken.');
+}
 
 /** Replaces all of one owner's records. Later changes win, so a kept id is simply rewritten. */
 export const replaceAll = <C extends Collection>(

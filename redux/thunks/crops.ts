@@ -1,5 +1,5 @@
 import { plantRemoval } from '@/db/cascade';
-import { put, recordsIn, type Change, type Garden } from '@/db/garden';
+import { put, recordsIn, remove, type Change, type Garden } from '@/db/garden';
 import type { CropInput } from '@/rules/cropForm';
 import { findByName } from '@/rules/fields';
 import type { Crop, Location } from '@/types/records';
@@ -7,7 +7,7 @@ import { newId } from '@/utils/newId';
 import { Refusal } from '@/utils/refusal';
 import { nameList } from '@/utils/wording';
 import type { AppThunk } from '../store';
-import { copyChanges, replaceAll, standardPlanOf } from './changes';
+import { copyChanges, refuseTakenName, replaceAll, standardPlanOf } from './changes';
 import { eraseLooseFiles } from './photos';
 
 function plantChanges(garden: Garden, { id: cropId, plants }: CropInput): Change[] {
@@ -67,13 +67,19 @@ export const deleteCrop =
 export const renameLocation =
   (location: Location, name: string): AppThunk =>
   (_, __, { repository }) =>
-    repository.put('locations', { ...location, name });
+    repository.commit((garden) => {
+      const renamed = { ...location, name };
+      refuseTakenName(recordsIn(garden, 'locations'), renamed);
+      return [put('locations', renamed)];
+    });
 
 export const deleteLocation =
   (location: Location): AppThunk =>
-  async (_, __, { repository }) => {
-    const users = repository.list('crops').filter((crop) => crop.locationId === location.id);
-    if (users.length > 0)
-      throw new Refusal(`${location.name} cannot be deleted: it is used by ${nameList(users)}.`);
-    await repository.remove('locations', location.id);
-  };
+  (_, __, { repository }) =>
+    repository.commit((garden) => {
+      const users = recordsIn(garden, 'crops').filter((crop) => crop.locationId === location.id);
+      if (users.length > 0) {
+        throw new Refusal(`${location.name} cannot be deleted: it is used by ${nameList(users)}.`);
+      }
+      return [remove('locations', location)];
+    });

@@ -2,7 +2,8 @@ import { put, remove } from '@/db/garden';
 import type { Feed } from '@/rules/feedForm';
 import type { NutrientEvent, Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { commitWithUndo, productsNamed } from './changes';
+import { productsNamed, storedPlant } from './changes';
+import { commitWithUndo } from './undo';
 import { entryChanges } from './waterings';
 
 export interface FeedingInput {
@@ -24,11 +25,22 @@ export const saveFeeding = ({ plants, feeds, watering, ...input }: FeedingInput)
     const events = feeds.flatMap(({ product, amount, unit }) => {
       const productId = productFor(product).id;
       return plants.map((plant) =>
-        put('feedings', { id: newId(), plantId: plant.id, at, productId, amount, unit }),
+        put('feedings', {
+          id: newId(),
+          plantId: storedPlant(garden, plant.id).id,
+          at,
+          productId,
+          amount,
+          unit,
+        }),
       );
     });
     const entries = watering?.plants.flatMap((plant) =>
-      entryChanges({ plant, amounts: { weightBeforeG: null, waterMl: watering.waterMl } }, at),
+      entryChanges(
+        garden,
+        { plant, amounts: { weightBeforeG: null, waterMl: watering.waterMl } },
+        at,
+      ),
     );
     return [...changes, ...events, ...(entries ?? [])];
   });
@@ -36,6 +48,7 @@ export const saveFeeding = ({ plants, feeds, watering, ...input }: FeedingInput)
 export const correctFeeding = (event: NutrientEvent, feed: Feed, at: number | null) =>
   commitWithUndo((garden) => {
     const { product, amount, unit } = feed;
+    storedPlant(garden, event.plantId);
     const { changes, productFor } = productsNamed(garden, [product]);
     const productId = productFor(product).id;
     return [...changes, put('feedings', { ...event, productId, amount, unit, at: at ?? event.at })];

@@ -2,8 +2,9 @@ import { photoRemoval } from '@/db/cascade';
 import { put, remove } from '@/db/garden';
 import type { Photo } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { notEnoughSpace } from '@/utils/refusal';
+import { notEnoughSpace, Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';
+import { storedPlant } from './changes';
 
 // Marked as loose, but not to be erased: their records are on the way.
 const beingAdded = new Set<string>();
@@ -13,9 +14,16 @@ export const eraseLooseFiles =
   (): AppThunk =>
   async (_, __, { repository, photoFiles }) => {
     const loose = repository.list('looseFiles').filter(({ id }) => !beingAdded.has(id));
-    const results = await Promise.allSettled(loose.map(({ id }) => photoFiles.erase(id)));
-    const erased = loose.filter((_, index) => results[index]!.status === 'fulfilled');
-    await repository.commit(() => erased.map((file) => remove('looseFiles', file))).catch(() => {});
+    if (loose.length === 0) return;
+    // After damage, a mark can be left on a file that a photo still needs.
+    const needed = new Set(repository.list('photos').map((photo) => photo.uri));
+    const results = await Promise.allSettled(
+      loose.map(({ id }) => needed.has(id) || photoFiles.erase(id)),
+    );
+    const settled = loose.filter((_, index) => results[index]!.status === 'fulfilled');
+    await repository
+      .commit(() => settled.map((file) => remove('looseFiles', file)))
+      .catch(() => {});
   };
 
 export const addPhoto =
@@ -28,13 +36,12 @@ export const addPhoto =
       // The file is loose until its record exists, so a kill in between leaves nothing behind.
       await repository.put('looseFiles', { id: uri });
       await photoFiles.save(source, uri);
-      await repository.commit(() =>
-        repository.get('plants', plantId)
-          ? [put('photos', { id, plantId, uri, takenAt }), remove('looseFiles', { id: uri })]
-          : [],
-      );
+      await repository.commit((garden) => [
+        put('photos', { id, plantId: storedPlant(garden, plantId).id, uri, takenAt }),
+        remove('looseFiles', { id: uri }),
+      ]);
     } catch (cause) {
-      throw notEnoughSpace(cause);
+      throw cause instanceof Refusal ? cause : notEnoughSpace(cause);
     } finally {
       beingAdded.delete(uri);
       await dispatch(eraseLooseFiles());

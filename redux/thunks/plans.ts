@@ -3,7 +3,14 @@ import { sameName } from '@/rules/fields';
 import type { DoseRow, FertPlan, GuideSpecies, Product } from '@/types/records';
 import { newId } from '@/utils/newId';
 import type { AppThunk } from '../store';
-import { copyChanges, planChanges, replaceAll, standardPlanOf, type Original } from './changes';
+import {
+  copyChanges,
+  planChanges,
+  refuseTakenName,
+  replaceAll,
+  standardPlanOf,
+  type Original,
+} from './changes';
 
 /** Puts the plan on exactly these crops. */
 const attachments = (garden: Garden, planId: string, cropIds: readonly string[]) =>
@@ -50,6 +57,7 @@ export const saveProduct =
   (product: Product): AppThunk =>
   (_, __, { repository }) =>
     repository.commit((garden) => {
+      refuseTakenName(recordsIn(garden, 'products'), product);
       const oldName = repository.get('products', product.id)?.name ?? product.name;
       const rows = everyRecordIn(garden, 'planRows').filter(
         (row) => sameName(row.product, oldName) && row.product !== product.name,

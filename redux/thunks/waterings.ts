@@ -1,9 +1,10 @@
-import { put, remove } from '@/db/garden';
+import { put, remove, type Garden } from '@/db/garden';
 import { buildEntry, type Amounts } from '@/rules/entries';
 import type { Plant, WateringEvent } from '@/types/records';
 import { newId } from '@/utils/newId';
 import type { AppThunk } from '../store';
-import { commitWithUndo } from './changes';
+import { storedPlant } from './changes';
+import { commitWithUndo } from './undo';
 
 export interface EntryInput {
   plant: Plant;
@@ -15,10 +16,11 @@ export interface EntryInput {
   replaces?: WateringEvent;
 }
 
-export function entryChanges(input: EntryInput, at: number) {
+export function entryChanges(garden: Garden, input: EntryInput, at: number) {
   const { amounts, note, replaces, thresholdG = input.plant.dryThresholdG } = input;
-  const plant = { ...input.plant, dryThresholdG: thresholdG };
   const setsThreshold = thresholdG !== input.plant.dryThresholdG;
+  const stored = storedPlant(garden, input.plant.id);
+  const plant = setsThreshold ? { ...stored, dryThresholdG: thresholdG } : stored;
   const entry = buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
   const keepsThreshold = replaces?.plantId === plant.id && !setsThreshold;
   return [
@@ -30,9 +32,9 @@ export function entryChanges(input: EntryInput, at: number) {
 
 /** Stores all of the entries or none. With no `at`, a new entry is logged now. */
 export const saveEntries = (inputs: readonly EntryInput[], at: number | null = null) =>
-  commitWithUndo(() => {
+  commitWithUndo((garden) => {
     const now = Date.now();
-    return inputs.flatMap((input) => entryChanges(input, at ?? input.replaces?.at ?? now));
+    return inputs.flatMap((input) => entryChanges(garden, input, at ?? input.replaces?.at ?? now));
   });
 
 export const deleteEntry = (entry: WateringEvent) =>
@@ -41,4 +43,6 @@ export const deleteEntry = (entry: WateringEvent) =>
 export const setThreshold =
   (plant: Plant, dryThresholdG: number | null): AppThunk =>
   (_, __, { repository }) =>
-    repository.put('plants', { ...plant, dryThresholdG });
+    repository.commit((garden) => [
+      put('plants', { ...storedPlant(garden, plant.id), dryThresholdG }),
+    ]);
