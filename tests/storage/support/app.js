@@ -1,0 +1,51 @@
+import { collections, everyRecordIn } from '@/db/garden';
+import { createStorageRepository } from '@/db/storageRepository';
+import { createAppStore } from '@/redux/store';
+import { openGarden } from '@/redux/thunks/startup';
+
+/** The real store, opened on a device as it is now. A second call is a second browser tab. */
+export async function openApp(device, repository = createStorageRepository(device.storage)) {
+  const { dispatch, getState } = createAppStore({ repository, photoFiles: device.photoFiles });
+  await dispatch(openGarden());
+  const list = (collection) => everyRecordIn(getState().garden, collection);
+  return {
+    device,
+    repository,
+    dispatch,
+    getState,
+    list,
+    get: (collection, id) => list(collection).find((record) => record.id === id),
+    startup: () => getState().startup,
+    records: () => recordsOf(getState().garden),
+  };
+}
+
+export function restartApp({ device }) {
+  device.restart();
+  return openApp(device);
+}
+
+/** All that a grower can see, in an order that does not depend on which owner came first. */
+const recordsOf = (garden) =>
+  Object.fromEntries(
+    collections
+      .filter((collection) => collection !== 'looseFiles')
+      .map((collection) => [
+        collection,
+        Object.keys(garden[collection])
+          .sort()
+          .flatMap((owner) => garden[collection][owner]),
+      ]),
+  );
+
+export const OPEN = { stage: 'open', showsDamage: false };
+export const OPEN_WITH_NOTICE = { stage: 'open', showsDamage: true };
+
+export const pageKeys = (values, collection = '\\w+') =>
+  [...values.keys()].filter((key) => new RegExp(`^garden:${collection}:\\d+:\\d+$`).test(key));
+
+/** Makes the ids that follow repeatable, so that two runs can be compared. */
+export function seedIds(seed) {
+  let state = seed;
+  Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+}

@@ -1,0 +1,118 @@
+// A small garden with something in every collection. Basil's entries fill more than one page.
+import { put } from '@/db/garden';
+import { DEFAULT_SETTINGS } from '@/redux/selectors/records';
+import { saveEntries } from '@/redux/thunks/waterings';
+import { buildEntry } from '@/rules/entries';
+import { DAY_MS } from '@/utils/days';
+import { openApp } from './app';
+import { createDevice } from './device';
+
+export const NOW = Date.parse('2026-05-20T10:00:00Z');
+export const LONG_NOTE = '葉'.repeat(1000);
+
+const crop = (id, name, locationId, createdAt) => ({
+  id,
+  name,
+  locationId,
+  startDate: '2026-05-04',
+  planId: 'summer',
+  archived: false,
+  createdAt,
+});
+
+const plant = (id, cropId, createdAt) => ({
+  id,
+  cropId,
+  name: id,
+  speciesKey: null,
+  dryThresholdG: 800,
+  createdAt,
+});
+
+export const entry = (id, plantId, daysAgo, note = '') =>
+  buildEntry(
+    id,
+    { id: plantId, dryThresholdG: 800 },
+    NOW - daysAgo * DAY_MS,
+    { weightBeforeG: 850, waterMl: 300 },
+    note,
+  );
+
+export const doseRow = (product, dosePerL) => ({
+  product,
+  phaseName: null,
+  weekFrom: 1,
+  weekTo: 4,
+  dosePerL,
+  unit: 'ml',
+});
+
+const logsOf = (plantId) => [
+  put('feedings', {
+    id: `${plantId}-feeding`,
+    plantId,
+    at: NOW - DAY_MS,
+    productId: 'grow',
+    amount: 4,
+    unit: 'ml',
+  }),
+  put('photos', { id: `${plantId}-photo`, plantId, uri: `photos/${plantId}.jpg`, takenAt: NOW }),
+];
+
+export const sampleChanges = [
+  put('settings', DEFAULT_SETTINGS),
+  ...['Kitchen', 'Balcony', 'Shed'].map((name) =>
+    put('locations', { id: name.toLowerCase(), name, createdAt: 0 }),
+  ),
+  put('products', { id: 'grow', name: 'Grow', kind: 'fertilizer' }),
+  put('products', { id: 'bloom', name: 'Bloom', kind: 'fertilizer' }),
+  put('plans', { id: 'summer', name: 'Summer', source: 'custom', sourceSpeciesKey: null }),
+  put('planRows', { id: 'summer-0', planId: 'summer', order: 0, ...doseRow('Grow', 2) }),
+  put('planRows', { id: 'summer-1', planId: 'summer', order: 1, ...doseRow('Bloom', 1) }),
+  put('crops', crop('herbs', 'Herbs', 'kitchen', 1)),
+  put('crops', crop('tomatoes', 'Tomatoes', 'balcony', 2)),
+  ...['herbs', 'tomatoes'].map((cropId) =>
+    put('phases', { id: `${cropId}-0`, cropId, order: 0, name: 'Growing', durationDays: 90 }),
+  ),
+  ...['basil', 'mint', 'sage'].map((id, index) => put('plants', plant(id, 'herbs', index))),
+  put('plants', plant('roma', 'tomatoes', 3)),
+  ...Array.from({ length: 10 }, (_, index) =>
+    put('waterings', entry(`basil-${index}`, 'basil', 28 - 3 * index, LONG_NOTE)),
+  ),
+  put('waterings', entry('mint-0', 'mint', 2)),
+  ...[14, 11, 8, 5].map((days, index) => put('waterings', entry(`roma-${index}`, 'roma', days))),
+  ...logsOf('basil'),
+  ...logsOf('roma'),
+];
+
+export async function openSample(platform) {
+  const photos = ['photos/basil.jpg', 'photos/roma.jpg'];
+  const app = await openApp(createDevice(platform, { photos }));
+  await app.repository.commit(() => sampleChanges);
+  return app;
+}
+
+export const water = (app, plantId, waterMl = 100, more = {}) =>
+  saveEntries([
+    { plant: app.get('plants', plantId), amounts: { weightBeforeG: null, waterMl }, ...more },
+  ]);
+
+export const feeding = (app, plantIds, product, amount, waterMl) => {
+  const plants = plantIds.map((id) => app.get('plants', id));
+  const watering = waterMl ? { plants, waterMl } : null;
+  return { plants, feeds: [{ product, amount, unit: 'ml' }], at: null, watering };
+};
+
+export const plantInput = (id) => ({ id, name: id, speciesKey: null, dryThresholdG: 800 });
+
+/** What the Crop Editor hands over. */
+export const cropInput = (id, plantIds, more = {}) => ({
+  id,
+  name: id,
+  locationName: 'Kitchen',
+  startDate: '2026-05-04',
+  plan: { planId: null },
+  phases: [{ id: `${id}-0`, name: 'Growing', durationDays: 90 }],
+  plants: plantIds.map(plantInput),
+  ...more,
+});

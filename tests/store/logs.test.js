@@ -1,0 +1,172 @@
+import { selectFeedings, selectWaterings } from '@/redux/selectors/records';
+import { selectWaterTotals } from '@/redux/selectors/statistics';
+import { selectCropStatus, selectCropSummaries, selectOutlook } from '@/redux/selectors/status';
+import { deleteCrop, saveCrop } from '@/redux/thunks/crops';
+import { correctFeeding, saveFeeding } from '@/redux/thunks/feedings';
+import { savePlan } from '@/redux/thunks/plans';
+import { deleteEntry, saveEntries, setThreshold } from '@/redux/thunks/waterings';
+import { sortByLastWatering } from '@/rules/cropOrder';
+import { DAY_MS } from '@/utils/days';
+import { CHANGES } from '../storage/support/changes';
+import { cropInput, doseRow, feeding, NOW, openSample, water } from '../storage/support/sample';
+
+jest.useFakeTimers({ now: NOW });
+
+const HERBS = ['basil', 'mint', 'sage'];
+const amounts = { weightBeforeG: 850, waterMl: 300 };
+
+let app;
+beforeEach(async () => {
+  app = await openSample();
+});
+
+const plant = (id) => app.get('plants', id);
+const entriesOf = (id) => selectWaterings(app.getState(), id);
+const productNames = () => app.list('products').map(({ name }) => name);
+const weigh = (id, weightBeforeG) =>
+  saveEntries([{ plant: plant(id), amounts: { weightBeforeG, waterMl: null } }]);
+
+describe('entries', () => {
+  test('one holds its weight after watering, and counts in order of time', async () => {
+    await app.dispatch(saveEntries([{ plant: plant('mint'), amounts }], NOW - 9 * DAY_MS));
+    expect(entriesOf('mint')).toMatchObject([
+      { at: NOW - 9 * DAY_MS, weightAfterG: 1150 },
+      { id: 'mint-0' },
+    ]);
+  });
+
+  test('a weighing alone changes the status, but no last-watered date, order or total', async () => {
+    const overview = () => [
+      sortByLastWatering(selectCropSummaries(app.getState()), 'oldest').map(
+        ({ crop, lastWateredAt }) => [crop.id, lastWateredAt],
+      ),
+      selectWaterTotals(app.getState(), { from: 0, to: NOW }).ml,
+    ];
+    const expected = [
+      [
+        ['tomatoes', NOW - 5 * DAY_MS],
+        ['herbs', NOW - DAY_MS],
+      ],
+      4500,
+    ];
+    expect([overview(), selectCropStatus(app.getState(), 'tomatoes')]).toEqual([expected, 'now']);
+    await app.dispatch(weigh('roma', 820));
+    expect([overview(), selectCropStatus(app.getState(), 'tomatoes')]).toEqual([expected, 'soon']);
+  });
+
+  test('a save works out no other plant again', async () => {
+    const outlook = selectOutlook(app.getState(), plant('basil'));
+    await app.dispatch(water(app, 'mint'));
+    expect(selectOutlook(app.getState(), plant('basil'))).toBe(outlook);
+  });
+
+  test('a round is stored whole, at one instant, or not at all', async () => {
+    const round = saveEntries([...HERBS, 'roma'].map((id) => ({ plant: plant(id), amounts })));
+    const ofRound = () => app.list('waterings').filter(({ at }) => at === NOW);
+    const undo = await app.dispatch(round);
+    expect(ofRound()).toHaveLength(4);
+    await app.dispatch(undo);
+
+    await app.dispatch(deleteCrop('tomatoes'));
+    await expect(app.dispatch(round)).rejects.toThrow('That plant has been deleted.');
+    expect(ofRound()).toEqual([]);
+  });
+
+  test('a correction keeps the id, the time and the threshold of its day', async () => {
+    await app.dispatch(setThreshold(plant('mint'), 1700));
+    const [replaces] = entriesOf('mint');
+    await app.dispatch(water(app, 'mint', 5, { replaces }));
+    expect(entriesOf('mint')).toMatchObject([
+      { id: 'mint-0', at: replaces.at, waterMl: 5, thresholdG: 800 },
+    ]);
+  });
+
+  test('a correction can move an entry to another plant', async () => {
+    await app.dispatch(water(app, 'sage', 5, { replaces: entriesOf('mint')[0] }));
+    expect([entriesOf('mint'), entriesOf('sage')]).toMatchObject([[], [{ id: 'mint-0' }]]);
+  });
+
+  test('a threshold set from an older form does not move its plant back', async () => {
+    const saves = [water(app, 'mint', 5, { thresholdG: 500 }), setThreshold(plant('sage'), 600)];
+    await app.dispatch(saveCrop(cropInput('tomatoes', ['roma', 'mint', 'sage'])));
+    for (const save of saves) await app.dispatch(save);
+    expect([plant('mint'), plant('sage')]).toMatchObject([
+      { cropId: 'tomatoes', dryThresholdG: 500 },
+      { cropId: 'tomatoes', dryThresholdG: 600 },
+    ]);
+  });
+});
+
+describe('feedings', () => {
+  const fedNow = (id) => selectFeedings(app.getState(), id).filter(({ at }) => at === NOW);
+
+  test('feeding three plants 5 ml and correcting one to 2 leaves 2, 5 and 5', async () => {
+    await app.dispatch(saveFeeding(feeding(app, HERBS, 'grow', 5)));
+    await app.dispatch(
+      correctFeeding(fedNow('basil')[0], { product: 'Grow', amount: 2, unit: 'ml' }, null),
+    );
+    expect(HERBS.flatMap(fedNow).map(({ amount }) => amount)).toEqual([2, 5, 5]);
+    expect([productNames(), app.list('waterings').length]).toEqual([['Bloom', 'Grow'], 15]);
+  });
+
+  test('its water is logged for the chosen plants only', async () => {
+    const watering = { plants: [plant('sage')], waterMl: 500 };
+    await app.dispatch(saveFeeding({ ...feeding(app, HERBS, 'Grow', 5), watering }));
+    expect(app.list('waterings').filter(({ at }) => at === NOW)).toMatchObject([
+      { plantId: 'sage', waterMl: 500, weightBeforeG: null },
+    ]);
+  });
+
+  test('a deleted plant cannot be fed', async () => {
+    const feed = { product: 'Grow', amount: 2, unit: 'ml' };
+    const saves = [
+      saveFeeding(feeding(app, HERBS, 'Grow', 5)),
+      correctFeeding(app.get('feedings', 'basil-feeding'), feed, null),
+    ];
+    await app.dispatch(deleteCrop('herbs'));
+    for (const save of saves) await expect(app.dispatch(save)).rejects.toThrow('has been deleted');
+    expect(app.list('feedings')).toHaveLength(1);
+  });
+});
+
+describe('undo', () => {
+  test.each(Object.keys(CHANGES).filter((name) => name.startsWith('Undo')))(
+    '%s brings the garden back, and a second tap does nothing',
+    async (name) => {
+      const before = app.records();
+      const undo = await CHANGES[name](app);
+      expect(app.records()).not.toEqual(before);
+      await Promise.all([app.dispatch(undo), app.dispatch(undo)]);
+      expect(app.records()).toEqual(before);
+    },
+  );
+
+  test('keeps what was logged in between', async () => {
+    const undo = await app.dispatch(water(app, 'sage', 1));
+    await app.dispatch(water(app, 'sage', 2));
+    await app.dispatch(undo);
+    expect(entriesOf('sage')).toMatchObject([{ waterMl: 2 }]);
+  });
+
+  test('brings back nothing of a crop that was deleted in between', async () => {
+    const undos = [
+      await app.dispatch(deleteEntry(entriesOf('mint')[0])),
+      await app.dispatch(water(app, 'sage', 5, { thresholdG: 500 })),
+    ];
+    await app.dispatch(deleteCrop('herbs'));
+    for (const undo of undos)
+      await expect(app.dispatch(undo)).rejects.toThrow(/deleted|changed since/);
+    expect(JSON.stringify(app.records())).not.toMatch(/mint|sage/);
+  });
+
+  test.each([
+    ['a plan', () => savePlan(app.get('plans', 'summer'), [doseRow('Kelp', 1)], [])],
+    ['another feeding', () => saveFeeding(feeding(app, ['mint'], 'Kelp', 1))],
+  ])('keeps a new product that %s has used since', async (_, use) => {
+    const undo = await app.dispatch(saveFeeding(feeding(app, ['sage'], 'Kelp', 5)));
+    await app.dispatch(use());
+    await app.dispatch(undo);
+    expect(selectFeedings(app.getState(), 'sage')).toEqual([]);
+    expect(productNames()).toContain('Kelp');
+  });
+});
