@@ -3,11 +3,9 @@ const {
   AndroidConfig,
   withAndroidManifest,
   withAppDelegate,
-  withDangerousMod,
   withInfoPlist,
 } = require('expo/config-plugins');
-const { mkdirSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const withAndroidSource = require('./withAndroidSource');
 
 // The flag is set at each launch, on the folder, since iOS has no setting for it.
 const EXCLUDE_PHOTOS = `
@@ -48,15 +46,7 @@ const EXTRACTION_RULES = `<data-extraction-rules>
 `;
 
 const withAndroidRulesFile = (config) =>
-  withDangerousMod(config, [
-    'android',
-    (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'no_extraction.xml'), EXTRACTION_RULES);
-      return mod;
-    },
-  ]);
+  withAndroidSource(config, 'main/res/xml/no_extraction.xml', EXTRACTION_RULES);
 
 const withAndroidRules = (config) =>
   withAndroidManifest(config, (mod) => {
