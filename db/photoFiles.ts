@@ -18,3 +18,10 @@ export const photoFiles: PhotoFiles = {
     return file.exists ? file.uri : null;
   },
 };
+
+/** Phones only. Never fails: the system empties the cache by itself in the end. */
+export function eraseCachedImage(address: string) {
+  try {
+    new File(address).delete();
+  } catch {}
+}

@@ -2,6 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { eraseCachedImage } from '@/db/photoFiles';
 import { selectSettings } from '@/redux/selectors/records';
 import type { AppThunk } from '@/redux/store';
 import { addPhoto } from '@/redux/thunks/photos';
@@ -14,29 +15,57 @@ import { useAppDispatch } from './useStore';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', exif: true };
 
+// How Android and iOS report that the picker could not write its copy.
+const DISK_FULL = /^ERR_FAILED_TO_(CREATE|WRITE)_/;
+
+function pickerFailure(cause: { code?: string }) {
+  if (DISK_FULL.test(cause.code ?? '')) return notEnoughSpace(cause);
+  // Android 9 and older also ask for storage as the camera opens.
+  if (cause.code !== 'ERR_USER_REJECTED_PERMISSIONS') return cause;
+  return new Refusal('The camera needs storage access. Allow it, or choose from your library.');
+}
+
 /** Encoding the pixels anew drops all metadata, the location included. */
 async function shrink(source: string) {
-  const original = await ImageManipulator.manipulate(source)
-    .renderAsync()
-    .catch((cause) =>
-      Promise.reject(new Refusal('That file could not be read as a photo.', { cause })),
-    );
-  const size = shrunkSize(original);
-  const image = size
-    ? await ImageManipulator.manipulate(source).resize(size).renderAsync()
-    : original;
-  const saved = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })
-    .catch((cause) => Promise.reject(notEnoughSpace(cause)));
-  return saved.uri;
+  const context = ImageManipulator.manipulate(source);
+  // A decoded photo takes some 50 MB of native memory, too much to leave to the collector.
+  const held: { release(): void }[] = [context];
+  async function render() {
+    const image = await context
+      .renderAsync()
+      .catch((cause) =>
+        Promise.reject(new Refusal('That file could not be read as a photo.', { cause })),
+      );
+    held.push(image);
+    return image;
+  }
+  try {
+    let image = await render();
+    const size = shrunkSize(image);
+    if (size) {
+      context.resize(size);
+      image = await render();
+    }
+    const saved = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })
+      .catch((cause) => Promise.reject(notEnoughSpace(cause)));
+    return saved.uri;
+  } finally {
+    held.forEach((object) => object.release());
+  }
 }
+
+const discard = (address: string) =>
+  Platform.OS === 'web' ? URL.revokeObjectURL(address) : eraseCachedImage(address);
 
 const keep =
   (plantId: string, { assets }: ImagePicker.ImagePickerResult): AppThunk =>
   async (dispatch) => {
     for (const asset of assets ?? []) {
       const takenAt = timeTaken(await readExifDate(asset), Date.now());
-      await dispatch(addPhoto(plantId, await shrink(asset.uri), takenAt));
+      // The picker's copy is at full size, and still says where it was taken.
+      const shrunk = await shrink(asset.uri).finally(() => discard(asset.uri));
+      await dispatch(addPhoto(plantId, shrunk, takenAt)).finally(() => discard(shrunk));
       showDone('Photo added');
     }
   };
@@ -48,7 +77,10 @@ export const importPhoto =
     if (Platform.OS === 'android') await dispatch(changeSettings({ cameraPlantId: plantId }));
     const launch =
       source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    await dispatch(keep(plantId, await launch(PICKER_OPTIONS)));
+    const result = await launch(PICKER_OPTIONS).catch((cause) =>
+      Promise.reject(pickerFailure(cause)),
+    );
+    await dispatch(keep(plantId, result));
   };
 
 export const mayUseCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
