@@ -1,0 +1,37 @@
+// Puts stand-ins in place of what only a phone has. Files use expo-file-system's own mock.
+import { Paths } from 'expo-file-system';
+import { NOW } from '../browser/support/garden';
+import { resetDevice } from './support/device';
+
+jest.mock('@/assets/guide/species.json', () => require('../fixtures/three-species.json'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./support/device').storage);
+jest.mock('expo-haptics', () => require('./support/device').haptics);
+jest.mock('expo-network', () => require('./support/device').network);
+jest.mock('expo-web-browser', () => require('./support/device').browser);
+jest.mock('expo-image-picker', () => require('./support/images').picker);
+jest.mock('expo-image-manipulator', () => require('./support/images').manipulator);
+jest.mock('@gorhom/bottom-sheet', () => require('./support/widgets').bottomSheet);
+jest.mock('@react-native-community/datetimepicker', () => require('./support/widgets').datePicker);
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => require('./support/widgets').Swipeable,
+);
+
+// With an empty cache, the first test also has to compile the whole app.
+jest.setTimeout(240_000);
+
+let complaints;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  resetDevice();
+  for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
+  complaints = [];
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(parts.join(' ')));
+  }
+});
+
+afterEach(() => {
+  if (complaints.length > 0) throw new Error(`The app complained:\n${complaints.join('\n')}`);
+});

@@ -1,0 +1,32 @@
+// Stand-ins for the views that are drawn or animated natively.
+import { useImperativeHandle, useState } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+import { device } from './device';
+
+function BottomSheetModal({ ref, onDismiss, children }) {
+  const [isOpen, setIsOpen] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present: () => setIsOpen(true),
+    dismiss() {
+      setIsOpen(false);
+      onDismiss();
+    },
+  }));
+  return isOpen ? children : null;
+}
+
+export const bottomSheet = {
+  BottomSheetModal,
+  BottomSheetModalProvider: ({ children }) => children,
+  BottomSheetBackdrop: View,
+  BottomSheetFlatList: FlatList,
+  BottomSheetScrollView: ScrollView,
+};
+
+export const Swipeable = ({ children }) => children;
+
+export const datePicker = {
+  __esModule: true,
+  default: View,
+  DateTimePickerAndroid: { open: (props) => void (device.androidDatePicker = props) },
+};
