@@ -18,5 +18,10 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
   },
-  webServer: { command: 'npm run -s serve:web', cwd: __dirname, url: baseURL, reuseExistingServer: !process.env.CI },
+  webServer: {
+    command: 'npm run -s serve:web',
+    cwd: __dirname,
+    url: baseURL,
+    reuseExistingServer: !process.env.CI,
+  },
 });

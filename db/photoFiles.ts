@@ -19,7 +19,7 @@ export const photoFiles: PhotoFiles = {
   },
 };
 
-/** Phones only. Never fails: the system empties the cache by itself in the end. */
+/** Never fails: the system empties the cache by itself in the end. */
 export function eraseCachedImage(address: string) {
   try {
     new File(address).delete();

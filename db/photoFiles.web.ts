@@ -19,3 +19,5 @@ export const photoFiles: PhotoFiles = {
     return addresses.get(uri) ?? null;
   },
 };
+
+export const eraseCachedImage = (address: string) => URL.revokeObjectURL(address);

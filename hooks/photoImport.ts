@@ -55,17 +55,14 @@ async function shrink(source: string) {
   }
 }
 
-const discard = (address: string) =>
-  Platform.OS === 'web' ? URL.revokeObjectURL(address) : eraseCachedImage(address);
-
 const keep =
   (plantId: string, { assets }: ImagePicker.ImagePickerResult): AppThunk =>
   async (dispatch) => {
     for (const asset of assets ?? []) {
       const takenAt = timeTaken(await readExifDate(asset), Date.now());
       // The picker's copy is at full size, and still says where it was taken.
-      const shrunk = await shrink(asset.uri).finally(() => discard(asset.uri));
-      await dispatch(addPhoto(plantId, shrunk, takenAt)).finally(() => discard(shrunk));
+      const shrunk = await shrink(asset.uri).finally(() => eraseCachedImage(asset.uri));
+      await dispatch(addPhoto(plantId, shrunk, takenAt)).finally(() => eraseCachedImage(shrunk));
       showDone('Photo added');
     }
   };

@@ -8,7 +8,7 @@ import type { ReadRow } from './planForm';
 
 const MOST_SINGLE_WEEKS = 4;
 
-export interface Bar {
+interface Bar {
   row: ReadRow;
   column: number;
   span: number;

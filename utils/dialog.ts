@@ -1,12 +1,12 @@
 // Our own dialogs, because `Alert.alert` does nothing in a browser.
 import { Keyboard } from 'react-native';
 
-export interface Choice {
+interface Choice {
   label: string;
   isDestructive?: boolean;
 }
 
-export interface Question {
+interface Question {
   title: string;
   message?: string;
   choices: Choice[];
@@ -48,7 +48,7 @@ function ask<Option extends Choice>(question: Question & { choices: Option[] }) 
 export const confirm = async (label: string, question: Omit<Question, 'choices'>) =>
   Boolean(await ask({ ...question, choices: [{ label, isDestructive: true }] }));
 
-export type Action = Choice & { run(): unknown };
+type Action = Choice & { run(): unknown };
 
 /** What a long press on a row offers. */
 export async function offerActions(title: string, choices: Action[]) {

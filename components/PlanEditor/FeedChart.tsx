@@ -5,6 +5,8 @@ import {
   useWindowDimensions,
   View,
   type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
 } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Stack } from '@/components/ui/layout';
@@ -55,6 +57,8 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
   const scale = Math.max(useWindowDimensions().fontScale, 1);
   const scroller = useRef<ScrollView>(null);
   const [room, setRoom] = useState(0);
+  // Bars are drawn as far as the chart has been scrolled, and a little further.
+  const [reach, setReach] = useState(size.appWidth);
   if (rows.length === 0)
     return (
       <Label kind="small">
@@ -67,6 +71,10 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
   const [headHeight, nameHeight] = [HEAD_HEIGHT * scale, NAME_HEIGHT * scale];
   const laneHeight = LANE_HEIGHT * scale;
   const begun = crops.filter((crop) => crop.week >= 1);
+
+  function drawAhead({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (contentOffset.x + room > reach - columnWidth) setReach(contentOffset.x + 3 * room);
+  }
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setRoom(layout.width);
@@ -85,6 +93,8 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           onLayout={measure}
+          onScroll={drawAhead}
+          scrollEventThrottle={50}
         >
           <View style={{ width: columnWidth * columns.length, paddingTop: headHeight }}>
             <View style={[StyleSheet.absoluteFill, styles.across]}>
@@ -110,15 +120,17 @@ export const FeedChart = memo(function FeedChart({ rows, crops, onPressRow }: Fe
                   key={`${lane} ${name}`}
                   style={{ height: laneHeight, marginTop: lane === 0 ? nameHeight : 0 }}
                 >
-                  {bars.map(({ row, column, span }) => (
-                    <Bar
-                      key={row.id}
-                      row={row}
-                      left={column * columnWidth + 1}
-                      width={span * columnWidth - 2}
-                      onPress={onPressRow}
-                    />
-                  ))}
+                  {bars
+                    .filter(({ column }) => column * columnWidth < reach)
+                    .map(({ row, column, span }) => (
+                      <Bar
+                        key={row.id}
+                        row={row}
+                        left={column * columnWidth + 1}
+                        width={span * columnWidth - 2}
+                        onPress={onPressRow}
+                      />
+                    ))}
                 </View>
               )),
             )}

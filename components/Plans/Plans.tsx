@@ -43,7 +43,7 @@ export function Plans() {
     >
       <ListPage
         data={plans}
-        initialNumToRender={5}
+        initialNumToRender={4}
         renderItem={({ item }) => <PlanCard plan={item} />}
         ListEmptyComponent={
           <MessageCard

@@ -47,7 +47,12 @@ const config = { success: toastCard, error: toastCard };
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Toast config={config} position="bottom" bottomOffset={bottom + CLEARANCE} keyboardOffset={0} />
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + CLEARANCE}
+      keyboardOffset={CLEARANCE}
+    />
   );
 }
 

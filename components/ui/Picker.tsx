@@ -10,7 +10,7 @@ import { Sheet, sheetScrolling, type SheetProps } from './Sheet';
 import { Tap } from './Tap';
 import { colors, space } from './theme';
 
-export interface Option {
+interface Option {
   key: string;
   title: string;
   detail?: string;

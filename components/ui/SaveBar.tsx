@@ -1,7 +1,7 @@
 import { Button } from './Button';
 import { Label } from './Label';
 
-export const FIX_MARKED = 'Fix the marked field to save.';
+const FIX_MARKED = 'Fix the marked field to save.';
 
 interface SaveBarProps {
   /** Absent while the form cannot be saved. */

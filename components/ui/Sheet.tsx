@@ -40,13 +40,19 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 /** Open for as long as it is rendered. Its children keep their own state, as they are in a portal. */
 export function Sheet({ title, onClose, children }: SheetProps & { children: ReactNode }) {
   const modal = useRef<BottomSheetModal>(null);
+  // The library reports a dismissal after unmounting too, which would close the next sheet.
+  const isShown = useRef(false);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     Keyboard.dismiss();
     hideToast();
     modal.current?.present();
-    return () => Keyboard.dismiss();
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+      Keyboard.dismiss();
+    };
   }, []);
 
   useEffect(() => {
@@ -71,7 +77,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
-      onDismiss={onClose}
+      onDismiss={() => isShown.current && onClose()}
     >
       <View role="dialog" aria-modal aria-label={title} style={layout.fill}>
         <Row style={styles.top}>

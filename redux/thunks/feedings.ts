@@ -6,7 +6,7 @@ import { productsNamed, storedPlant } from './changes';
 import { commitWithUndo } from './undo';
 import { entryChanges } from './waterings';
 
-export interface FeedingInput {
+interface FeedingInput {
   plants: readonly Plant[];
   /** Amounts are per plant. */
   feeds: readonly Feed[];

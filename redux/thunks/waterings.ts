@@ -6,7 +6,7 @@ import type { AppThunk } from '../store';
 import { storedPlant } from './changes';
 import { commitWithUndo } from './undo';
 
-export interface EntryInput {
+interface EntryInput {
   plant: Plant;
   amounts: Amounts;
   note?: string;

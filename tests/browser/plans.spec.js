@@ -99,6 +99,7 @@ test('a whole plan is scaled and shifted, each with undo', async ({ app }) => {
 test('a bar of a 52-week chart leads to its row', async ({ app }) => {
   const rows = Array.from({ length: 52 }, (_, index) => ['Grow', index + 1, index + 1, index + 1]);
   await app.open({ plans: [{ name: 'Year', rows }] }, '/plans/edit?id=Year');
+  await app.figure('Feed chart').getByText('Week 48').scrollIntoViewIfNeeded();
   await app.tap('Grow, Week 48: 48 ml/L');
   await expect(app.field('Dose, row 48')).toBeInViewport();
   await app.tap('Adapt');

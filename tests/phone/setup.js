@@ -12,10 +12,6 @@ jest.mock('expo-image-picker', () => require('./support/images').picker);
 jest.mock('expo-image-manipulator', () => require('./support/images').manipulator);
 jest.mock('@gorhom/bottom-sheet', () => require('./support/widgets').bottomSheet);
 jest.mock('@react-native-community/datetimepicker', () => require('./support/widgets').datePicker);
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () => require('./support/widgets').Swipeable,
-);
 
 // With an empty cache, the first test also has to compile the whole app.
 jest.setTimeout(240_000);

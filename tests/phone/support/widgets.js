@@ -23,8 +23,6 @@ export const bottomSheet = {
   BottomSheetScrollView: ScrollView,
 };
 
-export const Swipeable = ({ children }) => children;
-
 export const datePicker = {
   __esModule: true,
   default: View,

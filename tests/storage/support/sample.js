@@ -103,7 +103,7 @@ export const feeding = (app, plantIds, product, amount, waterMl) => {
   return { plants, feeds: [{ product, amount, unit: 'ml' }], at: null, watering };
 };
 
-export const plantInput = (id) => ({ id, name: id, speciesKey: null, dryThresholdG: 800 });
+const plantInput = (id) => ({ id, name: id, speciesKey: null, dryThresholdG: 800 });
 
 /** What the Crop Editor hands over. */
 export const cropInput = (id, plantIds, more = {}) => ({
