@@ -118,7 +118,6 @@ export function PlanEditor({ plan }: { plan?: FertPlan }) {
       <ListPage
         {...listProps}
         data={draft.rows}
-        initialNumToRender={4}
         renderItem={({ item, index }) => (
           <PlanRowCard
             row={item}

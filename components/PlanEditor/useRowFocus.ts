@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FlatList, View } from 'react-native';
 import type { RowDraft } from '@/rules/planForm';
 
+const FIRST_ROWS = 4;
 const STEP_MS = 50;
 const MOST_STEPS = 200;
 const ROOM_ABOVE = 80;
@@ -11,18 +12,11 @@ interface HasInnerView {
   getInnerViewRef(): View;
 }
 
-/**
- * Marks one row and scrolls to it. The list only guesses where undrawn rows are, so this goes
- * near, waits for the row to be drawn, and follows it until it stays put.
- */
+/** Marks one row, waits for the list to draw it, and scrolls after it until it stays put. */
 export function useRowFocus(rows: readonly RowDraft[]) {
   const list = useRef<FlatList<RowDraft>>(null);
   const focusedRow = useRef<View>(null);
   const [focus, setFocus] = useState<{ id: string }>();
-  const scrollNear = useEffectEvent(() => {
-    const index = rows.findIndex((row) => row.id === focus?.id);
-    if (index >= 0) list.current?.scrollToIndex({ index, animated: false });
-  });
 
   useEffect(() => {
     if (!focus) return;
@@ -30,11 +24,10 @@ export function useRowFocus(rows: readonly RowDraft[]) {
     let lastTop: number | undefined;
     const timer = setInterval(() => {
       if (++steps > MOST_STEPS || !list.current) return clearInterval(timer);
-      if (!focusedRow.current) return scrollNear();
       const content = (
         list.current.getNativeScrollRef() as unknown as HasInnerView
       ).getInnerViewRef();
-      focusedRow.current.measureLayout(content, (_, top) => {
+      focusedRow.current?.measureLayout(content, (_, top) => {
         if (top === lastTop) clearInterval(timer);
         lastTop = top;
         list.current?.scrollToOffset({ offset: top - ROOM_ABOVE, animated: false });
@@ -48,8 +41,8 @@ export function useRowFocus(rows: readonly RowDraft[]) {
     focusRow: useCallback((id: string) => setFocus({ id }), []),
     listProps: {
       ref: list,
-      // The list draws further rows only as its end comes into view.
-      onScrollToIndexFailed: () => list.current?.scrollToEnd({ animated: false }),
+      // The list only guesses where undrawn rows lie, so all up to the marked one are drawn.
+      initialNumToRender: Math.max(FIRST_ROWS, rows.findIndex(({ id }) => id === focus?.id) + 1),
     },
   };
 }
