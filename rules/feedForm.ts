@@ -5,6 +5,7 @@ import { amountFor, type Dose } from './dosing';
 import { readNutrientAmount, type Moment } from './fields';
 import type { Marks } from './numberText';
 import { BLANK, numberDraft, type NumberDraft } from './units';
+import { within } from './weightSeries';
 
 export interface FeedLine {
   id: string;
@@ -57,4 +58,4 @@ export const wasJustWatered = (
   at: number,
 ) =>
   // The log's clock ticks by the minute, so a fresh entry can be a little ahead of it.
-  entries.some((entry) => entry.waterMl !== null && Math.abs(at - entry.at) <= HOUR_MS);
+  within(entries, { from: at - HOUR_MS, to: at + HOUR_MS }).some((entry) => entry.waterMl !== null);

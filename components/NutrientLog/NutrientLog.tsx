@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ProductSheet } from '@/components/Products/ProductSheet';
+import { WaterChips } from '@/components/shared/WaterChips';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
@@ -9,7 +10,6 @@ import { QuantityField } from '@/components/ui/QuantityField';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { WaterChips } from '@/components/WateringLog/WaterChips';
 import { useCropPlan } from '@/hooks/useCropPlan';
 import { useDraft } from '@/hooks/useDraft';
 import { useFormExit } from '@/hooks/useFormExit';

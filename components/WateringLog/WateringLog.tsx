@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { PlantField } from '@/components/shared/PlantField';
 import { ThresholdField } from '@/components/shared/ThresholdField';
+import { WaterChips } from '@/components/shared/WaterChips';
 import { WeightDoubt } from '@/components/shared/WeightDoubt';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Field, type Focusable } from '@/components/ui/Field';
@@ -26,7 +27,6 @@ import { statusOfWeight } from '@/rules/status';
 import { weightText } from '@/rules/units';
 import type { Plant, WateringEvent } from '@/types/records';
 import { EntryPreview } from './EntryPreview';
-import { WaterChips } from './WaterChips';
 
 export function WateringLog({ firstPlant, entry }: { firstPlant: Plant; entry?: WateringEvent }) {
   const notation = useNotation();
