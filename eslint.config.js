@@ -13,7 +13,7 @@ const layers = [
   ['types'],
 ];
 
-const zones = layers.flatMap((layer, depth) =>
+const layerZones = layers.flatMap((layer, depth) =>
   layer.map((folder) => ({
     target: folder,
     from: [...layers.slice(0, depth + 1).flat(), 'bench', 'tests'].filter(
@@ -23,12 +23,33 @@ const zones = layers.flatMap((layer, depth) =>
   })),
 );
 
+const basicPartZones = [
+  { from: 'components', except: ['./ui'] },
+  { from: 'rules', except: ['./input'] },
+  { from: ['hooks', 'redux', 'db', 'types'] },
+].map((zone) => ({
+  ...zone,
+  target: 'components/ui',
+  message: 'A part that knows the store or plants belongs in components/shared.',
+}));
+
+const zones = [...layerZones, ...basicPartZones];
+
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-phone', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
   },
   {
     files: ['rules/**'],
@@ -45,6 +66,12 @@ module.exports = defineConfig([
           message: 'Rules take the time as an argument.',
         },
       ],
+    },
+  },
+  {
+    files: ['hooks/**'],
+    rules: {
+      'no-restricted-exports': ['error', { restrictedNamedExportsPattern: '^(?!use[A-Z])[a-z]' }],
     },
   },
   {

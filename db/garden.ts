@@ -16,7 +16,7 @@ export interface Change {
 }
 
 /** The changes that fall on one owner's list: each touched id, with its new record or null. */
-export interface Edit {
+export interface ListEdit {
   collection: Collection;
   owner: string;
   records: Map<string, AnyRecord | null>;
@@ -89,8 +89,8 @@ const changeOf =
 export const put = changeOf('put');
 export const remove = changeOf('remove');
 
-export function toEdits(changes: readonly Change[]): Edit[] {
-  const edits = new Map<string, Edit>();
+export function toEdits(changes: readonly Change[]): ListEdit[] {
+  const edits = new Map<string, ListEdit>();
   for (const { action, collection, record } of changes) {
     const owner = ownerOf(collection, record);
     const key = `${collection}:${owner}`;
@@ -101,7 +101,7 @@ export function toEdits(changes: readonly Change[]): Edit[] {
   return [...edits.values()];
 }
 
-export function applyEdits(garden: Garden, edits: readonly Edit[]): Garden {
+export function applyEdits(garden: Garden, edits: readonly ListEdit[]): Garden {
   const copies: Partial<Record<Collection, Record<string, readonly AnyRecord[]>>> = {};
   for (const { collection, owner, records } of edits) {
     const compare = orderOf(collection);

@@ -10,7 +10,7 @@ import {
   toEdits,
   withId,
   type Change,
-  type Edit,
+  type ListEdit,
   type Garden,
 } from './garden';
 
@@ -19,13 +19,13 @@ export interface Opened {
   /** Some stored text could not be read. The rest has loaded. */
   damaged: boolean;
   /** Stores all of the edits or none. */
-  write(edits: readonly Edit[]): Promise<void>;
+  write(edits: readonly ListEdit[]): Promise<void>;
 }
 
 export type Repository = ReturnType<typeof createRepository>;
 
 /** A record that the next start would set aside, as one with NaN in it, must not pass for saved. */
-function checkReadsBack({ collection, records }: Edit) {
+function checkReadsBack({ collection, records }: ListEdit) {
   const readBack: unknown[] = JSON.parse(JSON.stringify([...records.values()].filter(Boolean)));
   if (keepWellFormed(shapes[collection], readBack).length < readBack.length) {
     throw new Error(`A record does not fit the shape of ${collection}.`);

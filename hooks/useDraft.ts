@@ -4,14 +4,14 @@ import { useCallback, useState } from 'react';
 const asTyped = (draft: unknown) =>
   JSON.stringify(draft, (key, value) => (key === 'stored' ? undefined : value));
 
-export type Edit<Draft> = (patch: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
+export type EditDraft<Draft> = (patch: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
 
 /** A form's input, and whether it differs from what the form opened with. */
 export function useDraft<Draft extends object>(create: () => Draft) {
   const [initial] = useState(create);
   const [initialText] = useState(() => asTyped(initial));
   const [draft, setDraft] = useState(initial);
-  const edit: Edit<Draft> = useCallback(
+  const edit: EditDraft<Draft> = useCallback(
     (patch) =>
       setDraft((current) => ({
         ...current,

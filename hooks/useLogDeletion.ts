@@ -1,6 +1,6 @@
 import { deleteFeeding } from '@/redux/thunks/feedings';
 import { deleteEntry } from '@/redux/thunks/waterings';
-import { isFeeding, type Logged } from '@/rules/timeline';
+import { isFeeding, type Logged } from '@/rules/crops/timeline';
 import { confirm } from '@/utils/dialog';
 import { useUndoable } from './useUndoable';
 

@@ -1,10 +1,7 @@
-import { format } from 'date-fns/format';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { selectSettings } from '@/redux/selectors/records';
-import type { Notation } from '@/rules/units';
+import type { Notation } from '@/rules/input/units';
 import type { Units } from '@/types/records';
-import { dayOf } from '@/utils/days';
-import { dayText } from '@/utils/wording';
 import { useAppSelector } from './useStore';
 
 // Read from the device and not from `Intl`, of which Hermes has only a part.
@@ -13,7 +10,6 @@ const marks = {
   decimal: decimalSeparator === ',' ? ',' : '.',
   group: /^[.,]$/.test(digitGroupingSeparator ?? '') ? digitGroupingSeparator! : '\u202f',
 };
-const timePattern = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm';
 
 const notations: Record<Units, Notation> = {
   metric: { ...marks, units: 'metric' },
@@ -21,8 +17,3 @@ const notations: Record<Units, Notation> = {
 };
 
 export const useNotation = () => useAppSelector((state) => notations[selectSettings(state).units]);
-
-export const timeText = (instant: number) => format(instant, timePattern);
-
-export const instantText = (instant: number, today: string) =>
-  `${dayText(dayOf(instant), today)}, ${timeText(instant)}`;

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { Status } from '@/rules/status';
+import type { Status } from '@/rules/watering/status';
 import { hapticWaterNow } from '@/utils/haptics';
 
 // "8" and "85" are under most thresholds on the way to "850".

@@ -1,6 +1,6 @@
-const { withDangerousMod } = require('expo/config-plugins');
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
 
 /** Writes a file under android/app/src. */
 module.exports = (config, path, text) =>

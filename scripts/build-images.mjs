@@ -1,6 +1,6 @@
 // Renders assets/drawings into the bitmaps that the phone needs.
-import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+import { chromium } from '@playwright/test';
 import { launchOptions } from './chromium.js';
 
 const IMAGES = [

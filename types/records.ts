@@ -91,13 +91,3 @@ export type DoseUnit = PlanRow['unit'];
 
 /** What a plan row says, without its place in a stored plan. */
 export type DoseRow = Omit<PlanRow, 'id' | 'planId' | 'order'>;
-
-export interface GuideSpecies {
-  key: string;
-  commonName: string;
-  scientificName: string;
-  wikipediaTitle: string;
-  soilText: string;
-  deficiencies: { nutrient: string; symptom: string; remedy: string }[];
-  standardPlan: DoseRow[];
-}

@@ -28,7 +28,7 @@ export const openWateringLog = (plant: string) =>
 export const openEntry = (entry: Owned) =>
   router.navigate({ pathname: '/log/water', params: ofPlant(entry) });
 export const openFeeding = (feeding: Owned) =>
-  router.navigate({ pathname: '/log/feeding', params: ofPlant(feeding) });
+  router.navigate({ pathname: '/log/feed', params: ofPlant(feeding) });
 export const openNutrientLog = (params: { crop: string } | { plant: string }) =>
   router.navigate({ pathname: '/log/feed', params });
 

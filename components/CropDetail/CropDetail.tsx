@@ -1,5 +1,5 @@
-import { PlantRow } from '@/components/shared/PlantRow';
-import { WaterAndFeed } from '@/components/shared/WaterAndFeed';
+import { PlantRow } from '@/components/shared/plants/PlantRow';
+import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { MessageCard } from '@/components/ui/Notice';
@@ -11,7 +11,7 @@ import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectLocation, selectPlantsOfCrop, selectToday } from '@/redux/selectors/records';
 import { selectSeason } from '@/redux/selectors/seasons';
 import { selectPot } from '@/redux/selectors/status';
-import { progressText } from '@/rules/phases';
+import { progressText } from '@/rules/crops/phases';
 import type { Crop } from '@/types/records';
 import { openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
 import { CropPlan } from './CropPlan';

@@ -1,6 +1,6 @@
-import { DoseList } from '@/components/shared/DoseList';
-import { MixButton } from '@/components/shared/MixButton';
-import { PlanChooser } from '@/components/shared/PlanChooser';
+import { DoseList } from '@/components/shared/feeding/DoseList';
+import { MixButton } from '@/components/shared/feeding/MixButton';
+import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, layout, Wrap } from '@/components/ui/layout';
@@ -9,9 +9,9 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch } from '@/hooks/useStore';
 import { changeCrop } from '@/redux/thunks/crops';
 import { copyStandardPlan } from '@/redux/thunks/plans';
-import type { PlanChoice } from '@/rules/cropForm';
-import { dosesOn } from '@/rules/dosing';
-import { positionOn, progressText } from '@/rules/phases';
+import { positionOn, progressText } from '@/rules/crops/phases';
+import { dosesOn } from '@/rules/plans/dosing';
+import type { PlanChoice } from '@/rules/plans/planChoice';
 import type { Crop, Plant } from '@/types/records';
 import { openPlanEditor } from '@/utils/routes';
 

@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, Fill, Row } from '@/components/ui/layout';
 import { colors, radius, space } from '@/components/ui/theme';
-import { phaseOn, type Season } from '@/rules/phases';
+import { phaseOn, type Season } from '@/rules/crops/phases';
 import { count, daySpanText } from '@/utils/wording';
 
 export function PhaseTimeline({ season, today }: { season: Season; today: string }) {

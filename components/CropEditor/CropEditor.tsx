@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { PlanChooser } from '@/components/shared/PlanChooser';
+import { DateField } from '@/components/shared/fields/DateField';
+import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { Heading } from '@/components/ui/Label';
 import { Card, Wrap } from '@/components/ui/layout';
@@ -24,9 +24,9 @@ import {
 } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
 import { saveCrop } from '@/redux/thunks/crops';
-import { checkCrop, cropDraft, newCropDraft, type CropInput } from '@/rules/cropForm';
-import { sameName } from '@/rules/fields';
-import type { Notation } from '@/rules/units';
+import { checkCrop, cropDraft, newCropDraft, type CropInput } from '@/rules/crops/cropForm';
+import { sameName } from '@/rules/input/fields';
+import type { Notation } from '@/rules/input/units';
 import type { Crop } from '@/types/records';
 import { hapticSaved } from '@/utils/haptics';
 import { newId } from '@/utils/newId';

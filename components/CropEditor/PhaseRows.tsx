@@ -3,17 +3,22 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Field, NumberField } from '@/components/ui/Field';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, Fields, layout, Row, Stack } from '@/components/ui/layout';
-import type { Edit } from '@/hooks/useDraft';
+import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import { checkPhase, draftPhaseDates, type CropDraft, type PhaseDraft } from '@/rules/cropForm';
-import { LIMITS } from '@/rules/limits';
+import {
+  checkPhase,
+  draftPhaseDates,
+  type CropDraft,
+  type PhaseDraft,
+} from '@/rules/crops/cropForm';
+import { LIMITS } from '@/rules/input/limits';
 import { patchById, withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
 import { daySpanText } from '@/utils/wording';
 
-export function PhaseRows({ draft, edit }: { draft: CropDraft; edit: Edit<CropDraft> }) {
+export function PhaseRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<CropDraft> }) {
   const notation = useNotation();
   const today = useSelect(selectToday);
   const { phases } = draft;

@@ -1,20 +1,21 @@
 import { memo, useState } from 'react';
-import { SpeciesList } from '@/components/shared/SpeciesList';
+import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { SpeciesList } from '@/components/shared/guide/SpeciesList';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { RemoveButton } from '@/components/ui/RemoveButton';
 import { Fields, layout, Stack } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Notice';
-import { QuantityField } from '@/components/ui/QuantityField';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { findSpecies } from '@/hooks/guide';
-import type { Edit } from '@/hooks/useDraft';
+import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
+import { findSpecies } from '@/redux/selectors/guide';
 import { selectCrop } from '@/redux/selectors/records';
-import { checkPlant, isUnusedRow, type CropDraft, type PlantDraft } from '@/rules/cropForm';
-import type { GuideSpecies } from '@/types/records';
+import { type CropDraft } from '@/rules/crops/cropForm';
+import { checkPlant, isUnusedRow, type PlantDraft } from '@/rules/crops/plantForm';
+import type { GuideSpecies } from '@/types/guide';
 import { confirm } from '@/utils/dialog';
 import { patchById, withoutId } from '@/utils/lists';
 
@@ -22,7 +23,7 @@ interface PlantFieldsProps {
   plant: PlantDraft;
   cropId: string;
   autoFocus: boolean;
-  edit: Edit<CropDraft>;
+  edit: EditDraft<CropDraft>;
 }
 
 export const PlantFields = memo(function PlantFields({

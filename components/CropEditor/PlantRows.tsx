@@ -1,19 +1,20 @@
 import { useState } from 'react';
-import { PlantPicker } from '@/components/shared/PlantPicker';
+import { PlantPicker } from '@/components/shared/plants/PlantPicker';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, layout, Wrap } from '@/components/ui/layout';
-import type { Edit } from '@/hooks/useDraft';
+import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectPlants } from '@/redux/selectors/records';
-import { blankPlant, isUnusedRow, plantDraft, type CropDraft } from '@/rules/cropForm';
-import { THRESHOLD_HELP } from '@/rules/statusText';
+import { type CropDraft } from '@/rules/crops/cropForm';
+import { blankPlant, isUnusedRow, plantDraft } from '@/rules/crops/plantForm';
+import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { PlantFields } from './PlantFields';
 
-export function PlantRows({ draft, edit }: { draft: CropDraft; edit: Edit<CropDraft> }) {
+export function PlantRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<CropDraft> }) {
   const notation = useNotation();
   const storedPlants = useSelect(selectPlants);
   const [addedId, setAddedId] = useState<string>();

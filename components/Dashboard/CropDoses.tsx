@@ -1,10 +1,10 @@
-import { DoseList } from '@/components/shared/DoseList';
+import { DoseList } from '@/components/shared/feeding/DoseList';
 import { Label } from '@/components/ui/Label';
 import { layout } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { useCropPlan } from '@/hooks/useCropPlan';
-import { dosesOn } from '@/rules/dosing';
-import { positionOn } from '@/rules/phases';
+import { positionOn } from '@/rules/crops/phases';
+import { dosesOn } from '@/rules/plans/dosing';
 import type { Crop } from '@/types/records';
 import { openCrop } from '@/utils/routes';
 

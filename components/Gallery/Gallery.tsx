@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PlantScreenProps } from '@/components/shared/plantRoute';
+import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Label';
 import { Fill, layout, Row, Stack, Wrap } from '@/components/ui/layout';
@@ -9,13 +9,13 @@ import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius } from '@/components/ui/theme';
-import { importPhoto, mayUseCamera } from '@/hooks/photoImport';
-import { instantText } from '@/hooks/useNotation';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
+import { importPhoto, mayUseCamera } from '@/redux/photoImport';
 import { selectPhotos, selectToday } from '@/redux/selectors/records';
-import { galleryLines, PHOTOS_PER_LINE } from '@/rules/photos';
+import { galleryLines, PHOTOS_PER_LINE } from '@/rules/crops/photos';
 import { openPhoto } from '@/utils/routes';
+import { instantText } from '@/utils/timeText';
 import { count } from '@/utils/wording';
 import { PhotoImage } from './PhotoImage';
 

@@ -3,12 +3,12 @@ import { Fill } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
 import { useFormExit } from '@/hooks/useFormExit';
-import { instantText } from '@/hooks/useNotation';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { deletePhoto } from '@/redux/thunks/photos';
 import type { Photo, Plant } from '@/types/records';
 import { confirm } from '@/utils/dialog';
+import { instantText } from '@/utils/timeText';
 import { showDone } from '@/utils/toast';
 import { PhotoImage } from './PhotoImage';
 

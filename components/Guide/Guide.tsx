@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { NO_SPECIES, SEARCH_SPECIES } from '@/components/shared/SpeciesList';
+import { NO_SPECIES, SEARCH_SPECIES } from '@/components/shared/guide/SpeciesList';
 import { SearchField } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
@@ -7,8 +7,8 @@ import { Card, Fill, layout, Stack } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
-import { searchGuide } from '@/hooks/guide';
-import type { GuideSpecies } from '@/types/records';
+import { searchGuide } from '@/redux/selectors/guide';
+import type { GuideSpecies } from '@/types/guide';
 import { openSpecies } from '@/utils/routes';
 import { count } from '@/utils/wording';
 

@@ -1,14 +1,14 @@
-import { StandardPlan } from '@/components/shared/StandardPlan';
+import { StandardPlan } from '@/components/shared/plans/StandardPlan';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, Fields, Fill, layout, Stack, Wrap } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { openWikipedia } from '@/hooks/guide';
 import { usePlanCopy } from '@/hooks/usePlanCopy';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { copyStandardPlan } from '@/redux/thunks/plans';
-import type { GuideSpecies } from '@/types/records';
+import type { GuideSpecies } from '@/types/guide';
+import { openWikipedia } from '@/utils/wikipedia';
 
 const Cell = ({ caption, text }: { caption: string; text: string }) => (
   <Fill>

@@ -8,7 +8,7 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { selectCropsAtLocation, selectLocations } from '@/redux/selectors/records';
 import { deleteLocation, renameLocation } from '@/redux/thunks/crops';
-import { readUniqueName } from '@/rules/fields';
+import { readUniqueName } from '@/rules/input/fields';
 import type { Location } from '@/types/records';
 import { confirm } from '@/utils/dialog';
 import { withoutId } from '@/utils/lists';

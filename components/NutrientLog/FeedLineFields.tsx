@@ -6,8 +6,8 @@ import { Fields, layout, Stack } from '@/components/ui/layout';
 import { RemoveButton } from '@/components/ui/RemoveButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { useNotation } from '@/hooks/useNotation';
-import { checkLine, type FeedLine } from '@/rules/feedForm';
-import { doseText } from '@/rules/units';
+import { doseText } from '@/rules/plans/doseUnits';
+import { checkLine, type FeedLine } from '@/rules/plans/feedForm';
 
 interface FeedLineFieldsProps {
   line: FeedLine;

@@ -1,6 +1,6 @@
+import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/layout';
-import { MomentFields } from '@/components/ui/MomentFields';
 import { Page } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
@@ -12,9 +12,9 @@ import { useSelect } from '@/hooks/useStore';
 import { useUndoable } from '@/hooks/useUndoable';
 import { selectNow, selectProduct } from '@/redux/selectors/records';
 import { correctFeeding } from '@/redux/thunks/feedings';
-import { checkLine, type FeedLine } from '@/rules/feedForm';
-import { readMoment, type Moment } from '@/rules/fields';
-import { numberDraft } from '@/rules/units';
+import { readMoment, type Moment } from '@/rules/input/fields';
+import { numberDraft } from '@/rules/input/units';
+import { checkLine, type FeedLine } from '@/rules/plans/feedForm';
 import type { NutrientEvent, Plant } from '@/types/records';
 import { FeedLineFields } from './FeedLineFields';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { ProductSheet } from '@/components/Products/ProductSheet';
-import { WaterChips } from '@/components/shared/WaterChips';
+import { MomentFields } from '@/components/shared/fields/MomentFields';
+import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { WaterChips } from '@/components/shared/watering/WaterChips';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
-import { MomentFields } from '@/components/ui/MomentFields';
 import { Page } from '@/components/ui/Page';
-import { QuantityField } from '@/components/ui/QuantityField';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -18,17 +18,17 @@ import { useOpeningState, useSelect } from '@/hooks/useStore';
 import { useUndoable } from '@/hooks/useUndoable';
 import { selectNow, selectPlantsOfCrop, selectWaterings } from '@/redux/selectors/records';
 import { saveFeeding } from '@/redux/thunks/feedings';
-import { allPresent } from '@/rules/checked';
-import { dosesOn } from '@/rules/dosing';
+import { weekOn } from '@/rules/crops/phases';
+import { allPresent } from '@/rules/input/checked';
+import { readMoment, readWater, withProductRenamed } from '@/rules/input/fields';
+import { dosesOn } from '@/rules/plans/dosing';
 import {
   blankFeeding,
   checkLine,
   plannedLine,
   wasJustWatered,
   type FeedLine,
-} from '@/rules/feedForm';
-import { readMoment, readWater, withProductRenamed } from '@/rules/fields';
-import { weekOn } from '@/rules/phases';
+} from '@/rules/plans/feedForm';
 import type { Crop } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { patchById, withoutId } from '@/utils/lists';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { StatusCard, StatusOrMissing } from '@/components/shared/StatusCard';
+import { StatusCard, StatusOrMissing } from '@/components/shared/plants/StatusCard';
 import { WaterButton } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
@@ -11,8 +11,8 @@ import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectLocation, selectPlantsOfCrop, selectToday } from '@/redux/selectors/records';
 import { selectSeason } from '@/redux/selectors/seasons';
 import { selectOutlook } from '@/redux/selectors/status';
-import { progressText } from '@/rules/phases';
-import type { Status } from '@/rules/status';
+import { progressText } from '@/rules/crops/phases';
+import type { Status } from '@/rules/watering/status';
 import type { Crop } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { offerActions } from '@/utils/dialog';

@@ -6,7 +6,7 @@ import { layout, Row, Stack } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { useSelect } from '@/hooks/useStore';
 import { selectLocations } from '@/redux/selectors/records';
-import type { SortOrder } from '@/rules/cropOrder';
+import type { SortOrder } from '@/rules/crops/cropOrder';
 import type { Crop } from '@/types/records';
 
 export const ALL = 'all';

@@ -1,4 +1,4 @@
-import { PlantRow } from '@/components/shared/PlantRow';
+import { PlantRow } from '@/components/shared/plants/PlantRow';
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';

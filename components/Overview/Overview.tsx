@@ -6,7 +6,7 @@ import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { useSelect } from '@/hooks/useStore';
 import { selectCropSummaries } from '@/redux/selectors/status';
-import { sortByLastWatering, type SortOrder } from '@/rules/cropOrder';
+import { sortByLastWatering, type SortOrder } from '@/rules/crops/cropOrder';
 import { openCropEditor } from '@/utils/routes';
 import { count } from '@/utils/wording';
 import { CropCard } from './CropCard';

@@ -5,7 +5,7 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/records';
 import { damageNoted } from '@/redux/startupSlice';
-import { changeSettings } from '@/redux/thunks/startup';
+import { changeSettings } from '@/redux/thunks/settings';
 
 export function StartupNotices() {
   const dispatch = useAppDispatch();

@@ -6,12 +6,12 @@ import { NumberField } from '@/components/ui/Field';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { layout, Stack, Wrap } from '@/components/ui/layout';
 import { useNotation } from '@/hooks/useNotation';
-import type { Checked } from '@/rules/checked';
-import { readPercent, readWeek } from '@/rules/fields';
-import { numberText } from '@/rules/numberText';
-import { scaleDoses, shiftWeeks } from '@/rules/planAdapt';
-import type { RowDraft } from '@/rules/planForm';
-import type { NumberDraft } from '@/rules/units';
+import type { Checked } from '@/rules/input/checked';
+import { readPercent, readWeek } from '@/rules/input/fields';
+import { numberText } from '@/rules/input/numberText';
+import type { NumberDraft } from '@/rules/input/units';
+import { scaleDoses, shiftWeeks } from '@/rules/plans/planAdapt';
+import type { RowDraft } from '@/rules/plans/planForm';
 import { count } from '@/utils/wording';
 
 type Rows = readonly RowDraft[];

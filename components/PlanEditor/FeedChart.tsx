@@ -13,11 +13,11 @@ import { Stack } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius, size, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
-import { isPhaseRow, periodText } from '@/rules/dosing';
-import { layOutFeedChart } from '@/rules/feedChart';
-import type { CropPosition } from '@/rules/phases';
-import type { ReadRow } from '@/rules/planForm';
-import { doseText } from '@/rules/units';
+import type { CropPosition } from '@/rules/crops/phases';
+import { doseText } from '@/rules/plans/doseUnits';
+import { isPhaseRow, periodText } from '@/rules/plans/dosing';
+import { layOutFeedChart } from '@/rules/plans/feedChart';
+import type { ValidPlanRow } from '@/rules/plans/planForm';
 
 const COLUMN_WIDTH = 48;
 const HEAD_HEIGHT = 34;
@@ -25,7 +25,7 @@ const NAME_HEIGHT = 20;
 const LANE_HEIGHT = size.target + 4;
 
 interface BarProps {
-  row: ReadRow;
+  row: ValidPlanRow;
   left: number;
   width: number;
   onPress(rowId: string): void;
@@ -48,7 +48,7 @@ const Bar = memo(function Bar({ row, left, width, onPress }: BarProps) {
 });
 
 interface FeedChartProps {
-  rows: readonly ReadRow[];
+  rows: readonly ValidPlanRow[];
   crops: readonly (CropPosition & { name: string })[];
   onPressRow(rowId: string): void;
 }

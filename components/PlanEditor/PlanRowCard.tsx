@@ -10,9 +10,9 @@ import { Hint } from '@/components/ui/Notice';
 import { SelectField } from '@/components/ui/SelectField';
 import { colors } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
-import { sameName } from '@/rules/fields';
-import { weeksDraft, type RowDraft } from '@/rules/planForm';
-import { isBlank } from '@/rules/units';
+import { sameName } from '@/rules/input/fields';
+import { isBlank } from '@/rules/input/units';
+import { weeksDraft, type RowDraft } from '@/rules/plans/planForm';
 import { checkRowOnce } from './usePlanDraft';
 
 interface PlanRowCardProps {

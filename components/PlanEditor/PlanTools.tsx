@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { MixButton } from '@/components/shared/MixButton';
+import { MixButton } from '@/components/shared/feeding/MixButton';
 import { Button } from '@/components/ui/Button';
 import { Card, layout, Wrap } from '@/components/ui/layout';
 import { useNotation } from '@/hooks/useNotation';
-import type { CropPosition } from '@/rules/phases';
-import { rowDraft, type ReadRow, type RowDraft } from '@/rules/planForm';
-import type { GuideSpecies } from '@/types/records';
+import type { CropPosition } from '@/rules/crops/phases';
+import { rowDraft, type ValidPlanRow, type RowDraft } from '@/rules/plans/planForm';
+import type { GuideSpecies } from '@/types/guide';
 import { newId } from '@/utils/newId';
 import { ScaleTool, ShiftTool, type ToolProps } from './AdaptTools';
 
 interface PlanToolsProps extends ToolProps {
-  readRows: readonly ReadRow[];
+  readRows: readonly ValidPlanRow[];
   standard: GuideSpecies | undefined;
   position: CropPosition | undefined;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FlatList, View } from 'react-native';
-import type { RowDraft } from '@/rules/planForm';
+import type { RowDraft } from '@/rules/plans/planForm';
 
 const FIRST_ROWS = 4;
 const STEP_MS = 50;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StandardPlanSheet } from '@/components/shared/StandardPlanSheet';
+import { StandardPlanSheet } from '@/components/shared/plans/StandardPlanSheet';
 import { Button } from '@/components/ui/Button';
 import { layout, Wrap } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';

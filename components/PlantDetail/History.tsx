@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import type { PlantScreenProps } from '@/components/shared/plantRoute';
+import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { useSelect } from '@/hooks/useStore';
 import { selectFeedings, selectWaterings } from '@/redux/selectors/records';
-import { latestLogs } from '@/rules/timeline';
+import { latestLogs } from '@/rules/crops/timeline';
 import { LogRow } from './LogRow';
 
 export function History({ plant }: PlantScreenProps) {

@@ -7,16 +7,18 @@ import { Fill, layout, Wrap } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { colors, space } from '@/components/ui/theme';
 import { useLogDeletion } from '@/hooks/useLogDeletion';
-import { instantText, useNotation } from '@/hooks/useNotation';
+import { useNotation } from '@/hooks/useNotation';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useSelect } from '@/hooks/useStore';
 import { selectProduct, selectToday } from '@/redux/selectors/records';
-import { STATUS_WORDS, statusOfEntry } from '@/rules/status';
-import { isFeeding, type Logged } from '@/rules/timeline';
-import { amountText, waterText, weightText } from '@/rules/units';
+import { isFeeding, type Logged } from '@/rules/crops/timeline';
+import { waterText, weightText } from '@/rules/input/units';
+import { amountText } from '@/rules/plans/doseUnits';
+import { STATUS_WORDS, statusOfEntry } from '@/rules/watering/status';
 import type { NutrientEvent, WateringEvent } from '@/types/records';
 import { offerActions } from '@/utils/dialog';
 import { openEntry, openFeeding } from '@/utils/routes';
+import { instantText } from '@/utils/timeText';
 
 function EntryFigures({ entry, thresholdG }: { entry: WateringEvent; thresholdG: number | null }) {
   const notation = useNotation();

@@ -6,7 +6,7 @@ import { WeightChart } from '@/components/WeightChart/WeightChart';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectNow, selectWaterings } from '@/redux/selectors/records';
 import { selectPot } from '@/redux/selectors/status';
-import { recentRange } from '@/rules/weightSeries';
+import { recentRange } from '@/rules/watering/weightSeries';
 import type { Plant } from '@/types/records';
 
 const RANGES = [

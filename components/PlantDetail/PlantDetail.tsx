@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
-import type { PlantScreenProps } from '@/components/shared/plantRoute';
-import { WaterAndFeed } from '@/components/shared/WaterAndFeed';
+import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
+import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
-import { findSpecies } from '@/hooks/guide';
 import { useCropPlan } from '@/hooks/useCropPlan';
 import { useSelect } from '@/hooks/useStore';
+import { findSpecies } from '@/redux/selectors/guide';
 import { selectFeedings, selectWaterings } from '@/redux/selectors/records';
-import { weekOn } from '@/rules/phases';
-import { latestLogs, upcomingEvents } from '@/rules/timeline';
+import { weekOn } from '@/rules/crops/phases';
+import { latestLogs, upcomingEvents } from '@/rules/crops/timeline';
 import { dayOf } from '@/utils/days';
 import {
   openCropEditor,

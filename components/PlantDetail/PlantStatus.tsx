@@ -1,26 +1,27 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { StatusIcon } from '@/components/shared/plants/StatusIcon';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
 import { Card, Fill, Row, Wrap } from '@/components/ui/layout';
-import { StatusIcon } from '@/components/ui/StatusIcon';
 import { space, statusColors } from '@/components/ui/theme';
-import { instantText, useNotation } from '@/hooks/useNotation';
+import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { selectOutlook, selectPot } from '@/redux/selectors/status';
-import { STATUS_WORDS } from '@/rules/status';
+import { weightText } from '@/rules/input/units';
+import { STATUS_WORDS } from '@/rules/watering/status';
 import {
   estimateText,
   MISSING_ACTIONS,
   MISSING_REASONS,
   timingText,
   whyNoSuggestion,
-} from '@/rules/statusText';
-import { weightText } from '@/rules/units';
+} from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { openWateringLog } from '@/utils/routes';
+import { instantText } from '@/utils/timeText';
 import { capitalise, relativeDayText } from '@/utils/wording';
 import { ThresholdEditor } from './ThresholdEditor';
 

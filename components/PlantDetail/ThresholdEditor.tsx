@@ -1,4 +1,4 @@
-import { ThresholdField } from '@/components/shared/ThresholdField';
+import { ThresholdField } from '@/components/shared/watering/ThresholdField';
 import { Button } from '@/components/ui/Button';
 import { layout, Stack, Wrap } from '@/components/ui/layout';
 import { useDraft } from '@/hooks/useDraft';
@@ -7,8 +7,8 @@ import { useNotation } from '@/hooks/useNotation';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setThreshold } from '@/redux/thunks/waterings';
-import { readWeight } from '@/rules/fields';
-import { quantityDraft } from '@/rules/units';
+import { readWeight } from '@/rules/input/fields';
+import { quantityDraft } from '@/rules/input/units';
 import type { Plant } from '@/types/records';
 import { hapticSaved } from '@/utils/haptics';
 

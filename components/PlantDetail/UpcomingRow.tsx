@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { DoseList } from '@/components/shared/DoseList';
+import { DoseList } from '@/components/shared/feeding/DoseList';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
 import { Card, Fill, layout, Row } from '@/components/ui/layout';
 import { colors, radius, space } from '@/components/ui/theme';
-import type { Upcoming } from '@/rules/timeline';
+import type { Upcoming } from '@/rules/crops/timeline';
 import { dayText } from '@/utils/wording';
 
 export const TodayMark = ({ today }: { today: string }) => (

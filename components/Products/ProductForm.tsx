@@ -8,7 +8,7 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { selectProducts } from '@/redux/selectors/records';
 import { saveProduct } from '@/redux/thunks/plans';
-import { readUniqueName } from '@/rules/fields';
+import { readUniqueName } from '@/rules/input/fields';
 import type { Product } from '@/types/records';
 import { withoutId } from '@/utils/lists';
 

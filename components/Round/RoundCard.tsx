@@ -1,25 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ThresholdField } from '@/components/shared/ThresholdField';
-import { WeightDoubt } from '@/components/shared/WeightDoubt';
+import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { StatusIcon, StatusWord } from '@/components/shared/plants/StatusIcon';
+import { ThresholdField } from '@/components/shared/watering/ThresholdField';
+import { WeightDoubt } from '@/components/shared/watering/WeightDoubt';
 import type { Focusable } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
 import { Card, Fields, layout, Wrap } from '@/components/ui/layout';
-import { QuantityField } from '@/components/ui/QuantityField';
-import { StatusIcon, StatusWord } from '@/components/ui/StatusIcon';
 import { space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { useWaterNowHaptic } from '@/hooks/useWaterNowHaptic';
 import { selectWaterings } from '@/redux/selectors/records';
 import { selectOutlook } from '@/redux/selectors/status';
-import { checkAmounts, weightAfter } from '@/rules/entries';
-import { doubtAbout, entriesBefore, refillAmount } from '@/rules/entryAdvice';
-import { readWeight } from '@/rules/fields';
-import type { RoundRow } from '@/rules/roundForm';
-import { statusOfWeight } from '@/rules/status';
-import { estimateText } from '@/rules/statusText';
-import { quantityDraft, weightText } from '@/rules/units';
+import { readWeight } from '@/rules/input/fields';
+import { quantityDraft, weightText } from '@/rules/input/units';
+import { checkAmounts, weightAfter } from '@/rules/watering/entries';
+import { doubtAbout, entriesBefore, refillAmount } from '@/rules/watering/entryAdvice';
+import type { RoundRow } from '@/rules/watering/roundForm';
+import { statusOfWeight } from '@/rules/watering/status';
+import { estimateText } from '@/rules/watering/statusText';
 
 export type Column = 'weight' | 'water';
 

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { DATA_WARNING } from '@/components/shared/dataWarning';
+import { StatusIcon, StatusWord } from '@/components/shared/plants/StatusIcon';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, Fill, Row } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { StatusIcon, StatusWord } from '@/components/ui/StatusIcon';
 import { colors } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppDispatch } from '@/hooks/useStore';
 import { version } from '@/package.json';
-import { changeSettings } from '@/redux/thunks/startup';
-import { THRESHOLD_HELP } from '@/rules/statusText';
+import { changeSettings } from '@/redux/thunks/settings';
+import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import { showFailure } from '@/utils/toast';
 
 const UNITS = [

@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
-import { usePhotoRecovery } from '@/hooks/photoImport';
+import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 
 export function Navigator() {
   usePhotoRecovery();

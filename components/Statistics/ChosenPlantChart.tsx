@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { PlantField } from '@/components/shared/PlantField';
+import { PlantField } from '@/components/shared/plants/PlantField';
 import { Heading } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
 import { WeightChart } from '@/components/WeightChart/WeightChart';
 import { useSelect } from '@/hooks/useStore';
 import { selectPlants } from '@/redux/selectors/records';
-import type { TimeRange } from '@/rules/weightSeries';
 import type { Plant } from '@/types/records';
+import type { TimeRange } from '@/utils/timeRange';
 
 export function ChosenPlantChart({ range }: { range: TimeRange | undefined }) {
   const [first] = useSelect(selectPlants);

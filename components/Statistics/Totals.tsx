@@ -4,8 +4,9 @@ import { NamedValue } from '@/components/ui/NamedValue';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectProductTotals } from '@/redux/selectors/statistics';
-import { amountText, waterText } from '@/rules/units';
-import type { TimeRange } from '@/rules/weightSeries';
+import { waterText } from '@/rules/input/units';
+import { amountText } from '@/rules/plans/doseUnits';
+import type { TimeRange } from '@/utils/timeRange';
 
 export function Totals({ range, waterMl }: { range: TimeRange; waterMl: number }) {
   const notation = useNotation();

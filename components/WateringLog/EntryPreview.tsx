@@ -1,10 +1,10 @@
+import { StatusIcon, StatusWord } from '@/components/shared/plants/StatusIcon';
 import { Label } from '@/components/ui/Label';
 import { Fields, Fill, layout, Row } from '@/components/ui/layout';
-import { StatusIcon, StatusWord } from '@/components/ui/StatusIcon';
 import { useNotation } from '@/hooks/useNotation';
-import type { Outlook, Status } from '@/rules/status';
-import { estimateText } from '@/rules/statusText';
-import { weightText } from '@/rules/units';
+import { weightText } from '@/rules/input/units';
+import type { Outlook, Status } from '@/rules/watering/status';
+import { estimateText } from '@/rules/watering/statusText';
 import type { WateringEvent } from '@/types/records';
 
 const Result = ({

@@ -1,8 +1,8 @@
 import { Platform, StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import { colors, fontSize } from '@/components/ui/theme';
-import { SOON_FACTOR, type WeightPoint } from '@/rules/status';
-import { dayTicks, thin } from '@/rules/weightSeries';
+import { SOON_FACTOR, type WeightPoint } from '@/rules/watering/status';
+import { dayTicks, thin } from '@/rules/watering/weightSeries';
 import type { WateringEvent } from '@/types/records';
 import { instantOf } from '@/utils/days';
 import { dayText } from '@/utils/wording';

@@ -2,18 +2,20 @@ import { useMemo, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Stack } from '@/components/ui/layout';
-import { instantText, useNotation } from '@/hooks/useNotation';
+import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday, selectWaterings } from '@/redux/selectors/records';
 import { selectPot } from '@/redux/selectors/status';
-import { amountsText } from '@/rules/entries';
-import { weightText } from '@/rules/units';
-import { nearest, weightSeries, within, type TimeRange } from '@/rules/weightSeries';
+import { weightText } from '@/rules/input/units';
+import { amountsText } from '@/rules/watering/entries';
+import { nearest, weightSeries } from '@/rules/watering/weightSeries';
 import type { Plant } from '@/types/records';
+import { within, type TimeRange } from '@/utils/timeRange';
+import { instantText } from '@/utils/timeText';
 import { ChartDrawing } from './ChartDrawing';
 import { chartSummary } from './chartSummary';
-import { CHART_HEIGHT, createScales } from './scales';
 import { Legend } from './Legend';
+import { CHART_HEIGHT, createScales } from './scales';
 
 export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }) {
   const notation = useNotation();

@@ -1,7 +1,7 @@
-import { instantText } from '@/hooks/useNotation';
-import type { Pot } from '@/rules/status';
-import { weightText, type Notation } from '@/rules/units';
+import { weightText, type Notation } from '@/rules/input/units';
+import type { Pot } from '@/rules/watering/status';
 import type { WateringEvent } from '@/types/records';
+import { instantText } from '@/utils/timeText';
 import { count } from '@/utils/wording';
 
 /** The chart in words, for screen readers. */

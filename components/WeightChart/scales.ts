@@ -1,7 +1,8 @@
-import { numberText } from '@/rules/numberText';
-import { SOON_FACTOR } from '@/rules/status';
-import { unitOf, type Notation } from '@/rules/units';
-import { axisTicks, type TimeRange, type weightSeries } from '@/rules/weightSeries';
+import { numberText } from '@/rules/input/numberText';
+import { unitOf, type Notation } from '@/rules/input/units';
+import { SOON_FACTOR } from '@/rules/watering/status';
+import { axisTicks, type weightSeries } from '@/rules/watering/weightSeries';
+import { type TimeRange } from '@/utils/timeRange';
 
 export const CHART_HEIGHT = 190;
 const TOP = 22;

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { LIMITS } from '@/rules/limits';
-import type { NumberDraft } from '@/rules/units';
+import { LIMITS } from '@/rules/input/limits';
+import type { NumberDraft } from '@/rules/input/units';
 import { FieldFrame, fieldStyles, type FrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Label } from './Label';

@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { createSearch } from '@/rules/search';
+import { createSearch } from '@/rules/input/search';
 import { SearchField } from './Field';
 import { Icon } from './Icon';
 import { Label } from './Label';

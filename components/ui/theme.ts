@@ -1,5 +1,3 @@
-import type { Status } from '@/rules/status';
-
 export const colors = {
   // The bright tones are for shapes. Text and filled buttons take the dark ones, for contrast.
   leaf: '#6A9F35',
@@ -28,7 +26,7 @@ export const colors = {
   toast: '#17380F',
 };
 
-export const statusColors: Record<Status, string> = {
+export const statusColors = {
   ok: colors.leafDark,
   soon: colors.amber,
   now: colors.coralDark,

@@ -9,7 +9,7 @@ import {
   put,
   toEdits,
   type AnyRecord,
-  type Edit,
+  type ListEdit,
 } from '../garden';
 import type { Opened } from '../repository';
 import {
@@ -103,7 +103,7 @@ export async function openPages(store: KeyValueStore, stored: Stored): Promise<O
     emptyPageKeys = [];
   }
 
-  async function write(edits: readonly Edit[]) {
+  async function write(edits: readonly ListEdit[]) {
     await refuseIfOvertaken();
     const next = commit + 1;
     const results = edits.map((edit) => ({

@@ -1,5 +1,5 @@
 import type { Collection } from '@/types/records';
-import type { AnyRecord, Edit } from '../garden';
+import type { AnyRecord, ListEdit } from '../garden';
 import type { Page } from './format';
 
 // Small enough that an entry's pages, its plant's page and an index stay within 64 KB.
@@ -36,7 +36,7 @@ function split(records: readonly AnyRecord[]): Chunk[] {
  */
 export function repage(
   before: readonly Page[],
-  edit: Edit,
+  edit: ListEdit,
   commit: number,
   newNumber: (collection: Collection) => number,
 ) {

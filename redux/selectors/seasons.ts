@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { seasonOf } from '@/rules/phases';
+import { seasonOf } from '@/rules/crops/phases';
 import type { Crop, Phase } from '@/types/records';
 import { NONE } from '@/utils/lists';
 import type { RootState } from '../store';

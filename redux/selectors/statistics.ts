@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { tidy } from '@/rules/numberText';
-import { productTotals, waterTotal } from '@/rules/statistics';
-import type { TimeRange } from '@/rules/weightSeries';
+import { productTotals, waterTotal } from '@/rules/crops/statistics';
+import { withoutFloatNoise } from '@/rules/input/numberText';
 import { groupBy, NONE, sum } from '@/utils/lists';
+import type { TimeRange } from '@/utils/timeRange';
 import type { RootState } from '../store';
 import { selectCrops, selectPlants, selectProducts } from './records';
 
@@ -17,9 +17,9 @@ export const selectWaterTotals = createSelector(
         plant,
         ml: waterTotal(waterings[plant.id] ?? NONE, range),
       }));
-      return { crop, plants, ml: tidy(sum(plants.map(({ ml }) => ml))) };
+      return { crop, plants, ml: withoutFloatNoise(sum(plants.map(({ ml }) => ml))) };
     });
-    return { perCrop, ml: tidy(sum(perCrop.map(({ ml }) => ml))) };
+    return { perCrop, ml: withoutFloatNoise(sum(perCrop.map(({ ml }) => ml))) };
   },
 );
 

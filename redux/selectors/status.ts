@@ -1,6 +1,6 @@
 // Memoised on each plant's own entries, so a save works out one plant again and no other.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { outlookOf, readPot, worstStatus, type Pot, type Status } from '@/rules/status';
+import { outlookOf, readPot, worstStatus, type Pot, type Status } from '@/rules/watering/status';
 import type { Plant, WateringEvent } from '@/types/records';
 import type { RootState } from '../store';
 import { selectActiveCrops, selectCrops, selectPlantsOfCrop, selectWaterings } from './records';

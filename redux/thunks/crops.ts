@@ -1,30 +1,15 @@
-import { plantRemoval } from '@/db/cascade';
-import { put, recordsIn, remove, type Change, type Garden } from '@/db/garden';
-import type { CropInput } from '@/rules/cropForm';
-import { findByName } from '@/rules/fields';
+import { put, recordsIn, remove } from '@/db/garden';
+import type { CropInput } from '@/rules/crops/cropForm';
+import { findByName } from '@/rules/input/fields';
 import type { Crop, Location } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { Refusal } from '@/utils/refusal';
 import { nameList } from '@/utils/wording';
 import type { AppThunk } from '../store';
-import { copyChanges, refuseTakenName, replaceAll, standardPlanOf } from './changes';
+import { refuseTakenName, replaceAll } from './changes';
 import { eraseLooseFiles } from './photos';
-
-function plantChanges(garden: Garden, { id: cropId, plants }: CropInput): Change[] {
-  const stored = recordsIn(garden, 'plants');
-  const dropped = stored.filter(
-    (plant) => plant.cropId === cropId && !plants.some(({ id }) => id === plant.id),
-  );
-  // Plants are listed by age, so new ones are a millisecond apart in the order typed.
-  const firstNewAt = Math.max(Date.now(), (stored.at(-1)?.createdAt ?? 0) + 1);
-  return [
-    ...dropped.flatMap((plant) => plantRemoval(garden, plant)),
-    ...plants.map((plant, index) => {
-      const createdAt = stored.find(({ id }) => id === plant.id)?.createdAt ?? firstNewAt + index;
-      return put('plants', { ...plant, cropId, createdAt });
-    }),
-  ];
-}
+import { copyChanges, standardPlanOf } from './planChanges';
+import { plantChanges } from './plants';
 
 export const saveCrop =
   (input: CropInput): AppThunk =>

@@ -1,8 +1,9 @@
 import { put, remove } from '@/db/garden';
-import type { Feed } from '@/rules/feedForm';
+import type { Feed } from '@/rules/plans/feedForm';
 import type { NutrientEvent, Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { productsNamed, storedPlant } from './changes';
+import { storedPlant } from './changes';
+import { productsNamed } from './planChanges';
 import { commitWithUndo } from './undo';
 import { entryChanges } from './waterings';
 

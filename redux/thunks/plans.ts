@@ -1,16 +1,11 @@
 import { everyRecordIn, put, recordsIn, remove, type Garden } from '@/db/garden';
-import { sameName } from '@/rules/fields';
-import type { DoseRow, FertPlan, GuideSpecies, Product } from '@/types/records';
+import { sameName } from '@/rules/input/fields';
+import type { GuideSpecies } from '@/types/guide';
+import type { DoseRow, FertPlan, Product } from '@/types/records';
 import { newId } from '@/utils/newId';
 import type { AppThunk } from '../store';
-import {
-  copyChanges,
-  planChanges,
-  refuseTakenName,
-  replaceAll,
-  standardPlanOf,
-  type Original,
-} from './changes';
+import { refuseTakenName, replaceAll } from './changes';
+import { copyChanges, planChanges, standardPlanOf, type Original } from './planChanges';
 
 /** Puts the plan on exactly these crops. */
 const attachments = (garden: Garden, planId: string, cropIds: readonly string[]) =>

@@ -1,7 +1,4 @@
-import { put, recordsIn } from '@/db/garden';
-import type { Settings } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
-import { DEFAULT_SETTINGS } from '../selectors/records';
 import { opened, openFailed } from '../startupSlice';
 import type { AppThunk } from '../store';
 import { eraseLooseFiles } from './photos';
@@ -19,10 +16,3 @@ export const openGarden =
       );
     }
   };
-
-export const changeSettings =
-  (patch: Partial<Settings>): AppThunk =>
-  (_, __, { repository }) =>
-    repository.commit((garden) => [
-      put('settings', { ...(recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS), ...patch }),
-    ]);

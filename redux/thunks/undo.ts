@@ -9,7 +9,7 @@ import {
   type Change,
   type Garden,
 } from '@/db/garden';
-import { sameName } from '@/rules/fields';
+import { sameName } from '@/rules/input/fields';
 import type { Product } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';

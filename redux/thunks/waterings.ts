@@ -1,5 +1,5 @@
 import { put, remove, type Garden } from '@/db/garden';
-import { buildEntry, type Amounts } from '@/rules/entries';
+import { buildEntry, type Amounts } from '@/rules/watering/entries';
 import type { Plant, WateringEvent } from '@/types/records';
 import { newId } from '@/utils/newId';
 import type { AppThunk } from '../store';

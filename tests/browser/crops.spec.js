@@ -165,7 +165,7 @@ test('a link to an unknown record shows a way home', async ({ app }) => {
     '/log/water?plant=Basil&id=x',
     '/log/round?crop=x',
     '/log/feed?plant=x',
-    '/log/feeding?plant=__proto__&id=x',
+    '/log/feed?plant=__proto__&id=x',
     '/plans/edit?id=x',
     '/guide/x',
     '/nowhere',

@@ -1,5 +1,6 @@
-import { blankPlant, checkCrop, cropDraft, draftPhaseDates, newCropDraft } from '@/rules/cropForm';
-import { sortByLastWatering } from '@/rules/cropOrder';
+import { checkCrop, cropDraft, draftPhaseDates, newCropDraft } from '@/rules/crops/cropForm';
+import { sortByLastWatering } from '@/rules/crops/cropOrder';
+import { blankPlant } from '@/rules/crops/plantForm';
 import { ENGLISH, IMPERIAL, PLANT, typed } from './fixtures';
 
 const phase = (days, name = 'Growing') => ({ id: name, name, days: typed(days) });

@@ -1,8 +1,8 @@
 // `npm run test:zones` repeats these in Berlin, Los Angeles and Auckland time.
-import { momentOf, readDay, readMoment } from '@/rules/fields';
-import { firstDayOfWeek, phaseOn, progressText, seasonOf, weekOn } from '@/rules/phases';
-import { readDayRange } from '@/rules/statistics';
-import { dayTicks } from '@/rules/weightSeries';
+import { firstDayOfWeek, phaseOn, progressText, seasonOf, weekOn } from '@/rules/crops/phases';
+import { readDayRange } from '@/rules/crops/statistics';
+import { momentOf, readDay, readMoment } from '@/rules/input/fields';
+import { dayTicks } from '@/rules/watering/weightSeries';
 import { addDays, dayOf, daysBetween, HOUR_MS, instantOf, timeOf } from '@/utils/days';
 import { daySpanText, dayText, relativeDayText } from '@/utils/wording';
 

@@ -1,3 +1,5 @@
+import { seasonOf } from '@/rules/crops/phases';
+import { latestLogs, upcomingEvents } from '@/rules/crops/timeline';
 import {
   dosesIn,
   dosesOn,
@@ -6,10 +8,8 @@ import {
   phaseNamesIn,
   scheduleFeedings,
   weekSpan,
-} from '@/rules/dosing';
-import { checkLine, plannedLine, wasJustWatered } from '@/rules/feedForm';
-import { seasonOf } from '@/rules/phases';
-import { latestLogs, upcomingEvents } from '@/rules/timeline';
+} from '@/rules/plans/dosing';
+import { checkLine, plannedLine, wasJustWatered } from '@/rules/plans/feedForm';
 import { addDays, HOUR_MS } from '@/utils/days';
 import { ENGLISH, entry, inPhase, onDay, typed, weekly } from './fixtures';
 

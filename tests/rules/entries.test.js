@@ -1,10 +1,15 @@
-import { amountsText, buildEntry } from '@/rules/entries';
-import { doubtAbout, entriesBefore, outlookAfter, refillAmount } from '@/rules/entryAdvice';
-import { checkEntry, entryDraft } from '@/rules/entryForm';
-import { readWeight } from '@/rules/fields';
-import { blankRound, checkRound, withLastAmounts } from '@/rules/roundForm';
-import { readPot } from '@/rules/status';
-import { weightText } from '@/rules/units';
+import { readWeight } from '@/rules/input/fields';
+import { weightText } from '@/rules/input/units';
+import { amountsText, buildEntry } from '@/rules/watering/entries';
+import {
+  doubtAbout,
+  entriesBefore,
+  outlookAfter,
+  refillAmount,
+} from '@/rules/watering/entryAdvice';
+import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
+import { blankRound, checkRound, withLastAmounts } from '@/rules/watering/roundForm';
+import { readPot } from '@/rules/watering/status';
 import { compareEntries } from '@/utils/order';
 import { ENGLISH, entry, IMPERIAL, onDay, PLANT, STEADY, typed } from './fixtures';
 

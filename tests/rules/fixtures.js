@@ -1,4 +1,4 @@
-import { buildEntry } from '@/rules/entries';
+import { buildEntry } from '@/rules/watering/entries';
 import { DAY_MS } from '@/utils/days';
 
 export const ENGLISH = { decimal: '.', group: ',', units: 'metric' };

@@ -5,9 +5,9 @@ import {
   readUniqueName,
   sameName,
   withProductRenamed,
-} from '@/rules/fields';
-import { copyName } from '@/rules/planForm';
-import { createSearch } from '@/rules/search';
+} from '@/rules/input/fields';
+import { createSearch } from '@/rules/input/search';
+import { copyName } from '@/rules/plans/planForm';
 import { count, nameList } from '@/utils/wording';
 import { ODD_NAMES } from './fixtures';
 

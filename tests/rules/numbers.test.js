@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { amountFor } from '@/rules/dosing';
 import {
   readCanVolume,
   readDose,
@@ -9,16 +8,11 @@ import {
   readWater,
   readWeek,
   readWeight,
-} from '@/rules/fields';
-import { numberText, parseNumber } from '@/rules/numberText';
-import {
-  amountText,
-  doseText,
-  numberDraft,
-  quantityDraft,
-  waterText,
-  weightText,
-} from '@/rules/units';
+} from '@/rules/input/fields';
+import { numberText, parseNumber } from '@/rules/input/numberText';
+import { numberDraft, quantityDraft, waterText, weightText } from '@/rules/input/units';
+import { amountText, doseText } from '@/rules/plans/doseUnits';
+import { amountFor } from '@/rules/plans/dosing';
 import { ENGLISH, FRENCH, GERMAN, IMPERIAL, SEEDED, typed } from './fixtures';
 
 const DEVICES = [ENGLISH, GERMAN, FRENCH];

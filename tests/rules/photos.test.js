@@ -1,4 +1,4 @@
-import { galleryLines, shrunkSize, timeTaken } from '@/rules/photos';
+import { galleryLines, shrunkSize, timeTaken } from '@/rules/crops/photos';
 import { onDay } from './fixtures';
 
 const NOW = onDay(0);

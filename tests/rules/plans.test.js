@@ -1,5 +1,5 @@
-import { layOutFeedChart } from '@/rules/feedChart';
-import { scaleDoses, shiftWeeks } from '@/rules/planAdapt';
+import { layOutFeedChart } from '@/rules/plans/feedChart';
+import { scaleDoses, shiftWeeks } from '@/rules/plans/planAdapt';
 import {
   checkRow,
   copyName,
@@ -7,8 +7,8 @@ import {
   nextWeeklyRow,
   rowDraft,
   weeksDraft,
-} from '@/rules/planForm';
-import { rowWarnings } from '@/rules/planWarnings';
+} from '@/rules/plans/planForm';
+import { rowWarnings } from '@/rules/plans/planWarnings';
 import { ENGLISH, GERMAN, inPhase, typed, weekly } from './fixtures';
 
 const drafts = (...rows) => rows.map((row) => rowDraft(row, row.id, ENGLISH));

@@ -1,4 +1,4 @@
-import { createSearch } from '@/rules/search';
+import { createSearch } from '@/rules/input/search';
 
 const SPECIES = [
   ['Cherry tomato', 'Solanum lycopersicum var. cerasiforme'],

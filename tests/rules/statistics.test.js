@@ -1,4 +1,4 @@
-import { productTotals, readDayRange, waterTotal } from '@/rules/statistics';
+import { productTotals, readDayRange, waterTotal } from '@/rules/crops/statistics';
 import { instantOf } from '@/utils/days';
 import { entry, onDay } from './fixtures';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { measureLoss } from '@/rules/dailyLoss';
-import { outlookOf, readPot } from '@/rules/status';
+import { measureLoss } from '@/rules/watering/dailyLoss';
+import { outlookOf, readPot } from '@/rules/watering/status';
 import { DAY_MS, HOUR_MS } from '@/utils/days';
 import { compareEntries } from '@/utils/order';
 import { entry, onDay, SEEDED } from './fixtures';

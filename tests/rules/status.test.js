@@ -1,4 +1,4 @@
-import { measureLoss } from '@/rules/dailyLoss';
+import { measureLoss } from '@/rules/watering/dailyLoss';
 import {
   outlookOf,
   readPot,
@@ -6,8 +6,13 @@ import {
   statusOfEntry,
   statusOfWeight,
   worstStatus,
-} from '@/rules/status';
-import { estimateText, MISSING_ACTIONS, timingText, whyNoSuggestion } from '@/rules/statusText';
+} from '@/rules/watering/status';
+import {
+  estimateText,
+  MISSING_ACTIONS,
+  timingText,
+  whyNoSuggestion,
+} from '@/rules/watering/statusText';
 import { dayOf } from '@/utils/days';
 import { dayText } from '@/utils/wording';
 import { ENGLISH, entry, IMPERIAL, onDay, STEADY } from './fixtures';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { readPot } from '@/rules/status';
+import { readPot } from '@/rules/watering/status';
 import {
   axisTicks,
   dayTicks,
@@ -7,7 +7,7 @@ import {
   recentRange,
   thin,
   weightSeries,
-} from '@/rules/weightSeries';
+} from '@/rules/watering/weightSeries';
 import { DAY_MS } from '@/utils/days';
 import { entry, onDay, SEEDED, STEADY } from './fixtures';
 

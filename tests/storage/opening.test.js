@@ -1,4 +1,5 @@
-import { changeSettings, openGarden } from '@/redux/thunks/startup';
+import { changeSettings } from '@/redux/thunks/settings';
+import { openGarden } from '@/redux/thunks/startup';
 import { OPEN, openApp, restartApp } from './support/app';
 import { createDevice } from './support/device';
 import { openSample, water } from './support/sample';

@@ -1,8 +1,8 @@
 import { seedGarden, SIZES } from '@/bench/gardens';
 import { put } from '@/db/garden';
 import { indexText } from '@/db/paged/format';
-import { deleteCrop } from '@/redux/thunks/crops';
 import { selectWaterings } from '@/redux/selectors/records';
+import { deleteCrop } from '@/redux/thunks/crops';
 import { OPEN, openApp, pageKeys, restartApp } from './support/app';
 import { bytesOf, createDevice } from './support/device';
 import { entry, LONG_NOTE, NOW, openSample, water } from './support/sample';

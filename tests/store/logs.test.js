@@ -5,7 +5,7 @@ import { deleteCrop, saveCrop } from '@/redux/thunks/crops';
 import { correctFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import { savePlan } from '@/redux/thunks/plans';
 import { deleteEntry, saveEntries, setThreshold } from '@/redux/thunks/waterings';
-import { sortByLastWatering } from '@/rules/cropOrder';
+import { sortByLastWatering } from '@/rules/crops/cropOrder';
 import { DAY_MS } from '@/utils/days';
 import { CHANGES } from '../storage/support/changes';
 import { cropInput, doseRow, feeding, NOW, openSample, water } from '../storage/support/sample';

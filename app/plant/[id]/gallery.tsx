@@ -1,4 +1,4 @@
 import { Gallery } from '@/components/Gallery/Gallery';
-import { plantRoute } from '@/components/shared/plantRoute';
+import { plantRoute } from '@/components/shared/plants/plantRoute';
 
 export default plantRoute(Gallery);

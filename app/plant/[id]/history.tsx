@@ -1,4 +1,4 @@
 import { History } from '@/components/PlantDetail/History';
-import { plantRoute } from '@/components/shared/plantRoute';
+import { plantRoute } from '@/components/shared/plants/plantRoute';
 
 export default plantRoute(History);

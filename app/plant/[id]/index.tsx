@@ -1,4 +1,4 @@
 import { PlantDetail } from '@/components/PlantDetail/PlantDetail';
-import { plantRoute } from '@/components/shared/plantRoute';
+import { plantRoute } from '@/components/shared/plants/plantRoute';
 
 export default plantRoute(PlantDetail);

@@ -1,7 +1,7 @@
 // Describes a garden briefly. A record's id is its name, and times are days before NOW.
 import { put } from '@/db/garden';
 import { DEFAULT_SETTINGS } from '@/redux/selectors/records';
-import { buildEntry } from '@/rules/entries';
+import { buildEntry } from '@/rules/watering/entries';
 import { DAY_MS } from '@/utils/days';
 
 /** Noon in Berlin on 20 May 2026. */
@@ -164,7 +164,7 @@ export const SCREENS = {
   entry: '/log/water?plant=Sungold&id=Sungold-6',
   round: '/log/round?crop=Tomatoes',
   feed: '/log/feed?crop=Tomatoes',
-  feeding: '/log/feeding?plant=Sungold&id=Sungold-f0',
+  feeding: '/log/feed?plant=Sungold&id=Sungold-f0',
   plans: '/plans',
   'plan-editor': '/plans/edit?id=Tomato feed',
   dashboard: '/dashboard',

@@ -15,7 +15,7 @@ import {
   savePlan,
   saveProduct,
 } from '@/redux/thunks/plans';
-import { changeSettings } from '@/redux/thunks/startup';
+import { changeSettings } from '@/redux/thunks/settings';
 import { deleteEntry, saveEntries, setThreshold } from '@/redux/thunks/waterings';
 import guide from '../../fixtures/three-species.json';
 import { cropInput, doseRow, feeding, LONG_NOTE, NOW, water } from './sample';

@@ -2,7 +2,7 @@
 import { put } from '@/db/garden';
 import { DEFAULT_SETTINGS } from '@/redux/selectors/records';
 import { saveEntries } from '@/redux/thunks/waterings';
-import { buildEntry } from '@/rules/entries';
+import { buildEntry } from '@/rules/watering/entries';
 import { DAY_MS } from '@/utils/days';
 import { openApp } from './app';
 import { createDevice } from './device';

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Picker } from '@/components/ui/Picker';
+import { SelectField } from '@/components/ui/SelectField';
+import { useSelect } from '@/hooks/useStore';
+import { selectPlans } from '@/redux/selectors/records';
+import type { PlanChoice } from '@/rules/plans/planChoice';
+import { copyName } from '@/rules/plans/planForm';
+import { StandardPlanSheet } from './StandardPlanSheet';
+
+interface PlanChooserProps {
+  choice: PlanChoice;
+  /** Their species are offered first. */
+  plants: readonly { speciesKey: string | null }[];
+  onChoose(choice: PlanChoice): void;
+}
+
+export function PlanChooser({ choice: { planId, standard }, plants, onChoose }: PlanChooserProps) {
+  const plans = useSelect(selectPlans);
+  const [sheet, setSheet] = useState<'own' | 'standard'>();
+  const close = () => setSheet(undefined);
+  const name = standard
+    ? copyName(standard.commonName, plans)
+    : plans.find(({ id }) => id === planId)?.name;
+
+  const options = [{ id: null, name: 'No plan' }, ...plans].map(({ id, name: title }) => ({
+    key: id ?? 'none',
+    title,
+    isSelected: !standard && id === planId,
+    onPick: () => onChoose({ planId: id }),
+  }));
+
+  return (
+    <>
+      <SelectField
+        label="Plan"
+        caption={null}
+        value={name}
+        placeholder="No plan"
+        onPress={() => setSheet('own')}
+      />
+      <Button
+        label="Use standard plan"
+        icon="book-open-variant"
+        onPress={() => setSheet('standard')}
+      />
+      {sheet === 'own' && <Picker title="Your plans" options={options} onClose={close} />}
+      {sheet === 'standard' && (
+        <StandardPlanSheet
+          preferred={plants.map((plant) => plant.speciesKey)}
+          onUse={(species) => onChoose({ planId: null, standard: species })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

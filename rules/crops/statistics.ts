@@ -1,0 +1,33 @@
+import type { Checked } from '@/rules/input/checked';
+import { readDay } from '@/rules/input/fields';
+import { withoutFloatNoise } from '@/rules/input/numberText';
+import type { DoseUnit, NutrientEvent, WateringEvent } from '@/types/records';
+import { addDays, instantOf } from '@/utils/days';
+import { groupBy, sum } from '@/utils/lists';
+import { within, type TimeRange } from '@/utils/timeRange';
+
+/** Both end days count in full. */
+export function readDayRange(firstDay: string, lastDay: string): Checked<TimeRange> {
+  const error = readDay(firstDay).error ?? readDay(lastDay).error;
+  if (error) return { error };
+  if (firstDay > lastDay) return { error: 'The first day is after the last.' };
+  return { value: { from: instantOf(firstDay), to: instantOf(addDays(lastDay, 1)) - 1 } };
+}
+
+export const waterTotal = (entries: readonly WateringEvent[], range: TimeRange) =>
+  withoutFloatNoise(sum(within(entries, range).map((entry) => entry.waterMl ?? 0)));
+
+/** One total for each product and unit. */
+export function productTotals(
+  feedingsByPlant: readonly (readonly NutrientEvent[])[],
+  range: TimeRange,
+) {
+  const inRange = feedingsByPlant.flatMap((feedings) => within(feedings, range));
+  return [...groupBy(inRange, ({ productId, unit }) => unit + productId).values()].map(
+    (same): { productId: string; unit: DoseUnit; amount: number } => ({
+      productId: same[0]!.productId,
+      unit: same[0]!.unit,
+      amount: withoutFloatNoise(sum(same.map((feeding) => feeding.amount))),
+    }),
+  );
+}

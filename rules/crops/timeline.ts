@@ -1,0 +1,47 @@
+import { scheduleFeedings, type Dose } from '@/rules/plans/dosing';
+import type { DoseRow, NutrientEvent, WateringEvent } from '@/types/records';
+import { addDays } from '@/utils/days';
+import { compareText } from '@/utils/order';
+import type { Season } from './phases';
+
+export type Logged = WateringEvent | NutrientEvent;
+
+export const isFeeding = (logged: Logged) => 'productId' in logged;
+
+/** The latest `most` logs of both kinds, oldest first. */
+export const latestLogs = (
+  waterings: readonly WateringEvent[],
+  feedings: readonly NutrientEvent[],
+  most = Infinity,
+): Logged[] =>
+  [...waterings.slice(-most), ...feedings.slice(-most)].sort((a, b) => a.at - b.at).slice(-most);
+
+export interface Upcoming {
+  day: string;
+  title: string;
+  /** Set on a scheduled feeding. */
+  feeding?: { week: number; doses: Dose[] };
+}
+
+export function upcomingEvents(
+  season: Season,
+  rows: readonly DoseRow[],
+  today: string,
+): Upcoming[] {
+  const last = season.phases.at(-1);
+  const changes = [
+    ...season.phases.map(({ name, startDate }) => ({
+      day: startDate,
+      title: `${name} phase starts`,
+    })),
+    ...(last ? [{ day: addDays(last.endDate, 1), title: 'Crop is finished' }] : []),
+  ];
+  const feedings = scheduleFeedings(rows, season, today).map(({ day, ...feeding }) => ({
+    day,
+    title: `Week ${feeding.week} feeding`,
+    feeding,
+  }));
+  return [...changes.filter(({ day }) => day >= today), ...feedings].sort((a, b) =>
+    compareText(a.day, b.day),
+  );
+}

@@ -1,0 +1,127 @@
+// Each kind of input and its limits, declared once for every form.
+import { dayOf, instantOf, isDay, isTime, timeOf } from '@/utils/days';
+import type { Checked } from './checked';
+import { LIMITS } from './limits';
+import { numberText, parseNumber, type NumberMarks } from './numberText';
+import { isBlank, toStored, unitOf, type Notation, type NumberDraft, type Quantity } from './units';
+
+function readInRange(
+  draft: NumberDraft,
+  marks: NumberMarks,
+  holds: (value: number) => boolean,
+  error: string,
+) {
+  const read =
+    draft.stored === undefined ? parseNumber(draft.text, marks) : { value: draft.stored };
+  return read.value === undefined || holds(read.value) ? read : { error };
+}
+
+const optionalQuantity =
+  (quantity: Quantity, most: number) =>
+  (draft: NumberDraft, notation: Notation): Checked<number | null> => {
+    if (isBlank(draft)) return { value: null };
+    const typed = parseNumber(draft.text, notation);
+    if (typed.error !== undefined) return typed;
+    const value = draft.stored ?? toStored(typed.value, quantity, notation);
+    if (value >= 1 && value <= most) return { value };
+    // Rounded inwards, so that both numbers in the message are accepted.
+    const { size, decimals, label } = unitOf(quantity, notation);
+    const step = 10 ** decimals;
+    const low = numberText(Math.ceil(step / size) / step, notation);
+    const high = numberText(Math.floor((most * step) / size) / step, notation);
+    return { error: `Enter ${low} to ${high} ${label}.` };
+  };
+
+export const readWeight = optionalQuantity('weight', LIMITS.weightG);
+export const readWater = optionalQuantity('water', LIMITS.waterMl);
+export const readCanVolume = optionalQuantity('can', LIMITS.mixMl);
+
+const aboveZero =
+  (most: number) =>
+  (draft: NumberDraft, marks: NumberMarks): Checked<number> =>
+    readInRange(
+      draft,
+      marks,
+      (value) => value > 0 && value <= most,
+      `Enter more than 0 and at most ${numberText(most, marks)}.`,
+    );
+
+export const readDose = aboveZero(LIMITS.dosePerL);
+export const readNutrientAmount = aboveZero(LIMITS.nutrientAmount);
+export const readPercent = aboveZero(LIMITS.scalePercent);
+
+const wholeNumber =
+  (most: number) =>
+  (draft: NumberDraft, marks: NumberMarks): Checked<number> =>
+    readInRange(
+      draft,
+      marks,
+      (value) => Number.isInteger(value) && value >= 1 && value <= most,
+      `Enter a whole number from 1 to ${numberText(most, marks)}.`,
+    );
+
+export const readWeek = wholeNumber(LIMITS.weeks);
+export const readPhaseDays = wholeNumber(LIMITS.phaseDays);
+
+function readText(typed: string, most: number): Checked<string> {
+  const value = typed.trim();
+  // An emoji is one character in two code units.
+  const fits = value.length <= 2 * most && [...value].length <= most;
+  return fits ? { value } : { error: `Use at most ${most} characters.` };
+}
+
+export const readNote = (typed: string) => readText(typed, LIMITS.noteLength);
+
+// Pasted text can hold nothing but zero-width and direction marks.
+const VISIBLE = /[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
+
+export const readName = (typed: string): Checked<string> =>
+  VISIBLE.test(typed) ? readText(typed, LIMITS.nameLength) : { error: 'Enter a name.' };
+
+export const nameKey = (name: string) => name.trim().normalize('NFC').toLowerCase();
+
+export const sameName = (a: string, b: string) => nameKey(a) === nameKey(b);
+
+export const findByName = <Named extends { name: string }>(
+  records: readonly Named[],
+  name: string,
+) => records.find((record) => sameName(record.name, name));
+
+export function readUniqueName(
+  typed: string,
+  others: readonly { name: string }[],
+): Checked<string> {
+  const name = readName(typed);
+  return name.value && findByName(others, name.value) ? { error: 'That name is taken.' } : name;
+}
+
+export const readDay = (day: string): Checked<string> =>
+  isDay(day) && day >= LIMITS.firstDay && day <= LIMITS.lastDay
+    ? { value: day }
+    : { error: 'Enter a full date from 1970 to 2199.' };
+
+/** A log's date and time as picked. Forms hold null until then. */
+export interface Moment {
+  day: string;
+  time: string;
+}
+
+export const momentOf = (instant: number): Moment => ({
+  day: dayOf(instant),
+  time: timeOf(instant),
+});
+
+export function readMoment(moment: Moment | null, now: number): Checked<number | null> {
+  if (!moment) return { value: null };
+  const day = readDay(moment.day);
+  if (day.error !== undefined) return day;
+  if (!isTime(moment.time)) return { error: 'Enter a time.' };
+  const value = instantOf(day.value, moment.time);
+  return value > now ? { error: 'A log cannot be in the future.' } : { value };
+}
+
+export const withProductRenamed = <Line extends { product: string }>(
+  lines: readonly Line[],
+  from: string,
+  to: string,
+) => lines.map((line) => (sameName(line.product, from) ? { ...line, product: to } : line));

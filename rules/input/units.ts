@@ -1,0 +1,64 @@
+import type { Units } from '@/types/records';
+import { fieldText, numberText, withoutFloatNoise, type NumberMarks } from './numberText';
+
+/** How numbers are read and written for this grower. */
+export interface Notation extends NumberMarks {
+  units: Units;
+}
+
+const GRAM = { label: 'g', size: 1, decimals: 1 };
+const MILLILITRE = { label: 'ml', size: 1, decimals: 1 };
+const LITRE = { label: 'L', size: 1000, decimals: 3 };
+const OUNCE = { label: 'oz', size: 28.349523125, decimals: 2 };
+const FLUID_OUNCE = { label: 'fl oz', size: 29.5735295625, decimals: 2 };
+
+const UNITS = {
+  weight: { metric: GRAM, imperial: OUNCE },
+  water: { metric: MILLILITRE, imperial: FLUID_OUNCE },
+  can: { metric: LITRE, imperial: FLUID_OUNCE },
+};
+
+export type Quantity = keyof typeof UNITS;
+
+/** `size` is the unit in stored grams or millilitres. */
+export const unitOf = (quantity: Quantity, { units }: Notation) => UNITS[quantity][units];
+
+export const toStored = (shown: number, quantity: Quantity, notation: Notation) =>
+  withoutFloatNoise(shown * unitOf(quantity, notation).size);
+
+function quantityText(stored: number, quantity: Quantity, notation: Notation) {
+  const { size, decimals, label } = unitOf(quantity, notation);
+  return `${numberText(stored / size, notation, decimals)} ${label}`;
+}
+
+export const weightText = (grams: number, notation: Notation) =>
+  quantityText(grams, 'weight', notation);
+
+export const waterText = (ml: number, notation: Notation) => quantityText(ml, 'water', notation);
+
+/** One digit coarser, for weights that were worked out and not read. */
+export function roughWeightText(grams: number, notation: Notation) {
+  const { size, decimals, label } = unitOf('weight', notation);
+  return `${numberText(grams / size, notation, decimals - 1)} ${label}`;
+}
+
+/** A number field. It keeps `stored` until it is typed in, so that rounding never changes data. */
+export interface NumberDraft {
+  text: string;
+  stored?: number;
+}
+
+export const BLANK: NumberDraft = { text: '' };
+
+export const isBlank = (draft: NumberDraft) => draft.text.trim() === '';
+
+export const numberDraft = (stored: number, marks: NumberMarks): NumberDraft => ({
+  text: fieldText(stored, marks),
+  stored,
+});
+
+export function quantityDraft(stored: number | null, quantity: Quantity, notation: Notation) {
+  if (stored === null) return BLANK;
+  const { size, decimals } = unitOf(quantity, notation);
+  return { text: fieldText(stored / size, notation, Math.max(decimals, 2)), stored };
+}
