@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/chromium');
 
-const baseURL = 'http://127.0.0.1:4173';
+const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 
 module.exports = defineConfig({
   testDir: 'tests/browser',

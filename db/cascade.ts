@@ -9,6 +9,7 @@ export const photoRemoval = (photo: Photo): Change[] => [
 
 export const plantRemoval = (garden: Garden, plant: Plant): Change[] => [
   remove('plants', plant),
+  ...recordsIn(garden, 'pastPots', plant.id).map((pot) => remove('pastPots', pot)),
   ...recordsIn(garden, 'waterings', plant.id).map((entry) => remove('waterings', entry)),
   ...recordsIn(garden, 'feedings', plant.id).map((entry) => remove('feedings', entry)),
   ...recordsIn(garden, 'photos', plant.id).flatMap(photoRemoval),

@@ -1,4 +1,4 @@
-import { shapes, type Collection, type RecordOf } from '@/types/records';
+import { newRecord, shapes, type Collection, type NewRecord, type RecordOf } from '@/types/records';
 import { NONE } from '@/utils/lists';
 import { compareEntries, compareText, firstIndex } from '@/utils/order';
 
@@ -39,6 +39,7 @@ const filings: { [C in Collection]: Filing<RecordOf<C>> } = {
   crops: { compare: byAge },
   phases: { owner: (phase) => phase.cropId, compare: byOrder },
   plants: { compare: byAge },
+  pastPots: { owner: ofPlant, compare: (a, b) => a.until - b.until },
   waterings: { owner: ofPlant, compare: compareEntries },
   feedings: { owner: ofPlant, compare: (a, b) => a.at - b.at },
   products: { compare: byName },
@@ -88,6 +89,10 @@ const changeOf =
 
 export const put = changeOf('put');
 export const remove = changeOf('remove');
+
+/** Puts a record that is not stored yet. Fields that it leaves out take their defaults. */
+export const add = <C extends Collection>(collection: C, fields: NewRecord<C>) =>
+  put(collection, newRecord(collection, fields));
 
 export function toEdits(changes: readonly Change[]): ListEdit[] {
   const edits = new Map<string, ListEdit>();

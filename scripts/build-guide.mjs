@@ -24,8 +24,10 @@ function toGuideEntry(species) {
     deficiencies: species.deficiencies.map((id) => lookUp(deficiencies, id, species)),
     standardPlan: lookUp(profiles, species.profile, species).rows.map(({ product, ...row }) => ({
       product,
+      period: 'cropWeeks',
       phaseName: null,
       ...row,
+      inTeaspoons: false,
     })),
   };
 }

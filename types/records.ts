@@ -1,6 +1,21 @@
-import { day, flag, number, numberOrNull, oneOf, text, textOrNull, type Infer } from './shape';
+import { doseUnit, inTeaspoons, planShapes } from './planRecords';
+import {
+  day,
+  defaultsOf,
+  flag,
+  monthDay,
+  number,
+  numberOrNull,
+  oneOf,
+  optional,
+  orNull,
+  text,
+  textOrNull,
+  type Infer,
+  type InferNew,
+} from './shape';
 
-const doseUnit = oneOf('ml', 'g');
+const rhythm = (value: unknown) => value === null || value === 'never' || typeof value === 'number';
 
 /** Every stored record. Instants are milliseconds since 1970; days are YYYY-MM-DD. */
 export const shapes = {
@@ -12,6 +27,8 @@ export const shapes = {
     startDate: day,
     planId: textOrNull,
     archived: flag,
+    // Set on a perennial: its plan starts anew on this day of each year.
+    growthStart: optional(orNull(monthDay), null),
     createdAt: number,
   },
   phases: { id: text, cropId: text, order: number, name: text, durationDays: number },
@@ -20,9 +37,16 @@ export const shapes = {
     cropId: text,
     name: text,
     speciesKey: textOrNull,
+    // Of the present pot.
     dryThresholdG: numberOrNull,
+    // Days between checks. Null follows the waterings.
+    rhythm: optional(rhythm, null),
+    stillMoistAt: optional(numberOrNull, null),
+    archived: optional(flag, false),
     createdAt: number,
   },
+  // A pot that its plant has left. An entry at `until` is already in the next one.
+  pastPots: { id: text, plantId: text, until: number, dryThresholdG: numberOrNull },
   waterings: {
     id: text,
     plantId: text,
@@ -41,43 +65,38 @@ export const shapes = {
     productId: text,
     amount: number,
     unit: doseUnit,
+    inTeaspoons,
   },
-  products: { id: text, name: text, kind: oneOf('fertilizer', 'nutrient', 'additive') },
-  plans: {
-    id: text,
-    name: text,
-    source: oneOf('custom', 'standard'),
-    sourceSpeciesKey: textOrNull,
-  },
-  planRows: {
-    id: text,
-    planId: text,
-    order: number,
-    product: text,
-    phaseName: textOrNull,
-    weekFrom: number,
-    weekTo: number,
-    dosePerL: number,
-    unit: doseUnit,
-  },
+  ...planShapes,
   photos: { id: text, plantId: text, uri: text, takenAt: number },
   // Photo files that no record needs. The id is the file's uri.
   looseFiles: { id: text },
   settings: {
     id: text,
-    units: oneOf('metric', 'imperial'),
-    noticeSeen: flag,
-    cameraPlantId: textOrNull,
+    units: optional(oneOf('metric', 'imperial'), 'metric'),
+    noticeSeen: optional(flag, false),
+    cameraPlantId: optional(textOrNull, null),
+    sortOrder: optional(oneOf('oldest', 'newest'), 'oldest'),
+    lastCopyAt: optional(numberOrNull, null),
+    // Remembered for the next mix and the next standard plan.
+    canMl: optional(numberOrNull, null),
+    ownFeedId: optional(textOrNull, null),
+    growthStart: optional(monthDay, '03-01'),
   },
 };
 
 export type Collection = keyof typeof shapes;
 export type RecordOf<C extends Collection> = Infer<(typeof shapes)[C]>;
+export type NewRecord<C extends Collection> = InferNew<(typeof shapes)[C]>;
+
+export const newRecord = <C extends Collection>(collection: C, fields: NewRecord<C>) =>
+  ({ ...defaultsOf(shapes[collection]), ...fields }) as RecordOf<C>;
 
 export type Location = RecordOf<'locations'>;
 export type Crop = RecordOf<'crops'>;
 export type Phase = RecordOf<'phases'>;
 export type Plant = RecordOf<'plants'>;
+export type PastPot = RecordOf<'pastPots'>;
 export type WateringEvent = RecordOf<'waterings'>;
 export type NutrientEvent = RecordOf<'feedings'>;
 export type Product = RecordOf<'products'>;

@@ -20,7 +20,7 @@ import { readUniqueName } from '@/rules/input/fields';
 import { distinctNames } from '@/rules/plans/dosing';
 import { nextPhaseRow, nextWeeklyRow, type RowDraft } from '@/rules/plans/planForm';
 import { rowWarnings } from '@/rules/plans/planWarnings';
-import type { FertPlan } from '@/types/records';
+import { newRecord, type FertPlan } from '@/types/records';
 import { hapticSaved } from '@/utils/haptics';
 import { patchById, withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
@@ -83,7 +83,9 @@ export function PlanEditor({ plan }: { plan?: FertPlan }) {
 
   const save = (checkedName: string) =>
     finish(async () => {
-      const base = plan ?? { id: draft.id, source: 'custom', sourceSpeciesKey: null };
+      const base =
+        plan ??
+        newRecord('plans', { id: draft.id, name: '', source: 'custom', sourceSpeciesKey: null });
       await dispatch(savePlan({ ...base, name: checkedName }, readRows, draft.cropIds));
       hapticSaved();
       showDone('Plan saved');

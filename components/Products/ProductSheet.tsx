@@ -6,7 +6,7 @@ import { useSelect } from '@/hooks/useStore';
 import { selectProducts } from '@/redux/selectors/records';
 import { findByName } from '@/rules/input/fields';
 import { createSearch } from '@/rules/input/search';
-import type { Product } from '@/types/records';
+import { newRecord, type Product } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { capitalise } from '@/utils/wording';
 import { ProductForm } from './ProductForm';
@@ -50,7 +50,10 @@ function Products({ selected, onPick, onRename }: Omit<ProductSheetProps, 'onClo
     ),
   }));
   const add = () =>
-    setEditing({ product: { id: newId(), name: typed, kind: 'fertilizer' }, isNew: true });
+    setEditing({
+      product: newRecord('products', { id: newId(), name: typed, kind: 'fertilizer' }),
+      isNew: true,
+    });
 
   return (
     <OptionList

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { DATA_WARNING } from '@/components/shared/dataWarning';
-import { StatusIcon, StatusWord } from '@/components/shared/plants/StatusIcon';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { Heading, Label } from '@/components/ui/Label';
-import { Card, Fill, Row } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
@@ -12,19 +11,12 @@ import { useNotation } from '@/hooks/useNotation';
 import { useAppDispatch } from '@/hooks/useStore';
 import { version } from '@/package.json';
 import { changeSettings } from '@/redux/thunks/settings';
-import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import { showFailure } from '@/utils/toast';
+import { StatusHelp } from './StatusHelp';
 
 const UNITS = [
   { label: 'g / ml', value: 'metric' },
   { label: 'oz / fl oz', value: 'imperial' },
-] as const;
-
-const MEANINGS = [
-  ['now', 'The pot weighs its dry threshold or less.'],
-  ['soon', 'It is at most 15% above the threshold.'],
-  ['ok', 'It is more than 15% above the threshold.'],
-  ['unknown', 'It has no threshold or no weight, or an OK is more than seven days old.'],
 ] as const;
 
 export function Settings() {
@@ -51,23 +43,7 @@ export function Settings() {
           icon="map-marker-outline"
           onPress={() => router.navigate('/locations')}
         />
-        <Card>
-          <Heading>Status thresholds</Heading>
-          <Label kind="small">{THRESHOLD_HELP}</Label>
-          {MEANINGS.map(([status, meaning]) => (
-            <Row key={status}>
-              <StatusIcon status={status} />
-              <Fill>
-                <StatusWord status={status} />
-                <Label kind="small">{meaning}</Label>
-              </Fill>
-            </Row>
-          ))}
-          <Label kind="small">
-            After four weighings at least 12 hours apart, the app knows the pot’s daily loss. The
-            icon then changes by itself as the pot dries.
-          </Label>
-        </Card>
+        <StatusHelp />
         <Card>
           <Heading>{DATA_WARNING.title}</Heading>
           <Label kind="small">{DATA_WARNING.text}</Label>

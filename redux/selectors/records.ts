@@ -1,15 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { recordsIn } from '@/db/garden';
-import type { Collection, Settings } from '@/types/records';
+import { newRecord, type Collection } from '@/types/records';
 import { groupBy, NONE } from '@/utils/lists';
 import type { RootState } from '../store';
 
-export const DEFAULT_SETTINGS: Settings = {
-  id: 'settings',
-  units: 'metric',
-  noticeSeen: false,
-  cameraPlantId: null,
-};
+export const DEFAULT_SETTINGS = newRecord('settings', { id: 'settings' });
 
 const all =
   <C extends Collection>(collection: C) =>
@@ -51,6 +46,7 @@ export const selectProduct = byId(selectProducts);
 export const selectPlan = byId(selectPlans);
 
 export const selectPhases = ownedBy('phases');
+export const selectPastPots = ownedBy('pastPots');
 export const selectWaterings = ownedBy('waterings');
 export const selectFeedings = ownedBy('feedings');
 export const selectPhotos = ownedBy('photos');

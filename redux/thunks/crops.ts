@@ -1,4 +1,4 @@
-import { put, recordsIn, remove } from '@/db/garden';
+import { add, put, recordsIn, remove } from '@/db/garden';
 import type { CropInput } from '@/rules/crops/cropForm';
 import { findByName } from '@/rules/input/fields';
 import type { Crop, Location } from '@/types/records';
@@ -26,7 +26,7 @@ export const saveCrop =
       return [
         ...(known ? [] : [put('locations', location)]),
         ...(plan.standard ? copyChanges(garden, copyId, standardPlanOf(plan.standard)) : []),
-        put('crops', { ...kept, id, name, locationId: location.id, startDate, planId }),
+        add('crops', { ...kept, id, name, locationId: location.id, startDate, planId }),
         ...replaceAll(garden, 'phases', id, phases),
         ...plantChanges(garden, input),
       ];

@@ -1,4 +1,4 @@
-import { put, remove } from '@/db/garden';
+import { add, put, remove } from '@/db/garden';
 import type { Feed } from '@/rules/plans/feedForm';
 import type { NutrientEvent, Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
@@ -26,7 +26,7 @@ export const saveFeeding = ({ plants, feeds, watering, ...input }: FeedingInput)
     const events = feeds.flatMap(({ product, amount, unit }) => {
       const productId = productFor(product).id;
       return plants.map((plant) =>
-        put('feedings', {
+        add('feedings', {
           id: newId(),
           plantId: storedPlant(garden, plant.id).id,
           at,

@@ -3,7 +3,7 @@ import { findByName } from '@/rules/input/fields';
 import { distinctNames } from '@/rules/plans/dosing';
 import { copyName } from '@/rules/plans/planForm';
 import type { GuideSpecies } from '@/types/guide';
-import type { DoseRow, FertPlan, Product } from '@/types/records';
+import { newRecord, type DoseRow, type FertPlan } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { replaceAll } from './changes';
 
@@ -12,7 +12,7 @@ export function productsNamed(garden: Garden, names: string[]) {
   const known = recordsIn(garden, 'products');
   const added = distinctNames(names)
     .filter((name) => !findByName(known, name))
-    .map((name): Product => ({ id: newId(), name, kind: 'fertilizer' }));
+    .map((name) => newRecord('products', { id: newId(), name, kind: 'fertilizer' }));
   const products = [...known, ...added];
   return {
     changes: added.map((product) => put('products', product)),
@@ -26,16 +26,12 @@ export function planChanges(garden: Garden, plan: FertPlan, rows: readonly DoseR
     garden,
     rows.map((row) => row.product),
   );
-  const planRows = rows.map(({ product, phaseName, weekFrom, weekTo, dosePerL, unit }, order) => ({
+  const planRows = rows.map((row, order) => ({
+    ...row,
     id: newId(),
     planId: plan.id,
     order,
-    product: productFor(product).name,
-    phaseName,
-    weekFrom,
-    weekTo,
-    dosePerL,
-    unit,
+    product: productFor(row.product).name,
   }));
   return [...changes, put('plans', plan), ...replaceAll(garden, 'planRows', plan.id, planRows)];
 }
@@ -51,12 +47,12 @@ export function copyChanges(
   id: string,
   { name, sourceSpeciesKey, rows }: Original,
 ) {
-  const plan: FertPlan = {
+  const plan = newRecord('plans', {
     id,
     name: copyName(name, recordsIn(garden, 'plans')),
     source: 'custom',
     sourceSpeciesKey,
-  };
+  });
   return planChanges(garden, plan, rows);
 }
 

@@ -1,5 +1,5 @@
 import { plantRemoval } from '@/db/cascade';
-import { put, recordsIn, type Change, type Garden } from '@/db/garden';
+import { add, recordsIn, withId, type Change, type Garden } from '@/db/garden';
 import type { CropInput } from '@/rules/crops/cropForm';
 
 export function plantChanges(garden: Garden, { id: cropId, plants }: CropInput): Change[] {
@@ -12,8 +12,8 @@ export function plantChanges(garden: Garden, { id: cropId, plants }: CropInput):
   return [
     ...dropped.flatMap((plant) => plantRemoval(garden, plant)),
     ...plants.map((plant, index) => {
-      const createdAt = stored.find(({ id }) => id === plant.id)?.createdAt ?? firstNewAt + index;
-      return put('plants', { ...plant, cropId, createdAt });
+      const kept = { createdAt: firstNewAt + index, ...withId(stored, plant.id) };
+      return add('plants', { ...kept, ...plant, cropId });
     }),
   ];
 }

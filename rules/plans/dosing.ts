@@ -6,7 +6,6 @@ import {
   type Season,
 } from '@/rules/crops/phases';
 import { nameKey, sameName } from '@/rules/input/fields';
-import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { DoseRow, DoseUnit } from '@/types/records';
 import { addDays } from '@/utils/days';
@@ -19,14 +18,14 @@ export interface Dose {
   unit: DoseUnit;
 }
 
-type Period = Pick<DoseRow, 'phaseName' | 'weekFrom' | 'weekTo'>;
+type Period = Pick<DoseRow, 'period' | 'phaseName' | 'weekFrom' | 'weekTo'>;
 
-/** A phase row follows its phase whenever that falls, so its weeks span the longest crop. */
-export const isPhaseRow = (row: Period) =>
-  row.phaseName !== null && row.weekFrom === 1 && row.weekTo === LIMITS.weeks;
+export const isPhaseRow = (row: Period) => row.period === 'phaseWeeks';
+
+export const lastWeekOf = (row: Period) => row.weekTo ?? Infinity;
 
 export function periodText(row: Period) {
-  const weeks = isPhaseRow(row) ? null : weekSpanText(row.weekFrom, row.weekTo);
+  const weeks = isPhaseRow(row) ? null : weekSpanText(row.weekFrom, lastWeekOf(row));
   return [weeks, row.phaseName && `${row.phaseName} phase`].filter(Boolean).join(', ');
 }
 
@@ -35,7 +34,7 @@ export function weekSpan(rows: readonly Period[]) {
   if (weekly.length === 0) return null;
   return {
     from: Math.min(...weekly.map((row) => row.weekFrom)),
-    to: Math.max(...weekly.map((row) => row.weekTo)),
+    to: Math.max(...weekly.map(lastWeekOf)),
   };
 }
 
@@ -49,7 +48,7 @@ export const phaseNamesIn = (rows: readonly Period[]) =>
 
 const isActive = (row: Period, { week, phaseName }: CropPosition) =>
   row.weekFrom <= week &&
-  week <= row.weekTo &&
+  week <= lastWeekOf(row) &&
   (row.phaseName === null || (phaseName !== undefined && sameName(row.phaseName, phaseName)));
 
 /** Active rows of one product add up, but millilitres never add to grams. */

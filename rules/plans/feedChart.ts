@@ -3,7 +3,7 @@
 import type { CropPosition } from '@/rules/crops/phases';
 import { nameKey, sameName } from '@/rules/input/fields';
 import { groupBy } from '@/utils/lists';
-import { isPhaseRow, phaseNamesIn, weekSpan } from './dosing';
+import { isPhaseRow, lastWeekOf, phaseNamesIn, weekSpan } from './dosing';
 import type { ValidPlanRow } from './planForm';
 
 const MOST_SINGLE_WEEKS = 4;
@@ -23,7 +23,7 @@ function weekEdges(rows: readonly ValidPlanRow[], currentWeeks: number[]) {
       ? Array.from({ length: last + 1 }, (_, index) => index + 1)
       : [
           1,
-          ...rows.flatMap((row) => (isPhaseRow(row) ? [] : [row.weekFrom, row.weekTo + 1])),
+          ...rows.flatMap((row) => (isPhaseRow(row) ? [] : [row.weekFrom, lastWeekOf(row) + 1])),
           ...currentWeeks.flatMap((week) => (week >= 1 && week <= last ? [week, week + 1] : [])),
         ];
   return [...new Set(edges)].sort((a, b) => a - b);
@@ -59,7 +59,7 @@ export function layOutFeedChart(rows: readonly ValidPlanRow[], crops: readonly C
       return { row, column: weekColumns.length + phase, span: 1 };
     }
     const column = edges.indexOf(row.weekFrom);
-    return { row, column, span: edges.indexOf(row.weekTo + 1) - column };
+    return { row, column, span: edges.indexOf(lastWeekOf(row) + 1) - column };
   }
 
   return {

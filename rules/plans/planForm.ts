@@ -4,7 +4,6 @@ import { LIMITS } from '@/rules/input/limits';
 import type { NumberMarks } from '@/rules/input/numberText';
 import { BLANK, numberDraft, type NumberDraft } from '@/rules/input/units';
 import type { DoseRow, DoseUnit } from '@/types/records';
-import { isPhaseRow } from './dosing';
 
 export interface RowDraft {
   id: string;
@@ -28,7 +27,7 @@ export const rowDraft = (row: DoseRow, id: string, marks: NumberMarks): RowDraft
   id,
   product: row.product,
   phaseName: row.phaseName,
-  weeks: isPhaseRow(row) ? null : weeksDraft(row.weekFrom, row.weekTo),
+  weeks: row.weekTo === null ? null : weeksDraft(row.weekFrom, row.weekTo),
   dose: numberDraft(row.dosePerL, marks),
   unit: row.unit,
 });
@@ -59,7 +58,13 @@ export function checkRow(draft: RowDraft, marks: NumberMarks) {
     ...readWeeks(draft, marks),
   };
   const values = valuesOf(fields);
-  const row: ValidPlanRow | undefined = values && { ...values, id: draft.id, unit: draft.unit };
+  const row: ValidPlanRow | undefined = values && {
+    ...values,
+    id: draft.id,
+    unit: draft.unit,
+    inTeaspoons: false,
+    ...(draft.weeks ? { period: 'cropWeeks' } : { period: 'phaseWeeks', weekTo: null }),
+  };
   return { fields, row };
 }
 

@@ -2,12 +2,12 @@ import type { Season } from '@/rules/crops/phases';
 import { findByName, nameKey, sameName } from '@/rules/input/fields';
 import { groupBy } from '@/utils/lists';
 import { nameList } from '@/utils/wording';
-import { periodText } from './dosing';
+import { lastWeekOf, periodText } from './dosing';
 import type { ValidPlanRow } from './planForm';
 
 const canCoincide = (a: ValidPlanRow, b: ValidPlanRow) =>
-  a.weekFrom <= b.weekTo &&
-  b.weekFrom <= a.weekTo &&
+  a.weekFrom <= lastWeekOf(b) &&
+  b.weekFrom <= lastWeekOf(a) &&
   (a.phaseName === null || b.phaseName === null || sameName(a.phaseName, b.phaseName));
 
 /** What is allowed but may be a slip, by row id. */

@@ -110,7 +110,7 @@ test('a bar of a 52-week chart leads to its row', async ({ app }) => {
 test('the mix gives each amount for a can, and asks for a phase', async ({ app }) => {
   const rows = [
     ['Grow', 1, 4, 1.1],
-    ['Bloom', 1, 1043, 0.15, 'ml', 'Flower'],
+    ['Bloom', 1, null, 0.15, 'ml', 'Flower'],
   ];
   await app.open({ plans: [{ name: 'Mix', rows }] }, '/plans/edit?id=Mix');
   await app.tap('Mix for my can');

@@ -81,7 +81,9 @@ describe.each(species)('$commonName', (entry) => {
       deficiencies: entry.deficiencies.map(() => ({ nutrient: text, symptom: text, remedy: text })),
       standardPlan: plan.map(() => ({
         product: expect.stringMatching(NPK),
+        period: 'cropWeeks',
         phaseName: null,
+        inTeaspoons: false,
         weekFrom: expect.any(Number),
         weekTo: expect.any(Number),
         dosePerL: expect.any(Number),

@@ -33,13 +33,19 @@ export const typed = (text) => ({ text });
 export const weekly = (product, weekFrom, weekTo, dosePerL = 1, more = {}) => ({
   id: `${product} ${weekFrom}`,
   product,
+  period: 'cropWeeks',
   phaseName: null,
   weekFrom,
   weekTo,
   dosePerL,
   unit: 'ml',
+  inTeaspoons: false,
   ...more,
 });
 
 export const inPhase = (product, phaseName, dosePerL = 1) =>
-  weekly(product, 1, 1043, dosePerL, { id: `${product} ${phaseName}`, phaseName });
+  weekly(product, 1, null, dosePerL, {
+    id: `${product} ${phaseName}`,
+    period: 'phaseWeeks',
+    phaseName,
+  });

@@ -114,8 +114,8 @@ describe('adapting a plan', () => {
     const weeks = (by) =>
       rowsOf(shiftWeeks(rows, by, ENGLISH)).flatMap((row) => [row.weekFrom, row.weekTo]);
     expect([weeks(2), weeks(-1)]).toEqual([
-      [4, 6, 1, 1043],
-      [1, 3, 1, 1043],
+      [4, 6, 1, null],
+      [1, 3, 1, null],
     ]);
     expect(shiftWeeks(rows, -2, ENGLISH)).toEqual({
       error: 'That would start a row before week 1.',

@@ -97,11 +97,12 @@ describe.each(PLATFORMS)('on %s, with a fault at each write in turn', (platform)
 test('every thunk that writes is among the changes', () => {
   const folder = join(__dirname, '../../redux/thunks');
   const exported = readdirSync(folder)
-    .filter((file) => !['changes.ts', 'undo.ts'].includes(file))
-    .flatMap((file) => Object.keys(require(join(folder, file))));
+    .filter((file) => !/([cC]hanges|^undo)\.ts$/.test(file))
+    .flatMap((file) => Object.keys(require(join(folder, file))))
+    // These only describe a part of a commit.
+    .filter((name) => !name.endsWith('Changes'));
   const covered = Object.keys(CHANGES).map((name) => name.split(' ')[0]);
   expect(exported.filter((name) => !covered.includes(name)).sort()).toEqual([
-    'entryChanges',
     'eraseLooseFiles',
     'locatePhoto',
     'openGarden',

@@ -55,6 +55,8 @@ test('a standard copy is custom, knows its species, and goes on the chosen crops
     id,
     name: 'Basil (copy)',
     source: 'custom',
+    dosesPer: 'litre',
+    feeds: 'weekly',
     sourceSpeciesKey: 'basil',
   });
   expect(rowsOf(id)).toMatchObject(basil.standardPlan);

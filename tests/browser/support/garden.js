@@ -1,5 +1,5 @@
 // Describes a garden briefly. A record's id is its name, and times are days before NOW.
-import { put } from '@/db/garden';
+import { add } from '@/db/garden';
 import { DEFAULT_SETTINGS } from '@/redux/selectors/records';
 import { buildEntry } from '@/rules/watering/entries';
 import { DAY_MS } from '@/utils/days';
@@ -16,13 +16,16 @@ function plantChanges(cropId, plant, createdAt) {
   const { name, id = name, threshold = null, species = null, entries = [], feedings = [] } = plant;
   const record = { id, cropId, name, speciesKey: species, dryThresholdG: threshold, createdAt };
   return [
-    put('plants', record),
+    add('plants', { ...record, ...plant.fields }),
+    ...(plant.pastPots ?? []).map(([days, dryThresholdG], index) =>
+      add('pastPots', { id: `${id}-p${index}`, plantId: id, until: ago(days), dryThresholdG }),
+    ),
     ...entries.map(([days, weightBeforeG, waterMl], index) =>
-      put('waterings', buildEntry(`${id}-${index}`, record, ago(days), { weightBeforeG, waterMl })),
+      add('waterings', buildEntry(`${id}-${index}`, record, ago(days), { weightBeforeG, waterMl })),
     ),
     ...feedings.flatMap(([days, product, amount, unit], index) => [
       productChange(product),
-      put('feedings', {
+      add('feedings', {
         id: `${id}-f${index}`,
         plantId: id,
         at: ago(days),
@@ -34,7 +37,7 @@ function plantChanges(cropId, plant, createdAt) {
   ];
 }
 
-const productChange = (name) => put('products', { id: name, name, kind: 'fertilizer' });
+const productChange = (name) => add('products', { id: name, name, kind: 'fertilizer' });
 
 function cropChanges(crop, index) {
   const {
@@ -47,8 +50,8 @@ function cropChanges(crop, index) {
   } = crop;
   const { phases = [['Growing', 90]], plants = [] } = crop;
   return [
-    put('locations', { id: location, name: location, createdAt: 0 }),
-    put('crops', {
+    add('locations', { id: location, name: location, createdAt: 0 }),
+    add('crops', {
       id,
       name,
       locationId: location,
@@ -56,36 +59,40 @@ function cropChanges(crop, index) {
       planId: plan,
       archived,
       createdAt: index,
+      ...crop.fields,
     }),
     ...phases.map(([phase, durationDays], order) =>
-      put('phases', { id: `${id}-${order}`, cropId: id, order, name: phase, durationDays }),
+      add('phases', { id: `${id}-${order}`, cropId: id, order, name: phase, durationDays }),
     ),
     ...plants.flatMap((plant, place) => plantChanges(id, plant, index * 100 + place)),
   ];
 }
 
-const planChanges = ({ name, id = name, species = null, rows }) => [
-  put('plans', { id, name, source: 'custom', sourceSpeciesKey: species }),
-  ...rows.flatMap(([product, weekFrom, weekTo, dosePerL, unit = 'ml', phaseName = null], order) => [
-    productChange(product),
-    put('planRows', {
-      id: `${id}-${order}`,
-      planId: id,
-      order,
-      product,
-      phaseName,
-      weekFrom,
-      weekTo,
-      dosePerL,
-      unit,
-    }),
+/** A row with no last week follows its phase. `fields` overrides any stored field. */
+function rowRecord([product, weekFrom, weekTo, dosePerL, unit = 'ml', phaseName = null, fields]) {
+  const period = weekTo === null ? 'phaseWeeks' : 'cropWeeks';
+  return { product, period, phaseName, weekFrom, weekTo, dosePerL, unit, ...fields };
+}
+
+const planChanges = ({ name, id = name, species = null, rows, fields }) => [
+  add('plans', { id, name, source: 'custom', sourceSpeciesKey: species, ...fields }),
+  ...rows.flatMap((row, order) => [
+    productChange(row[0]),
+    add('planRows', { id: `${id}-${order}`, planId: id, order, ...rowRecord(row) }),
   ]),
 ];
 
-export const gardenChanges = ({ crops = [], plans = [], units = 'metric' }) => [
-  put('settings', { ...DEFAULT_SETTINGS, noticeSeen: true, units }),
+export const gardenChanges = ({
+  crops = [],
+  plans = [],
+  units = 'metric',
+  settings,
+  changes = [],
+}) => [
+  add('settings', { ...DEFAULT_SETTINGS, noticeSeen: true, units, ...settings }),
   ...plans.flatMap(planChanges),
   ...crops.flatMap(cropChanges),
+  ...changes,
 ];
 
 export const basil = (plant = {}, crop = {}) => ({
@@ -109,7 +116,7 @@ export const showcase = {
         ['Grow', 2, 4, 1],
         ['Grow', 5, 8, 2],
         ['Bloom', 7, 16, 2.5],
-        ['Epsom salt', 1, 1043, 0.3, 'g', 'Fruiting'],
+        ['Epsom salt', 1, null, 0.3, 'g', 'Fruiting'],
       ],
     },
     { name: 'Kitchen herbs', rows: [['Seaweed', 1, 12, 1.5]] },

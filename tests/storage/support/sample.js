@@ -1,5 +1,5 @@
 // A small garden with something in every collection. Basil's entries fill more than one page.
-import { put } from '@/db/garden';
+import { add } from '@/db/garden';
 import { DEFAULT_SETTINGS } from '@/redux/selectors/records';
 import { saveEntries } from '@/redux/thunks/waterings';
 import { buildEntry } from '@/rules/watering/entries';
@@ -40,15 +40,17 @@ export const entry = (id, plantId, daysAgo, note = '') =>
 
 export const doseRow = (product, dosePerL) => ({
   product,
+  period: 'cropWeeks',
   phaseName: null,
   weekFrom: 1,
   weekTo: 4,
   dosePerL,
   unit: 'ml',
+  inTeaspoons: false,
 });
 
 const logsOf = (plantId) => [
-  put('feedings', {
+  add('feedings', {
     id: `${plantId}-feeding`,
     plantId,
     at: NOW - DAY_MS,
@@ -56,31 +58,31 @@ const logsOf = (plantId) => [
     amount: 4,
     unit: 'ml',
   }),
-  put('photos', { id: `${plantId}-photo`, plantId, uri: `photos/${plantId}.jpg`, takenAt: NOW }),
+  add('photos', { id: `${plantId}-photo`, plantId, uri: `photos/${plantId}.jpg`, takenAt: NOW }),
 ];
 
 export const sampleChanges = [
-  put('settings', DEFAULT_SETTINGS),
+  add('settings', DEFAULT_SETTINGS),
   ...['Kitchen', 'Balcony', 'Shed'].map((name) =>
-    put('locations', { id: name.toLowerCase(), name, createdAt: 0 }),
+    add('locations', { id: name.toLowerCase(), name, createdAt: 0 }),
   ),
-  put('products', { id: 'grow', name: 'Grow', kind: 'fertilizer' }),
-  put('products', { id: 'bloom', name: 'Bloom', kind: 'fertilizer' }),
-  put('plans', { id: 'summer', name: 'Summer', source: 'custom', sourceSpeciesKey: null }),
-  put('planRows', { id: 'summer-0', planId: 'summer', order: 0, ...doseRow('Grow', 2) }),
-  put('planRows', { id: 'summer-1', planId: 'summer', order: 1, ...doseRow('Bloom', 1) }),
-  put('crops', crop('herbs', 'Herbs', 'kitchen', 1)),
-  put('crops', crop('tomatoes', 'Tomatoes', 'balcony', 2)),
+  add('products', { id: 'grow', name: 'Grow', kind: 'fertilizer' }),
+  add('products', { id: 'bloom', name: 'Bloom', kind: 'fertilizer' }),
+  add('plans', { id: 'summer', name: 'Summer', source: 'custom', sourceSpeciesKey: null }),
+  add('planRows', { id: 'summer-0', planId: 'summer', order: 0, ...doseRow('Grow', 2) }),
+  add('planRows', { id: 'summer-1', planId: 'summer', order: 1, ...doseRow('Bloom', 1) }),
+  add('crops', crop('herbs', 'Herbs', 'kitchen', 1)),
+  add('crops', crop('tomatoes', 'Tomatoes', 'balcony', 2)),
   ...['herbs', 'tomatoes'].map((cropId) =>
-    put('phases', { id: `${cropId}-0`, cropId, order: 0, name: 'Growing', durationDays: 90 }),
+    add('phases', { id: `${cropId}-0`, cropId, order: 0, name: 'Growing', durationDays: 90 }),
   ),
-  ...['basil', 'mint', 'sage'].map((id, index) => put('plants', plant(id, 'herbs', index))),
-  put('plants', plant('roma', 'tomatoes', 3)),
+  ...['basil', 'mint', 'sage'].map((id, index) => add('plants', plant(id, 'herbs', index))),
+  add('plants', plant('roma', 'tomatoes', 3)),
   ...Array.from({ length: 10 }, (_, index) =>
-    put('waterings', entry(`basil-${index}`, 'basil', 28 - 3 * index, LONG_NOTE)),
+    add('waterings', entry(`basil-${index}`, 'basil', 28 - 3 * index, LONG_NOTE)),
   ),
-  put('waterings', entry('mint-0', 'mint', 2)),
-  ...[14, 11, 8, 5].map((days, index) => put('waterings', entry(`roma-${index}`, 'roma', days))),
+  add('waterings', entry('mint-0', 'mint', 2)),
+  ...[14, 11, 8, 5].map((days, index) => add('waterings', entry(`roma-${index}`, 'roma', days))),
   ...logsOf('basil'),
   ...logsOf('roma'),
 ];

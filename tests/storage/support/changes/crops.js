@@ -1,0 +1,36 @@
+import {
+  changeCrop,
+  deleteCrop,
+  deleteLocation,
+  renameLocation,
+  saveCrop,
+} from '@/redux/thunks/crops';
+import { correctFeeding, deleteFeeding, saveFeeding } from '@/redux/thunks/feedings';
+import guide from '../../../fixtures/three-species.json';
+import { cropInput, feeding } from '../sample';
+import { withUndo } from './withUndo';
+
+export const CROP_CHANGES = {
+  ...withUndo({
+    saveFeeding: (app) => saveFeeding(feeding(app, ['basil', 'mint'], 'Kelp', 5, 500)),
+    correctFeeding: (app) =>
+      correctFeeding(
+        app.get('feedings', 'roma-feeding'),
+        { product: 'Kelp', amount: 2, unit: 'g' },
+        null,
+      ),
+    deleteFeeding: (app) => deleteFeeding(app.get('feedings', 'roma-feeding')),
+  }),
+  'saveCrop with a new location and a standard plan': () =>
+    saveCrop(
+      cropInput('new', ['chili'], {
+        locationName: 'Attic',
+        plan: { planId: null, standard: guide[2] },
+      }),
+    ),
+  'saveCrop that drops and moves plants': () => saveCrop(cropInput('herbs', ['mint', 'roma'])),
+  changeCrop: () => changeCrop('herbs', { archived: true }),
+  deleteCrop: () => deleteCrop('herbs'),
+  renameLocation: (app) => renameLocation(app.get('locations', 'shed'), 'Barn'),
+  deleteLocation: (app) => deleteLocation(app.get('locations', 'shed')),
+};
