@@ -1,6 +1,6 @@
 import { newRecord, shapes, type Collection, type NewRecord, type RecordOf } from '@/types/records';
 import { NONE } from '@/utils/lists';
-import { compareEntries, compareText, firstIndex } from '@/utils/order';
+import { compareEntries, compareNames, compareText, firstIndex } from '@/utils/order';
 
 /** Every record in memory: by collection, then by owner, each list sorted. Never mutated. */
 export type Garden = {
@@ -30,8 +30,7 @@ interface Filing<Item> {
 const NO_OWNER = 'all';
 const byAge = (a: { createdAt: number }, b: { createdAt: number }) => a.createdAt - b.createdAt;
 const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
-const byName = (a: { name: string }, b: { name: string }) =>
-  compareText(a.name.toLowerCase(), b.name.toLowerCase());
+const byName = (a: { name: string }, b: { name: string }) => compareNames(a.name, b.name);
 const ofPlant = (record: { plantId: string }) => record.plantId;
 
 const filings: { [C in Collection]: Filing<RecordOf<C>> } = {

@@ -1,6 +1,6 @@
 import type { AppThunk } from '@/redux/store';
 import { hapticSaved } from '@/utils/haptics';
-import { openPlanEditor } from '@/utils/routes';
+import { openPlanEditor } from '@/utils/planRoutes';
 import { showDone } from '@/utils/toast';
 import { useSingleRun } from './useSingleRun';
 import { useAppDispatch } from './useStore';

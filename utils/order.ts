@@ -3,6 +3,19 @@ import type { WateringEvent } from '@/types/records';
 /** By code unit: Hermes hands `localeCompare` to the platform, which is slow in a sort. */
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
+// Letters that Unicode does not split into a plain one and an accent.
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l' };
+
+const sortKey = (name: string) =>
+  name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036fßæœøđł]/g, (character) => PLAIN_LETTERS[character] ?? '')
+    .replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+
+/** As people expect: Äpfel, Beans, Shelf 2, Shelf 10. */
+export const compareNames = (a: string, b: string) => compareText(sortKey(a), sortKey(b));
+
 const stepInWatering = (entry: WateringEvent) =>
   entry.waterMl === null ? 0 : entry.weightBeforeG === null ? 2 : 1;
 

@@ -8,8 +8,8 @@ export const goBack = () => router.back();
 export const goHome = () => router.dismissTo('/');
 
 export const openCrop = (id: string) => router.navigate({ pathname: '/crop/[id]', params: { id } });
-export const openCropEditor = (id?: string) =>
-  router.navigate({ pathname: '/crop/edit', params: { id } });
+export const openCropEditor = (id?: string, location?: string) =>
+  router.navigate({ pathname: '/crop/edit', params: { id, location } });
 export const openPlant = (id: string) =>
   router.navigate({ pathname: '/plant/[id]', params: { id } });
 export const openHistory = (id: string) =>
@@ -18,8 +18,6 @@ export const openGallery = (id: string) =>
   router.navigate({ pathname: '/plant/[id]/gallery', params: { id } });
 export const openPhoto = (photo: Owned) =>
   router.navigate({ pathname: '/photo', params: ofPlant(photo) });
-export const openPlanEditor = (id?: string) =>
-  router.navigate({ pathname: '/plans/edit', params: { id } });
 export const openSpecies = (key: string) =>
   router.navigate({ pathname: '/guide/[key]', params: { key } });
 

@@ -13,7 +13,7 @@ import { positionOn, progressText } from '@/rules/crops/phases';
 import { dosesOn } from '@/rules/plans/dosing';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import type { Crop, Plant } from '@/types/records';
-import { openPlanEditor } from '@/utils/routes';
+import { openPlanEditor } from '@/utils/planRoutes';
 
 export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[] }) {
   const dispatch = useAppDispatch();

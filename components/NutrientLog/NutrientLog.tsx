@@ -20,7 +20,7 @@ import { selectNow, selectPlantsOfCrop, selectWaterings } from '@/redux/selector
 import { saveFeeding } from '@/redux/thunks/feedings';
 import { weekOn } from '@/rules/crops/phases';
 import { allPresent } from '@/rules/input/checked';
-import { readMoment, readWater, withProductRenamed } from '@/rules/input/fields';
+import { readMoment, readWater } from '@/rules/input/fields';
 import { dosesOn } from '@/rules/plans/dosing';
 import {
   blankFeeding,
@@ -29,6 +29,7 @@ import {
   wasJustWatered,
   type FeedLine,
 } from '@/rules/plans/feedForm';
+import { withProductRenamed } from '@/rules/plans/products';
 import type { Crop } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { patchById, withoutId } from '@/utils/lists';

@@ -4,8 +4,8 @@ import { useDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useOpeningState } from '@/hooks/useStore';
 import { selectCropsOnPlan, selectPlanRows } from '@/redux/selectors/records';
-import { withProductRenamed } from '@/rules/input/fields';
 import { checkRow, rowDraft, type RowDraft } from '@/rules/plans/planForm';
+import { withProductRenamed } from '@/rules/plans/products';
 import type { FertPlan } from '@/types/records';
 import { newId } from '@/utils/newId';
 

@@ -16,7 +16,7 @@ import { copyPlan, deletePlan } from '@/redux/thunks/plans';
 import { distinctNames, weekSpan } from '@/rules/plans/dosing';
 import type { FertPlan } from '@/types/records';
 import { confirm, offerActions } from '@/utils/dialog';
-import { openPlanEditor } from '@/utils/routes';
+import { openPlanEditor } from '@/utils/planRoutes';
 import { showDone } from '@/utils/toast';
 import { nameList, weekSpanText } from '@/utils/wording';
 

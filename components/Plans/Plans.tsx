@@ -9,7 +9,7 @@ import { usePlanCopy } from '@/hooks/usePlanCopy';
 import { useSelect } from '@/hooks/useStore';
 import { selectPlans, selectPlants } from '@/redux/selectors/records';
 import { copyStandardPlan } from '@/redux/thunks/plans';
-import { openPlanEditor } from '@/utils/routes';
+import { openPlanEditor } from '@/utils/planRoutes';
 import { count } from '@/utils/wording';
 import { PlanCard } from './PlanCard';
 

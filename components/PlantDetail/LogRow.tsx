@@ -49,7 +49,7 @@ function FeedingFigure({ feeding }: { feeding: NutrientEvent }) {
   return (
     <Figure
       caption={product?.name ?? 'Unknown product'}
-      value={amountText(feeding.amount, feeding.unit, useNotation())}
+      value={amountText(feeding.amount, feeding, useNotation())}
     />
   );
 }

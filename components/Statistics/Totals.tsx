@@ -21,7 +21,7 @@ export function Totals({ range, waterMl }: { range: TimeRange; waterMl: number }
           key={product.id}
           name={product.name}
           value={amounts
-            .map(({ amount, unit }) => amountText(amount, unit, notation))
+            .map(({ amount, unit }) => amountText(amount, { unit }, notation))
             .join(' and ')}
         />
       ))}

@@ -2,7 +2,8 @@
 import { dayOf, instantOf, isDay, isTime, timeOf } from '@/utils/days';
 import type { Checked } from './checked';
 import { LIMITS } from './limits';
-import { numberText, parseNumber, type NumberMarks } from './numberText';
+import { numberText, type NumberMarks } from './numberText';
+import { parseNumber } from './parseNumber';
 import { isBlank, toStored, unitOf, type Notation, type NumberDraft, type Quantity } from './units';
 
 function readInRange(
@@ -10,9 +11,10 @@ function readInRange(
   marks: NumberMarks,
   holds: (value: number) => boolean,
   error: string,
+  unit?: string,
 ) {
   const read =
-    draft.stored === undefined ? parseNumber(draft.text, marks) : { value: draft.stored };
+    draft.stored === undefined ? parseNumber(draft.text, marks, unit) : { value: draft.stored };
   return read.value === undefined || holds(read.value) ? read : { error };
 }
 
@@ -20,12 +22,12 @@ const optionalQuantity =
   (quantity: Quantity, most: number) =>
   (draft: NumberDraft, notation: Notation): Checked<number | null> => {
     if (isBlank(draft)) return { value: null };
-    const typed = parseNumber(draft.text, notation);
+    const { size, decimals, label } = unitOf(quantity, notation);
+    const typed = parseNumber(draft.text, notation, label);
     if (typed.error !== undefined) return typed;
     const value = draft.stored ?? toStored(typed.value, quantity, notation);
     if (value >= 1 && value <= most) return { value };
     // Rounded inwards, so that both numbers in the message are accepted.
-    const { size, decimals, label } = unitOf(quantity, notation);
     const step = 10 ** decimals;
     const low = numberText(Math.ceil(step / size) / step, notation);
     const high = numberText(Math.floor((most * step) / size) / step, notation);
@@ -35,33 +37,37 @@ const optionalQuantity =
 export const readWeight = optionalQuantity('weight', LIMITS.weightG);
 export const readWater = optionalQuantity('water', LIMITS.waterMl);
 export const readCanVolume = optionalQuantity('can', LIMITS.mixMl);
+export const readCanGallons = optionalQuantity('gallons', LIMITS.mixMl);
 
 const aboveZero =
-  (most: number) =>
-  (draft: NumberDraft, marks: NumberMarks): Checked<number> =>
+  (most: number, usualUnit?: string) =>
+  (draft: NumberDraft, marks: NumberMarks, unit = usualUnit): Checked<number> =>
     readInRange(
       draft,
       marks,
       (value) => value > 0 && value <= most,
       `Enter more than 0 and at most ${numberText(most, marks)}.`,
+      unit,
     );
 
 export const readDose = aboveZero(LIMITS.dosePerL);
 export const readNutrientAmount = aboveZero(LIMITS.nutrientAmount);
-export const readPercent = aboveZero(LIMITS.scalePercent);
+export const readPercent = aboveZero(LIMITS.scalePercent, '%');
 
 const wholeNumber =
-  (most: number) =>
+  (most: number, unit?: string) =>
   (draft: NumberDraft, marks: NumberMarks): Checked<number> =>
     readInRange(
       draft,
       marks,
       (value) => Number.isInteger(value) && value >= 1 && value <= most,
       `Enter a whole number from 1 to ${numberText(most, marks)}.`,
+      unit,
     );
 
 export const readWeek = wholeNumber(LIMITS.weeks);
-export const readPhaseDays = wholeNumber(LIMITS.phaseDays);
+export const readPhaseDays = wholeNumber(LIMITS.phaseDays, 'days');
+export const readRhythmDays = wholeNumber(LIMITS.rhythmDays, 'days');
 
 function readText(typed: string, most: number): Checked<string> {
   const value = typed.trim();
@@ -119,9 +125,3 @@ export function readMoment(moment: Moment | null, now: number): Checked<number |
   const value = instantOf(day.value, moment.time);
   return value > now ? { error: 'A log cannot be in the future.' } : { value };
 }
-
-export const withProductRenamed = <Line extends { product: string }>(
-  lines: readonly Line[],
-  from: string,
-  to: string,
-) => lines.map((line) => (sameName(line.product, from) ? { ...line, product: to } : line));

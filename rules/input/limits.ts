@@ -10,6 +10,10 @@ export const LIMITS = {
   dosePerL: 1000,
   mixMl: 1_000_000,
   scalePercent: 1000,
+  rhythmDays: 365,
+  chartLength: 100_000,
+  chartProducts: 40,
+  chartWeeks: 104,
   phaseDays: PHASE_DAYS,
   phases: PHASES,
   /** The weeks of the longest possible crop. */

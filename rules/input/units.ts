@@ -6,16 +6,22 @@ export interface Notation extends NumberMarks {
   units: Units;
 }
 
+export const GALLON_ML = 3785.411784;
+export const TEASPOON_ML = 4.92892159375;
+
 const GRAM = { label: 'g', size: 1, decimals: 1 };
 const MILLILITRE = { label: 'ml', size: 1, decimals: 1 };
 const LITRE = { label: 'L', size: 1000, decimals: 3 };
 const OUNCE = { label: 'oz', size: 28.349523125, decimals: 2 };
 const FLUID_OUNCE = { label: 'fl oz', size: 29.5735295625, decimals: 2 };
+const GALLON = { label: 'gal', size: GALLON_ML, decimals: 3 };
 
 const UNITS = {
   weight: { metric: GRAM, imperial: OUNCE },
   water: { metric: MILLILITRE, imperial: FLUID_OUNCE },
   can: { metric: LITRE, imperial: FLUID_OUNCE },
+  gallons: { metric: GALLON, imperial: GALLON },
+  muchWater: { metric: { ...LITRE, decimals: 2 }, imperial: { ...GALLON, decimals: 2 } },
 };
 
 export type Quantity = keyof typeof UNITS;
@@ -35,6 +41,9 @@ export const weightText = (grams: number, notation: Notation) =>
   quantityText(grams, 'weight', notation);
 
 export const waterText = (ml: number, notation: Notation) => quantityText(ml, 'water', notation);
+
+export const totalWaterText = (ml: number, notation: Notation) =>
+  quantityText(ml, ml < 10_000 ? 'water' : 'muchWater', notation);
 
 /** One digit coarser, for weights that were worked out and not read. */
 export function roughWeightText(grams: number, notation: Notation) {

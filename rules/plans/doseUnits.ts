@@ -1,8 +1,28 @@
+// Fertilizer is stored in ml or g, and a dose per litre. These turn it into what a label prints.
 import { numberText, type NumberMarks } from '@/rules/input/numberText';
-import type { DoseUnit } from '@/types/records';
+import { GALLON_ML, TEASPOON_ML } from '@/rules/input/units';
+import type { FertPlan, PlanRow } from '@/types/records';
 
-export const amountText = (amount: number, unit: DoseUnit, marks: NumberMarks) =>
-  `${numberText(amount, marks)} ${unit}`;
+export type Measure = Pick<PlanRow, 'unit'> & Partial<Pick<PlanRow, 'inTeaspoons'>>;
+export type DosesPer = FertPlan['dosesPer'];
 
-export const doseText = (dose: { dosePerL: number; unit: DoseUnit }, marks: NumberMarks) =>
-  `${amountText(dose.dosePerL, dose.unit, marks)}/L`;
+export const measureLabel = ({ unit, inTeaspoons }: Measure) => (inTeaspoons ? 'tsp' : unit);
+
+/** One of this measure, in stored ml or g. */
+export const measureSize = ({ inTeaspoons }: Measure) => (inTeaspoons ? TEASPOON_ML : 1);
+
+export const doseLabel = (measure: Measure, per: DosesPer) =>
+  `${measureLabel(measure)}/${per === 'gallon' ? 'gal' : 'L'}`;
+
+/** A dose of one of this measure, as stored per litre. */
+export const doseSize = (measure: Measure, per: DosesPer) =>
+  measureSize(measure) / (per === 'gallon' ? GALLON_ML / 1000 : 1);
+
+export const amountText = (amount: number, measure: Measure, marks: NumberMarks) =>
+  `${numberText(amount / measureSize(measure), marks)} ${measureLabel(measure)}`;
+
+export const doseText = (
+  dose: Measure & { dosePerL: number },
+  marks: NumberMarks,
+  per: DosesPer = 'litre',
+) => `${numberText(dose.dosePerL / doseSize(dose, per), marks)} ${doseLabel(dose, per)}`;

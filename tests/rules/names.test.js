@@ -1,13 +1,8 @@
-import {
-  findByName,
-  readName,
-  readNote,
-  readUniqueName,
-  sameName,
-  withProductRenamed,
-} from '@/rules/input/fields';
+import { findByName, readName, readNote, readUniqueName, sameName } from '@/rules/input/fields';
 import { createSearch } from '@/rules/input/search';
 import { copyName } from '@/rules/plans/planForm';
+import { withProductRenamed } from '@/rules/plans/products';
+import { compareNames } from '@/utils/order';
 import { count, nameList } from '@/utils/wording';
 import { ODD_NAMES } from './fixtures';
 
@@ -76,4 +71,9 @@ describe('in sentences', () => {
       '2 entries',
     ]);
   });
+});
+
+test('names sort as people expect', () => {
+  const names = ['Äpfel', 'beans', 'Étage', 'Øst', 'Shelf 2', 'Shelf 10', 'Zimmer'];
+  expect([...names].reverse().sort(compareNames)).toEqual(names);
 });

@@ -86,7 +86,7 @@ function Mix({ rows, position }: MixProps) {
           <NamedValue
             key={unit + product}
             name={product}
-            value={amountText(amountFor(dosePerL, waterMl), unit, notation)}
+            value={amountText(amountFor(dosePerL, waterMl), { unit }, notation)}
           />
         ))
       )}
