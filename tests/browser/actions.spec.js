@@ -1,6 +1,6 @@
 // How many actions the common jobs take, counted from the overview.
 import { expect, test } from './support/app';
-import { basil, showcase, steady } from './support/garden';
+import { basil, steady } from './support/garden';
 
 const POTS = ['A', 'B', 'C', 'D', 'E', 'F'];
 const shelf = (entriesOf) => ({

@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { basil } from './support/garden';
+import { basil, showcase } from './support/garden';
 
 test('copying a plan and changing a dose takes 4 actions', async ({ app }) => {
   await app.open(showcase);
