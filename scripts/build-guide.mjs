@@ -14,7 +14,13 @@ function lookUp(library, id, species) {
   return library[id];
 }
 
+function growthOf(species, profile) {
+  if (profile.weekOne !== 'new growth') return null;
+  return species.winterGrower ? 'autumn' : 'spring';
+}
+
 function toGuideEntry(species) {
+  const profile = lookUp(profiles, species.profile, species);
   return {
     key: species.key,
     commonName: species.commonName,
@@ -22,7 +28,8 @@ function toGuideEntry(species) {
     wikipediaTitle: species.wikipediaTitle,
     soilText: species.soilText,
     deficiencies: species.deficiencies.map((id) => lookUp(deficiencies, id, species)),
-    standardPlan: lookUp(profiles, species.profile, species).rows.map(({ product, ...row }) => ({
+    growth: growthOf(species, profile),
+    standardPlan: profile.rows.map(({ product, ...row }) => ({
       product,
       period: 'cropWeeks',
       phaseName: null,

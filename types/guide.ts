@@ -7,5 +7,7 @@ export interface GuideSpecies {
   wikipediaTitle: string;
   soilText: string;
   deficiencies: { nutrient: string; symptom: string; remedy: string }[];
+  /** The season whose new growth is the plan's week 1. Null counts from sowing or planting. */
+  growth: 'spring' | 'autumn' | null;
   standardPlan: DoseRow[];
 }

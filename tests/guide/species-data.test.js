@@ -79,6 +79,7 @@ describe.each(species)('$commonName', (entry) => {
       wikipediaTitle: expect.stringMatching(/^[A-Z][^\s%#?/]+$/),
       soilText: text,
       deficiencies: entry.deficiencies.map(() => ({ nutrient: text, symptom: text, remedy: text })),
+      growth: ['spring', 'autumn'].find((season) => season === entry.growth) ?? null,
       standardPlan: plan.map(() => ({
         product: expect.stringMatching(NPK),
         period: 'cropWeeks',
