@@ -8,6 +8,7 @@ const readSource = (path) => JSON.parse(readFileSync(new URL(path, SOURCE), 'utf
 
 const profiles = readSource('profiles.json');
 const deficiencies = readSource('deficiencies.json');
+const dryness = readSource('dryness.json');
 
 function lookUp(library, id, species) {
   if (!Object.hasOwn(library, id)) throw new Error(`${species.key} refers to unknown "${id}"`);
@@ -27,6 +28,7 @@ function toGuideEntry(species) {
     scientificName: species.scientificName,
     wikipediaTitle: species.wikipediaTitle,
     soilText: species.soilText,
+    dryText: lookUp(dryness, species.dryness, species),
     deficiencies: species.deficiencies.map((id) => lookUp(deficiencies, id, species)),
     growth: growthOf(species, profile),
     standardPlan: profile.rows.map(({ product, ...row }) => ({

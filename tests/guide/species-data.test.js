@@ -78,6 +78,7 @@ describe.each(species)('$commonName', (entry) => {
       scientificName: expect.stringMatching(/^[A-Z][a-z]+ (× )?[a-z-]+( (var|subsp)\. [a-z]+)?$/),
       wikipediaTitle: expect.stringMatching(/^[A-Z][^\s%#?/]+$/),
       soilText: text,
+      dryText: text,
       deficiencies: entry.deficiencies.map(() => ({ nutrient: text, symptom: text, remedy: text })),
       growth: ['spring', 'autumn'].find((season) => season === entry.growth) ?? null,
       standardPlan: plan.map(() => ({
