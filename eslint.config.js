@@ -52,6 +52,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: layers.flat().map((folder) => `${folder}/**`),
+    rules: {
+      // The compiler refuses what else Hermes lacks: see tsconfig.json.
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Worker'].map((name) => ({ name, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  {
     files: ['rules/**'],
     rules: {
       'no-restricted-imports': [
