@@ -2,11 +2,18 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 
+const screenOptions = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // From iOS 26 a drag anywhere goes back, also one along a chart. This leaves it to the edge.
+  fullScreenGestureEnabled: false,
+} as const;
+
 export function Navigator() {
   usePhotoRecovery();
   return (
     <BottomSheetModalProvider>
-      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <Stack screenOptions={screenOptions} />
     </BottomSheetModalProvider>
   );
 }
