@@ -8,6 +8,7 @@ import { DialogHost } from '@/components/Shell/DialogHost';
 import { Navigator } from '@/components/Shell/Navigator';
 import { Startup } from '@/components/Shell/Startup';
 import { ToastHost } from '@/components/Shell/ToastHost';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { size } from '@/components/ui/theme';
 import { createDeviceStore } from '@/redux/deviceStore';
 
@@ -21,9 +22,11 @@ export default function RootLayout() {
       <GestureHandlerRootView style={styles.phoneWidth}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <Startup>
-            <Navigator />
-          </Startup>
+          <KeyboardProvider>
+            <Startup>
+              <Navigator />
+            </Startup>
+          </KeyboardProvider>
           <DialogHost />
           <ToastHost />
         </SafeAreaProvider>

@@ -6,10 +6,10 @@ interface Choice {
   isDestructive?: boolean;
 }
 
-interface Question {
+interface Question<Option extends Choice = Choice> {
   title: string;
   message?: string;
-  choices: Choice[];
+  choices: readonly Option[];
   cancelLabel?: string;
 }
 
@@ -25,7 +25,8 @@ export function watchQuestions(listener: () => void) {
   return () => void (notify = () => {});
 }
 
-function ask<Option extends Choice>(question: Question & { choices: Option[] }) {
+/** Gives back the choice that was picked, with whatever else it holds, or nothing on Cancel. */
+export function ask<const Option extends Choice>(question: Question<Option>) {
   open?.answer();
   Keyboard.dismiss();
   return new Promise<Option | undefined>((resolve) => {
@@ -52,5 +53,5 @@ type Action = Choice & { run(): unknown };
 
 /** What a long press on a row offers. */
 export async function offerActions(title: string, choices: Action[]) {
-  (await ask<Action>({ title, choices }))?.run();
+  (await ask({ title, choices }))?.run();
 }

@@ -1,15 +1,15 @@
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { createContext, use, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { LIMITS } from '@/rules/input/limits';
 import type { NumberDraft } from '@/rules/input/units';
 import { FieldFrame, fieldStyles, type FrameProps } from './FieldFrame';
 import { Icon } from './Icon';
+import { SheetInput } from './keyboard';
 import { Label } from './Label';
 import { Tap } from './Tap';
 import { colors, fontSize, size, space } from './theme';
 
-// Well past each limit: too long a paste is refused with a message, and a huge one cannot hang.
-const MOST_TYPED = { line: LIMITS.nameLength * 5, note: LIMITS.noteLength * 5 };
+export const IsInSheet = createContext(false);
 
 export interface Focusable {
   focus(): void;
@@ -19,6 +19,10 @@ interface FieldProps extends FrameProps, Omit<TextInputProps, 'style' | 'onChang
   value: string;
   onChange(text: string): void;
   unit?: string;
+  /** The most characters that its rule takes, if that is more than a note's. */
+  limit?: number;
+  /** Shows its error even if it was never touched: set it once nothing else keeps Save off. */
+  blocksSave?: boolean;
   /** Marks a field whose error is shown elsewhere. */
   isWrong?: boolean;
   /** A compact field has no clear button. A large one is read at arm's length. */
@@ -29,15 +33,16 @@ interface FieldProps extends FrameProps, Omit<TextInputProps, 'style' | 'onChang
 }
 
 export function Field(props: FieldProps) {
-  const { label, caption, error, isWrong, style, onChange, unit, look, onNext, ref, ...input } =
-    props;
+  const { label, caption, error, isWrong, blocksSave, style, unit, look, ...typing } = props;
+  const { limit, onChange, onNext, onFocus, onBlur, ref, ...input } = typing;
+  const Input = use(IsInSheet) ? SheetInput : TextInput;
   const inputRef = useRef<TextInput>(null);
   const focus = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus }));
   const [isFocused, setIsFocused] = useState(false);
   const [wasEdited, setWasEdited] = useState(false);
   // An empty field that was never reached is not yet a mistake.
-  const shownError = wasEdited || input.value !== '' ? error : undefined;
+  const shownError = blocksSave || wasEdited || input.value !== '' ? error : undefined;
   const isMarked = isWrong || Boolean(shownError);
 
   function change(text: string) {
@@ -53,11 +58,12 @@ export function Field(props: FieldProps) {
   return (
     <FieldFrame label={label} caption={caption} error={shownError} style={style}>
       <View style={[fieldStyles.box, isFocused && styles.focused, isMarked && styles.wrong]}>
-        <TextInput
+        <Input
           ref={inputRef}
           aria-label={label}
           aria-invalid={isMarked}
-          maxLength={input.multiline ? MOST_TYPED.note : MOST_TYPED.line}
+          // Well past the limit: too long a paste gets its message, and a huge one cannot hang.
+          maxLength={2 * (limit ?? LIMITS.noteLength)}
           placeholderTextColor={colors.muted}
           // Off once focused or while empty, or a late selection would swallow the first digit.
           selectTextOnFocus={look === 'compact' && input.value !== '' && !isFocused}
@@ -66,8 +72,16 @@ export function Field(props: FieldProps) {
           onSubmitEditing={onNext}
           {...input}
           onChangeText={change}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          // A phone has no "invalid" state, so the error is read out with the field.
+          accessibilityHint={shownError ?? (isWrong ? 'Needs a fix' : input.accessibilityHint)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           style={[fieldStyles.text, styles.input, look === 'large' && styles.large]}
         />
         {unit && (

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Label } from './Label';
 import { colors, fontSize, radius, size, space } from './theme';
 
@@ -11,12 +11,18 @@ export interface FrameProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const ErrorText = ({ children }: { children?: string }) =>
-  children ? (
+function Alert({ text }: { text: string }) {
+  // Only a browser speaks an alert by itself.
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
     <Label role="alert" kind="small" color={colors.coralDark}>
-      {children}
+      {text}
     </Label>
-  ) : null;
+  );
+}
+
+export const ErrorText = ({ children }: { children?: string }) =>
+  children ? <Alert text={children} /> : null;
 
 /** A caption above any kind of input, and its error below. */
 export const FieldFrame = ({

@@ -1,11 +1,6 @@
 import type { Ref } from 'react';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  type FlatListProps,
-  type ScrollViewProps,
-} from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import { Scroller } from './keyboard';
 import { layout } from './layout';
 import { size, space } from './theme';
 
@@ -18,12 +13,15 @@ const scrolling = {
   tabIndex: 0,
 } satisfies ScrollViewProps;
 
-export const Page = (props: ScrollViewProps) => <ScrollView {...scrolling} {...props} />;
+export const Page = (props: ScrollViewProps) => <Scroller {...scrolling} {...props} />;
+
+const renderScroller = (props: ScrollViewProps) => <Scroller {...props} />;
 
 /** A page of any length. It draws one screenful first, and keeps only a few around it. */
 export const ListPage = <Item,>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) => (
   <FlatList
     {...scrolling}
+    renderScrollComponent={renderScroller}
     initialNumToRender={8}
     maxToRenderPerBatch={6}
     windowSize={3}

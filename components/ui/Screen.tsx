@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Header, type HeaderProps } from './Header';
 import type { IconName } from './Icon';
+import { WithFooter } from './keyboard';
 import { layout, Stack } from './layout';
 import { colors, radius, shadow, size, space } from './theme';
 
@@ -24,16 +25,20 @@ export function Screen({ footer, floating, children, ...header }: ScreenProps) {
         source={require('@/assets/images/backdrop.jpg')}
         style={styles.backdrop}
       />
-      {/* Android draws edge to edge, so there too the keyboard does not resize the window. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.veil}>
+      <View style={styles.veil}>
         <Header {...header} />
-        <View style={layout.fill}>{children}</View>
-        {footer ? (
-          <Stack style={[styles.footer, { paddingBottom: bottom + space.s }]}>{footer}</Stack>
-        ) : (
-          <View style={{ height: bottom }} />
-        )}
-      </KeyboardAvoidingView>
+        <WithFooter
+          footer={
+            footer ? (
+              <Stack style={[styles.footer, { paddingBottom: bottom + space.s }]}>{footer}</Stack>
+            ) : (
+              <View style={{ height: bottom }} />
+            )
+          }
+        >
+          <View style={layout.fill}>{children}</View>
+        </WithFooter>
+      </View>
       {floating && (
         <IconButton
           {...floating}

@@ -10,13 +10,12 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast } from '@/utils/toast';
 import { IconButton } from './Button';
+import { IsInSheet } from './Field';
 import { Heading } from './Label';
 import { layout, Row } from './layout';
 import { colors, radius, space } from './theme';
 
-// Nearly full height, so that fields at its top stay above the keyboard.
 const SNAP_POINTS = ['92%'];
-const KEYBOARD_ROOM = 340;
 
 export interface SheetProps {
   title: string;
@@ -42,7 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
   const modal = useRef<BottomSheetModal>(null);
   // The library reports a dismissal after unmounting too, which would close the next sheet.
   const isShown = useRef(false);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -70,6 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
       snapPoints={SNAP_POINTS}
       topInset={top}
       enableDynamicSizing={false}
+      keyboardBehavior="extend"
       // The default would make iOS read the whole sheet as one control.
       accessible={false}
       accessibilityRole="none"
@@ -79,14 +79,19 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
       backgroundComponent={Background}
       onDismiss={() => isShown.current && onClose()}
     >
-      <View role="dialog" aria-modal aria-label={title} style={layout.fill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[layout.fill, { paddingBottom: bottom }]}
+      >
         <Row style={styles.top}>
           <Heading kind="title" style={layout.fill}>
             {title}
           </Heading>
           <IconButton label="Close" icon="close" onPress={onClose} />
         </Row>
-        {children}
+        <IsInSheet value>{children}</IsInSheet>
       </View>
     </BottomSheetModal>
   );
@@ -95,12 +100,11 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
 const styles = StyleSheet.create({
   background: { backgroundColor: colors.white, borderRadius: radius.floating },
   top: { padding: space.m, paddingBottom: 0 },
-  content: { ...layout.page, paddingBottom: KEYBOARD_ROOM },
 });
 
 export const sheetScrolling = {
   keyboardShouldPersistTaps: 'handled',
-  contentContainerStyle: styles.content,
+  contentContainerStyle: layout.page,
 } as const;
 
 export const SheetPage = ({ children }: { children: ReactNode }) => (

@@ -10,6 +10,9 @@ jest.mock('expo-network', () => require('./support/device').network);
 jest.mock('expo-web-browser', () => require('./support/device').browser);
 jest.mock('expo-image-picker', () => require('./support/images').picker);
 jest.mock('expo-image-manipulator', () => require('./support/images').manipulator);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('@gorhom/bottom-sheet', () => require('./support/widgets').bottomSheet);
 jest.mock('@react-native-community/datetimepicker', () => require('./support/widgets').datePicker);
 

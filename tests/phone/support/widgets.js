@@ -1,6 +1,6 @@
 // Stand-ins for the views that are drawn or animated natively.
 import { useImperativeHandle, useState } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, TextInput, View } from 'react-native';
 import { device } from './device';
 
 function BottomSheetModal({ ref, onDismiss, children }) {
@@ -21,6 +21,7 @@ export const bottomSheet = {
   BottomSheetBackdrop: View,
   BottomSheetFlatList: FlatList,
   BottomSheetScrollView: ScrollView,
+  BottomSheetTextInput: (props) => <TextInput {...props} testID="sheet input" />,
 };
 
 export const datePicker = {

@@ -1,0 +1,50 @@
+// The parts that make room for a phone's keyboard. A browser does that itself: see the web twin.
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import type { ScrollViewProps, TextInput, TextInputProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from './theme';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+/** A sheet gives way to the keyboard only for an input of its own. */
+export const SheetInput = BottomSheetTextInput as ComponentType<
+  TextInputProps & { ref?: Ref<TextInput> }
+>;
+
+// Counted from the text cursor, so it covers the rest of the field and its error.
+const ROOM_BELOW = size.target + space.m;
+
+const FooterHeight = createContext(0);
+
+/** Lays a footer under its children. It rides up on the keyboard. */
+export function WithFooter({ footer, children }: { footer: ReactNode; children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  return (
+    <>
+      <FooterHeight value={height}>{children}</FooterHeight>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - bottom)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+/** Keeps the focused field above the keyboard and the footer. */
+export function Scroller(props: ScrollViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      bottomOffset={use(FooterHeight) + ROOM_BELOW}
+      extraKeyboardSpace={-bottom}
+      // Scrolling back would move the page under a finger that has just closed the keyboard.
+      disableScrollOnKeyboardHide
+    />
+  );
+}

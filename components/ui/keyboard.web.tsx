@@ -1,0 +1,12 @@
+// A browser keeps the focused field in view itself, and the sheet's own input throws there on blur.
+import type { ReactNode } from 'react';
+
+export { Fragment as KeyboardProvider } from 'react';
+export { ScrollView as Scroller, TextInput as SheetInput } from 'react-native';
+
+export const WithFooter = ({ footer, children }: { footer: ReactNode; children: ReactNode }) => (
+  <>
+    {children}
+    {footer}
+  </>
+);
