@@ -36,9 +36,9 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
           <Label kind="caption" style={layout.divided}>
             {position.week >= 1 ? `This week (week ${position.week})` : progressText(season, today)}
           </Label>
-          <DoseList doses={dosesOn(rows, season, today)} />
+          <DoseList doses={dosesOn(rows, season, today)} dosesPer={plan.dosesPer} />
           <Wrap>
-            <MixButton rows={rows} position={position} />
+            <MixButton rows={rows} dosesPer={plan.dosesPer} crops={[{ ...crop, season }]} />
             <Button
               label="Edit plan"
               icon="pencil-outline"

@@ -1,26 +1,35 @@
-import { DoseList } from '@/components/shared/feeding/DoseList';
+import { memo } from 'react';
+import { DayDoses } from '@/components/shared/feeding/DoseList';
+import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
 import { Label } from '@/components/ui/Label';
-import { layout } from '@/components/ui/layout';
+import { layout, Wrap } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
-import { useCropPlan } from '@/hooks/useCropPlan';
-import { positionOn } from '@/rules/crops/phases';
-import { dosesOn } from '@/rules/plans/dosing';
+import { useSelect } from '@/hooks/useStore';
+import { selectCropDay } from '@/redux/selectors/feeding';
+import { selectToday } from '@/redux/selectors/records';
+import { selectSeason } from '@/redux/selectors/seasons';
+import { stageText } from '@/rules/plans/planWeek';
 import type { Crop } from '@/types/records';
 import { openCrop } from '@/utils/routes';
 
-export function CropDoses({ crop, day }: { crop: Crop; day: string }) {
-  const { plan, rows, season } = useCropPlan(crop);
-  const { week, phaseName = 'Finished' } = positionOn(season, day);
-  const stage = week >= 1 ? `Week ${week} · ${phaseName}` : 'Not started';
+export const CropDoses = memo(function CropDoses({ crop, day }: { crop: Crop; day: string }) {
+  const today = useSelect(selectToday);
+  const cropDay = useSelect(selectCropDay, crop, day);
+  const stage = stageText(useSelect(selectSeason, crop), day, cropDay?.week);
   return (
     <Tap onPress={() => openCrop(crop.id)} style={layout.card}>
-      <Label kind="name">{crop.name}</Label>
-      <Label kind="caption">{plan ? `${stage} · ${plan.name}` : stage}</Label>
-      {plan ? (
-        <DoseList doses={dosesOn(rows, season, day)} />
+      <Wrap>
+        <Label kind="name" style={layout.grow}>
+          {crop.name}
+        </Label>
+        {day === today && <FeedLabel crop={crop} />}
+      </Wrap>
+      <Label kind="caption">{cropDay ? `${stage} · ${cropDay.plan.name}` : stage}</Label>
+      {cropDay ? (
+        <DayDoses day={cropDay} />
       ) : (
         <Label kind="small">No plan. Open the crop to choose one.</Label>
       )}
     </Tap>
   );
-}
+});

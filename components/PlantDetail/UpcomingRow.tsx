@@ -17,20 +17,19 @@ export const TodayMark = ({ today }: { today: string }) => (
 );
 
 export const UpcomingRow = ({
-  event,
+  event: { day, title, feeding },
   today,
-  isFed,
 }: {
   event: Upcoming;
   today: string;
-  isFed: boolean;
+  isFed?: boolean;
 }) => (
   <Card style={[layout.row, styles.row]}>
-    <Icon name={isFed ? 'check' : event.feeding ? 'calendar-clock-outline' : 'flag-outline'} />
+    <Icon name={feeding?.isGiven ? 'check' : feeding ? 'calendar-clock-outline' : 'flag-outline'} />
     <Fill>
-      <Label kind="caption">{isFed ? 'Fed this week' : dayText(event.day, today)}</Label>
-      <Label kind="strong">{event.title}</Label>
-      {event.feeding && <DoseList doses={event.feeding.doses} />}
+      <Label kind="caption">{feeding?.isGiven ? 'Fed this week' : dayText(day, today)}</Label>
+      <Label kind="strong">{title}</Label>
+      {feeding && <DoseList doses={feeding.doses} dosesPer={feeding.dosesPer} />}
     </Fill>
   </Card>
 );

@@ -6,7 +6,7 @@ import type { RootState } from '../store';
 import { selectCrops, selectPhases } from './records';
 
 const seasonFor = weakMapMemoize((crop: Crop, phases: readonly Phase[]) =>
-  seasonOf(crop.startDate, phases),
+  seasonOf(crop.startDate, phases, crop.growthStart),
 );
 
 export const selectSeason = (state: RootState, crop: Crop) =>

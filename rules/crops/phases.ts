@@ -1,10 +1,11 @@
 import type { Phase } from '@/types/records';
 import { addDays, daysBetween } from '@/utils/days';
 import { count } from '@/utils/wording';
+import { growthYearOn } from './growthStart';
 
-type PhaseLength = Pick<Phase, 'name' | 'durationDays'>;
+export type PhaseLength = Pick<Phase, 'name' | 'durationDays'>;
 
-interface DatedPhase extends PhaseLength {
+export interface DatedPhase extends PhaseLength {
   startDate: string;
   endDate: string;
 }
@@ -13,16 +14,25 @@ interface DatedPhase extends PhaseLength {
 export interface Season {
   startDate: string;
   phases: readonly DatedPhase[];
+  /** Set on a perennial. */
+  growthStart: string | null;
 }
 
-export function seasonOf(startDate: string, phases: readonly PhaseLength[]): Season {
+export const DEFAULT_PHASE: PhaseLength = { name: 'Growing', durationDays: 90 };
+export const ADDED_PHASE_DAYS = 30;
+
+export function seasonOf(
+  startDate: string,
+  phases: readonly PhaseLength[],
+  growthStart: string | null = null,
+): Season {
   let next = startDate;
   const dated = phases.map(({ name, durationDays }) => {
     const phase = { name, durationDays, startDate: next, endDate: addDays(next, durationDays - 1) };
     next = addDays(next, durationDays);
     return phase;
   });
-  return { startDate, phases: dated };
+  return { startDate, phases: dated, growthStart };
 }
 
 export const phaseOn = ({ phases }: Season, day: string) =>
@@ -31,23 +41,35 @@ export const phaseOn = ({ phases }: Season, day: string) =>
 export const weekOn = (startDate: string, day: string) =>
   Math.floor(daysBetween(startDate, day) / 7) + 1;
 
-export interface CropPosition {
-  week: number;
-  phaseName?: string;
-}
-
-export const positionOn = (season: Season, day: string): CropPosition => ({
-  week: weekOn(season.startDate, day),
-  phaseName: phaseOn(season, day)?.name,
-});
-
 export const firstDayOfWeek = (startDate: string, week: number) =>
   addDays(startDate, (week - 1) * 7);
+
+/** The first day of a plan's week 1. A perennial's can lie before the crop's start. */
+export const planStartOn = ({ startDate, growthStart }: Season, day: string) =>
+  growthStart && day >= startDate ? growthYearOn(growthStart, day).start : startDate;
+
+export interface CropPosition {
+  /** The plan's week. It is under 1 before the crop starts. */
+  week: number;
+  phaseName?: string;
+  phaseWeek?: number;
+}
+
+export function positionOn(season: Season, day: string): CropPosition {
+  const phase = phaseOn(season, day);
+  return {
+    week: weekOn(planStartOn(season, day), day),
+    phaseName: phase?.name,
+    phaseWeek: phase && weekOn(phase.startDate, day),
+  };
+}
 
 export function progressText(season: Season, today: string) {
   const wait = daysBetween(today, season.startDate);
   if (wait > 0) return `Starts in ${count(wait, 'day')}`;
   const phase = phaseOn(season, today);
-  if (!phase) return 'Finished';
-  return `${phase.name}, day ${daysBetween(phase.startDate, today) + 1} of ${phase.durationDays}`;
+  if (phase) {
+    return `${phase.name}, day ${daysBetween(phase.startDate, today) + 1} of ${phase.durationDays}`;
+  }
+  return season.growthStart ? `Week ${positionOn(season, today).week} of its year` : 'Finished';
 }

@@ -1,7 +1,10 @@
-import { scheduleFeedings, type Dose } from '@/rules/plans/dosing';
+import type { DosesPer } from '@/rules/plans/doseUnits';
+import type { Dose } from '@/rules/plans/dosing';
+import { scheduleFeedings, weekText } from '@/rules/plans/planWeek';
 import type { DoseRow, NutrientEvent, WateringEvent } from '@/types/records';
 import { addDays } from '@/utils/days';
 import { compareText } from '@/utils/order';
+import { capitalise } from '@/utils/wording';
 import type { Season } from './phases';
 
 export type Logged = WateringEvent | NutrientEvent;
@@ -20,15 +23,16 @@ export interface Upcoming {
   day: string;
   title: string;
   /** Set on a scheduled feeding. */
-  feeding?: { week: number; doses: Dose[] };
+  feeding?: { week: number; doses: Dose[]; dosesPer: DosesPer; isGiven: boolean };
 }
 
 export function upcomingEvents(
   season: Season,
   rows: readonly DoseRow[],
   today: string,
+  { dosesPer = 'litre', isFed = false }: { dosesPer?: DosesPer; isFed?: boolean } = {},
 ): Upcoming[] {
-  const last = season.phases.at(-1);
+  const last = season.growthStart ? undefined : season.phases.at(-1);
   const changes = [
     ...season.phases.map(({ name, startDate }) => ({
       day: startDate,
@@ -36,10 +40,10 @@ export function upcomingEvents(
     })),
     ...(last ? [{ day: addDays(last.endDate, 1), title: 'Crop is finished' }] : []),
   ];
-  const feedings = scheduleFeedings(rows, season, today).map(({ day, ...feeding }) => ({
+  const feedings = scheduleFeedings(rows, season, today).map(({ day, week, doses }) => ({
     day,
-    title: `Week ${feeding.week} feeding`,
-    feeding,
+    title: `${capitalise(weekText(week))} feeding`,
+    feeding: { week: week.number, doses, dosesPer, isGiven: isFed && day === today },
   }));
   return [...changes.filter(({ day }) => day >= today), ...feedings].sort((a, b) =>
     compareText(a.day, b.day),

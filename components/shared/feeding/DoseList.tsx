@@ -1,19 +1,26 @@
 import { Label } from '@/components/ui/Label';
 import { NamedValue } from '@/components/ui/NamedValue';
 import { useNotation } from '@/hooks/useNotation';
-import { doseText } from '@/rules/plans/doseUnits';
-import type { Dose } from '@/rules/plans/dosing';
+import { doseText, type DosesPer } from '@/rules/plans/doseUnits';
+import { doseKey, type Dose } from '@/rules/plans/dosing';
+import type { PlanDay } from '@/rules/plans/planWeek';
+import type { FertPlan } from '@/types/records';
 
-export const NO_FEED = 'No feed in this week: plain water only.';
-
-export function DoseList({ doses }: { doses: readonly Dose[] }) {
+export function DoseList({ doses, dosesPer }: { doses: readonly Dose[]; dosesPer: DosesPer }) {
   const notation = useNotation();
-  if (doses.length === 0) return <Label kind="small">{NO_FEED}</Label>;
   return doses.map((dose) => (
     <NamedValue
-      key={dose.unit + dose.product}
+      key={doseKey(dose)}
       name={dose.product}
-      value={doseText(dose, notation)}
+      value={doseText(dose, notation, dosesPer)}
     />
   ));
 }
+
+/** A day's doses, or why it has none. */
+export const DayDoses = ({ day }: { day: PlanDay & { plan: FertPlan } }) => (
+  <>
+    {day.note && <Label kind="small">{day.note}</Label>}
+    <DoseList doses={day.coming ?? day.doses} dosesPer={day.plan.dosesPer} />
+  </>
+);

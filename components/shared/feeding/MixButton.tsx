@@ -1,101 +1,118 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { QuantityField } from '@/components/shared/fields/QuantityField';
 import { Button } from '@/components/ui/Button';
-import { Choices } from '@/components/ui/Chip';
-import { NumberField } from '@/components/ui/Field';
+import { Chip } from '@/components/ui/Chip';
 import { Label } from '@/components/ui/Label';
-import { Fields, layout } from '@/components/ui/layout';
-import { NamedValue } from '@/components/ui/NamedValue';
+import { layout, Wrap } from '@/components/ui/layout';
 import { Sheet, SheetPage } from '@/components/ui/Sheet';
 import { useNotation } from '@/hooks/useNotation';
+import { useAppDispatch, useSelect } from '@/hooks/useStore';
+import { selectSettings } from '@/redux/selectors/records';
+import { changeSettings } from '@/redux/thunks/settings';
 import type { CropPosition } from '@/rules/crops/phases';
-import { readCanVolume, readWeek, sameName } from '@/rules/input/fields';
-import { type NumberDraft } from '@/rules/input/units';
-import { amountText } from '@/rules/plans/doseUnits';
-import { amountFor, dosesIn, phaseNamesIn, weekSpan } from '@/rules/plans/dosing';
+import { quantityDraft, type NumberDraft } from '@/rules/input/units';
+import type { DosesPer } from '@/rules/plans/doseUnits';
+import type { Dose } from '@/rules/plans/dosing';
+import { canQuantity, readCan, usualCanMl } from '@/rules/plans/mix';
 import type { DoseRow } from '@/types/records';
-import { NO_FEED } from './DoseList';
+import { showFailure } from '@/utils/toast';
+import { MixAmounts } from './MixAmounts';
+import { CropWeek, PlanWeek, type MixCrop } from './MixWeek';
 
 interface MixProps {
   rows: readonly DoseRow[];
-  /** Where an attached crop stands today. */
+  dosesPer?: DosesPer;
+  /** The crops that it may be for. It opens on the first. */
+  crops?: readonly MixCrop[];
   position?: CropPosition;
 }
 
-const USUAL_CAN = { metric: '1', imperial: '32' };
-
-function Mix({ rows, position }: MixProps) {
+function Mix({
+  rows,
+  dosesPer = 'litre',
+  crops = [],
+  onCan,
+}: MixProps & { onCan(canMl: number): void }) {
   const notation = useNotation();
-  const phases = phaseNamesIn(rows);
-  const firstWeek = Math.max(position?.week ?? weekSpan(rows)?.from ?? 1, 1);
-  const [weekDraft, setWeek] = useState<NumberDraft>({ text: String(firstWeek) });
-  const [volumeDraft, setVolume] = useState<NumberDraft>({ text: USUAL_CAN[notation.units] });
-  // Undefined until a phase is chosen; the empty name stands for a phase with no rows of its own.
-  const [phaseName, setPhaseName] = useState(
-    position && (phases.find((name) => sameName(name, position.phaseName ?? '')) ?? ''),
-  );
-  const week = readWeek(weekDraft, notation);
-  const volume = readCanVolume(volumeDraft, notation);
-  const waterMl = volume.value;
-  const needsPhase = phases.length > 0 && phaseName === undefined;
-  const doses =
-    week.value && !needsPhase ? dosesIn(rows, { week: week.value, phaseName }) : undefined;
+  const quantity = canQuantity(dosesPer);
+  const lastCanMl = useSelect(selectSettings).canMl ?? usualCanMl(dosesPer, notation);
+  const [canDraft, setCanDraft] = useState(quantityDraft(lastCanMl, quantity, notation));
+  const growing = crops.filter(({ archived }) => !archived);
+  const [crop, setCrop] = useState(growing[0]);
+  const can = readCan(canDraft, dosesPer, notation);
 
-  return (
-    <SheetPage>
-      <Fields>
-        <NumberField
-          label="Week"
-          inputMode="numeric"
-          value={weekDraft}
-          onChange={setWeek}
-          error={week.error}
-          style={layout.fill}
-        />
-        <QuantityField
-          label="Water in the can"
-          quantity="can"
-          value={volumeDraft}
-          onChange={setVolume}
-          error={volume.error}
-          style={layout.fill}
-        />
-      </Fields>
-      {phases.length > 0 && (
-        <Choices
-          label="Phase"
-          options={[
-            ...phases.map((name) => ({ label: name, value: name })),
-            { label: 'Another phase', value: '' },
-          ]}
-          value={phaseName}
-          onChange={setPhaseName}
-        />
-      )}
+  function changeCan(draft: NumberDraft) {
+    setCanDraft(draft);
+    const { value } = readCan(draft, dosesPer, notation);
+    if (value) onCan(value);
+  }
+
+  const canField = (
+    <QuantityField
+      label="Water in the can"
+      quantity={quantity}
+      value={canDraft}
+      onChange={changeCan}
+      error={can.error}
+      style={layout.fill}
+    />
+  );
+  const amounts = (doses: readonly Dose[], note = can.value ? undefined : 'Enter the water.') => (
+    <>
       <Label kind="caption" style={layout.divided}>
         Add to the can
       </Label>
-      {!doses || !waterMl ? (
-        <Label kind="small">
-          {needsPhase ? 'Choose the phase that your crop is in.' : 'Enter a week and the water.'}
-        </Label>
-      ) : doses.length === 0 ? (
-        <Label kind="small">{NO_FEED}</Label>
+      {note && <Label kind="small">{note}</Label>}
+      {can.value && (
+        <MixAmounts
+          doses={doses}
+          dosesPer={dosesPer}
+          waterMl={can.value}
+          onPickCan={(canMl) => changeCan(quantityDraft(canMl, quantity, notation))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <SheetPage>
+      {growing.length > 1 && (
+        <Wrap role="radiogroup" aria-label="Crop">
+          {growing.map((other) => (
+            <Chip
+              key={other.id}
+              label={other.name}
+              isSelected={other.id === crop?.id}
+              onPress={() => setCrop(other)}
+            />
+          ))}
+        </Wrap>
+      )}
+      {crop ? (
+        <CropWeek key={crop.id} rows={rows} crop={crop} canField={canField}>
+          {amounts}
+        </CropWeek>
       ) : (
-        doses.map(({ product, dosePerL, unit }) => (
-          <NamedValue
-            key={unit + product}
-            name={product}
-            value={amountText(amountFor(dosePerL, waterMl), { unit }, notation)}
-          />
-        ))
+        <PlanWeek rows={rows} canField={canField}>
+          {amounts}
+        </PlanWeek>
       )}
     </SheetPage>
   );
 }
 
 export function MixButton({ disabled, ...mix }: MixProps & { disabled?: boolean }) {
+  const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
+  const typedCanMl = useRef<number>(null);
+
+  function close() {
+    setIsOpen(false);
+    const canMl = typedCanMl.current;
+    typedCanMl.current = null;
+    if (canMl) dispatch(changeSettings({ canMl })).catch(showFailure);
+  }
+
   return (
     <>
       <Button
@@ -106,8 +123,8 @@ export function MixButton({ disabled, ...mix }: MixProps & { disabled?: boolean 
         style={layout.grow}
       />
       {isOpen && (
-        <Sheet title="Mix for my can" onClose={() => setIsOpen(false)}>
-          <Mix {...mix} />
+        <Sheet title="Mix for my can" onClose={close}>
+          <Mix {...mix} onCan={(canMl) => (typedCanMl.current = canMl)} />
         </Sheet>
       )}
     </>

@@ -1,0 +1,51 @@
+import { useStore } from 'react-redux';
+import { selectCrop, selectPhases, selectPlanRows } from '@/redux/selectors/records';
+import type { RootState } from '@/redux/store';
+import type { Attachment } from '@/redux/thunks/attachChanges';
+import type { PhaseLength } from '@/rules/crops/phases';
+import type { Period } from '@/rules/plans/dosing';
+import { phaseOffers } from '@/rules/plans/planFit';
+import { missingPhases } from '@/rules/plans/rowDays';
+import { ask } from '@/utils/dialog';
+
+/** Offers to add or match each of the `wanted` phases. Gives the phases that the grower chose. */
+export async function askForPhases(
+  crop: { name: string; phases: readonly PhaseLength[] },
+  rows: readonly Period[],
+  wanted = missingPhases(rows, crop.phases),
+) {
+  let { phases } = crop;
+  for (const missing of wanted) {
+    // One answer can bring several phases.
+    if (!missingPhases(rows, phases).includes(missing)) continue;
+    const offer = await ask({
+      title: `${crop.name} has no phase ${missing}`,
+      message: `The plan’s doses for ${missing} are given only in a phase of that name.`,
+      choices: phaseOffers(rows, phases, missing),
+      cancelLabel: 'Not now',
+    });
+    phases = offer?.phases ?? phases;
+  }
+  return phases;
+}
+
+/** Asks about the phases that these crops lack, but not again about one they already go without. */
+export function useAttachQuestion() {
+  const store = useStore<RootState>();
+  return async (cropIds: readonly string[], rows: readonly Period[]) => {
+    const state = store.getState();
+    const attachments: Attachment[] = [];
+    for (const crop of cropIds.flatMap((id) => selectCrop(state, id) ?? [])) {
+      const stored = selectPhases(state, crop.id);
+      const declined = missingPhases(selectPlanRows(state, crop.planId), stored);
+      const wanted = missingPhases(rows, stored).filter((name) => !declined.includes(name));
+      const phases = await askForPhases(
+        { ...crop, phases: stored },
+        rows,
+        crop.archived ? [] : wanted,
+      );
+      attachments.push({ cropId: crop.id, phases: phases === stored ? undefined : phases });
+    }
+    return attachments;
+  };
+}

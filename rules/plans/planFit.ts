@@ -1,0 +1,81 @@
+// How a crop's phases and year are brought in line with the plan that it takes.
+import {
+  ADDED_PHASE_DAYS,
+  DEFAULT_PHASE,
+  type PhaseLength,
+  type Season,
+} from '@/rules/crops/phases';
+import { sameName } from '@/rules/input/fields';
+import { LIMITS } from '@/rules/input/limits';
+import { count, nameList } from '@/utils/wording';
+import { isPhaseRow, phaseNamesIn, weekSpan, type Period } from './dosing';
+
+const daysOf = (weeks: number) => Math.min(weeks * 7, LIMITS.phaseDays);
+
+/** An untouched default phase grows to hold the plan, so that the crop is not finished before it. */
+function stretchedFor(rows: readonly Period[], phases: readonly PhaseLength[]) {
+  const durationDays = daysOf(weekSpan(rows)?.to ?? 0);
+  const isUntouched =
+    phases.length === 1 &&
+    phases[0]!.name === DEFAULT_PHASE.name &&
+    phases[0]!.durationDays === DEFAULT_PHASE.durationDays;
+  return isUntouched && durationDays > DEFAULT_PHASE.durationDays
+    ? [{ ...DEFAULT_PHASE, durationDays }]
+    : phases;
+}
+
+export type Calendar = Pick<Season, 'growthStart'> & { phases: readonly PhaseLength[] };
+
+/** A standard plan counts either from the season's first growth, or from the crop's start. */
+export const standardCalendar = (
+  rows: readonly Period[],
+  phases: readonly PhaseLength[],
+  growthStart: string | null,
+): Calendar => ({ growthStart, phases: growthStart ? phases : stretchedFor(rows, phases) });
+
+/** As long as its part of the chart, whose last column is empty where every row has an end. */
+function phaseFor(rows: readonly Period[], name: string): PhaseLength {
+  const own = rows.filter((row) => isPhaseRow(row) && sameName(row.phaseName ?? '', name));
+  const weeks = Math.max(
+    ...own.map((row) => (row.weekTo === null ? row.weekFrom : row.weekTo + 1)),
+  );
+  return { name, durationDays: weeks > 1 ? daysOf(weeks) : ADDED_PHASE_DAYS };
+}
+
+export interface PhaseOffer {
+  label: string;
+  phases: readonly PhaseLength[];
+}
+
+/** The ways to give a crop the phase `missing`, each with all the phases that it then has. */
+export function phaseOffers(
+  rows: readonly Period[],
+  phases: readonly PhaseLength[],
+  missing: string,
+): PhaseOffer[] {
+  const planned = phaseNamesIn(rows).map((name) => phaseFor(rows, name));
+  const spare = phases.filter((phase) => !planned.some(({ name }) => sameName(name, phase.name)));
+  const offers = spare.map((match) => ({
+    label: `Rename ${match.name} to ${missing}`,
+    phases: phases.map((phase) => (phase === match ? { ...phase, name: missing } : phase)),
+  }));
+
+  if (phases.length < LIMITS.phases) {
+    const [added, ...later] = planned.slice(planned.findIndex(({ name }) => name === missing));
+    const before = phases.findIndex((phase) =>
+      later.some(({ name }) => sameName(name, phase.name)),
+    );
+    const withAdded = [...phases];
+    withAdded.splice(before < 0 ? phases.length : before, 0, added!);
+    offers.unshift({ label: `Add phase ${missing}`, phases: withAdded });
+  }
+
+  const canTakeAll = planned.length > 1 && planned.length <= LIMITS.phases;
+  if (canTakeAll && phases.length === 1 && spare.length === 1) {
+    const lengths = planned.map(({ name, durationDays }) => ({
+      name: `${name} (${count(durationDays, 'day')})`,
+    }));
+    offers.unshift({ label: `Use the plan’s phases: ${nameList(lengths)}`, phases: planned });
+  }
+  return offers;
+}

@@ -1,0 +1,71 @@
+// Feed that goes in with a watering: each plant gets its crop's doses in its own water.
+import { LIMITS } from '@/rules/input/limits';
+import type { Crop, FertPlan, NutrientEvent, Plant } from '@/types/records';
+import { groupBy, sum } from '@/utils/lists';
+import { count } from '@/utils/wording';
+import { amountFor, type Dose } from './dosing';
+
+export interface Pour {
+  plant: Plant;
+  waterMl: number | null;
+}
+
+export type Feed = Pick<NutrientEvent, 'amount' | 'unit' | 'inTeaspoons'> & { product: string };
+export type PlantFeed = Feed & { plantId: string };
+
+export interface CropFeed {
+  crop: Crop;
+  plan: FertPlan;
+  doses: readonly Dose[];
+  isDue: boolean;
+}
+
+/** The switches that the grower has touched, by crop id. */
+export type FeedSwitches = Readonly<Record<string, boolean>>;
+
+const feedsAlways = ({ plan }: CropFeed) => plan.feeds === 'everyWatering';
+
+/** Switching on leaves out the crops that have had their weekly feed, unless all of them have. */
+export function switchedAll(crops: readonly CropFeed[], isOn: boolean): FeedSwitches {
+  const wanting = crops.filter((cropFeed) => cropFeed.isDue || feedsAlways(cropFeed));
+  const chosen = new Set(wanting.length > 0 ? wanting : crops);
+  return Object.fromEntries(
+    crops.map((cropFeed) => [cropFeed.crop.id, isOn && chosen.has(cropFeed)]),
+  );
+}
+
+export function weekFeed<Fed extends CropFeed>(
+  cropFeeds: readonly Fed[],
+  pours: readonly Pour[],
+  switches: FeedSwitches,
+) {
+  const watered = groupBy(
+    pours.flatMap(({ plant, waterMl }) => (waterMl ? { plant, waterMl } : [])),
+    ({ plant }) => plant.cropId,
+  );
+  const crops = cropFeeds.map((cropFeed) => {
+    const own = watered.get(cropFeed.crop.id) ?? [];
+    const isOn = switches[cropFeed.crop.id] ?? feedsAlways(cropFeed);
+    return { ...cropFeed, isOn, pours: own, waterMl: sum(own.map((pour) => pour.waterMl)) };
+  });
+  const fed = crops.flatMap(({ isOn, pours: own, doses }) =>
+    isOn ? own.map((pour) => ({ ...pour, doses })) : [],
+  );
+  const feedings: PlantFeed[] = fed.flatMap(({ plant, waterMl, doses }) =>
+    doses.map(({ dosePerL, ...dose }) => ({
+      ...dose,
+      plantId: plant.id,
+      amount: amountFor(dosePerL, waterMl),
+    })),
+  );
+  const tooMuch = feedings.find(({ amount }) => amount > LIMITS.nutrientAmount);
+  const isLeftOut = crops.some(({ isDue, isOn, waterMl }) => isDue && !isOn && waterMl > 0);
+  const unfedNote = isLeftOut ? 'Feed is due, but switched off.' : undefined;
+  return {
+    crops,
+    feedings,
+    note: fed.length > 0 ? `With feed for ${count(fed.length, 'plant')}.` : unfedNote,
+    error:
+      tooMuch && `That is too much ${tooMuch.product} for one plant. Check its dose and the water.`,
+  };
+}
