@@ -1,8 +1,15 @@
-import { flag, number, numberOrNull, oneOf, optional, text, textOrNull } from './shape';
+import { flag, number, numberOrNull, oneOf, optional, orNull, text, textOrNull } from './shape';
 
 export const doseUnit = oneOf('ml', 'g');
 // Teaspoons are stored as millilitres. This only says how the amount was typed, and is shown.
 export const inTeaspoons = optional(flag, false);
+// How a dose is typed and shown. It is stored per litre.
+const dosesPer = optional(oneOf('litre', 'gallon'), 'litre');
+
+const texts = (value: unknown): value is readonly string[] =>
+  Array.isArray(value) && value.every(text);
+const threeNumbers = (value: unknown): value is readonly [number, number, number] =>
+  Array.isArray(value) && value.length === 3 && value.every(number);
 
 export const planShapes = {
   products: {
@@ -11,14 +18,21 @@ export const planShapes = {
     kind: oneOf('fertilizer', 'nutrient', 'additive'),
     unit: optional(doseUnit, 'ml'),
     inTeaspoons,
+    // From renames and merges, so that a standard plan still finds its product.
+    formerNames: optional(texts, []),
+    // From the label of a grower's own feed.
+    npk: optional(orNull(threeNumbers), null),
+    labelDosePerL: optional(numberOrNull, null),
+    dosesPer,
   },
   plans: {
     id: text,
     name: text,
     source: oneOf('custom', 'standard'),
     sourceSpeciesKey: textOrNull,
-    // How doses are typed and shown. They are stored per litre.
-    dosesPer: optional(oneOf('litre', 'gallon'), 'litre'),
+    // The product that stands in for the standard plan's feeds.
+    ownFeedId: optional(textOrNull, null),
+    dosesPer,
     feeds: optional(oneOf('weekly', 'everyWatering'), 'weekly'),
   },
   planRows: {

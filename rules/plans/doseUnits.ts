@@ -6,6 +6,14 @@ import type { FertPlan, PlanRow } from '@/types/records';
 export type Measure = Pick<PlanRow, 'unit'> & Partial<Pick<PlanRow, 'inTeaspoons'>>;
 export type DosesPer = FertPlan['dosesPer'];
 
+export const MEASURES = [
+  { unit: 'ml', inTeaspoons: false },
+  { unit: 'g', inTeaspoons: false },
+  { unit: 'ml', inTeaspoons: true },
+] as const;
+
+export const measureOf = ({ unit, inTeaspoons = false }: Measure) => ({ unit, inTeaspoons });
+
 export const measureLabel = ({ unit, inTeaspoons }: Measure) => (inTeaspoons ? 'tsp' : unit);
 
 /** One of this measure, in stored ml or g. */

@@ -57,6 +57,7 @@ test('a standard copy is custom, knows its species, and goes on the chosen crops
     source: 'custom',
     dosesPer: 'litre',
     feeds: 'weekly',
+    ownFeedId: null,
     sourceSpeciesKey: 'basil',
   });
   expect(rowsOf(id)).toMatchObject(basil.standardPlan);

@@ -19,9 +19,8 @@ export function PlanChooser({ choice: { planId, standard }, plants, onChoose }: 
   const plans = useSelect(selectPlans);
   const [sheet, setSheet] = useState<'own' | 'standard'>();
   const close = () => setSheet(undefined);
-  const name = standard
-    ? copyName(standard.commonName, plans)
-    : plans.find(({ id }) => id === planId)?.name;
+  const present = plans.find(({ id }) => id === planId);
+  const name = standard ? copyName(standard.commonName, plans) : present?.name;
 
   const options = [{ id: null, name: 'No plan' }, ...plans].map(({ id, name: title }) => ({
     key: id ?? 'none',
@@ -48,7 +47,8 @@ export function PlanChooser({ choice: { planId, standard }, plants, onChoose }: 
       {sheet === 'standard' && (
         <StandardPlanSheet
           preferred={plants.map((plant) => plant.speciesKey)}
-          onUse={(species) => onChoose({ planId: null, standard: species })}
+          replaces={present?.name}
+          onUse={(chosen) => onChoose({ planId: null, standard: chosen })}
           onClose={close}
         />
       )}

@@ -3,18 +3,22 @@ import { Keyboard } from 'react-native';
 import { SpeciesList } from '@/components/shared/guide/SpeciesList';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
+import { Hint } from '@/components/ui/Notice';
 import { Sheet, SheetPage } from '@/components/ui/Sheet';
+import type { StandardChoice } from '@/rules/plans/planChoice';
 import type { GuideSpecies } from '@/types/guide';
-import { StandardPlan } from './StandardPlan';
+import { StandardPreview } from './StandardPreview';
 
 interface StandardPlanSheetProps {
   preferred: readonly (string | null)[];
-  onUse(species: GuideSpecies): void;
+  /** The name of the plan that the crop has now. */
+  replaces?: string;
+  onUse(choice: StandardChoice): void;
   onClose(): void;
 }
 
 /** Finds a species and shows its plan before it is used. The screen below keeps its input. */
-export function StandardPlanSheet({ preferred, onUse, onClose }: StandardPlanSheetProps) {
+export function StandardPlanSheet({ preferred, replaces, onUse, onClose }: StandardPlanSheetProps) {
   const [species, setSpecies] = useState<GuideSpecies>();
 
   function preview(picked: GuideSpecies) {
@@ -22,9 +26,9 @@ export function StandardPlanSheet({ preferred, onUse, onClose }: StandardPlanShe
     setSpecies(picked);
   }
 
-  function choose(chosen: GuideSpecies) {
+  function choose(choice: StandardChoice) {
     onClose();
-    onUse(chosen);
+    onUse(choice);
   }
 
   return (
@@ -32,9 +36,15 @@ export function StandardPlanSheet({ preferred, onUse, onClose }: StandardPlanShe
       {species ? (
         <SheetPage>
           <Heading>{species.commonName}</Heading>
-          <StandardPlan species={species} />
-          <Label kind="small">You get your own copy to change. The guide stays as it is.</Label>
-          <Button label="Use this plan" tone="primary" onPress={() => choose(species)} />
+          <StandardPreview species={species} buttonLabel="Use this plan" onUse={choose}>
+            {replaces ? (
+              <Hint
+                text={`This replaces ${replaces} on this crop. That one stays in your plans.`}
+              />
+            ) : (
+              <Label kind="small">You get your own copy to change. The guide stays as it is.</Label>
+            )}
+          </StandardPreview>
           <Button label="Choose another" onPress={() => setSpecies(undefined)} />
         </SheetPage>
       ) : (

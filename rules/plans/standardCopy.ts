@@ -1,0 +1,83 @@
+// A standard plan names its products as the guide does. A grower may call them something else.
+import { findByName, sameName } from '@/rules/input/fields';
+import type { DoseRow, Product } from '@/types/records';
+import { groupBy, sum } from '@/utils/lists';
+import { inOwnFeed, npkOfStandard, type Bottle } from './ownFeed';
+
+type Rows = readonly DoseRow[];
+
+/** A plan's rows, beside those of the standard plan that it was copied from. */
+export interface StandardCopy {
+  rows: Rows;
+  standardPlan: Rows;
+}
+
+/** The grower's name for each standard product. */
+export type GrowersNames = ReadonlyMap<string, string>;
+
+const byProduct = (rows: Rows) => [...groupBy(rows, (row) => row.product)];
+
+/** The products that have, or had, this name. */
+const standingFor = (products: readonly Product[], name: string) => [
+  ...products.filter((product) => sameName(product.name, name)),
+  ...products.filter(({ formerNames }) => formerNames.some((former) => sameName(former, name))),
+];
+
+const weeksIn = (row: DoseRow) => (row.weekTo ?? Infinity) - row.weekFrom;
+
+/** Above 0 only for rows in the same unit and of the same lengths, which scaling and shifting keep. */
+const likeness = (standard: Rows, own: Rows) =>
+  sum(
+    standard.map((row) => {
+      const alike = own.filter((mine) => mine.unit === row.unit && weeksIn(mine) === weeksIn(row));
+      return (
+        Number(alike.length > 0) +
+        Number(alike.some((mine) => mine.weekFrom === row.weekFrom)) +
+        Number(alike.some((mine) => mine.dosePerL === row.dosePerL))
+      );
+    }),
+  );
+
+/** A rename that left no former name is told from the rows that it kept. */
+export function namesIn({ rows, standardPlan }: StandardCopy, products: readonly Product[]) {
+  const names = new Map<string, string>();
+  const own = byProduct(rows);
+  const standard = byProduct(standardPlan);
+  for (const [name] of standard) {
+    const known = [{ name }, ...standingFor(products, name)];
+    const [used] = own.find(([product]) => findByName(known, product)) ?? [];
+    if (used) names.set(name, used);
+  }
+  const guesses = standard
+    .flatMap(([name, its]) =>
+      own
+        .filter(([product]) => !findByName(products, product)?.npk && !npkOfStandard(product))
+        .map(([product, mine]) => ({ name, product, score: likeness(its, mine) })),
+    )
+    .sort((a, b) => b.score - a.score);
+  for (const { name, product, score } of guesses) {
+    const isFree = !names.has(name) && ![...names.values()].includes(product);
+    if (score > 0 && isFree) names.set(name, product);
+  }
+  return names;
+}
+
+export function growersNames(
+  standardPlan: Rows,
+  products: readonly Product[],
+  copies: readonly StandardCopy[],
+): GrowersNames {
+  const nameFor = (name: string) =>
+    standingFor(products, name)[0]?.name ??
+    copies.map((copy) => namesIn(copy, products).get(name)).find(Boolean) ??
+    name;
+  return new Map(byProduct(standardPlan).map(([name]) => [name, nameFor(name)]));
+}
+
+export const standardRows = (standardPlan: Rows, names: GrowersNames, bottle: Bottle | null) =>
+  standardPlan.map((row) => {
+    const npk = npkOfStandard(row.product);
+    return bottle && npk
+      ? inOwnFeed(row, npk, bottle)
+      : { ...row, product: names.get(row.product) ?? row.product };
+  });
