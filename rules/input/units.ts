@@ -6,14 +6,16 @@ export interface Notation extends NumberMarks {
   units: Units;
 }
 
+export const OUNCE_G = 28.349523125;
+export const FLUID_OUNCE_ML = 29.5735295625;
 export const GALLON_ML = 3785.411784;
 export const TEASPOON_ML = 4.92892159375;
 
 const GRAM = { label: 'g', size: 1, decimals: 1 };
 const MILLILITRE = { label: 'ml', size: 1, decimals: 1 };
 const LITRE = { label: 'L', size: 1000, decimals: 3 };
-const OUNCE = { label: 'oz', size: 28.349523125, decimals: 2 };
-const FLUID_OUNCE = { label: 'fl oz', size: 29.5735295625, decimals: 2 };
+const OUNCE = { label: 'oz', size: OUNCE_G, decimals: 2 };
+const FLUID_OUNCE = { label: 'fl oz', size: FLUID_OUNCE_ML, decimals: 2 };
 const GALLON = { label: 'gal', size: GALLON_ML, decimals: 3 };
 
 const UNITS = {
