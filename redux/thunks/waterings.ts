@@ -1,29 +1,32 @@
 import { put, remove, type Garden } from '@/db/garden';
 import { buildEntry, type Amounts } from '@/rules/watering/entries';
-import type { PotChange } from '@/rules/watering/potForm';
 import type { Plant, WateringEvent } from '@/types/records';
 import { newId } from '@/utils/newId';
+import type { AppThunk } from '../store';
 import { storedPlant } from './changes';
-import { potChanges } from './pots';
 import { commitWithUndo } from './undo';
 
-/** An entry, a change to the pot of its time, or both. */
-export interface EntryInput extends Partial<PotChange> {
+interface EntryInput {
   plant: Plant;
-  amounts?: Amounts;
+  amounts: Amounts;
   note?: string;
+  /** Given when the threshold was set along with the entry. */
+  thresholdG?: number | null;
   /** The entry that this one corrects. */
   replaces?: WateringEvent;
 }
 
 export function entryChanges(garden: Garden, input: EntryInput, at: number) {
-  const { amounts, note, replaces, thresholdG, isNewPot } = input;
-  const plant = storedPlant(garden, input.plant.id);
-  const entry = amounts && buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
+  const { amounts, note, replaces, thresholdG = input.plant.dryThresholdG } = input;
+  const setsThreshold = thresholdG !== input.plant.dryThresholdG;
+  const stored = storedPlant(garden, input.plant.id);
+  const plant = setsThreshold ? { ...stored, dryThresholdG: thresholdG } : stored;
+  const entry = buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
+  const keepsThreshold = replaces?.plantId === plant.id && !setsThreshold;
   return [
-    ...(thresholdG === undefined ? [] : potChanges(garden, plant, at, { thresholdG, isNewPot })),
+    ...(setsThreshold ? [put('plants', plant)] : []),
     ...(replaces ? [remove('waterings', replaces)] : []),
-    ...(entry ? [put('waterings', { ...replaces, ...entry })] : []),
+    put('waterings', keepsThreshold ? { ...entry, thresholdG: replaces.thresholdG } : entry),
   ];
 }
 
@@ -36,3 +39,10 @@ export const saveEntries = (inputs: readonly EntryInput[], at: number | null = n
 
 export const deleteEntry = (entry: WateringEvent) =>
   commitWithUndo(() => [remove('waterings', entry)]);
+
+export const setThreshold =
+  (plant: Plant, dryThresholdG: number | null): AppThunk =>
+  (_, __, { repository }) =>
+    repository.commit((garden) => [
+      put('plants', { ...storedPlant(garden, plant.id), dryThresholdG }),
+    ]);

@@ -10,9 +10,6 @@ import {
 } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
 
-/** Far below any scale's last digit, and far above floating-point noise. */
-export const GRAM_TOLERANCE = 1e-7;
-
 export type Amounts = Pick<WateringEvent, 'weightBeforeG' | 'waterMl'>;
 
 export interface AmountsDraft {
@@ -20,25 +17,9 @@ export interface AmountsDraft {
   water: NumberDraft;
 }
 
-/** A weight typed as the threshold is shown is that threshold, though 28.22 oz is 800.02 g. */
-function readAgainst(thresholdG: number | null, draft: NumberDraft, notation: Notation) {
-  const weight = readWeight(draft, notation);
-  if (thresholdG === null || draft.stored !== undefined || !weight.value) return weight;
-  const shown = [
-    weightText(thresholdG, notation),
-    quantityDraft(thresholdG, 'weight', notation).text,
-  ];
-  const isAsShown = shown.some((text) => readWeight({ text }, notation).value === weight.value);
-  return isAsShown ? { value: thresholdG } : weight;
-}
-
-export function checkAmounts(
-  { weight, water }: AmountsDraft,
-  notation: Notation,
-  thresholdG: number | null = null,
-) {
+export function checkAmounts({ weight, water }: AmountsDraft, notation: Notation) {
   const fields = {
-    weightBeforeG: readAgainst(thresholdG, weight, notation),
+    weightBeforeG: readWeight(weight, notation),
     waterMl: readWater(water, notation),
   };
   const isEmpty = isBlank(weight) && isBlank(water);
@@ -50,18 +31,18 @@ export const weightAfter = ({ weightBeforeG, waterMl }: Amounts) =>
 
 export const buildEntry = (
   id: string,
-  plant: Pick<Plant, 'id'>,
+  plant: Pick<Plant, 'id' | 'dryThresholdG'>,
   at: number,
   amounts: Amounts,
   note = '',
-) => ({
+): WateringEvent => ({
   id,
   plantId: plant.id,
   at,
   weightBeforeG: amounts.weightBeforeG,
   waterMl: amounts.waterMl,
   weightAfterG: weightAfter(amounts),
-  thresholdG: null,
+  thresholdG: plant.dryThresholdG,
   note,
 });
 

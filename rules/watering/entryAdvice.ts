@@ -1,87 +1,52 @@
-// What the log says about an entry while it is typed. `earlier` is the history before it.
+// What the log says about a weight while it is typed. `earlier` holds the entries before it.
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
-import { waterText, weightText, type Notation } from '@/rules/input/units';
 import type { WateringEvent } from '@/types/records';
-import { GRAM_TOLERANCE } from './entries';
-import { fullWeight } from './fullWeight';
-import { tallyWith, wateringBefore, type History } from './history';
-import { statusOfWeight } from './status';
-import { VISIT_MS } from './visits';
+import { compareEntries, firstIndex } from '@/utils/order';
+import { GRAM_TOLERANCE, weighingBefore } from './dailyLoss';
+import { followReading, outlookOf, readPot } from './status';
+
+type Entries = readonly WateringEvent[];
 
 const REPOTTED_FACTOR = 1.25;
 
-const isOver = (grams: number, limitG: number) => grams > limitG + GRAM_TOLERANCE;
+/** A new entry with no time of its own follows all the others. */
+export const entriesBefore = (entries: Entries, at: number | undefined, ownId?: string) =>
+  at === undefined ? entries : entries.filter((entry) => entry.at <= at && entry.id !== ownId);
 
-/** The water of the last visit that was no flood or, while that visit lasts, of its last pour. */
-export function lastAmount({ log, tally: { lastPour } }: History, at: number) {
-  if (!lastPour) return null;
-  if (at - lastPour.startedAt <= VISIT_MS) {
-    return log.entries[wateringBefore(log.entries, lastPour.end)]!.waterMl;
-  }
-  return Math.min(withoutFloatNoise(lastPour.waterMl), LIMITS.waterMl);
+/** The pot's weight just after it was last watered, if it had been weighed by then. */
+function lastWeightAfterWatering(earlier: Entries) {
+  const watering = earlier.findLastIndex((entry) => entry.waterMl !== null);
+  const reading = weighingBefore(earlier, watering + 1);
+  if (reading < 0) return null;
+  return withoutFloatNoise(
+    Math.max(...followReading(earlier, reading, null).map((point) => point.weightG)),
+  );
 }
 
-/** The water that brings the pot back to its full weight. */
-export function refillAmount(earlier: History, weightG: number) {
-  const ml = Number(((fullWeight(earlier.tally) ?? 0) - weightG).toFixed(9));
+/** The water that brings the pot back to its last weight after watering. */
+export function refillAmount(earlier: Entries, weightG: number) {
+  const ml = withoutFloatNoise(
+    Number(((lastWeightAfterWatering(earlier) ?? 0) - weightG).toFixed(9)),
+  );
   return ml >= 1 && ml <= LIMITS.waterMl ? ml : null;
 }
 
-/** What the icon would have shown for the entry's weighing, before its water. */
-export function statusOfReading(earlier: History, entry: WateringEvent) {
-  if (entry.weightBeforeG === null) return 'unknown';
-  return statusOfWeight(entry.weightBeforeG, tallyWith(earlier, { ...entry, waterMl: null }));
-}
-
-export interface Doubt {
-  kind: 'light' | 'heavy' | 'water';
-  /** Short enough for one line of a round. */
-  text: string;
-}
-
-function doubtWeight({ tally }: History, weightG: number, notation: Notation): Doubt | null {
-  const lastG = tally.weighing?.weightBeforeG;
+export function doubtAbout(earlier: Entries, weightG: number) {
+  const lastG = earlier[weighingBefore(earlier, earlier.length)]?.weightBeforeG;
   if (!lastG) return null;
-  // A light pot that was last weighed full may well halve on its way to the threshold.
-  if (isOver(Math.min(lastG, tally.pot.thresholdG ?? lastG) / 2, weightG)) {
-    return { kind: 'light', text: `Check this number: it was ${weightText(lastG, notation)}.` };
-  }
-  const mostG = Math.max(fullWeight(tally) ?? 0, tally.latest!.weightG, lastG);
-  return isOver(weightG, mostG * REPOTTED_FACTOR)
-    ? { kind: 'heavy', text: `Typo, or repotted? Far above ${weightText(mostG, notation)}.` }
-    : null;
+  if (weightG < lastG / 2 - GRAM_TOLERANCE) return { kind: 'light', comparedG: lastG } as const;
+  // A repotted plant that was only weighed since should not be doubted a second time.
+  const fullG = Math.max(lastWeightAfterWatering(earlier) ?? 0, lastG);
+  const isHeavy = weightG > fullG * REPOTTED_FACTOR + GRAM_TOLERANCE;
+  return isHeavy ? ({ kind: 'heavy', comparedG: fullG } as const) : null;
 }
 
-function doubtWater(earlier: History, entry: WateringEvent, notation: Notation): Doubt | null {
-  const { flood, weighing, pot } = tallyWith(earlier, entry);
-  if (flood) {
-    const counted = waterText(flood.countedMl, notation);
-    const isCut = isOver(flood.waterMl, flood.countedMl);
-    const text = isCut ? `Only ${counted} counts.` : 'Far more than usual.';
-    return { kind: 'water', text: `Typo, or a flush? ${text}` };
-  }
-  const potG = weighing?.weightBeforeG ?? pot.thresholdG;
-  return potG && isOver(entry.waterMl!, 2 * potG)
-    ? { kind: 'water', text: 'Typo? That is over twice the pot’s weight.' }
-    : null;
-}
+export type Doubt = NonNullable<ReturnType<typeof doubtAbout>>;
 
-/** Numbers that look like typos. They can still be saved. */
-export const doubtsAbout = (earlier: History, entry: WateringEvent, notation: Notation) =>
-  [
-    entry.weightBeforeG === null ? null : doubtWeight(earlier, entry.weightBeforeG, notation),
-    entry.waterMl === null ? null : doubtWater(earlier, entry, notation),
-  ].filter((doubt) => doubt !== null);
-
-export function doubtThreshold(
-  thresholdG: number | null | undefined,
-  readingG: number | null | undefined,
-  notation: Notation,
-) {
-  if (!thresholdG || !readingG) return null;
-  const isLow = isOver(readingG / 2, thresholdG);
-  if (!isLow && !isOver(thresholdG, 2 * readingG)) return null;
-  const reading = weightText(readingG, notation);
-  return `Check this threshold: it is ${isLow ? 'under half' : 'over twice'} the last reading, ${reading}.`;
+export function outlookAfter(earlier: Entries, entry: WateringEvent, thresholdG: number | null) {
+  // Among entries of the same instant, it takes the place that it will have once saved.
+  const place = firstIndex(earlier, (other) => compareEntries(other, entry) > 0);
+  const entries = [...earlier.slice(0, place), entry, ...earlier.slice(place)];
+  return outlookOf(readPot(entries, thresholdG), entry.at);
 }

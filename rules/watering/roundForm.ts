@@ -1,22 +1,28 @@
-import { allPresent } from '@/rules/input/checked';
-import type { Moment } from '@/rules/input/fields';
-import { BLANK, isBlank, quantityDraft, type Notation } from '@/rules/input/units';
+import { allPresent, valuesOf } from '@/rules/input/checked';
+import { readWeight, type Moment } from '@/rules/input/fields';
+import {
+  BLANK,
+  isBlank,
+  quantityDraft,
+  type Notation,
+  type NumberDraft,
+} from '@/rules/input/units';
 import type { Plant } from '@/types/records';
-import { checkPlantEntry, type PlantEntryDraft } from './entryForm';
-import { SAME_POT } from './potForm';
-import type { Pot } from './pots';
+import { checkAmounts, type AmountsDraft } from './entries';
+import { forPlant } from './entryForm';
 
-export interface RoundRow extends PlantEntryDraft {
+export interface RoundRow extends AmountsDraft {
   id: string;
+  plant: Plant;
+  threshold: NumberDraft;
 }
 
-export const blankRound = (plants: readonly Plant[]) => ({
+export const blankRound = (plants: readonly Plant[], notation: Notation) => ({
   rows: plants.map((plant): RoundRow => ({
     id: plant.id,
-    plant,
     weight: BLANK,
     water: BLANK,
-    ...SAME_POT,
+    ...forPlant(plant, notation),
   })),
   moment: null as Moment | null,
 });
@@ -28,24 +34,18 @@ export const withLastAmounts = (
   notation: Notation,
 ) =>
   rows.map((row, index) =>
-    isBlank(row.water) && lastMl[index]
-      ? { ...row, water: quantityDraft(lastMl[index], 'water', notation) }
+    isBlank(row.water)
+      ? { ...row, water: quantityDraft(lastMl[index] ?? null, 'water', notation) }
       : row,
   );
 
-const isUntouched = ({ weight, water, threshold, isNewPot }: RoundRow) =>
-  isBlank(weight) && isBlank(water) && !threshold && !isNewPot;
-
-/** What the rows that are not empty would save, or undefined while any row has an error. */
-export const checkRound = (
-  rows: readonly RoundRow[],
-  potOfRow: (index: number) => Pot,
-  notation: Notation,
-) =>
+/** The entries of the rows that are not empty, or undefined while any row has an error. */
+export const checkRound = (rows: readonly RoundRow[], notation: Notation) =>
   allPresent(
-    rows.flatMap((row, index) => {
-      if (isUntouched(row)) return [];
-      const { isEmpty, potChange, input } = checkPlantEntry(row, potOfRow(index), notation);
-      return isEmpty && !potChange ? [] : [input];
+    rows.flatMap((row) => {
+      const { amounts, isEmpty } = checkAmounts(row, notation);
+      if (isEmpty) return [];
+      const values = valuesOf({ thresholdG: readWeight(row.threshold, notation) });
+      return [amounts && values && { ...values, amounts, plant: row.plant }];
     }),
   );
