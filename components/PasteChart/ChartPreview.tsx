@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { Heading, Label } from '@/components/ui/Label';
+import { layout, Stack } from '@/components/ui/layout';
+import { NamedValue } from '@/components/ui/NamedValue';
+import { Hint } from '@/components/ui/Notice';
+import { useNotation } from '@/hooks/useNotation';
+import type { PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
+import {
+  chartRemarks,
+  doseSpanText,
+  listText,
+  weeksText,
+} from '@/rules/plans/pastedChart/chartSummary';
+import type { Chart } from '@/rules/plans/pastedChart/readChart';
+import { count } from '@/utils/wording';
+
+const MOST_LEFT_OUT = 20;
+
+interface ChartPreviewProps {
+  chart: Chart;
+  /** Absent until every unit is known. */
+  plan: PastedPlan | undefined;
+}
+
+export const ChartPreview = memo(function ChartPreview({ chart, plan }: ChartPreviewProps) {
+  const notation = useNotation();
+  const { products, periods, leftOut } = chart;
+  return (
+    <>
+      {chartRemarks(chart, plan).map((remark) => (
+        <Hint key={remark} text={remark} />
+      ))}
+      <Heading kind="caption">{count(products.length, 'product')}</Heading>
+      {products.map((product) => (
+        <NamedValue
+          key={product.name}
+          name={product.name}
+          value={doseSpanText(product, notation)}
+        />
+      ))}
+      <Stack style={layout.divided}>
+        <Heading kind="caption">
+          {periods[0]!.phaseName ? count(periods.length, 'phase') : 'No phases'}
+        </Heading>
+        {periods.map((period) => (
+          <NamedValue
+            key={period.phaseName}
+            name={period.phaseName ?? 'From the crop’s start'}
+            value={weeksText(period)}
+          />
+        ))}
+      </Stack>
+      {leftOut.length > 0 && (
+        <Label kind="small" style={layout.divided}>
+          Left out:{' '}
+          {listText(
+            leftOut.map((text) => `“${text}”`),
+            MOST_LEFT_OUT,
+          )}
+          .
+        </Label>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,56 @@
+// What the preview says of a chart.
+import { LIMITS } from '@/rules/input/limits';
+import { numberText, type NumberMarks } from '@/rules/input/numberText';
+import { doseLabel } from '@/rules/plans/doseUnits';
+import { groupBy } from '@/utils/lists';
+import { nameList } from '@/utils/wording';
+import type { PastedPlan } from './chartPlan';
+import type { ChartPeriod } from './periods';
+import { dosesOf, type Chart, type ChartProduct } from './readChart';
+import { unitLabel } from './unitQuestion';
+
+export const listText = (texts: readonly string[], most?: number) =>
+  nameList(
+    [...new Set(texts)].map((name) => ({ name })),
+    most,
+  );
+
+export function weeksText({ phaseName, weeks }: ChartPeriod) {
+  const [first, last] = [weeks[0]!, weeks.at(-1)!];
+  const end = last.to ?? last.from;
+  const span = first.from === end ? `Week ${end}` : `Weeks ${first.from}–${end}`;
+  return phaseName || last.to === null ? `${span}+` : span;
+}
+
+/** "2–7 ml/gal", in the chart's own units, so that it can be held against the chart. */
+export const doseSpanText = (product: ChartProduct, marks: NumberMarks) =>
+  [...groupBy(dosesOf([product]), unitLabel)]
+    .map(([unit, doses]) => {
+      const amounts = doses.map(({ amount }) => amount);
+      const ends = new Set([Math.min(...amounts), Math.max(...amounts)]);
+      return `${[...ends].map((end) => numberText(end, marks)).join('–')} ${unit}`.trim();
+    })
+    .join(', ');
+
+/** Each way in which the plan will differ from what is printed. */
+export function chartRemarks(chart: Chart, plan: PastedPlan | undefined) {
+  const doses = dosesOf(chart.products);
+  const ranges = doses.filter(({ isRange }) => isRange).map(({ cell }) => cell.text);
+  const converted = doses
+    .filter((dose) => plan && unitLabel(dose) !== doseLabel(dose.measure!, plan.dosesPer))
+    .map((dose) => `${unitLabel(dose)} to ${doseLabel(dose.measure!, plan!.dosesPer)}`);
+  const skipped = chart.periods.flatMap(({ weeks }) =>
+    weeks.filter((week, at) => at + 1 < weeks.length && weeks[at + 1]!.from - 1 !== week.to),
+  );
+  const endless = chart.periods.find(({ phaseName }) => !phaseName)?.weeks.find(({ to }) => !to);
+  return [
+    ranges.length > 0 && `A range takes its lower end: ${listText(ranges, 4)}.`,
+    converted.length > 0 && `The plan converts ${listText(converted)}.`,
+    skipped.length > 0 &&
+      `Weeks that are skipped, after ${listText(
+        skipped.map(({ cell }) => `“${cell.text}”`),
+        3,
+      )}, get no feed.`,
+    endless && `“${endless.cell.text}” has no end, so it runs to week ${LIMITS.chartWeeks}.`,
+  ].filter((remark) => typeof remark === 'string');
+}

@@ -1,0 +1,97 @@
+// Makers often print a table for each phase. This parts them, and the loose text around them.
+import type { Cell } from './cells';
+import {
+  countWeeks,
+  findWeeks,
+  linesOf,
+  WEEKS_ACROSS,
+  WEEKS_DOWN,
+  type Orientation,
+} from './orientation';
+import { readWeekText } from './weekText';
+import { isName, isNoDose, isStageName, isWeekLabel, startsAsNumber } from './words';
+
+export interface Table extends Orientation {
+  weekLine: Cell[];
+  otherLines: Cell[][];
+}
+
+type RowTest = (row: Cell[]) => boolean;
+
+/** A header that follows a body starts a table, and takes along the rows between them. */
+function splitRows(rows: readonly Cell[][], isHeader: RowTest, isBody: RowTest) {
+  const starts = [0];
+  let afterBody: number | undefined;
+  let hasHeader = false;
+  rows.forEach((row, index) => {
+    if (isHeader(row)) {
+      if (afterBody) starts.push(afterBody);
+      [hasHeader, afterBody] = [true, undefined];
+    } else if (hasHeader && isBody(row)) afterBody = index + 1;
+  });
+  return starts.map((start, index) => rows.slice(start, starts[index + 1]));
+}
+
+/** Copying often trims the empty corner cell, which leaves the first week above the names. */
+function withCorner(weekLine: Cell[], otherLines: readonly Cell[][]) {
+  const first = weekLine[0]!;
+  const isAboveNames =
+    readWeekText(first.text) &&
+    otherLines.some(([cell]) => cell!.row > first.row && cell!.column === 1 && isName(cell!.text));
+  return first.column === 1 && isAboveNames
+    ? weekLine.map((cell) => ({ ...cell, column: cell.column + 1 }))
+    : weekLine;
+}
+
+function tablesAcross(rows: readonly Cell[][], firstWeek: Cell) {
+  const isHeader: RowTest = (row) => row.includes(firstWeek) || 2 * countWeeks(row) >= row.length;
+  const isBody: RowTest = (row) => row.some(({ text }) => startsAsNumber(text) || isNoDose(text));
+  return splitRows(rows, isHeader, isBody).map((lines): Table => {
+    const headers = lines.filter(isHeader);
+    const weekLine = headers.reduce((a, b) => (b.length > a.length + 1 ? b : a));
+    const otherLines = lines.filter((line) => line !== weekLine);
+    return { ...WEEKS_ACROSS, weekLine: withCorner(weekLine, otherLines), otherLines };
+  });
+}
+
+function tablesDown(rows: readonly Cell[][], isWeek: (cell: Cell) => boolean) {
+  const lastWeek = rows.flat().findLast(isWeek)!;
+  const isInWeekLine = (cell: Cell) => cell.column === lastWeek.column;
+  const isBody: RowTest = (row) => row.some(isWeek);
+  const isHeader: RowTest = (row) =>
+    row[0]!.row < lastWeek.row &&
+    !isBody(row) &&
+    (row.some((cell) => isInWeekLine(cell) && isWeekLabel(cell.text)) ||
+      row.filter((cell) => !isInWeekLine(cell) && isName(cell.text)).length > 1);
+  return splitRows(rows, isHeader, isBody).map((part): Table => {
+    const lines = linesOf(part.flat(), WEEKS_DOWN);
+    const weekLine = lines.find(([cell]) => isInWeekLine(cell!))!;
+    return { ...WEEKS_DOWN, weekLine, otherLines: lines.filter((line) => line !== weekLine) };
+  });
+}
+
+/** A caption has a row to itself: a title, a phase's heading or a footnote. */
+export function findTables(text: string) {
+  const { cells, orientation, weekLine } = findWeeks(text);
+  const label = weekLine.findIndex((cell) => isWeekLabel(cell.text) && !/\d/.test(cell.text));
+  const weeks = weekLine.filter((cell) => readWeekText(cell.text));
+  const firstWeek = weeks.find((cell) => weekLine.indexOf(cell) > label) ?? weeks[0]!;
+  const isDown = orientation === WEEKS_DOWN;
+  const weeksDown = new Set(isDown ? weeks.slice(weeks.indexOf(firstWeek)) : []);
+  const isCaption = ([cell, second]: Cell[]) =>
+    !second &&
+    !weeksDown.has(cell!) &&
+    (cell!.column === 1 ||
+      cell!.column < firstWeek.column ||
+      (isDown && cell!.column === firstWeek.column) ||
+      (isDown && cell!.row > weekLine[0]!.row && isStageName(cell!.text)));
+
+  const rows = linesOf(cells, WEEKS_ACROSS);
+  const inTables = rows.filter((row) => !isCaption(row));
+  return {
+    captions: rows.filter(isCaption).flat(),
+    tables: isDown
+      ? tablesDown(inTables, (cell) => weeksDown.has(cell))
+      : tablesAcross(inTables, firstWeek),
+  };
+}

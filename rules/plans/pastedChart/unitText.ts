@@ -1,0 +1,138 @@
+// Finds a dose's unit in a cell, a heading or a sentence. Either half of it may be missing.
+import { FLUID_OUNCE_ML, GALLON_ML, OUNCE_G } from '@/rules/input/units';
+import type { DosesPer, Measure } from '@/rules/plans/doseUnits';
+
+/** One of a chart's measure is `times` of a plan's. */
+export interface ChartMeasure extends Required<Measure> {
+  label: string;
+  times: number;
+}
+
+export interface ChartWater {
+  label: string;
+  litres: number;
+  per: DosesPer;
+}
+
+export interface ChartUnit {
+  measure?: ChartMeasure;
+  water?: ChartWater;
+}
+
+export const ML: ChartMeasure = { label: 'ml', unit: 'ml', inTeaspoons: false, times: 1 };
+export const GRAM: ChartMeasure = { ...ML, label: 'g', unit: 'g' };
+export const TEASPOON: ChartMeasure = { ...ML, label: 'tsp', inTeaspoons: true };
+export const LITRE: ChartWater = { label: 'L', litres: 1, per: 'litre' };
+export const GALLON: ChartWater = { label: 'gal', litres: GALLON_ML / 1000, per: 'gallon' };
+const IMPERIAL_GALLON: ChartWater = { label: 'imp gal', litres: 4.54609, per: 'litre' };
+
+const MEASURES: Record<string, ChartMeasure> = {
+  'mls?|millilit(?:re|er)s?|cc': ML,
+  'g|gr|gm|gram(?:me?)?s?': GRAM,
+  'tsps?|teaspoons?': TEASPOON,
+  'tbsps?|tbs|tablespoons?': { ...TEASPOON, label: 'tbsp', times: 3 },
+  'fl\\.? ?oz|fluid ounces?': { ...ML, label: 'fl oz', times: FLUID_OUNCE_ML },
+  'dry oz|oz\\.? wt': { ...GRAM, label: 'dry oz', times: OUNCE_G },
+};
+const INEXACT = 'oz|ounces?|cups?|drops?|caps?|capfuls?|scoops?|spoons?|pumps?|parts?|lbs?|[mk]g';
+const WATERS: Record<string, ChartWater> = {
+  'l|ltrs?|lt|lit(?:re|er|ro)s?': LITRE,
+  'gal(?:lon)?s?': GALLON,
+  'qts?|quarts?': { ...GALLON, label: 'qt', litres: GALLON.litres / 4 },
+  ml: { ...LITRE, label: 'ml', litres: 0.001 },
+};
+
+function lookUp<Value>(table: Record<string, Value>) {
+  const entries = Object.entries(table).map(
+    ([names, value]) => [new RegExp(`^(?:${names})$`, 'i'), value] as const,
+  );
+  return (name: string) => entries.find(([names]) => names.test(name))?.[1];
+}
+
+const [measureNamed, waterNamed] = [lookUp(MEASURES), lookUp(WATERS)];
+const word = (names: string[]) => `(?<![a-zµμà-ÿ])(${names.join('|')})(?![a-zà-ÿ])\\.?`;
+
+const MEASURE = word([...Object.keys(MEASURES), INEXACT]);
+const SYSTEM = '(?:u\\.?[sk]|imp|imperial)\\.?';
+const WATER =
+  `(?:(\\d[\\d.,]{0,6})[ -]?)?(?:${SYSTEM} ?)?${word(Object.keys(WATERS))}` +
+  `(?: \\(${SYSTEM}\\)| ${SYSTEM}(?![a-z]))?((?: of)? (?:water(?:ing can)?|can|bucket|tank|reservoir))?`;
+const LINK = '(/|\\b(?:per|pro|par|por|in|for|to)\\b) ?(?:(?:an?|one|my|each|every) )?';
+const UNIT = new RegExp(`(?:${MEASURE} ?)?${LINK}${WATER}|${MEASURE}`, 'gi');
+
+const UNKNOWN = 'has a unit that cannot be converted. Use ml, g or tsp, per litre or per gallon.';
+const PER_OTHER = /^ ?(?:\/|per\b)|^\W*\d+ ?(?:l|lit\w+|gal\w*)\b/i;
+const OF_SOIL = /^(?: of)? (?:soil|compost|substrate|medi(?:um|a)|pot|container)/i;
+
+function waterOf(phrase: string, name: string, amount = '1') {
+  const isImperial = /\b(?:u\.?k|imp)/i.test(phrase);
+  const named = waterNamed(name)!;
+  const times = Number(amount.replace(/[.,]000$/, '000').replace(',', '.'));
+  // Imperial quarts and fluid ounces differ from the US ones too.
+  if (!(times > 0) || (isImperial && (named !== GALLON || /oz|ounce/i.test(phrase)))) return;
+  const one = isImperial ? IMPERIAL_GALLON : named;
+  return times === 1
+    ? one
+    : { ...one, label: `${amount} ${one.label}`, litres: times * one.litres };
+}
+
+/** Undefined where the words only look like a unit, as in "Grow 500 ml" or "Sugar Drops". */
+function readPhrase(match: RegExpExecArray): (ChartUnit & { problem?: string }) | undefined {
+  const [phrase, first, link, amount, waterName, vessel, alone] = match;
+  const before = match.input.slice(Math.max(match.index - 12, 0), match.index);
+  const after = match.input.slice(match.index + phrase.length);
+  const name = first ?? alone;
+  const measure = name ? measureNamed(name) : undefined;
+  if (alone) {
+    const isSetApart = /(?:^|[([]|\bin )$/i.test(before) && /^(?:$|[)\]/]| per\b)/i.test(after);
+    if (!isSetApart && (!measure || alone === 'G' || /(?:\d ?|[.'’-])$/.test(before))) return;
+    if (PER_OTHER.test(after)) return { problem: UNKNOWN };
+  } else if (!first) {
+    if (/^(?:in|to)$/i.test(link!) ? !vessel : /^for$/i.test(link!) && OF_SOIL.test(after)) return;
+    if (link === '/' && !/(?:^|[([]|dose|dosage|amount|rate)s? ?$/i.test(before)) {
+      return { problem: UNKNOWN };
+    }
+  }
+  if (name && !measure) {
+    const isOunce = /^o/i.test(name);
+    return { problem: isOunce ? 'does not say which ounce. Write “fl oz” or “dry oz”.' : UNKNOWN };
+  }
+  if (!waterName) return { measure };
+  const water = waterOf(phrase, waterName, amount);
+  return water && !OF_SOIL.test(after) ? { measure, water } : { problem: UNKNOWN };
+}
+
+export interface UnitInText extends ChartUnit {
+  problem?: string;
+  /** The text without its unit. */
+  rest: string;
+  /** "Add 2 ml/L" gives one dose, and says nothing of the others' unit. */
+  followsNumber?: boolean;
+}
+
+export const disagree = (a: ChartUnit, b: ChartUnit) =>
+  Boolean(a.measure && b.measure && a.measure !== b.measure) ||
+  Boolean(a.water && b.water && a.water.litres !== b.water.litres);
+
+export function readUnit(typed: string): UnitInText {
+  if (!/[a-z]/i.test(typed)) return { rest: typed };
+  const text = typed.replace(/[ ·]l(?:-1|⁻¹)/gi, '/L');
+  const found: UnitInText = { rest: '' };
+  let end = 0;
+  for (const match of text.matchAll(UNIT)) {
+    const unit = readPhrase(match);
+    if (!unit) continue;
+    found.problem ??= disagree(found, unit) ? 'names two units. Keep only one.' : unit.problem;
+    found.measure ??= unit.measure;
+    found.water ??= unit.water;
+    found.rest += text.slice(end, match.index);
+    found.followsNumber ??= /[\d¼-¾⅐-⅞] ?$/.test(found.rest.slice(-2));
+    end = match.index + match[0].length;
+  }
+  if (end === 0) return { rest: typed };
+  const rest = (found.rest + text.slice(end))
+    .replace(/[([](?:in)? ?[)\]]/gi, '')
+    .replace(/ +/g, ' ')
+    .replace(/(?:[ ,:–—-]|\bin\b){1,6}$/i, '');
+  return { ...found, rest: rest.trim() };
+}
