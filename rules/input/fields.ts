@@ -2,36 +2,44 @@
 import { dayOf, instantOf, isDay, isTime, timeOf } from '@/utils/days';
 import type { Checked } from './checked';
 import { LIMITS } from './limits';
-import { numberText, type NumberMarks } from './numberText';
+import { numberText, withoutFloatNoise, type NumberMarks } from './numberText';
 import { parseNumber } from './parseNumber';
-import { isBlank, toStored, unitOf, type Notation, type NumberDraft, type Quantity } from './units';
+import { isBlank, unitOf, type Notation, type NumberDraft, type Quantity } from './units';
 
-function readInRange(
+/** `size` is one typed unit in stored ones. */
+function readNumber(
   draft: NumberDraft,
   marks: NumberMarks,
-  holds: (value: number) => boolean,
-  error: string,
   unit?: string,
-) {
-  const read =
-    draft.stored === undefined ? parseNumber(draft.text, marks, unit) : { value: draft.stored };
-  return read.value === undefined || holds(read.value) ? read : { error };
+  size = 1,
+): Checked<number> {
+  if (draft.stored !== undefined) return { value: draft.stored };
+  const typed = parseNumber(draft.text, marks, unit);
+  return typed.error === undefined ? { value: withoutFloatNoise(typed.value * size) } : typed;
 }
+
+const requiring = (
+  read: Checked<number>,
+  holds: (value: number) => boolean,
+  error: () => string,
+): Checked<number> => (read.value === undefined || holds(read.value) ? read : { error: error() });
 
 const optionalQuantity =
   (quantity: Quantity, most: number) =>
   (draft: NumberDraft, notation: Notation): Checked<number | null> => {
     if (isBlank(draft)) return { value: null };
     const { size, decimals, label } = unitOf(quantity, notation);
-    const typed = parseNumber(draft.text, notation, label);
-    if (typed.error !== undefined) return typed;
-    const value = draft.stored ?? toStored(typed.value, quantity, notation);
-    if (value >= 1 && value <= most) return { value };
-    // Rounded inwards, so that both numbers in the message are accepted.
-    const step = 10 ** decimals;
-    const low = numberText(Math.ceil(step / size) / step, notation);
-    const high = numberText(Math.floor((most * step) / size) / step, notation);
-    return { error: `Enter ${low} to ${high} ${label}.` };
+    return requiring(
+      readNumber(draft, notation, label, size),
+      (value) => value >= 1 && value <= most,
+      () => {
+        // Rounded inwards, so that both numbers in the message are accepted.
+        const step = 10 ** decimals;
+        const low = numberText(Math.ceil(step / size) / step, notation);
+        const high = numberText(Math.floor((most * step) / size) / step, notation);
+        return `Enter ${low} to ${high} ${label}.`;
+      },
+    );
   };
 
 export const readWeight = optionalQuantity('weight', LIMITS.weightG);
@@ -41,29 +49,23 @@ export const readCanGallons = optionalQuantity('gallons', LIMITS.mixMl);
 
 const aboveZero =
   (most: number, usualUnit?: string) =>
-  (draft: NumberDraft, marks: NumberMarks, unit = usualUnit): Checked<number> =>
-    readInRange(
-      draft,
-      marks,
+  (draft: NumberDraft, marks: NumberMarks, unit = usualUnit, size = 1) =>
+    requiring(
+      readNumber(draft, marks, unit, size),
       (value) => value > 0 && value <= most,
-      `Enter more than 0 and at most ${numberText(most, marks)}.`,
-      unit,
+      () => `Enter more than 0 and at most ${numberText(Math.floor(most / size), marks)}.`,
     );
 
 export const readDose = aboveZero(LIMITS.dosePerL);
 export const readNutrientAmount = aboveZero(LIMITS.nutrientAmount);
 export const readPercent = aboveZero(LIMITS.scalePercent, '%');
 
-const wholeNumber =
-  (most: number, unit?: string) =>
-  (draft: NumberDraft, marks: NumberMarks): Checked<number> =>
-    readInRange(
-      draft,
-      marks,
-      (value) => Number.isInteger(value) && value >= 1 && value <= most,
-      `Enter a whole number from 1 to ${numberText(most, marks)}.`,
-      unit,
-    );
+const wholeNumber = (most: number, unit?: string) => (draft: NumberDraft, marks: NumberMarks) =>
+  requiring(
+    readNumber(draft, marks, unit),
+    (value) => Number.isInteger(value) && value >= 1 && value <= most,
+    () => `Enter a whole number from 1 to ${numberText(most, marks)}.`,
+  );
 
 export const readWeek = wholeNumber(LIMITS.weeks);
 export const readPhaseDays = wholeNumber(LIMITS.phaseDays, 'days');

@@ -66,6 +66,12 @@ describe('typed numbers', () => {
     );
   });
 
+  test('a limit applies to the stored value, and is worded in the typed unit', () => {
+    const teaspoons = (text) => readNutrientAmount(typed(text), ENGLISH, 'tsp', 4.92892159375);
+    expect(teaspoons('2')).toEqual({ value: 9.8578431875 });
+    expect(teaspoons('1015').error).toBe('Enter more than 0 and at most 1,014.');
+  });
+
   test('groups and a decimal mark go together', () => {
     expect(parseNumber('1,150.5', ENGLISH)).toEqual({ value: 1150.5 });
     expect(parseNumber('1.150,5', GERMAN)).toEqual({ value: 1150.5 });
