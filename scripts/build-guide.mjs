@@ -1,14 +1,30 @@
 // Builds the bundled guide from guide-source/. With --check, only says whether it is up to date.
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 const SOURCE = new URL('../guide-source/', import.meta.url);
 const OUTPUT = new URL('../assets/guide/species.json', import.meta.url);
+
+// Each file in species/, and the group that it holds.
+const GROUPS = {
+  bromeliads: 'Bromeliad',
+  cacti: 'Cactus',
+  ferns: 'Fern',
+  flowers: 'Flower',
+  fruit: 'Fruit',
+  herbs: 'Herb',
+  houseplants: 'Houseplant',
+  orchids: 'Orchid',
+  shrubs: 'Shrub, tree or climber',
+  succulents: 'Succulent',
+  vegetables: 'Vegetable',
+};
 
 const readSource = (path) => JSON.parse(readFileSync(new URL(path, SOURCE), 'utf8'));
 
 const profiles = readSource('profiles.json');
 const deficiencies = readSource('deficiencies.json');
 const dryness = readSource('dryness.json');
+const poisons = readSource('poisons.json');
 
 function lookUp(library, id, species) {
   if (!Object.hasOwn(library, id)) throw new Error(`${species.key} refers to unknown "${id}"`);
@@ -20,15 +36,18 @@ function growthOf(species, profile) {
   return species.winterGrower ? 'autumn' : 'spring';
 }
 
-function toGuideEntry(species) {
+function toGuideEntry(species, group) {
   const profile = lookUp(profiles, species.profile, species);
   return {
     key: species.key,
     commonName: species.commonName,
     scientificName: species.scientificName,
+    otherNames: species.otherNames,
+    group,
     wikipediaTitle: species.wikipediaTitle,
     soilText: species.soilText,
     dryText: lookUp(dryness, species.dryness, species),
+    poison: species.poison ? lookUp(poisons, species.poison, species) : null,
     deficiencies: species.deficiencies.map((id) => lookUp(deficiencies, id, species)),
     growth: growthOf(species, profile),
     standardPlan: profile.rows.map(({ product, ...row }) => ({
@@ -41,10 +60,10 @@ function toGuideEntry(species) {
   };
 }
 
-const entries = readdirSync(new URL('species/', SOURCE))
-  .filter((file) => file.endsWith('.json'))
-  .flatMap((file) => readSource(`species/${file}`))
-  .map(toGuideEntry)
+const entries = Object.entries(GROUPS)
+  .flatMap(([file, group]) =>
+    readSource(`species/${file}.json`).map((species) => toGuideEntry(species, group)),
+  )
   .sort((a, b) => a.commonName.localeCompare(b.commonName, 'en'));
 
 // One species a line, so that a diff shows which ones changed.

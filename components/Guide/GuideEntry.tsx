@@ -9,6 +9,7 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { copyStandardPlan } from '@/redux/thunks/plans';
 import type { GuideSpecies } from '@/types/guide';
 import { openWikipedia } from '@/utils/wikipedia';
+import { CareLines } from './CareLines';
 
 const Cell = ({ caption, text }: { caption: string; text: string }) => (
   <Fill>
@@ -23,7 +24,7 @@ export function GuideEntry({ species }: { species: GuideSpecies }) {
   return (
     <Screen
       title={species.commonName}
-      context={species.scientificName}
+      context={`${species.scientificName} · ${species.group}`}
       footer={
         <Wrap>
           <Button
@@ -42,6 +43,7 @@ export function GuideEntry({ species }: { species: GuideSpecies }) {
       }
     >
       <Page>
+        <CareLines species={species} />
         <Card>
           <Heading>Standard plan</Heading>
           <StandardPlan species={species} />
@@ -61,6 +63,10 @@ export function GuideEntry({ species }: { species: GuideSpecies }) {
               </Fields>
             </Stack>
           ))}
+        </Card>
+        <Card>
+          <Heading>Other names and close kinds</Heading>
+          <Label kind="small">{species.otherNames.join(' · ')}</Label>
         </Card>
       </Page>
     </Screen>

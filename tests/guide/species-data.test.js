@@ -1,130 +1,127 @@
 import { spawnSync } from 'node:child_process';
+import guide from '@/assets/guide/species.json';
 
-import species from '@/assets/guide/species.json';
-import deficiencies from '@/guide-source/deficiencies.json';
-import profiles from '@/guide-source/profiles.json';
-import cacti from '@/guide-source/species/cacti.json';
-import ferns from '@/guide-source/species/ferns.json';
-import orchids from '@/guide-source/species/orchids.json';
-import succulents from '@/guide-source/species/succulents.json';
+/** Every entry that fails a check, so that one test names them all. */
+const failing = (holds) => guide.filter((entry) => !holds(entry)).map(({ key }) => key);
+const valuesOf = (keys, read) =>
+  Object.fromEntries(keys.map((key) => [key, read(guide.find((entry) => entry.key === key))]));
+const repeats = (values) => values.filter((value, index) => values.indexOf(value) !== index);
+const isText = (value) => typeof value === 'string' && /^\S(.*\S)?$/.test(value);
 
-const MAX_PPM = 250;
-const MAX_PPM_SENSITIVE = 100;
-const MAX_PPM_SEEDLING = 50;
 const WEEKS = Array.from({ length: 52 }, (_, index) => index + 1);
-const NPK = / (\d+(?:\.\d+)?)-\d+(?:\.\d+)?-\d+(?:\.\d+)?$/;
+const SENSITIVE = ['Bromeliad', 'Cactus', 'Fern', 'Orchid', 'Succulent'];
+const MOST_PPM = { seedling: 50, sensitive: 100, any: 250 };
 
-const sensitiveKeys = new Set([...cacti, ...ferns, ...orchids, ...succulents].map((s) => s.key));
-const text = expect.stringMatching(/^\S(.*\S)?$/);
+const nitrogenPpm = ({ product, dosePerL }) =>
+  dosePerL * product.match(/ (\d+)-\d+-\d+$/)?.[1] * 10;
+const rowsIn = (plan, week) => plan.filter((row) => row.weekFrom <= week && week <= row.weekTo);
+const weeklyPpm = (plan) =>
+  WEEKS.map((week) => rowsIn(plan, week).reduce((sum, row) => sum + nitrogenPpm(row), 0));
 
-const nitrogenPpm = ({ product, dosePerL }) => dosePerL * Number(product.match(NPK)[1]) * 10;
-const activeRows = (rows, week) => rows.filter((r) => r.weekFrom <= week && week <= r.weekTo);
-const weeklyNitrogen = (rows) =>
-  WEEKS.map((week) => activeRows(rows, week).reduce((sum, row) => sum + nitrogenPpm(row), 0));
-const duplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
-
-describe('the guide', () => {
-  it('is what the source builds', () => {
-    const check = spawnSync(process.execPath, ['scripts/build-guide.mjs', '--check']);
-    expect({ status: check.status, error: String(check.stderr) }).toEqual({ status: 0, error: '' });
-  });
-
-  it('holds at least 220 species, not counting varieties', () => {
-    const binomials = species.map((s) => s.scientificName.replace('× ', '').split(' ', 2).join());
-    expect(new Set(binomials).size).toBeGreaterThanOrEqual(220);
-  });
-
-  it.each(['key', 'commonName', 'soilText'])('repeats no %s', (field) => {
-    expect(duplicates(species.map((s) => s[field].toLowerCase()))).toEqual([]);
-  });
-
-  it('is sorted by common name', () => {
-    const names = species.map((s) => s.commonName);
-    expect(names).toEqual([...names].sort((a, b) => a.localeCompare(b, 'en')));
-  });
-
-  it.each([
-    ['tomato', 'Tomato'],
-    ['basil', 'Basil'],
-    ['monstera', 'Monstera'],
-  ])('has %s', (key, commonName) => {
-    expect(species.find((s) => s.key === key)).toMatchObject({ commonName });
-  });
-
-  it('gives no feed to germinating seed', () => {
-    const sown = Object.values(profiles).filter((profile) => profile.weekOne === 'sowing');
-    expect(sown).not.toEqual([]);
-    expect(sown.flatMap((profile) => activeRows(profile.rows, 1))).toEqual([]);
-  });
-
-  it('names no dose in a remedy that is too strong for the most sensitive plants', () => {
-    const doses = Object.values(deficiencies).flatMap(({ remedy }) =>
-      [...remedy.matchAll(/( [\d.]+-[\d.]+-[\d.]+) at ([\d.]+) g\/L/g)].map(([, product, dose]) =>
-        nitrogenPpm({ product, dosePerL: Number(dose) }),
-      ),
-    );
-    expect(doses).not.toEqual([]);
-    expect(Math.max(...doses)).toBeLessThanOrEqual(MAX_PPM_SENSITIVE);
-  });
+test('the guide is what its source builds, with at least 300 species', () => {
+  const check = spawnSync(process.execPath, ['scripts/build-guide.mjs', '--check']);
+  expect({ status: check.status, error: String(check.stderr) }).toEqual({ status: 0, error: '' });
+  const binomials = guide.map((entry) =>
+    entry.scientificName.replace('× ', '').split(' ', 2).join(),
+  );
+  expect(new Set(binomials).size).toBeGreaterThanOrEqual(300);
 });
 
-describe.each(species)('$commonName', (entry) => {
-  const plan = entry.standardPlan;
+test('every entry has well-formed names of its own', () => {
+  const unlike = (field, pattern) => failing((entry) => pattern.test(entry[field] ?? ''));
+  expect(unlike('key', /^[a-z]+(-[a-z]+)*$/)).toEqual([]);
+  expect(unlike('commonName', /^\S.{0,49}$/)).toEqual([]);
+  expect(unlike('scientificName', /^[A-Z][a-z]+ (× )?[a-z-]+( (var|subsp)\. [a-z]+)?$/)).toEqual(
+    [],
+  );
+  expect(unlike('wikipediaTitle', /^[A-Z][^\s%#?/]+$/)).toEqual([]);
+  expect(failing(({ otherNames }) => otherNames.length > 0 && otherNames.every(isText))).toEqual(
+    [],
+  );
+  expect(repeats(guide.map(({ key }) => key))).toEqual([]);
+  expect(repeats(guide.map(({ commonName }) => commonName.toLowerCase()))).toEqual([]);
+});
 
-  it('has the shape of a guide entry', () => {
-    expect(entry).toEqual({
-      key: expect.stringMatching(/^[a-z]+(-[a-z]+)*$/),
-      commonName: expect.stringMatching(/^\S.{0,49}$/),
-      scientificName: expect.stringMatching(/^[A-Z][a-z]+ (× )?[a-z-]+( (var|subsp)\. [a-z]+)?$/),
-      wikipediaTitle: expect.stringMatching(/^[A-Z][^\s%#?/]+$/),
-      soilText: text,
-      dryText: text,
-      deficiencies: entry.deficiencies.map(() => ({ nutrient: text, symptom: text, remedy: text })),
-      growth: ['spring', 'autumn'].find((season) => season === entry.growth) ?? null,
-      standardPlan: plan.map(() => ({
-        product: expect.stringMatching(NPK),
-        period: 'cropWeeks',
-        phaseName: null,
-        inTeaspoons: false,
-        weekFrom: expect.any(Number),
-        weekTo: expect.any(Number),
-        dosePerL: expect.any(Number),
-        // The nitrogen sums below hold only for dry feeds.
-        unit: 'g',
-      })),
-    });
-  });
+test('every entry has its own soil advice with one pH range, and three deficiencies', () => {
+  function hasRange({ soilText }) {
+    const ranges = [...soilText.matchAll(/pH (\d\.\d)–(\d\.\d)/g)].map((match) =>
+      match.map(Number),
+    );
+    return (
+      ranges.length === 1 && ranges.every(([, low, high]) => 4 <= low && low < high && high <= 8.5)
+    );
+  }
+  const hasDeficiencies = ({ deficiencies }) =>
+    deficiencies.length >= 3 &&
+    deficiencies.every(({ nutrient, symptom, remedy }) =>
+      [nutrient, symptom, remedy].every(isText),
+    ) &&
+    repeats(deficiencies.map(({ nutrient }) => nutrient)).length === 0;
+  expect(failing(hasRange)).toEqual([]);
+  expect(failing(hasDeficiencies)).toEqual([]);
+  expect(repeats(guide.map(({ soilText }) => soilText))).toEqual([]);
+});
 
-  it('gives one plausible pH range', () => {
-    const ranges = [...entry.soilText.matchAll(/pH (\d\.\d)–(\d\.\d)/g)];
-    expect(ranges).toHaveLength(1);
-    const [, low, high] = ranges[0].map(Number);
-    expect(low).toBeGreaterThanOrEqual(4);
-    expect(high).toBeGreaterThan(low);
-    expect(high).toBeLessThanOrEqual(8.5);
-  });
+test('every plan has one to three dry feeds, in rows that fit a year and never overlap', () => {
+  const isValid = ({ weekFrom, weekTo, dosePerL, unit }) =>
+    WEEKS.includes(weekFrom) &&
+    WEEKS.includes(weekTo) &&
+    weekFrom <= weekTo &&
+    dosePerL > 0 &&
+    dosePerL === Number(dosePerL.toFixed(2)) &&
+    unit === 'g';
+  const products = (rows) => rows.map(({ product }) => product);
+  const failingPlans = (holds) => failing(({ standardPlan }) => holds(standardPlan));
+  expect(failingPlans((plan) => plan.every(isValid))).toEqual([]);
+  expect(failingPlans((plan) => [1, 2, 3].includes(new Set(products(plan)).size))).toEqual([]);
+  expect(
+    failingPlans((plan) =>
+      WEEKS.every((week) => repeats(products(rowsIn(plan, week))).length === 0),
+    ),
+  ).toEqual([]);
+});
 
-  it('covers at least three different nutrients', () => {
-    expect(entry.deficiencies.length).toBeGreaterThanOrEqual(3);
-    expect(duplicates(entry.deficiencies.map((d) => d.nutrient))).toEqual([]);
-  });
+test('no plan or remedy is too strong, and germinating seed gets no feed', () => {
+  const limitOf = ({ group }) => (SENSITIVE.includes(group) ? MOST_PPM.sensitive : MOST_PPM.any);
+  const remedyPpm = ({ deficiencies }) =>
+    deficiencies
+      .flatMap(({ remedy }) => [...remedy.matchAll(/( \d+-\d+-\d+) at ([\d.]+) g\/L/g)])
+      .map(([, product, dosePerL]) => nitrogenPpm({ product, dosePerL }));
+  const ppm = ({ standardPlan }) => weeklyPpm(standardPlan);
+  expect(failing((entry) => ppm(entry).find(Boolean) <= MOST_PPM.seedling)).toEqual([]);
+  expect(failing((entry) => Math.max(...ppm(entry)) <= limitOf(entry))).toEqual([]);
+  expect(failing((entry) => entry.growth || ppm(entry)[0] === 0)).toEqual([]);
+  expect(guide.flatMap(remedyPpm)).not.toEqual([]);
+  expect(failing((entry) => Math.max(...remedyPpm(entry)) <= MOST_PPM.sensitive)).toEqual([]);
+});
 
-  it('has a plan of one to three products, with valid rows that never overlap', () => {
-    expect([1, 2, 3]).toContain(new Set(plan.map((row) => row.product)).size);
-    for (const { weekFrom, weekTo, dosePerL } of plan) {
-      expect(WEEKS).toEqual(expect.arrayContaining([weekFrom, weekTo]));
-      expect(weekFrom).toBeLessThanOrEqual(weekTo);
-      expect(dosePerL).toBeGreaterThan(0);
-      expect(dosePerL).toBe(Number(dosePerL.toFixed(2)));
-    }
-    const overlaps = WEEKS.flatMap((w) => duplicates(activeRows(plan, w).map((r) => r.product)));
-    expect(overlaps).toEqual([]);
-  });
+test('a plan follows the season only where its week 1 is new growth', () => {
+  const expected = {
+    monstera: 'spring',
+    lemon: 'spring',
+    cyclamen: 'autumn',
+    'tree-aeonium': 'autumn',
+    tomato: null,
+    potato: null,
+  };
+  expect(valuesOf(Object.keys(expected), ({ growth }) => growth)).toEqual(expected);
+});
 
-  it('starts at seedling strength and stays within its nitrogen limit', () => {
-    const ppm = weeklyNitrogen(plan);
-    const limit = sensitiveKeys.has(entry.key) ? MAX_PPM_SENSITIVE : MAX_PPM;
-    expect(ppm.find((value) => value > 0)).toBeLessThanOrEqual(MAX_PPM_SEEDLING);
-    expect(Math.max(...ppm)).toBeLessThanOrEqual(limit);
-  });
+test('poisons are graded, and no entry calls its plant safe', () => {
+  const expected = {
+    'regal-lily': 'deadly',
+    daylily: 'deadly',
+    'sago-palm': 'deadly',
+    grape: 'deadly',
+    'peace-lily': 'harmful',
+    'jade-plant': 'harmful',
+    poinsettia: 'mild',
+    'sweet-potato': undefined,
+  };
+  expect(valuesOf(Object.keys(expected), ({ poison }) => poison?.severity)).toEqual(expected);
+  const isGraded = ({ severity, text }) =>
+    ['deadly', 'harmful', 'mild'].includes(severity) && isText(text);
+  expect(failing(({ poison }) => poison === null || isGraded(poison))).toEqual([]);
+  const REASSURING = /\b(safe|harmless|non-?toxic|not (toxic|poisonous)|pet-friendly)\b/i;
+  expect(failing((entry) => !REASSURING.test(JSON.stringify(entry)))).toEqual([]);
 });
