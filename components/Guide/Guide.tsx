@@ -1,5 +1,7 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { NO_SPECIES, SEARCH_SPECIES } from '@/components/shared/guide/SpeciesList';
+import { memo, useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
+import { detailOf, NO_SPECIES } from '@/components/shared/guide/SpeciesList';
+import { useSpeciesSearch } from '@/components/shared/guide/useSpeciesSearch';
 import { SearchField } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
@@ -7,17 +9,16 @@ import { Card, Fill, layout, Stack } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
-import { searchGuide } from '@/redux/selectors/guide';
-import type { GuideSpecies } from '@/types/guide';
+import type { SpeciesMatch } from '@/types/guide';
 import { openSpecies } from '@/utils/routes';
 import { count } from '@/utils/wording';
 
-const SpeciesRow = memo(function SpeciesRow({ species }: { species: GuideSpecies }) {
+const SpeciesRow = memo(function SpeciesRow({ species, matchedName }: SpeciesMatch) {
   return (
     <Tap onPress={() => openSpecies(species.key)} style={[layout.card, layout.row]}>
       <Fill>
         <Label kind="name">{species.commonName}</Label>
-        <Label kind="small">{species.scientificName}</Label>
+        <Label kind="small">{detailOf({ species, matchedName })}</Label>
       </Fill>
       <Icon name="chevron-right" />
     </Tap>
@@ -25,18 +26,23 @@ const SpeciesRow = memo(function SpeciesRow({ species }: { species: GuideSpecies
 });
 
 export function Guide() {
-  const [query, setQuery] = useState('');
-  const settledQuery = useDeferredValue(query);
-  const found = useMemo(() => searchGuide(settledQuery), [settledQuery]);
+  const { found, field } = useSpeciesSearch();
+  const list = useRef<FlatList<SpeciesMatch>>(null);
+  // The best match comes first, so it must not be left scrolled out of sight.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [found]);
   return (
     <Screen title="Guide" context={count(found.length, 'plant')}>
       <Stack style={[layout.page, { paddingBottom: 0 }]}>
-        <SearchField label={SEARCH_SPECIES} value={query} onChange={setQuery} />
+        <SearchField {...field} />
       </Stack>
       <ListPage
+        ref={list}
         data={found}
+        keyExtractor={({ species }) => species.key}
         initialNumToRender={10}
-        renderItem={({ item }) => <SpeciesRow species={item} />}
+        renderItem={({ item }) => (
+          <SpeciesRow species={item.species} matchedName={item.matchedName} />
+        )}
         ListEmptyComponent={
           <Card>
             <Label kind="small">{NO_SPECIES}</Label>

@@ -1,14 +1,35 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { allSpecies, findSpecies } from '@/db/guide';
-import { createSearch, type Search } from '@/rules/input/search';
-import type { GuideSpecies } from '@/types/guide';
-
-let search: Search<GuideSpecies> | undefined;
+import type * as SpeciesSearch from '@/rules/guide/speciesSearch';
+import { createSearch } from '@/rules/input/search';
+import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
 
 export { findSpecies };
 
+/** Fewer letters start some name of most plants, so they only narrow the titles. */
+const SHORTEST_NAME = 3;
+
+const loadTitleSearch = weakMapMemoize(() =>
+  createSearch(allSpecies(), ({ commonName }) => [commonName]),
+);
+
+export const loadNameSearch = weakMapMemoize(() => {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps it out of start-up
+  const { createSpeciesSearch }: typeof SpeciesSearch = require('@/rules/guide/speciesSearch');
+  return createSpeciesSearch(allSpecies());
+});
+
 /** With no query, the `preferred` species come first. */
-export function searchGuide(query: string, preferred: readonly (string | null)[] = []) {
-  search ??= createSearch(allSpecies(), (species) => [species.commonName, species.scientificName]);
-  const rank = ({ key }: GuideSpecies) => (preferred.includes(key) ? 0 : 1);
-  return query.trim() ? search(query) : [...allSpecies()].sort((a, b) => rank(a) - rank(b));
+export function searchGuide(
+  query: string,
+  preferred: readonly (string | null)[] = [],
+): SpeciesMatch[] {
+  const typed = query.trim();
+  if (typed.length >= SHORTEST_NAME) return loadNameSearch()(typed);
+  const first = new Set(preferred);
+  const rank = ({ key }: GuideSpecies) => (first.has(key) ? 0 : 1);
+  const found = typed
+    ? loadTitleSearch()(typed)
+    : [...allSpecies()].sort((a, b) => rank(a) - rank(b));
+  return found.map((species) => ({ species }));
 }

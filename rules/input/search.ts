@@ -1,4 +1,5 @@
-const fold = (text: string) =>
+/** Text as searches compare it: without case, accents or punctuation. */
+export const fold = (text: string) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'‘’]/g, '')
@@ -9,8 +10,6 @@ const fold = (text: string) =>
     .toLowerCase();
 
 const withoutPlural = (word: string) => word.replace(/^(.{3,}?)(ies|es|s)$/, '$1');
-
-export type Search<Item> = (query: string) => readonly Item[];
 
 /**
  * Finds items that hold every word, blind to case, accents and punctuation. An exact title comes

@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { OptionList } from '@/components/ui/Picker';
-import { searchGuide } from '@/redux/selectors/guide';
-import type { GuideSpecies } from '@/types/guide';
+import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
+import { useSpeciesSearch } from './useSpeciesSearch';
 
-export const SEARCH_SPECIES = 'Search species';
-export const NO_SPECIES = 'No species matches. Try its other name, or fewer letters.';
+export const NO_SPECIES = 'No species matches. Try its Latin name, or a group such as “cactus”.';
+
+export const detailOf = ({ species, matchedName }: SpeciesMatch) =>
+  [matchedName, species.scientificName].filter(Boolean).join(' · ');
 
 interface SpeciesListProps {
   preferred?: readonly (string | null)[];
@@ -14,19 +16,12 @@ interface SpeciesListProps {
 
 /** The guide's search, inside a sheet. */
 export function SpeciesList({ preferred, header, onPick }: SpeciesListProps) {
-  const [query, setQuery] = useState('');
-  const options = searchGuide(query, preferred).map((species) => ({
-    key: species.key,
-    title: species.commonName,
-    detail: species.scientificName,
-    onPick: () => onPick(species),
+  const { found, field } = useSpeciesSearch(preferred);
+  const options = found.map((match) => ({
+    key: match.species.key,
+    title: match.species.commonName,
+    detail: detailOf(match),
+    onPick: () => onPick(match.species),
   }));
-  return (
-    <OptionList
-      options={options}
-      header={header}
-      search={{ label: SEARCH_SPECIES, value: query, onChange: setQuery }}
-      emptyText={NO_SPECIES}
-    />
-  );
+  return <OptionList options={options} header={header} search={field} emptyText={NO_SPECIES} />;
 }

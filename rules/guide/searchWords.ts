@@ -1,0 +1,67 @@
+import type { Query } from 'minisearch';
+import { fold } from '@/rules/input/search';
+
+const LONGEST_LABEL = 100;
+
+// Labels add these to any name, so they alone say nothing of the plant.
+const FILLER = new Set(
+  `plant tree bush vine leaf seed seedling pot basket the and common garden dwarf mini hardy
+  trailing climbing red green white pink purple blue`.split(/\s+/),
+);
+
+export const isFiller = (word: string) => word.length < 3 || FILLER.has(word);
+
+/** Sizes and codes, such as "17cm" and "F1", are no words. */
+export const wordsOf = (text: string): string[] => fold(text).match(/\b[a-z]+\b/g) ?? [];
+
+export function vocabularyOf(words: string[]) {
+  const all = new Set(words);
+  const text = ['', ...all].join(' ');
+  return {
+    has: (word: string) => all.has(word),
+    hasStart: (start: string) => text.includes(` ${start}`),
+  };
+}
+
+type Vocabulary = ReturnType<typeof vocabularyOf>;
+
+const placesIn = (word: string) => Array.from(word, (_, place) => place);
+
+const swapped = (word: string, at: number) =>
+  word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2);
+
+/** Undoes a plural, two swapped letters or a missing space, where that gives the guide's words. */
+function asKnown(word: string, known: Vocabulary) {
+  if (word.length < 4 || isFiller(word) || known.hasStart(word)) return [word];
+  const forms = [
+    word,
+    word.replace(/s$/, ''),
+    word.replace(/es$/, ''),
+    word.replace(/ies$/, 'y'),
+    word.replace(/i$/, 'us'),
+  ];
+  const readings = [
+    ...forms.map((form) => [form]),
+    ...placesIn(word).map((at) => [swapped(word, at)]),
+    ...forms.flatMap((form) => placesIn(form).map((at) => [form.slice(0, at), form.slice(at)])),
+  ];
+  return readings.find((words) => words.every((each) => known.has(each))) ?? [word];
+}
+
+export const typedWords = (query: string, known: Vocabulary) =>
+  wordsOf(query.trim().slice(0, LONGEST_LABEL)).flatMap((word) => asKnown(word, known));
+
+const typosIn = (word: string) => (word.length < 4 ? 0 : word.length < 7 ? 1 : 2);
+
+/** A word that the guide has is taken as meant, so "pear" never finds the pea. */
+export function queryFor(words: string[], known: Vocabulary): Query {
+  const singles = words.map((word, place) => ({
+    queries: [word],
+    prefix: word.length > 3 || place === words.length - 1,
+    fuzzy: known.has(word) ? 0 : typosIn(word),
+    weights: { prefix: known.has(word) ? 0.2 : 0.8, fuzzy: 0.6 },
+  }));
+  // "egg plant" is the eggplant.
+  const joined = words.slice(1).map((word, before) => words[before] + word);
+  return { queries: [...singles, ...joined] };
+}
