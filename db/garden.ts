@@ -105,15 +105,21 @@ export function toEdits(changes: readonly Change[]): ListEdit[] {
   return [...edits.values()];
 }
 
+// Each insertion moves the rest of its list, so past this many it is quicker to sort.
+const MOST_INSERTIONS = 100;
+
 export function applyEdits(garden: Garden, edits: readonly ListEdit[]): Garden {
   const copies: Partial<Record<Collection, Record<string, readonly AnyRecord[]>>> = {};
   for (const { collection, owner, records } of edits) {
     const compare = orderOf(collection);
-    const list = recordsIn(garden, collection, owner).filter(({ id }) => !records.has(id));
-    for (const record of records.values()) {
-      if (!record) continue;
-      const place = firstIndex(list, (other) => compare(other, record) > 0);
-      list.splice(place, 0, record);
+    const added = [...records.values()].filter((record) => record !== null);
+    let list = recordsIn(garden, collection, owner).filter(({ id }) => !records.has(id));
+    if (added.length > MOST_INSERTIONS) list = list.concat(added).sort(compare);
+    else {
+      for (const record of added) {
+        const place = firstIndex(list, (other) => compare(other, record) > 0);
+        list.splice(place, 0, record);
+      }
     }
     const lists = (copies[collection] ??= { ...garden[collection] });
     if (list.length > 0) lists[owner] = list;
@@ -121,3 +127,6 @@ export function applyEdits(garden: Garden, edits: readonly ListEdit[]): Garden {
   }
   return { ...garden, ...copies } as Garden;
 }
+
+export const withChanges = (garden: Garden, changes: readonly Change[]) =>
+  applyEdits(garden, toEdits(changes));

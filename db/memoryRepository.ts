@@ -1,12 +1,13 @@
-import { applyEdits, emptyGarden } from './garden';
+import { emptyGarden, withChanges } from './garden';
 import { createRepository } from './repository';
 
 export function createMemoryRepository(garden = emptyGarden) {
   return createRepository(async () => ({
     garden,
-    damaged: false,
-    async write(edits) {
-      garden = applyEdits(garden, edits);
+    finding: null,
+    isOvertaken: async () => false,
+    async write(changes) {
+      garden = withChanges(garden, changes);
     },
   }));
 }

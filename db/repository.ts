@@ -1,11 +1,13 @@
 import { shapes, type Collection, type RecordOf } from '@/types/records';
 import { keepWellFormed } from '@/types/shape';
+import { sum } from '@/utils/lists';
 import { cropRemoval } from './cascade';
 import {
   applyEdits,
   emptyGarden,
   everyRecordIn,
   put,
+  recordsIn,
   remove,
   toEdits,
   withId,
@@ -14,32 +16,50 @@ import {
   type Garden,
 } from './garden';
 
+/** What the grower should hear of after a start. */
+export type Finding = 'restored' | 'damaged' | 'ownersLost' | 'full';
+
 export interface Opened {
   garden: Garden;
-  /** Some stored text could not be read. The rest has loaded. */
-  damaged: boolean;
-  /** Stores all of the edits or none. */
-  write(edits: readonly ListEdit[]): Promise<void>;
+  finding: Finding | null;
+  /** Whether another browser tab, which shares the storage but not this memory, has written. */
+  isOvertaken(): Promise<boolean>;
+  /** Stores all of the changes or none. */
+  write(changes: readonly Change[], isDeletion: boolean): Promise<void>;
 }
+
+/** Runs a task while nothing else that shares the storage runs one. */
+export type Lock = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export type Repository = ReturnType<typeof createRepository>;
 
 /** A record that the next start would set aside, as one with NaN in it, must not pass for saved. */
-function checkReadsBack({ collection, records }: ListEdit) {
-  const readBack: unknown[] = JSON.parse(JSON.stringify([...records.values()].filter(Boolean)));
-  if (keepWellFormed(shapes[collection], readBack).length < readBack.length) {
+function checkShapes({ collection, records }: ListEdit) {
+  const added = [...records.values()].filter(Boolean);
+  if (keepWellFormed(shapes[collection], added).length < added.length) {
     throw new Error(`A record does not fit the shape of ${collection}.`);
   }
 }
 
-export function createRepository(openStorage: () => Promise<Opened>) {
+/** It takes records away, and adds no more than it takes. */
+function isDeletion(edits: readonly ListEdit[], before: Garden, after: Garden) {
+  const count = (garden: Garden) =>
+    sum(edits.map(({ collection, owner }) => recordsIn(garden, collection, owner).length));
+  const removes = edits.some(({ records }) => [...records.values()].includes(null));
+  return removes && count(after) <= count(before);
+}
+
+export function createRepository(
+  openStorage: () => Promise<Opened>,
+  lock: Lock = (task) => task(),
+) {
   let garden = emptyGarden;
   let storage: Opened | undefined;
   let queue: Promise<unknown> = Promise.resolve();
   let listener: ((garden: Garden) => void) | undefined;
 
   function inTurn<Result>(task: () => Promise<Result>) {
-    const result = queue.then(task);
+    const result = queue.then(() => lock(task));
     queue = result.catch(() => {});
     return result;
   }
@@ -49,15 +69,24 @@ export function createRepository(openStorage: () => Promise<Opened>) {
     listener?.(next);
   }
 
-  /** `describe` runs when its turn comes, so it sees every earlier commit. */
+  async function load() {
+    storage = await openStorage();
+    publish(storage.garden);
+    return storage.finding;
+  }
+
+  /** `describe` runs when its turn comes, so it sees every earlier commit, of any tab. */
   const commit = (describe: (garden: Garden) => readonly Change[]) =>
     inTurn(async () => {
       if (!storage) throw new Error('The repository is not open.');
-      const edits = toEdits(describe(garden));
-      if (edits.length === 0) return;
-      edits.forEach(checkReadsBack);
-      await storage.write(edits);
-      publish(applyEdits(garden, edits));
+      if (await storage.isOvertaken()) await load();
+      const changes = describe(garden);
+      if (changes.length === 0) return;
+      const edits = toEdits(changes);
+      edits.forEach(checkShapes);
+      const next = applyEdits(garden, edits);
+      await storage.write(changes, isDeletion(edits, garden, next));
+      publish(next);
     });
 
   const list = <C extends Collection>(collection: C) => everyRecordIn(garden, collection);
@@ -71,11 +100,9 @@ export function createRepository(openStorage: () => Promise<Opened>) {
 
   return {
     open: () =>
-      inTurn(async () => {
+      inTurn(() => {
         storage = undefined;
-        storage = await openStorage();
-        publish(storage.garden);
-        return { damaged: storage.damaged };
+        return load();
       }),
     onChange(next: (garden: Garden) => void) {
       listener = next;

@@ -1,22 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Finding } from '@/db/repository';
 
 type Startup =
   | { stage: 'opening' }
-  | { stage: 'open'; showsDamage: boolean }
+  | { stage: 'open'; finding: Finding | null }
   | { stage: 'failed'; reason: string };
 
 export const startupSlice = createSlice({
   name: 'startup',
   initialState: { stage: 'opening' } as Startup,
   reducers: {
-    // Opening repairs the damage, so a second opening must not take the notice away.
-    opened: (state, { payload }: PayloadAction<{ damaged: boolean }>) => ({
+    // Opening repairs what it finds, so a second opening must not take the notice away.
+    opened: (state, { payload }: PayloadAction<Finding | null>) => ({
       stage: 'open',
-      showsDamage: payload.damaged || (state.stage === 'open' && state.showsDamage),
+      finding: payload ?? (state.stage === 'open' ? state.finding : null),
     }),
     openFailed: (_, { payload }: PayloadAction<string>) => ({ stage: 'failed', reason: payload }),
-    damageNoted: () => ({ stage: 'open' as const, showsDamage: false }),
+    findingNoted: () => ({ stage: 'open' as const, finding: null }),
   },
 });
 
-export const { opened, openFailed, damageNoted } = startupSlice.actions;
+export const { opened, openFailed, findingNoted } = startupSlice.actions;

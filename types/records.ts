@@ -1,11 +1,14 @@
 import { doseUnit, inTeaspoons, planShapes } from './planRecords';
 import {
+  amount,
+  amountOrNull,
+  countUpTo,
   day,
   defaultsOf,
   flag,
+  instant,
   monthDay,
   number,
-  numberOrNull,
   oneOf,
   optional,
   orNull,
@@ -15,11 +18,13 @@ import {
   type InferNew,
 } from './shape';
 
-const rhythm = (value: unknown) => value === null || value === 'never' || typeof value === 'number';
+const days = countUpTo(365);
+const rhythm = (value: unknown): value is number | 'never' | null =>
+  value === null || value === 'never' || days(value);
 
 /** Every stored record. Instants are milliseconds since 1970; days are YYYY-MM-DD. */
 export const shapes = {
-  locations: { id: text, name: text, createdAt: number },
+  locations: { id: text, name: text, createdAt: instant },
   crops: {
     id: text,
     name: text,
@@ -29,46 +34,46 @@ export const shapes = {
     archived: flag,
     // Set on a perennial: its plan starts anew on this day of each year.
     growthStart: optional(orNull(monthDay), null),
-    createdAt: number,
+    createdAt: instant,
   },
-  phases: { id: text, cropId: text, order: number, name: text, durationDays: number },
+  phases: { id: text, cropId: text, order: number, name: text, durationDays: days },
   plants: {
     id: text,
     cropId: text,
     name: text,
     speciesKey: textOrNull,
     // Of the present pot.
-    dryThresholdG: numberOrNull,
+    dryThresholdG: amountOrNull,
     // Days between checks. Null follows the waterings.
     rhythm: optional(rhythm, null),
-    stillMoistAt: optional(numberOrNull, null),
+    stillMoistAt: optional(orNull(instant), null),
     archived: optional(flag, false),
-    createdAt: number,
+    createdAt: instant,
   },
   // A pot that its plant has left. An entry at `until` is already in the next one.
-  pastPots: { id: text, plantId: text, until: number, dryThresholdG: numberOrNull },
+  pastPots: { id: text, plantId: text, until: instant, dryThresholdG: amountOrNull },
   waterings: {
     id: text,
     plantId: text,
-    at: number,
-    weightBeforeG: numberOrNull,
-    waterMl: numberOrNull,
-    weightAfterG: numberOrNull,
+    at: instant,
+    weightBeforeG: amountOrNull,
+    waterMl: amountOrNull,
+    weightAfterG: amountOrNull,
     // The plant's threshold when this was logged, so that repotting does not rewrite history.
-    thresholdG: numberOrNull,
+    thresholdG: amountOrNull,
     note: text,
   },
   feedings: {
     id: text,
     plantId: text,
-    at: number,
+    at: instant,
     productId: text,
-    amount: number,
+    amount,
     unit: doseUnit,
     inTeaspoons,
   },
   ...planShapes,
-  photos: { id: text, plantId: text, uri: text, takenAt: number },
+  photos: { id: text, plantId: text, uri: text, takenAt: instant },
   // Photo files that no record needs. The id is the file's uri.
   looseFiles: { id: text },
   settings: {
@@ -77,9 +82,9 @@ export const shapes = {
     noticeSeen: optional(flag, false),
     cameraPlantId: optional(textOrNull, null),
     sortOrder: optional(oneOf('oldest', 'newest'), 'oldest'),
-    lastCopyAt: optional(numberOrNull, null),
+    lastCopyAt: optional(orNull(instant), null),
     // Remembered for the next mix and the next standard plan.
-    canMl: optional(numberOrNull, null),
+    canMl: optional(amountOrNull, null),
     ownFeedId: optional(textOrNull, null),
     growthStart: optional(monthDay, '03-01'),
   },

@@ -15,21 +15,54 @@ type Defaulted<S extends Shape> = {
 export type InferNew<S extends Shape> = Omit<Infer<S>, Defaulted<S>> & Partial<Infer<S>>;
 
 export const text = (value: unknown) => typeof value === 'string';
-export const number = (value: unknown) => typeof value === 'number';
 export const flag = (value: unknown) => typeof value === 'boolean';
 export const textOrNull = (value: unknown) => value === null || typeof value === 'string';
-export const numberOrNull = (value: unknown) => value === null || typeof value === 'number';
-
-export const day = (value: unknown): value is string =>
-  text(value) && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(Date.parse(value));
-
-/** A day of the year, as MM-DD. */
-export const monthDay = (value: unknown): value is string => text(value) && day(`2001-${value}`);
 
 export const orNull =
   <Value>(check: Guard<Value>) =>
   (value: unknown): value is Value | null =>
     value === null || check(value);
+
+export const oneOf =
+  <const Choice>(...choices: Choice[]) =>
+  (value: unknown): value is Choice =>
+    choices.includes(value as Choice);
+
+export const number = (value: unknown): value is number => Number.isFinite(value);
+export const numberOrNull = orNull(number);
+
+/** From 1 up. Screens walk through days and weeks one by one, so each count needs an end. */
+export const countUpTo =
+  (most: number) =>
+  (value: unknown): value is number =>
+    typeof value === 'number' && value >= 1 && value <= most && value % 1 === 0;
+
+/** Up to the last week of the longest possible crop. */
+export const week = countUpTo(1043);
+
+// These three run on every entry at each start, so they call nothing.
+
+/** Grams or millilitres, up to more than any form takes. */
+export const amount = (value: unknown): value is number =>
+  typeof value === 'number' && value >= 0 && value <= 1e7;
+
+export const amountOrNull = (value: unknown): value is number | null =>
+  typeof value === 'number' ? value >= 0 && value <= 1e7 : value === null;
+
+/** Milliseconds since 1970, up to the year 2201. */
+export const instant = (value: unknown): value is number =>
+  typeof value === 'number' && value >= 0 && value <= 7.3e12;
+
+/** YYYY-MM-DD. `Date.parse` is no judge: Hermes takes a 13th month, and V8 31 February. */
+export function day(value: unknown): value is string {
+  if (!text(value) || !/^\d{4}-\d\d-\d\d$/.test(value)) return false;
+  const [year, month, date] = value.split('-').map(Number);
+  const midnight = Date.UTC(year!, month! - 1, date);
+  return instant(midnight) && new Date(midnight).toISOString().startsWith(value);
+}
+
+/** A day that every year has, as MM-DD. */
+export const monthDay = (value: unknown): value is string => text(value) && day(`2001-${value}`);
 
 /** A field that stored records may lack, so that adding it needs no migration. */
 export const optional = <Value>(check: Guard<Value>, byDefault: NoInfer<Value>) =>
@@ -42,25 +75,26 @@ export const defaultsOf = (shape: Shape) =>
     ),
   );
 
-export const oneOf =
-  <const Choice>(...choices: Choice[]) =>
-  (value: unknown): value is Choice =>
-    choices.includes(value as Choice);
-
-/** Checks field by field in plain loops, since it runs on every stored record at each start. */
-export function keepWellFormed(shape: Shape, candidates: unknown[]): unknown[] {
+/**
+ * The candidates that fit the shape, with defaults for the fields that they lack. It goes field by
+ * field in plain loops, since it runs on every stored record at each start.
+ */
+export function keepWellFormed(shape: Shape, candidates: readonly unknown[]): readonly unknown[] {
   if (candidates.includes(null)) candidates = candidates.filter((record) => record !== null);
   let records = candidates as Record<string, unknown>[];
-  for (const [field, value] of Object.entries(defaultsOf(shape))) {
-    records = records.map((record) =>
-      record[field] === undefined ? { ...record, [field]: value } : record,
-    );
-  }
-  for (const [field, check] of Object.entries(shape)) {
+  for (const field in shape) {
+    const check = shape[field]!;
     const count = records.length;
     let passed = 0;
     while (passed < count && check(records[passed]![field])) passed++;
-    if (passed < count) records = records.filter((record) => check(record[field]));
+    if (passed < count) records = mendField(records, field, check);
   }
   return records;
+}
+
+function mendField(records: Record<string, unknown>[], field: string, check: Guard<unknown>) {
+  const { byDefault } = check as { byDefault?: unknown };
+  return records
+    .map((record) => (record[field] === undefined ? { ...record, [field]: byDefault } : record))
+    .filter((record) => check(record[field]));
 }

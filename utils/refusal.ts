@@ -1,4 +1,10 @@
 /** An error whose message is written for the grower. */
-export class Refusal extends Error {}
+export class Refusal extends Error {
+  /** What to do about it, shown under the message. */
+  advice?: string;
+}
 
-export const notEnoughSpace = (cause: unknown) => new Refusal('Not enough space', { cause });
+export const HOW_TO_MAKE_ROOM = 'Delete old crops or photos, or free up space on this device.';
+
+export const notEnoughSpace = (cause: unknown) =>
+  Object.assign(new Refusal('Not enough space', { cause }), { advice: HOW_TO_MAKE_ROOM });

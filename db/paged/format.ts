@@ -2,8 +2,6 @@
 import type { Collection } from '@/types/records';
 import { collections, type AnyRecord } from '../garden';
 
-const FORMAT_VERSION = 1;
-
 /** The part of AsyncStorage in use. */
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
@@ -48,19 +46,6 @@ export function parseJson(text: string | null | undefined): unknown {
   }
 }
 
-export const headText = (commit: number, writer: string) =>
-  JSON.stringify({ version: FORMAT_VERSION, commit, writer });
-
-export function parseHead(text: string | null) {
-  const { version, commit, writer } = Object(parseJson(text)) as Record<string, unknown>;
-  const isSound = version === FORMAT_VERSION && Number.isSafeInteger(commit) && Number(commit) >= 0;
-  return {
-    isNewer: typeof version === 'number' && version > FORMAT_VERSION,
-    commit: isSound ? Number(commit) : undefined,
-    writer,
-  };
-}
-
 type Run = [first: number, last: number];
 
 // An index only reveals lost pages, so one that deletions have riddled with gaps can stop short.
@@ -88,3 +73,6 @@ export function indexHolds(text: string, hasPage: (number: number) => boolean) {
   const runs = parseJson(text);
   return Array.isArray(runs) && runs.every(runHolds);
 }
+
+/** The highest page number that an index lists. */
+export const lastListed = (text = '') => Number(/(\d+)\]\]$/.exec(text)?.[1] ?? 0);

@@ -8,49 +8,74 @@ import {
   indexKey,
   pageAddresses,
   pageKey,
-  parseHead,
-  parseJson,
   type KeyValueStore,
-  type Page,
   type PageAddress,
 } from './format';
-import { soundRecords } from './soundRecords';
+import { currentVersions, findHead } from './head';
+import { parsePages } from './parsePages';
+import type { SecondCopy } from './secondCopy';
 
-export interface Stored {
-  headText: string | null;
-  commit: number;
-  /** The current version of each page, by rising number. */
-  pages: Page[];
-  /** Pages that a commit replaced, and pages of a commit that never finished. */
-  leftoverKeys: string[];
-  indexTexts: Map<Collection, string | undefined>;
-  /** Keys that could not be read whole: their text, and what is left of a page. */
-  damage: { key: string; text: string | null; page?: Page }[];
+export type Stored = Awaited<ReturnType<typeof readStored>>;
+
+type Texts = Map<string, string | null>;
+
+async function readIndexes(store: KeyValueStore) {
+  const texts: Texts = new Map(await store.multiGet(collections.map(indexKey)));
+  return new Map(
+    collections.flatMap((collection) => {
+      const text = texts.get(indexKey(collection));
+      return typeof text === 'string' ? [[collection, text] as const] : [];
+    }),
+  );
 }
 
-function findCommit(headText: string | null, addresses: PageAddress[]) {
-  const head = parseHead(headText);
-  if (head.isNewer) {
-    throw new Refusal(
-      'Your data was saved by a newer version of the app. Update the app to open it.',
-    );
-  }
-  const newest = addresses.reduce((most, { commit }) => Math.max(most, commit), 0);
-  // At most one commit is ever unfinished, so a head that is further behind is wrong.
-  if (head.commit !== undefined && newest <= head.commit + 1) {
-    return { commit: head.commit, isSound: true };
-  }
-  return { commit: newest, isSound: headText === null && addresses.length === 0 };
+/** The head and the pages to go by. A second copy has a say unless it has fallen behind. */
+function survey(
+  headText: string | null,
+  keys: readonly string[],
+  indexTexts: Map<Collection, string>,
+  copy?: SecondCopy,
+) {
+  const own = pageAddresses(keys);
+  const head = findHead(headText, own, indexTexts);
+  // Index keys are never removed. With none, any head was written after the store was emptied.
+  const isEmptied = indexTexts.size === 0;
+  const lead = (copy?.head?.commit ?? -1) - head.commit;
+  if (!copy || (lead < 0 && !isEmptied)) return { own, head, addresses: own };
+
+  const listed = new Set(keys);
+  const addresses =
+    lead > 0
+      ? pageAddresses(copy.keys)
+      : [...own, ...pageAddresses(copy.keys.filter((key) => !listed.has(key)))];
+  if (!copy.head) return { own, head: findHead(headText, addresses, indexTexts), addresses };
+  const isSound = head.isSound && lead === 0;
+  return { own, head: { ...copy.head, isSound }, addresses, isVouchedFor: true };
 }
 
-function currentVersions(addresses: PageAddress[], commit: number) {
-  const current = new Map<string, PageAddress>();
-  for (const address of addresses) {
-    const name = `${address.collection}:${address.number}`;
-    const isBest = address.commit <= commit && address.commit > (current.get(name)?.commit ?? -1);
-    if (isBest) current.set(name, address);
+/** Only the same version of a page will do: an older one could hold deleted records. */
+async function parseWithCopy(
+  version: number,
+  addresses: PageAddress[],
+  texts: Texts,
+  copy?: SecondCopy,
+) {
+  const parsed = parsePages(version, addresses, texts);
+  const putBack = (await copy?.read(parsed.damaged.map(pageKey))) ?? new Map<string, string>();
+  if (putBack.size === 0) return { ...parsed, putBack };
+  for (const key of parsePages(version, parsed.damaged, putBack).damaged.map(pageKey)) {
+    if (texts.get(key)) putBack.delete(key);
   }
-  return [...current.values()].sort((a, b) => a.number - b.number);
+  putBack.forEach((text, key) => texts.set(key, text));
+  return { ...parsePages(version, addresses, texts), putBack };
+}
+
+function brokenIndexes(indexTexts: Map<Collection, string>, pages: PageAddress[]) {
+  const byCollection = groupBy(pages, (page) => page.collection);
+  return [...indexTexts].flatMap(([collection, text]) => {
+    const numbers = new Set(byCollection.get(collection)?.map((page) => page.number));
+    return indexHolds(text, (n) => numbers.has(n)) ? [] : { key: indexKey(collection), text };
+  });
 }
 
 /**
@@ -58,47 +83,50 @@ function currentVersions(addresses: PageAddress[], commit: number) {
  * `unread` carries the keys of a failed read to the retry: iOS stops listing a key whose file it
  * could not read, and the next write would drop that key for good.
  */
-export async function readStored(store: KeyValueStore, unread: Set<string>): Promise<Stored> {
+export async function readStored(store: KeyValueStore, unread: Set<string>, copy?: SecondCopy) {
   const headText = await store.getItem(HEAD_KEY);
   const keys = await store.getAllKeys();
   if (keys.filter((key) => unread.has(key)).length < unread.size) {
     throw new Refusal('Your data could not be read. Close the app fully and open it again.');
   }
-  const addresses = pageAddresses(keys);
-  const { commit, isSound } = findCommit(headText, addresses);
-  const current = currentVersions(addresses, commit);
-  const pageKeys = current.map(pageKey);
-  const texts = new Map(
-    await store.multiGet([...collections.map(indexKey), ...pageKeys]).catch((error) => {
-      pageKeys.forEach((key) => unread.add(key));
+  const indexTexts = await readIndexes(store);
+  const { own, head, addresses, isVouchedFor } = survey(headText, keys, indexTexts, copy);
+  const current = currentVersions(addresses, head);
+  const currentKeys = current.map(pageKey);
+  const texts: Texts = new Map(
+    await store.multiGet(currentKeys).catch((error) => {
+      keys.forEach((key) => unread.add(key));
       throw error;
     }),
   );
   unread.clear();
-  const damage: Stored['damage'] = isSound ? [] : [{ key: HEAD_KEY, text: headText }];
 
-  const pages = current.map((address, index): Page => {
-    const key = pageKeys[index]!;
-    const text = texts.get(key) ?? null;
-    const parsed = parseJson(text);
-    const candidates = Array.isArray(parsed) ? parsed : [null];
-    const records = soundRecords(address.collection, candidates);
-    const page = { ...address, records };
-    if (records.length < candidates.length) damage.push({ key, text, page });
-    return page;
-  });
-
-  const indexTexts: Stored['indexTexts'] = new Map();
-  const pagesByCollection = groupBy(pages, (page) => page.collection);
-  for (const collection of collections) {
-    const text = texts.get(indexKey(collection)) ?? '[]';
-    const numbers = new Set(pagesByCollection.get(collection)?.map((page) => page.number));
-    const holds = indexHolds(text, (number) => numbers.has(number));
-    if (!holds) damage.push({ key: indexKey(collection), text });
-    indexTexts.set(collection, holds ? text : undefined);
-  }
-
-  const kept = new Set(current);
-  const leftoverKeys = addresses.filter((address) => !kept.has(address)).map(pageKey);
-  return { headText, commit, pages, leftoverKeys, indexTexts, damage };
+  const { pages, damaged, unsaved, putBack } = await parseWithCopy(
+    head.version,
+    current,
+    texts,
+    copy,
+  );
+  const faults = [
+    ...(head.isSound ? [] : [{ key: HEAD_KEY, text: headText }]),
+    ...brokenIndexes(indexTexts, pages),
+  ];
+  const kept = new Set(currentKeys);
+  return {
+    headText,
+    head,
+    /** The current version of each page, by rising number. */
+    pages,
+    indexTexts,
+    /** Pages that a commit replaced, and pages of a commit that never finished. */
+    leftoverKeys: own.map(pageKey).filter((key) => !kept.has(key)),
+    unsaved,
+    putBack,
+    isRestored: putBack.size > 0 || (isVouchedFor && faults.length > 0),
+    /** Keys that could not be read whole, and that no copy makes good. */
+    damage: [
+      ...(isVouchedFor ? [] : faults),
+      ...damaged.map(pageKey).map((key) => ({ key, text: texts.get(key) ?? null })),
+    ],
+  };
 }

@@ -7,9 +7,9 @@ export const openGarden =
   (): AppThunk =>
   async (dispatch, _, { repository }) => {
     try {
-      const result = await repository.open();
+      const finding = await repository.open();
       await dispatch(eraseLooseFiles());
-      dispatch(opened(result));
+      dispatch(opened(finding));
     } catch (error) {
       dispatch(
         openFailed(error instanceof Refusal ? error.message : 'Your data could not be read.'),

@@ -4,38 +4,49 @@ import {
   recordsIn,
   remove,
   toEdits,
+  withChanges,
   withId,
   type AnyRecord,
   type Change,
   type Garden,
 } from '@/db/garden';
+import { standInChanges } from '@/db/standIns';
 import { sameName } from '@/rules/input/fields';
 import type { Product } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';
-import { storedPlant, type Undo } from './changes';
+import type { Undo } from './changes';
 
-const isInUse = (garden: Garden, product: Product, exceptBy: Set<AnyRecord>) =>
+// By value, as every record is read anew after another browser tab has saved.
+const isSame = (a?: AnyRecord | null, b?: AnyRecord | null) =>
+  JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+const isInUse = (garden: Garden, product: Product, exceptBy: Set<string>) =>
   everyRecordIn(garden, 'planRows').some((row) => sameName(row.product, product.name)) ||
   everyRecordIn(garden, 'feedings').some(
-    (feeding) => feeding.productId === product.id && !exceptBy.has(feeding),
+    (feeding) => feeding.productId === product.id && !exceptBy.has(feeding.id),
   );
 
 /** What brings the records that `changes` touched back to how they were `before`. */
 function reversal(garden: Garden, before: Garden, changes: readonly Change[]) {
-  const made = new Set(changes.map((change) => change.record));
-  return toEdits(changes).flatMap(({ collection, owner, records }) =>
+  const made = new Set(changes.map((change) => change.record.id));
+  const reversed = toEdits(changes).flatMap(({ collection, owner, records }) =>
     [...records].flatMap(([id, left]) => {
       const previous = withId(recordsIn(before, collection, owner), id);
       const present = withId(recordsIn(garden, collection, owner), id);
-      if (present === previous) return [];
-      if ((present ?? null) !== left) throw new Refusal('That has changed since, so it stays.');
-      if (previous && 'plantId' in previous) storedPlant(garden, previous.plantId);
+      if (isSame(present, previous)) return [];
+      if (!isSame(present, left)) {
+        throw new Refusal(`Too late to undo: it has been ${present ? 'edited' : 'deleted'} since.`);
+      }
       if (previous) return [put(collection, previous)];
       const isNeeded = collection === 'products' && isInUse(garden, left as Product, made);
       return isNeeded ? [] : [remove(collection, left!)];
     }),
   );
+  if (standInChanges(withChanges(garden, reversed), Date.now()).length > 0) {
+    throw new Refusal('Too late to undo: its plant, crop, plan or product has been deleted.');
+  }
+  return reversed;
 }
 
 export const commitWithUndo =

@@ -3,7 +3,7 @@ import { createMemoryRepository } from '@/db/memoryRepository';
 import { changeCrop, deleteCrop, deleteLocation, saveCrop } from '@/redux/thunks/crops';
 import { deleteFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import { addPhoto, deletePhoto } from '@/redux/thunks/photos';
-import { copyPlan, deletePlan, savePlan, saveProduct } from '@/redux/thunks/plans';
+import { deletePlan, savePlan, saveProduct } from '@/redux/thunks/plans';
 import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
 import { DAY_MS } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
@@ -60,7 +60,11 @@ const ACTIONS = [
   ['crops', (crop) => changeCrop(crop.id, { archived: !crop.archived })],
   ['crops', (crop) => deleteCrop(crop.id)],
   ['locations', deleteLocation],
-  ['plans', copyPlan],
+  [
+    'plans',
+    (plan, n) =>
+      savePlan({ ...plan, id: `copy-${n}`, name: `Copy ${n}` }, [doseRow('Grow', 1)], []),
+  ],
   ['plans', deletePlan],
   ['plans', (plan, n) => savePlan(plan, Array(n % 150).fill(doseRow('Grow', 1)), ['herbs'])],
   ['products', (product, n) => saveProduct({ ...product, name: `Feed ${n % 5}` })],

@@ -1,12 +1,12 @@
 import { put, remove } from '@/db/garden';
 import { createMemoryRepository } from '@/db/memoryRepository';
-import { createStorageRepository } from '@/db/storageRepository';
+import { repositoryOn } from './support/app';
 import { createDevice, PLATFORMS } from './support/device';
 import { entry, sampleChanges } from './support/sample';
 
 const versions = [
   ['memory', () => createMemoryRepository()],
-  ...PLATFORMS.map((name) => [name, () => createStorageRepository(createDevice(name).storage)]),
+  ...PLATFORMS.map((name) => [name, () => repositoryOn(createDevice(name))]),
 ];
 
 describe.each(versions)('the repository on %s', (_, create) => {
@@ -16,7 +16,7 @@ describe.each(versions)('the repository on %s', (_, create) => {
   /** What holds now must hold after reading everything again. */
   async function expectNowAndReopened(read, expected) {
     expect(read()).toEqual(expected);
-    expect(await repository.open()).toEqual({ damaged: false });
+    expect(await repository.open()).toBeNull();
     expect(read()).toEqual(expected);
   }
 
@@ -98,12 +98,15 @@ describe.each(versions)('the repository on %s', (_, create) => {
     await expectNowAndReopened(() => ids('looseFiles'), ['0', '1', '2']);
   });
 
-  test.each([NaN, Infinity, undefined])('refuses a whole commit with a time of %s', async (at) => {
-    const changes = [
-      put('looseFiles', { id: 'a' }),
-      put('waterings', { ...entry('new', 'sage', 0), at }),
-    ];
-    await expect(repository.commit(() => changes)).rejects.toThrow('does not fit');
-    await expectNowAndReopened(() => [ids('looseFiles'), ids('waterings').length], [[], 15]);
-  });
+  test.each([NaN, Infinity, undefined, 1e30])(
+    'refuses a whole commit with a time of %s',
+    async (at) => {
+      const changes = [
+        put('looseFiles', { id: 'a' }),
+        put('waterings', { ...entry('new', 'sage', 0), at }),
+      ];
+      await expect(repository.commit(() => changes)).rejects.toThrow('does not fit');
+      await expectNowAndReopened(() => [ids('looseFiles'), ids('waterings').length], [[], 15]);
+    },
+  );
 });

@@ -1,4 +1,5 @@
 // The fixture is a promise to every grower who has the first release: never generate it again.
+import { newRecord } from '@/types/records';
 import stored from '../fixtures/garden-v1.json';
 import { OPEN, openApp, restartApp } from './support/app';
 import { createDevice, PLATFORMS } from './support/device';
@@ -7,7 +8,7 @@ import { water } from './support/sample';
 const T = 1777888800000;
 const DAY = 86400000;
 
-const GARDEN = {
+const RECORDS = {
   locations: [{ id: 'home', name: 'a/b %zz 100%', createdAt: T }],
   crops: [
     {
@@ -52,6 +53,7 @@ const GARDEN = {
       createdAt: T + 1,
     },
   ],
+  pastPots: [],
   waterings: [
     ...Array.from({ length: 60 }, (_, n) => ({
       id: `w${n}`,
@@ -86,7 +88,7 @@ const GARDEN = {
   ],
   feedings: [{ id: 'f0', plantId: 'basil', at: T, productId: 'grow', amount: 0.045, unit: 'ml' }],
   products: [
-    { id: 'salt', name: 'Epsom salt', kind: 'additive' },
+    { id: 'salt', name: 'Epsom salt', kind: 'additive', unit: 'g' },
     { id: 'grow', name: 'Grow "A" \\ B', kind: 'fertilizer' },
   ],
   plans: [{ id: 'plan', name: 'Basil (copy)', source: 'custom', sourceSpeciesKey: 'basil' }],
@@ -96,6 +98,7 @@ const GARDEN = {
       planId: 'plan',
       order: 0,
       product: 'Grow "A" \\ B',
+      period: 'cropWeeks',
       phaseName: null,
       weekFrom: 2,
       weekTo: 4,
@@ -107,9 +110,10 @@ const GARDEN = {
       planId: 'plan',
       order: 1,
       product: 'Epsom salt',
+      period: 'phaseWeeks',
       phaseName: 'Blüte',
       weekFrom: 1,
-      weekTo: 1043,
+      weekTo: null,
       dosePerL: 0.3,
       unit: 'g',
     },
@@ -117,6 +121,10 @@ const GARDEN = {
   photos: [{ id: 'photo', plantId: 'basil', uri: 'photos/photo.jpg', takenAt: T }],
   settings: [{ id: 'settings', units: 'imperial', noticeSeen: true, cameraPlantId: null }],
 };
+
+const GARDEN = Object.fromEntries(
+  Object.entries(RECORDS).map(([name, list]) => [name, list.map((old) => newRecord(name, old))]),
+);
 
 // Besides its current pages it holds replaced ones, a deleted one and an unfinished commit.
 const contents = {

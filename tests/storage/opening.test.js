@@ -53,7 +53,7 @@ test('a page that iOS could not read is not taken for lost on the retry', async 
 });
 
 test('a newer version says so, writes nothing, and can be retried', async () => {
-  const values = new Map(disk.values).set('garden:schema', '{"version":2}');
+  const values = new Map(disk.values).set('garden:schema', '{"version":3}');
   const app = await openApp(createDevice('android', { values }));
   await expectClosed(app, 'newer version');
 

@@ -14,10 +14,11 @@ const capacity = 512 * KB * KB;
 const largestValue = (app) =>
   Math.max(...[...app.device.onDisk().values].map((pair) => bytesOf([pair])));
 
+/** To the store or to the second copy, whichever is more. */
 async function bytesWritten(app, thunk) {
-  app.device.bytesWritten = 0;
+  app.device.bytesWritten = app.device.bytesCopied = 0;
   await app.dispatch(thunk);
-  return app.device.bytesWritten;
+  return Math.max(app.device.bytesWritten, app.device.bytesCopied);
 }
 
 test('100,000 entries are saved and all read back, and one more writes little', async () => {

@@ -3,8 +3,10 @@ import { createStorageRepository } from '@/db/storageRepository';
 import { createAppStore } from '@/redux/store';
 import { openGarden } from '@/redux/thunks/startup';
 
+export const repositoryOn = (device) => createStorageRepository(device.storage, device.safeguards);
+
 /** The real store, opened on a device as it is now. A second call is a second browser tab. */
-export async function openApp(device, repository = createStorageRepository(device.storage)) {
+export async function openApp(device, repository = repositoryOn(device)) {
   const { dispatch, getState } = createAppStore({ repository, photoFiles: device.photoFiles });
   await dispatch(openGarden());
   const list = (collection) => everyRecordIn(getState().garden, collection);
@@ -38,8 +40,8 @@ const recordsOf = (garden) =>
       ]),
   );
 
-export const OPEN = { stage: 'open', showsDamage: false };
-export const OPEN_WITH_NOTICE = { stage: 'open', showsDamage: true };
+export const openWith = (finding) => ({ stage: 'open', finding });
+export const OPEN = openWith(null);
 
 export const pageKeys = (values, collection = '\\w+') =>
   [...values.keys()].filter((key) => new RegExp(`^garden:${collection}:\\d+:\\d+$`).test(key));

@@ -1,9 +1,11 @@
-// A stand-in for a device: AsyncStorage 2.2.0 as its native sources behave, and the photo folder.
+// A stand-in for a device: AsyncStorage 2.2.0 as its native sources behave, and what lies beside
+// it: the photo folder, a phone's second copy, and a browser's lock and IndexedDB.
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 const ANDROID_DEFAULT_SIZE = 6 * 1024 * 1024;
 const IOS_INLINE_LENGTH = 1024;
 
-export const PLATFORMS = ['android', 'ios', 'web'];
+export const PHONES = ['android', 'ios'];
+export const PLATFORMS = [...PHONES, 'web'];
 
 /** `kill` stops everything, `full` stops whatever needs room, and `once` fails a single write. */
 export const FAULTS = ['kill', 'full', 'once'];
@@ -27,7 +29,7 @@ function android(values, { write, capacity = ANDROID_DEFAULT_SIZE }) {
     },
     set(pairs) {
       const next = size + bytesOf(pairs) - sizeOf(pairs.map(([key]) => key));
-      if (!write() || next > capacity) throw outOfSpace();
+      if (!write({ bytes: bytesOf(pairs) }) || next > capacity) throw outOfSpace();
       pairs.forEach(([key, text]) => values.set(key, text));
       size = next;
     },
@@ -35,6 +37,10 @@ function android(values, { write, capacity = ANDROID_DEFAULT_SIZE }) {
       if (!write()) throw outOfSpace();
       size -= sizeOf(keys);
       keys.forEach((key) => values.delete(key));
+    },
+    wipe() {
+      values.clear();
+      size = 0;
     },
   };
 }
@@ -82,7 +88,7 @@ function ios(values, { write, canRead }) {
           continue;
         }
         cache.set(key, text);
-        if (write()) {
+        if (write({ bytes: text.length })) {
           files.set(key, text);
           manifest.set(key, null);
         } else hasFailed = true;
@@ -98,17 +104,23 @@ function ios(values, { write, canRead }) {
       }
       if (listed.length > 0) saveManifest();
     },
+    wipe() {
+      saved = new Map();
+      restart();
+    },
   };
 }
 
-/** localStorage: key by key, and a failure does not stop the keys after it. */
+/** localStorage: key by key, a failure does not stop the keys after it, and only growth needs room. */
 function web(values, { write }) {
+  const growth = ([key, text]) =>
+    bytesOf([[key, text]]) - (values.has(key) ? bytesOf([[key, values.get(key)]]) : 0);
   return {
     onDisk: () => values,
     keys: () => [...values.keys()],
     get: (key) => values.get(key) ?? null,
     set(pairs) {
-      const stored = pairs.filter(([key, text]) => write() && values.set(key, text));
+      const stored = pairs.filter((pair) => write({ bytes: growth(pair) }) && values.set(...pair));
       if (stored.length < pairs.length) throw outOfSpace();
     },
     remove(keys) {
@@ -118,17 +130,29 @@ function web(values, { write }) {
   };
 }
 
-export function createDevice(platform = 'android', { values = [], photos = [], capacity } = {}) {
+function createLock() {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}
+
+export function createDevice(platform = 'android', contents = {}) {
+  const { values = [], photos = [], files = [], overflow = [], capacity } = contents;
   let fault = null;
+  let mostBytes = null;
+  const usedBytes = () => bytesOf(engine.onDisk()) + bytesOf(device.files);
 
   /** One write to the disk. It returns whether the write took place. */
-  function write({ needsRoom = true } = {}) {
+  function write({ needsRoom = true, bytes = needsRoom ? 1 : 0 } = {}) {
     if (fault && fault.writesLeft-- <= 0) {
       if (fault.kind === 'once' && device.hasFaulted) return true;
       device.hasFaulted = true;
       return fault.kind === 'full' && !needsRoom;
     }
-    return true;
+    return mostBytes === null || bytes <= 0 || usedBytes() + bytes <= mostBytes;
   }
 
   const canRead = (key) => key !== device.unreadableFile;
@@ -149,10 +173,37 @@ export function createDevice(platform = 'android', { values = [], photos = [], c
     engine.set(pairs);
   }
 
+  const copyFolder = {
+    list: call('getFileNames', () => [...device.files.keys()]),
+    read: call('getFile', (name) => device.files.get(name)),
+    write: call('writeFile', (name, text) => {
+      if (!write({ bytes: text.length })) throw outOfSpace();
+      device.bytesCopied += Buffer.byteLength(text);
+      device.files.set(name, text);
+    }),
+    erase: call('eraseFile', (name) => {
+      if (!write({ needsRoom: false })) throw new Error('The file was not erased');
+      device.files.delete(name);
+    }),
+  };
+
+  // IndexedDB has a quota of its own.
+  const overflowPlace = {
+    read: call('getOverflow', () => new Map(device.overflow)),
+    write: call('writeOverflow', (next) => {
+      if (!write({ bytes: 0 })) throw outOfSpace();
+      device.overflow = new Map(next);
+    }),
+  };
+
   const device = {
     photos: new Set(photos),
+    files: new Map(files),
+    overflow: new Map(overflow),
+    safeguards: platform === 'web' ? { overflowPlace, lock: createLock() } : { copyFolder },
     calls: [],
     bytesWritten: 0,
+    bytesCopied: 0,
     hasFaulted: false,
     /** iOS only: the key whose file cannot be read. */
     unreadableFile: null,
@@ -187,12 +238,23 @@ export function createDevice(platform = 'android', { values = [], photos = [], c
     mend() {
       fault = null;
     },
+    /** Something else takes all room but this. What the app frees, it can use again. */
+    leaveRoom(bytes) {
+      mostBytes = usedBytes() + bytes;
+    },
+    /** Android does this to a database that fails to open, and iOS to a manifest it cannot parse. */
+    wipeStorage: () => engine.wipe(),
     restart() {
       device.mend();
       engine.restart?.();
     },
     /** A copy of what would outlast a kill. */
-    onDisk: () => ({ values: new Map(engine.onDisk()), photos: [...device.photos] }),
+    onDisk: () => ({
+      values: new Map(engine.onDisk()),
+      photos: [...device.photos],
+      files: new Map(device.files),
+      overflow: new Map(device.overflow),
+    }),
     writeCalls: () => device.calls.filter((name) => !/get/i.test(name)),
   };
   return device;
