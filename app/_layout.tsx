@@ -8,6 +8,7 @@ import { DialogHost } from '@/components/Shell/DialogHost';
 import { Navigator } from '@/components/Shell/Navigator';
 import { Startup } from '@/components/Shell/Startup';
 import { ToastHost } from '@/components/Shell/ToastHost';
+import { secondTouchShield } from '@/components/ui/doubleTap';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { size } from '@/components/ui/theme';
 import { createDeviceStore } from '@/redux/deviceStore';
@@ -19,7 +20,7 @@ export default function RootLayout() {
   const [store] = useState(createDeviceStore);
   return (
     <Provider store={store}>
-      <GestureHandlerRootView style={styles.phoneWidth}>
+      <GestureHandlerRootView {...secondTouchShield} style={styles.phoneWidth}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
           <KeyboardProvider>

@@ -1,5 +1,5 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 
 const screenOptions = {
@@ -12,8 +12,8 @@ const screenOptions = {
 export function Navigator() {
   usePhotoRecovery();
   return (
-    <BottomSheetModalProvider>
+    <SheetHost>
       <Stack screenOptions={screenOptions} />
-    </BottomSheetModalProvider>
+    </SheetHost>
   );
 }

@@ -28,6 +28,8 @@ function toastCard({
       {onUndo && (
         <Tap
           style={styles.undo}
+          // The toast would take a press that drifts two points for the start of a swipe.
+          cancelable={false}
           onPress={() => {
             hide();
             onUndo();

@@ -2,6 +2,7 @@ import { createContext, use, useImperativeHandle, useRef, useState, type Ref } f
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { LIMITS } from '@/rules/input/limits';
 import type { NumberDraft } from '@/rules/input/units';
+import { forgetLastTap } from './doubleTap';
 import { FieldFrame, fieldStyles, type FrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { SheetInput } from './keyboard';
@@ -46,6 +47,7 @@ export function Field(props: FieldProps) {
   const isMarked = isWrong || Boolean(shownError);
 
   function change(text: string) {
+    forgetLastTap();
     setWasEdited(true);
     onChange(text);
   }

@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -13,24 +14,40 @@ import { IconButton } from './Button';
 import { IsInSheet } from './Field';
 import { Heading } from './Label';
 import { layout, Row } from './layout';
+import { useCoverScreens } from './SheetHost';
+import { Tap } from './Tap';
 import { colors, radius, space } from './theme';
 
 const SNAP_POINTS = ['92%'];
+
+// The library's defaults would make iOS read a whole sheet as one control.
+const unspoken = {
+  accessible: false,
+  accessibilityRole: 'none',
+  accessibilityLabel: null,
+} as const;
 
 export interface SheetProps {
   title: string;
   onClose(): void;
 }
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.25}
-    accessibilityLabel="Dismiss"
-  />
-);
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.25}
+      // Its own press would close the sheet on the second touch of the tap that opened it.
+      pressBehavior="none"
+      {...unspoken}
+    >
+      <Tap aria-label="Dismiss" onPress={close} style={layout.fill} />
+    </BottomSheetBackdrop>
+  );
+}
 
 const Background = ({ style }: BottomSheetBackgroundProps) => (
   <View style={[style, styles.background]} />
@@ -42,6 +59,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
   // The library reports a dismissal after unmounting too, which would close the next sheet.
   const isShown = useRef(false);
   const { top, bottom } = useSafeAreaInsets();
+  useCoverScreens();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -70,10 +88,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
       topInset={top}
       enableDynamicSizing={false}
       keyboardBehavior="extend"
-      // The default would make iOS read the whole sheet as one control.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
+      {...unspoken}
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}

@@ -1,32 +1,38 @@
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { hapticTick } from '@/utils/haptics';
+import { admitPress, startsSecondTouch } from './doubleTap';
 import { size } from './theme';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onPress(): unknown;
   onLongPress?(): unknown;
+  /** For a stepper, where each of several quick taps counts. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-const withTick = (action: () => unknown) => () => {
+const guarded = (action: () => unknown, repeats?: boolean) => (event: GestureResponderEvent) => {
+  if (!admitPress(event, repeats)) return;
   hapticTick();
   action();
 };
 
-/** The one pressable: large enough for a thumb, and it ticks. */
-export const Tap = ({ onPress, onLongPress, style, disabled, ...props }: TapProps) => (
+/** The one pressable: large enough for a thumb, it ticks, and it takes a double tap for one. */
+export const Tap = ({ onPress, onLongPress, repeats, style, disabled, ...props }: TapProps) => (
   <Pressable
     role="button"
     {...props}
     disabled={disabled}
-    onPress={withTick(onPress)}
-    onLongPress={onLongPress && withTick(onLongPress)}
+    onStartShouldSetResponderCapture={disabled ? undefined : startsSecondTouch}
+    onPress={guarded(onPress, repeats)}
+    onLongPress={onLongPress && guarded(onLongPress)}
     style={({ pressed }) => [
       styles.target,
       style,

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
 import { storedValues } from '@/bench/gardens';
 import { gardenChanges, NOW } from './garden';
@@ -12,10 +13,31 @@ export async function seedStorage(page, changes) {
   );
 }
 
+/** Playwright's clock would also restamp events, and the app tells a double tap by their times. */
+async function installClock(page) {
+  await page.context().addInitScript(() => {
+    window.realTimeStamp ??= Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  });
+  await page.clock.install({ time: NOW });
+  await page.context().addInitScript(() => {
+    Object.defineProperty(Event.prototype, 'timeStamp', window.realTimeStamp);
+  });
+}
+
 const exactly = (name) => ({ name, exact: true });
 
+// A script taps faster than a person, and the app would take two of its taps for a double tap.
+const BETWEEN_TAPS_MS = 310;
+
 /** The app as a grower meets it. Each tap, swipe and typed value counts as one action. */
-function createApp(page) {
+export function createApp(page) {
+  let handFree;
+  async function touch(gesture) {
+    await handFree;
+    await gesture();
+    handFree = pause(BETWEEN_TAPS_MS);
+  }
+
   const app = {
     actions: 0,
     button: (name) => page.getByRole('button', exactly(name)),
@@ -32,7 +54,7 @@ function createApp(page) {
     status: (word) => page.getByRole('img', exactly(`Status: ${word}`)),
 
     async open(garden, path = '/') {
-      await page.clock.install({ time: NOW });
+      await installClock(page);
       if (garden) await seedStorage(page, gardenChanges(garden));
       await app.goTo(path);
     },
@@ -42,9 +64,8 @@ function createApp(page) {
     },
     async tap(target) {
       app.actions++;
-      await (
-        typeof target === 'string' || target instanceof RegExp ? app.button(target) : target
-      ).click();
+      const isName = typeof target === 'string' || target instanceof RegExp;
+      await touch(() => (isName ? app.button(target) : target).click());
     },
     choose: (name) => app.tap(page.getByRole('radio', exactly(name))),
     answer: (name) => app.tap(app.dialog().getByRole('button', exactly(name))),
@@ -52,9 +73,10 @@ function createApp(page) {
       app.actions++;
       await app.field(name).fill(text);
     },
-    hold: (target) => target.click({ delay: 700 }),
+    hold: (target) => touch(() => target.click({ delay: 700 })),
     async swipeLeft(target) {
       app.actions++;
+      await handFree;
       await target.hover();
       const { x, y, width, height } = await target.boundingBox();
       await page.mouse.move(x + width - 20, y + height / 2);

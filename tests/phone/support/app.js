@@ -5,7 +5,7 @@ import { createStorageRepository } from '@/db/storageRepository';
 import { gardenChanges } from '../../browser/support/garden';
 import { device, storage } from './device';
 
-/** Lets writes, navigation and the guard against double taps finish, on the fake clock. */
+/** Lets writes and navigation finish, on the fake clock. */
 export const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function openRepository() {

@@ -1,4 +1,5 @@
 // Stand-ins for the views that are drawn or animated natively.
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 import { FlatList, ScrollView, TextInput, View } from 'react-native';
 import { device } from './device';
@@ -12,12 +13,12 @@ function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss();
     },
   }));
-  return isOpen ? children : null;
+  return isOpen ? <Portal>{children}</Portal> : null;
 }
 
 export const bottomSheet = {
   BottomSheetModal,
-  BottomSheetModalProvider: ({ children }) => children,
+  BottomSheetModalProvider: PortalProvider,
   BottomSheetBackdrop: View,
   BottomSheetFlatList: FlatList,
   BottomSheetScrollView: ScrollView,
