@@ -7,24 +7,26 @@ const {
 } = require('expo/config-plugins');
 const withAndroidSource = require('./withAndroidSource');
 
-// The flag is set at each launch, on the folder, since iOS has no setting for it.
-const EXCLUDE_PHOTOS = `
-    var photos = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
-      .appendingPathComponent("photos", isDirectory: true)
-    try? FileManager.default.createDirectory(at: photos, withIntermediateDirectories: true)
-    var photoValues = URLResourceValues()
-    photoValues.isExcludedFromBackup = true
-    try? photos.setResourceValues(photoValues)
+// The flag is set at each launch, on each folder, since iOS has no setting for it.
+const EXCLUDE_FOLDERS = `
+    for name in ["photos", "second-copy"] {
+      var folder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+        .appendingPathComponent(name, isDirectory: true)
+      try? FileManager.default.createDirectory(at: folder, withIntermediateDirectories: true)
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try? folder.setResourceValues(values)
+    }
 `;
 
 const LAUNCH_METHOD = /didFinishLaunchingWithOptions[^{]*\{/;
 
-const withoutIosPhotos = (config) =>
+const withoutIosFiles = (config) =>
   withAppDelegate(config, (mod) => {
     const { contents } = mod.modResults;
     if (!LAUNCH_METHOD.test(contents)) throw new Error('The app delegate has no launch method.');
-    if (!contents.includes(EXCLUDE_PHOTOS)) {
-      mod.modResults.contents = contents.replace(LAUNCH_METHOD, `$&${EXCLUDE_PHOTOS}`);
+    if (!contents.includes(EXCLUDE_FOLDERS)) {
+      mod.modResults.contents = contents.replace(LAUNCH_METHOD, `$&${EXCLUDE_FOLDERS}`);
     }
     return mod;
   });
@@ -56,4 +58,4 @@ const withAndroidRules = (config) =>
   });
 
 module.exports = (config) =>
-  withAndroidRules(withAndroidRulesFile(withoutIosRecords(withoutIosPhotos(config))));
+  withAndroidRules(withAndroidRulesFile(withoutIosRecords(withoutIosFiles(config))));
