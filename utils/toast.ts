@@ -4,6 +4,8 @@ import { Refusal } from './refusal';
 
 export interface ToastExtras {
   onUndo?: () => void;
+  /** What to do about a failure. */
+  advice?: string;
 }
 
 function show(type: 'success' | 'error', text1: string, props: ToastExtras = {}) {
@@ -13,7 +15,7 @@ function show(type: 'success' | 'error', text1: string, props: ToastExtras = {})
     props,
     visibilityTime: props.onUndo || type === 'error' ? 8000 : 3000,
   });
-  AccessibilityInfo.announceForAccessibility(text1);
+  AccessibilityInfo.announceForAccessibility(props.advice ? `${text1}. ${props.advice}` : text1);
 }
 
 export const showDone = (message: string, onUndo?: () => void) =>
@@ -25,6 +27,7 @@ export const hideToast = () => Toast.hide();
 export function showFailure(error: unknown) {
   // On Android the toast would stay behind the keyboard.
   Keyboard.dismiss();
-  if (!(error instanceof Refusal)) console.error(error);
-  show('error', error instanceof Refusal ? error.message : 'That did not work. Try again.');
+  if (error instanceof Refusal) return show('error', error.message, { advice: error.advice });
+  console.error(error);
+  show('error', 'That did not work. Try again.');
 }

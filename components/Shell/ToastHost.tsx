@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Label } from '@/components/ui/Label';
@@ -13,7 +13,7 @@ const CLEARANCE = size.floating + space.xl + space.xs;
 function toastCard({
   type,
   text1,
-  props: { onUndo },
+  props: { onUndo, advice },
   isVisible,
   hide,
 }: ToastConfigParams<ToastExtras>) {
@@ -22,9 +22,16 @@ function toastCard({
   const backgroundColor = type === 'error' ? colors.coralDark : colors.toast;
   return (
     <Row role="status" style={[styles.toast, { backgroundColor }]}>
-      <Label color={colors.white} numberOfLines={4} style={styles.text}>
-        {text1}
-      </Label>
+      <View style={styles.text}>
+        <Label color={colors.white} numberOfLines={4}>
+          {text1}
+        </Label>
+        {advice ? (
+          <Label kind="small" color={colors.white}>
+            {advice}
+          </Label>
+        ) : null}
+      </View>
       {onUndo && (
         <Tap
           style={styles.undo}
@@ -60,7 +67,7 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: { maxWidth: '92%', paddingHorizontal: space.l, borderRadius: radius.floating },
-  text: { paddingVertical: space.m },
+  text: { flexShrink: 1, paddingVertical: space.m },
   undo: { paddingLeft: space.s, flexShrink: 0 },
   undoText: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,11 @@
 import type { Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  type FlatListProps,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
 import { Scroller } from './keyboard';
 import { layout } from './layout';
 import { size, space } from './theme';
@@ -13,7 +19,9 @@ const scrolling = {
   tabIndex: 0,
 } satisfies ScrollViewProps;
 
-export const Page = (props: ScrollViewProps) => <Scroller {...scrolling} {...props} />;
+export const Page = (props: ScrollViewProps & { ref?: Ref<ScrollView> }) => (
+  <Scroller {...scrolling} {...props} />
+);
 
 const renderScroller = (props: ScrollViewProps) => <Scroller {...props} />;
 

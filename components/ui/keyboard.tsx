@@ -2,7 +2,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import type { ScrollViewProps, TextInput, TextInputProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from './theme';
 
@@ -12,6 +16,8 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 export const SheetInput = BottomSheetTextInput as ComponentType<
   TextInputProps & { ref?: Ref<TextInput> }
 >;
+
+export const useKeyboardHeight = () => useKeyboardState((state) => state.height);
 
 // Counted from the text cursor, so it covers the rest of the field and its error.
 const ROOM_BELOW = size.target + space.m;

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as Scroller, TextInput as SheetInput } from 'react-native';
 
+export const useKeyboardHeight = () => 0;
+
 export const WithFooter = ({ footer, children }: { footer: ReactNode; children: ReactNode }) => (
   <>
     {children}
