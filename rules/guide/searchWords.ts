@@ -5,14 +5,17 @@ const LONGEST_LABEL = 100;
 
 // Labels add these to any name, so they alone say nothing of the plant.
 const FILLER = new Set(
-  `plant tree bush vine leaf seed seedling pot basket the and common garden dwarf mini hardy
-  trailing climbing red green white pink purple blue`.split(/\s+/),
+  `plant tree bush vine leaf seed seedling root bulb pot basket patio the and common garden
+  dwarf mini hardy trailing climbing red green white pink purple blue`.split(/\s+/),
 );
 
 export const isFiller = (word: string) => word.length < 3 || FILLER.has(word);
 
-/** Sizes and codes, such as "17cm" and "F1", are no words. */
-export const wordsOf = (text: string): string[] => fold(text).match(/\b[a-z]+\b/g) ?? [];
+/** Drops sizes and codes, such as "17cm" and "F1", and a last s, so that "ears" is "ear". */
+export const wordsOf = (text: string): string[] =>
+  fold(text)
+    .replace(/([a-z]{2}[a-rt-z])s\b/g, '$1')
+    .match(/\b[a-z]+\b/g) ?? [];
 
 export function vocabularyOf(words: string[]) {
   const all = new Set(words);
@@ -33,12 +36,12 @@ const swapped = (word: string, at: number) =>
 /** Undoes a plural, two swapped letters or a missing space, where that gives the guide's words. */
 function asKnown(word: string, known: Vocabulary) {
   if (word.length < 4 || isFiller(word) || known.hasStart(word)) return [word];
+  // What is left of "tomatoes", "berries" and "cacti".
   const forms = [
     word,
-    word.replace(/s$/, ''),
-    word.replace(/es$/, ''),
-    word.replace(/ies$/, 'y'),
-    word.replace(/i$/, 'us'),
+    word.replace(/([ohsx])e$/, '$1'),
+    word.replace(/ie$/, 'y'),
+    word.replace(/i$/, 'u'),
   ];
   const readings = [
     ...forms.map((form) => [form]),
@@ -57,7 +60,7 @@ const typosIn = (word: string) => (word.length < 4 ? 0 : word.length < 7 ? 1 : 2
 export function queryFor(words: string[], known: Vocabulary): Query {
   const singles = words.map((word, place) => ({
     queries: [word],
-    prefix: word.length > 3 || place === words.length - 1,
+    prefix: place === words.length - 1 || (word.length > 3 && !known.has(word)),
     fuzzy: known.has(word) ? 0 : typosIn(word),
     weights: { prefix: known.has(word) ? 0.2 : 0.8, fuzzy: 0.6 },
   }));

@@ -4,7 +4,7 @@ import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
 import { isFiller, queryFor, typedWords, vocabularyOf, wordsOf } from './searchWords';
 
 const WEIGHTS = { title: 1.5, name: 1, genus: 0.9, group: 0.4 };
-/** A plant that lacks some of the typed words needs this share of the best score. */
+/** A plant that only shares a word with what was typed needs this part of the best score. */
 const LEAST_SHARE = 0.25;
 /** So that "berry" finds the strawberry. */
 const ENDINGS = /\B(berry|currant|melon|mint|grass)\b/g;
@@ -36,6 +36,7 @@ function rate({ species, names }: ReturnType<typeof entryOf>, hit: SearchResult)
     species,
     matchedName: best.found.every((word) => shown.includes(word)) ? undefined : best.text,
     answered: hit.queryTerms,
+    isNamed: best.fit >= WEIGHTS.genus,
     // One typed word counts once, however many of the plant's words start with it.
     score: hit.score * best.fit * Math.min(1, hit.queryTerms.length / hit.terms.length),
   };
@@ -60,10 +61,11 @@ export function createSpeciesSearch(guide: readonly GuideSpecies[]) {
       .filter((hit) => words.every(isFiller) || !hit.queryTerms.every(isFiller))
       .map((hit) => rate(entries[hit.id]!, hit))
       .sort((a, b) => b.score - a.score);
-    const isWhole = (answered: string[]) =>
+    const hasAll = (answered: string[]) =>
       answered.includes(words.join('')) || words.every((word) => answered.includes(word));
     return rated.filter(
-      ({ score, answered }) => score >= rated[0]!.score * LEAST_SHARE || isWhole(answered),
+      ({ score, answered, isNamed }) =>
+        isNamed || hasAll(answered) || score >= rated[0]!.score * LEAST_SHARE,
     );
   };
 }

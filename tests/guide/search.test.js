@@ -1,6 +1,7 @@
 import guide from '@/assets/guide/species.json';
 import { searchGuide } from '@/redux/selectors/guide';
 import first from './labels/first.json';
+import second from './labels/second.json';
 
 const keysFor = (query) => searchGuide(query).map(({ species }) => species.key);
 const missed = (pairs, within) =>
@@ -75,7 +76,7 @@ test('an entry stays listed at every letter of its title', () => {
   expect(missed(starts)).toEqual([]);
 });
 
-test.each(Object.entries({ first }))(
+test.each(Object.entries({ first, second }))(
   '95 of the %s 100 model-written labels find their plant among the first three',
   (_, { labels }) => {
     const misses = missed(Object.entries(labels), 3);
