@@ -9,7 +9,10 @@ const FILLER = new Set(
   dwarf mini hardy trailing climbing red green white pink purple blue`.split(/\s+/),
 );
 
-export const isFiller = (word: string) => word.length < 3 || FILLER.has(word);
+const SHORT_NAMES = new Set(['zz', 'ti']);
+
+export const isFiller = (word: string) =>
+  word.length < 3 ? !SHORT_NAMES.has(word) : FILLER.has(word);
 
 /** Drops sizes and codes, such as "17cm" and "F1", and a last s, so that "ears" is "ear". */
 export const wordsOf = (text: string): string[] =>

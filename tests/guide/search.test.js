@@ -2,6 +2,7 @@ import guide from '@/assets/guide/species.json';
 import { searchGuide } from '@/redux/selectors/guide';
 import first from './labels/first.json';
 import second from './labels/second.json';
+import third from './labels/third.json';
 
 const keysFor = (query) => searchGuide(query).map(({ species }) => species.key);
 const missed = (pairs, within) =>
@@ -29,6 +30,7 @@ test.each([
   ['avocado seedling 3L', 'avocado', undefined],
   ['bromeliads', 'guzmania', 'Bromeliad'],
   ['zz', 'zz-plant', undefined],
+  ['ZZ Chameleon', 'zz-plant', undefined],
 ])('%j finds %s first', (query, key, matchedName) => {
   const [best] = searchGuide(query);
   expect([best.species.key, best.matchedName]).toEqual([key, matchedName]);
@@ -76,7 +78,7 @@ test('an entry stays listed at every letter of its title', () => {
   expect(missed(starts)).toEqual([]);
 });
 
-test.each(Object.entries({ first, second }))(
+test.each(Object.entries({ first, second, third }))(
   '95 of the %s 100 model-written labels find their plant among the first three',
   (_, { labels }) => {
     const misses = missed(Object.entries(labels), 3);
