@@ -1,67 +1,59 @@
-import { useState } from 'react';
-import { ProductSheet } from '@/components/Products/ProductSheet';
-import { UnitToggle } from '@/components/Products/UnitToggle';
+import { MeasureToggle } from '@/components/Products/MeasureToggle';
 import { NumberField } from '@/components/ui/Field';
 import { Fields, layout, Stack } from '@/components/ui/layout';
 import { RemoveButton } from '@/components/ui/RemoveButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { useNotation } from '@/hooks/useNotation';
-import { doseText } from '@/rules/plans/doseUnits';
-import { checkLine, type FeedLine } from '@/rules/plans/feedForm';
+import { doseText, type DosesPer } from '@/rules/plans/doseUnits';
+import { amountField, followsWater, type FeedLine } from '@/rules/plans/feedLines';
 
 interface FeedLineFieldsProps {
   line: FeedLine;
-  waterMl: number | null;
-  onChange(patch: Partial<FeedLine>): void;
-  onRename(from: string, to: string): void;
-  onRemove?(): void;
+  /** Of each plant that has any. */
+  waters?: readonly number[];
+  dosesPer?: DosesPer;
+  onChange(line: FeedLine): void;
+  onPickProduct(line: FeedLine): void;
+  onReset?(line: FeedLine): void;
+  onRemove?(line: FeedLine): void;
 }
 
-export function FeedLineFields({
-  line,
-  waterMl,
-  onChange,
-  onRename,
-  onRemove,
-}: FeedLineFieldsProps) {
+export function FeedLineFields({ line, waters = [], dosesPer, ...handlers }: FeedLineFieldsProps) {
   const notation = useNotation();
-  const [isPicking, setIsPicking] = useState(false);
-  const { product, unit, dosePerL } = line;
-  const { draft, error } = checkLine(line, waterMl, notation);
-  // The plan's dose holds for its own product and unit only.
-  const leavePlan = (patch: Partial<FeedLine>) =>
-    onChange({ ...patch, dosePerL: null, typed: draft });
+  const { onChange, onPickProduct, onReset, onRemove } = handlers;
+  const { product, dosePerL, typed } = line;
+  const field = amountField(line, waters, notation);
+  const dose = dosePerL && doseText({ ...line, dosePerL }, notation, dosesPer);
 
   return (
-    <Stack style={layout.divided}>
+    <Stack>
       <Fields>
         <SelectField
           label="Product"
           value={product}
-          onPress={() => setIsPicking(true)}
+          onPress={() => onPickProduct({ ...line, typed: field.value })}
           style={layout.fill}
         />
-        {onRemove && <RemoveButton label={`Remove ${product}`} onPress={onRemove} />}
+        {onRemove && <RemoveButton label={`Remove ${product}`} onPress={() => onRemove(line)} />}
       </Fields>
       <Fields>
         <NumberField
+          {...field}
           label={`Amount of ${product}`}
-          caption={dosePerL ? `Amount, at ${doseText({ dosePerL, unit }, notation)}` : 'Amount'}
-          value={draft}
-          onChange={(typed) => onChange({ typed })}
-          error={error}
+          caption={dose ? `Amount, at ${dose}` : 'Amount'}
+          blocksSave={followsWater(line)}
+          onChange={(amount) => onChange({ ...line, typed: amount })}
+          // Not sooner, or the plan's amount would come back under a finger that is still typing.
+          onBlur={() => followsWater(line) && typed && onReset?.(line)}
           style={layout.fill}
         />
-        <UnitToggle unit={unit} onChange={(other) => leavePlan({ unit: other })} />
-      </Fields>
-      {isPicking && (
-        <ProductSheet
-          selected={product}
-          onPick={(name) => name !== product && leavePlan({ product: name })}
-          onRename={onRename}
-          onClose={() => setIsPicking(false)}
+        <MeasureToggle
+          measure={line}
+          onChange={(measure) =>
+            onChange({ ...line, ...measure, typed: typed && { text: typed.text } })
+          }
         />
-      )}
+      </Fields>
     </Stack>
   );
 }

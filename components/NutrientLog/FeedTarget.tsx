@@ -13,7 +13,8 @@ interface FeedTargetProps {
 
 export function FeedTarget({ plants, plantId, onChange }: FeedTargetProps) {
   const [isPicking, setIsPicking] = useState(false);
-  const wholeCrop = { id: null, name: `Whole crop (${count(plants.length, 'plant')})` };
+  const growing = plants.filter((plant) => !plant.archived);
+  const wholeCrop = { id: null, name: `Whole crop (${count(growing.length, 'plant')})` };
   const options = [wholeCrop, ...plants].map(({ id, name }) => ({
     key: id ?? 'crop',
     title: name,

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { ProductPicker } from '@/components/Products/ProductPicker';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/layout';
@@ -13,30 +15,44 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { selectNow, selectProduct } from '@/redux/selectors/records';
 import { correctFeeding } from '@/redux/thunks/feedings';
 import { readMoment, type Moment } from '@/rules/input/fields';
-import { numberDraft } from '@/rules/input/units';
-import { checkLine, type FeedLine } from '@/rules/plans/feedForm';
+import { amountDraft, checkLine, withProduct, type FeedLine } from '@/rules/plans/feedLines';
+import { afterProductEdit, type ProductEdit } from '@/rules/plans/products';
 import type { NutrientEvent, Plant } from '@/types/records';
 import { FeedLineFields } from './FeedLineFields';
+
+interface Correction {
+  line: FeedLine;
+  moment: Moment | null;
+  productEdits: readonly ProductEdit[];
+}
 
 export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: NutrientEvent }) {
   const notation = useNotation();
   const undoable = useUndoable();
   const product = useSelect(selectProduct, feeding.productId);
-  const { draft, edit, isDirty } = useDraft<FeedLine & { moment: Moment | null }>(() => ({
-    id: feeding.id,
-    product: product?.name ?? 'Unknown product',
-    unit: feeding.unit,
-    dosePerL: null,
-    typed: numberDraft(feeding.amount, notation),
+  const { draft, edit, isDirty } = useDraft<Correction>(() => ({
+    line: {
+      id: feeding.id,
+      product: product?.name ?? 'Unknown product',
+      unit: feeding.unit,
+      inTeaspoons: feeding.inTeaspoons,
+      typed: amountDraft(feeding.amount, feeding, notation),
+    },
     moment: null,
+    productEdits: [],
   }));
+  const { line, productEdits } = draft;
+  const [isPicking, setIsPicking] = useState(false);
   const finish = useFormExit(isDirty);
   const askToDelete = useLogDeletion(finish);
   const at = readMoment(draft.moment, useSelect(selectNow));
-  const { feed } = checkLine(draft, null, notation);
+  const { feed } = checkLine(line, null, notation);
   const save =
     feed && at.error === undefined
-      ? () => finish(() => undoable(correctFeeding(feeding, feed, at.value), 'Feeding saved'))
+      ? () =>
+          finish(() =>
+            undoable(correctFeeding(feeding, feed, at.value, productEdits), 'Feeding saved'),
+          )
       : undefined;
 
   return (
@@ -62,13 +78,27 @@ export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: Nutri
             onChange={(moment) => edit({ moment })}
           />
           <FeedLineFields
-            line={draft}
-            waterMl={null}
-            onChange={edit}
-            onRename={(from, to) => from === draft.product && edit({ product: to })}
+            line={line}
+            onChange={(changed) => edit({ line: changed })}
+            onPickProduct={() => setIsPicking(true)}
           />
         </Card>
       </Page>
+      {isPicking && (
+        <ProductPicker
+          selected={line.product}
+          lines={[line]}
+          edits={productEdits}
+          onPick={(picked) => edit((latest) => ({ line: withProduct(latest.line, picked) }))}
+          onEdit={(change) =>
+            edit({
+              productEdits: [...productEdits, change],
+              line: afterProductEdit([line], change)[0],
+            })
+          }
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,8 +3,9 @@ import { progressText, type Season } from '@/rules/crops/phases';
 import { upcomingEvents } from '@/rules/crops/timeline';
 import { feedState, feedWindow } from '@/rules/plans/feedDue';
 import { planOn } from '@/rules/plans/planWeek';
+import { weekFeed, type Pour } from '@/rules/plans/weekFeed';
 import type { Crop, FertPlan, PlanRow, Plant } from '@/types/records';
-import { NONE } from '@/utils/lists';
+import { groupBy, NONE } from '@/utils/lists';
 import type { RootState } from '../store';
 import {
   selectCrop,
@@ -51,6 +52,20 @@ export function selectFeedState(
   );
   return feedState(window, feedings, selectToday(state));
 }
+
+/** The crops of these plants that have doses on the day. */
+export function selectCropFeeds(state: RootState, pours: readonly Pour[], day?: string) {
+  const plants = pours.map(({ plant }) => plant);
+  return [...groupBy(plants, (plant) => plant.cropId)].flatMap(([cropId, own]) => {
+    const crop = selectCrop(state, cropId);
+    const fed = crop && selectFeedState(state, crop, own, day);
+    return fed ? { ...selectCropDay(state, crop, day)!, ...fed } : [];
+  });
+}
+
+/** The feed that goes in with this water today unless the grower says otherwise. */
+export const selectUsualFeed = (state: RootState, pours: readonly Pour[]) =>
+  weekFeed(selectCropFeeds(state, pours), pours, {});
 
 const upcomingOf = weakMapMemoize(
   (

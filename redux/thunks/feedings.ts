@@ -1,58 +1,48 @@
-import { add, put, remove } from '@/db/garden';
-import type { Feed } from '@/rules/plans/feedForm';
-import type { NutrientEvent, Plant } from '@/types/records';
-import { newId } from '@/utils/newId';
+import { put, recordsIn, remove, withId } from '@/db/garden';
+import type { ProductEdit } from '@/rules/plans/products';
+import type { Feed, PlantFeed, Pour } from '@/rules/plans/weekFeed';
+import type { NutrientEvent } from '@/types/records';
 import { storedPlant } from './changes';
-import { productsNamed } from './planChanges';
+import { feedingChanges } from './feedingChanges';
+import { productChanges } from './productChanges';
 import { commitWithUndo } from './undo';
 import { entryChanges } from './waterings';
 
 interface FeedingInput {
-  plants: readonly Plant[];
-  /** Amounts are per plant. */
-  feeds: readonly Feed[];
+  feedings: readonly PlantFeed[];
+  /** The water that is logged as waterings too. */
+  pours: readonly Pour[];
   at: number | null;
-  /** The plants whose water is logged as a watering too. */
-  watering: { plants: readonly Plant[]; waterMl: number } | null;
+  productEdits?: readonly ProductEdit[];
 }
 
-export const saveFeeding = ({ plants, feeds, watering, ...input }: FeedingInput) =>
+export const saveFeeding = ({ feedings, pours, productEdits, ...input }: FeedingInput) =>
   commitWithUndo((garden) => {
     const at = input.at ?? Date.now();
-    const { changes, productFor } = productsNamed(
-      garden,
-      feeds.map((feed) => feed.product),
-    );
-    const events = feeds.flatMap(({ product, amount, unit }) => {
-      const productId = productFor(product).id;
-      return plants.map((plant) =>
-        add('feedings', {
-          id: newId(),
-          plantId: storedPlant(garden, plant.id).id,
-          at,
-          productId,
-          amount,
-          unit,
-        }),
-      );
-    });
-    const entries = watering?.plants.flatMap((plant) =>
-      entryChanges(
-        garden,
-        { plant, amounts: { weightBeforeG: null, waterMl: watering.waterMl } },
-        at,
+    return [
+      ...feedingChanges(garden, feedings, at, productEdits),
+      ...pours.flatMap(({ plant, waterMl }) =>
+        entryChanges(garden, { plant, amounts: { weightBeforeG: null, waterMl } }, at),
       ),
-    );
-    return [...changes, ...events, ...(entries ?? [])];
+    ];
   });
 
-export const correctFeeding = (event: NutrientEvent, feed: Feed, at: number | null) =>
+export const correctFeeding = (
+  event: NutrientEvent,
+  feed: Feed,
+  at: number | null,
+  productEdits: readonly ProductEdit[] = [],
+) =>
   commitWithUndo((garden) => {
-    const { product, amount, unit } = feed;
-    storedPlant(garden, event.plantId);
-    const { changes, productFor } = productsNamed(garden, [product]);
+    const { product, ...measured } = feed;
+    const own = recordsIn(garden, 'feedings', storedPlant(garden, event.plantId).id);
+    const stored = withId(own, event.id) ?? event;
+    const { changes, productFor } = productChanges(garden, [feed], productEdits);
     const productId = productFor(product).id;
-    return [...changes, put('feedings', { ...event, productId, amount, unit, at: at ?? event.at })];
+    return [
+      ...changes,
+      put('feedings', { ...stored, ...measured, productId, at: at ?? stored.at }),
+    ];
   });
 
 export const deleteFeeding = (event: NutrientEvent) =>

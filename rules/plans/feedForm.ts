@@ -1,61 +1,112 @@
-import { valuesOf, type Checked } from '@/rules/input/checked';
-import { readNutrientAmount, type Moment } from '@/rules/input/fields';
-import type { NumberMarks } from '@/rules/input/numberText';
-import { BLANK, numberDraft, type NumberDraft } from '@/rules/input/units';
-import type { DoseUnit } from '@/types/records';
+import { allPresent } from '@/rules/input/checked';
+import { readWater, type Moment } from '@/rules/input/fields';
+import { BLANK, quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
+import type { Plant, WateringEvent } from '@/types/records';
 import { HOUR_MS } from '@/utils/days';
+import { sum } from '@/utils/lists';
 import { within } from '@/utils/timeRange';
-import { amountFor, type Dose } from './dosing';
+import { count } from '@/utils/wording';
+import { checkLine, followsWater, type FeedLine, type LineEdits } from './feedLines';
 
-export interface FeedLine {
-  id: string;
-  product: string;
-  unit: DoseUnit;
-  /** The plan's dose. It sets the amount until one is typed. */
-  dosePerL: number | null;
-  typed: NumberDraft | null;
-}
-
-interface FeedingDraft {
+export interface FeedingDraft extends LineEdits {
   /** Null for the whole crop. */
   plantId: string | null;
   moment: Moment | null;
-  water: NumberDraft;
+  /** For every plant that has none of its own. Null until it is touched. */
+  water: NumberDraft | null;
+  /** By plant id. */
+  ownWater: Readonly<Record<string, NumberDraft>>;
+  usesLastAmounts: boolean;
   /** Null until the switch is touched. */
   logsWater: boolean | null;
-  /** Null while the lines follow the plan for the chosen date. */
-  lines: readonly FeedLine[] | null;
 }
 
 export const blankFeeding = (plantId: string | null): FeedingDraft => ({
   plantId,
   moment: null,
-  water: BLANK,
+  water: null,
+  ownWater: {},
+  usesLastAmounts: false,
   logsWater: null,
-  lines: null,
+  ownLines: [],
+  removedIds: [],
+  productEdits: [],
 });
 
-export const plannedLine = (dose: Dose): FeedLine => ({
-  ...dose,
-  id: `${dose.unit} ${dose.product}`,
-  typed: null,
-});
-
-export function checkLine(line: FeedLine, waterMl: number | null, marks: NumberMarks) {
-  const { product, unit, dosePerL, typed } = line;
-  const planned = dosePerL && waterMl ? numberDraft(amountFor(dosePerL, waterMl), marks) : BLANK;
-  const draft = typed ?? planned;
-  const amount: Checked<number> = readNutrientAmount(draft, marks);
-  const values = valuesOf({ amount });
-  return { draft, error: amount.error, feed: values && { product, unit, ...values } };
+export interface FedPlant {
+  plant: Plant;
+  entries: readonly WateringEvent[];
+  lastMl: number | null;
 }
 
-export type Feed = NonNullable<ReturnType<typeof checkLine>['feed']>;
+/** Feed given within an hour of a watering was most likely in that same water. */
+const justPoured = ({ entries }: FedPlant, at: number) =>
+  sum(
+    within(entries, { from: at - HOUR_MS, to: at + HOUR_MS }).map(({ waterMl }) => waterMl ?? 0),
+  ) || null;
 
-/** Feed given in the hour after a watering is most likely that same water. */
-export const wasJustWatered = (
-  entries: readonly { at: number; waterMl: number | null }[],
+/** Each plant's water: typed for it, just poured, its last amount, or else the shared field's. */
+export function feedWater(
+  draft: FeedingDraft,
+  plants: readonly FedPlant[],
   at: number,
-) =>
-  // The log's clock ticks by the minute, so a fresh entry can be a little ahead of it.
-  within(entries, { from: at - HOUR_MS, to: at + HOUR_MS }).some((entry) => entry.waterMl !== null);
+  notation: Notation,
+) {
+  const toDraft = (ml: number | null = null) => quantityDraft(ml, 'water', notation);
+  const poured = plants.map((plant) => justPoured(plant, at));
+  const isPouredAlike = poured.every((ml) => ml === poured[0]);
+  const shared = draft.water ?? (isPouredAlike ? toDraft(poured[0]) : BLANK);
+  const rows = plants.map(({ plant, lastMl }, index) => {
+    const knownMl =
+      (isPouredAlike ? null : poured[index]) ?? (draft.usesLastAmounts ? lastMl : null);
+    const known = knownMl ? toDraft(knownMl) : undefined;
+    const own = plants.length > 1 ? (draft.ownWater[plant.id] ?? known) : undefined;
+    const { value = null, error } = readWater(own ?? shared, notation);
+    const wasWatered = poured[index] !== null;
+    return { id: plant.id, plant, own, waterMl: value, error, wasWatered };
+  });
+  const unwatered = rows.filter((row) => !row.wasWatered);
+  const logsWater = draft.logsWater ?? unwatered.length > 0;
+  return {
+    rows,
+    /** Absent where every plant was just given water of its own. */
+    shared: isPouredAlike || unwatered.length > 0 ? shared : undefined,
+    logsWater,
+    pours: (logsWater ? (unwatered.length > 0 ? unwatered : rows) : []).filter(
+      (row) => row.waterMl,
+    ),
+  };
+}
+
+export type FeedWater = ReturnType<typeof feedWater>;
+
+/** The feedings, or why there are none yet. A dose needs water, so a plant with none is skipped. */
+export function checkFeeding(
+  lines: readonly FeedLine[],
+  { rows, logsWater, pours }: FeedWater,
+  notation: Notation,
+) {
+  if (lines.length === 0) return { blocker: 'Add a product to save.' };
+  const fed = lines.some(followsWater) ? rows.filter((row) => row.waterMl) : rows;
+  const feedings = allPresent(
+    fed.flatMap(({ id, waterMl }) =>
+      lines.map((line) => {
+        const { feed } = checkLine(line, waterMl, notation);
+        return feed && { ...feed, plantId: id };
+      }),
+    ),
+  );
+  if (!feedings?.length || rows.some((row) => row.error)) {
+    return { blocker: 'Enter the water or each amount, and fix any marked field.' };
+  }
+  const lacksWater = logsWater && pours.length === 0 && fed.length === rows.length;
+  const skipped =
+    fed.length < rows.length
+      ? `${fed.length} of ${count(rows.length, 'plant')}. Those with no water are skipped.`
+      : undefined;
+  return {
+    feedings,
+    note: lacksWater ? 'No water is typed, so no watering is logged.' : skipped,
+    done: `${count(fed.length, 'plant')} fed${lacksWater ? ', no watering logged' : ''}`,
+  };
+}

@@ -40,7 +40,7 @@ export function weekFeed<Fed extends CropFeed>(
   switches: FeedSwitches,
 ) {
   const watered = groupBy(
-    pours.flatMap(({ plant, waterMl }) => (waterMl ? { plant, waterMl } : [])),
+    pours.flatMap(({ plant, waterMl }) => (waterMl && !plant.archived ? { plant, waterMl } : [])),
     ({ plant }) => plant.cropId,
   );
   const crops = cropFeeds.map((cropFeed) => {

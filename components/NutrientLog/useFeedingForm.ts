@@ -1,0 +1,65 @@
+import { useDraft } from '@/hooks/useDraft';
+import { useFormExit } from '@/hooks/useFormExit';
+import { useNotation } from '@/hooks/useNotation';
+import { useOpeningState, useSelect } from '@/hooks/useStore';
+import { useUndoable } from '@/hooks/useUndoable';
+import { selectCropDay } from '@/redux/selectors/feeding';
+import { selectNow, selectPlantsOfCrop, selectWaterings } from '@/redux/selectors/records';
+import { selectPot } from '@/redux/selectors/status';
+import { saveFeeding } from '@/redux/thunks/feedings';
+import { readMoment } from '@/rules/input/fields';
+import { blankFeeding, checkFeeding, feedWater } from '@/rules/plans/feedForm';
+import { feedLines } from '@/rules/plans/feedLines';
+import type { Crop } from '@/types/records';
+import { dayOf } from '@/utils/days';
+
+export function useFeedingForm(crop: Crop, firstPlantId: string | null) {
+  const notation = useNotation();
+  const now = useSelect(selectNow);
+  const undoable = useUndoable();
+  const cropPlants = useOpeningState((state) =>
+    selectPlantsOfCrop(state, crop.id)
+      .filter(({ id, archived }) => !archived || id === firstPlantId)
+      .map((plant) => ({
+        plant,
+        entries: selectWaterings(state, plant.id),
+        lastMl: selectPot(state, plant).lastWatering?.waterMl ?? null,
+      })),
+  );
+  const { draft, edit, isDirty } = useDraft(() => blankFeeding(firstPlantId));
+  const finish = useFormExit(isDirty);
+
+  const at = readMoment(draft.moment, now);
+  const day = dayOf(at.value ?? now);
+  const cropDay = useSelect(selectCropDay, crop, day);
+  const plants = cropPlants.filter(({ plant }) =>
+    draft.plantId ? plant.id === draft.plantId : !plant.archived,
+  );
+  const water = feedWater(draft, plants, at.value ?? now, notation);
+  const lines = feedLines(cropDay?.doses ?? [], draft);
+  const { feedings, done, ...saveBar } = checkFeeding(lines, water, notation);
+  const { productEdits } = draft;
+  const onSave =
+    feedings && at.error === undefined
+      ? () =>
+          finish(() =>
+            undoable(
+              saveFeeding({ feedings, pours: water.pours, at: at.value, productEdits }),
+              done,
+            ),
+          )
+      : undefined;
+
+  return {
+    draft,
+    edit,
+    at,
+    day,
+    cropDay,
+    cropPlants,
+    plants,
+    water,
+    lines,
+    saveBar: { ...saveBar, onSave },
+  };
+}
