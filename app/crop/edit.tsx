@@ -5,7 +5,7 @@ import { useOpeningState } from '@/hooks/useStore';
 import { selectCrop } from '@/redux/selectors/records';
 
 export default function CropEditorRoute() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, location } = useLocalSearchParams<{ id?: string; location?: string }>();
   const crop = useOpeningState((state) => selectCrop(state, id));
-  return id && !crop ? <Missing what="crop" /> : <CropEditor crop={crop} />;
+  return id && !crop ? <Missing what="crop" /> : <CropEditor crop={crop} locationId={location} />;
 }

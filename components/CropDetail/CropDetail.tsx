@@ -1,75 +1,92 @@
+import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
 import { PlantRow } from '@/components/shared/plants/PlantRow';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Label } from '@/components/ui/Label';
+import { Heading, Label } from '@/components/ui/Label';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
 import { useCropActions } from '@/hooks/useCropActions';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectLocation, selectPlantsOfCrop, selectToday } from '@/redux/selectors/records';
-import { selectSeason } from '@/redux/selectors/seasons';
+import { selectProgress } from '@/redux/selectors/feeding';
+import { selectLocation, selectPlantsOfCrop } from '@/redux/selectors/records';
 import { selectPot } from '@/redux/selectors/status';
-import { progressText } from '@/rules/crops/phases';
 import type { Crop } from '@/types/records';
 import { openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
 import { CropPlan } from './CropPlan';
 import { PhaseTimeline } from './PhaseTimeline';
 
 export function CropDetail({ crop }: { crop: Crop }) {
-  const today = useSelect(selectToday);
   const location = useSelect(selectLocation, crop.locationId);
-  const plants = useSelect(selectPlantsOfCrop, crop.id);
-  const season = useSelect(selectSeason, crop);
+  const progress = useSelect(selectProgress, crop);
+  const all = useSelect(selectPlantsOfCrop, crop.id);
+  const plants = all.filter((plant) => !plant.archived);
+  const archived = all.filter((plant) => plant.archived);
   const canRepeat = useAppSelector((state) =>
     plants.some((plant) => selectPot(state, plant).lastWatering),
   );
   const { toggleArchive } = useCropActions();
-  const context = [crop.archived && 'Archived', location?.name, progressText(season, today)];
   const edit = () => openCropEditor(crop.id);
+
+  const parts = {
+    noPlants: (
+      <MessageCard
+        icon="sprout"
+        title={archived.length > 0 ? 'Every plant is archived' : 'No plants yet'}
+        text="Add a plant to log its water and weight."
+      >
+        <Button label="Add plant" tone="primary" onPress={edit} />
+      </MessageCard>
+    ),
+    swipeHint: (
+      <Label kind="caption" color={colors.ink}>
+        Swipe a plant to the left to repeat its last watering.
+      </Label>
+    ),
+    plan: <CropPlan crop={crop} plants={plants} />,
+    phases: <PhaseTimeline crop={crop} />,
+    archivedPlants: <Heading>Archived plants</Heading>,
+  };
+  const part = (name: keyof typeof parts, isShown = true) => (isShown ? [{ id: name }] : []);
+  // The cards are items of the list too, so that those below the first screenful come later.
+  const items = [
+    ...part('noPlants', plants.length === 0),
+    ...plants,
+    ...part('swipeHint', canRepeat && !crop.archived),
+    ...part('plan'),
+    ...part('phases'),
+    ...part('archivedPlants', archived.length > 0),
+    ...archived,
+  ];
 
   return (
     <Screen
       title={crop.name}
-      context={context.filter(Boolean).join(' · ')}
+      context={[crop.archived && 'Archived', location?.name, progress].filter(Boolean).join(' · ')}
       actions={<IconButton label="Edit" icon="pencil-outline" onPress={edit} />}
       footer={
         plants.length > 0 && (
-          <WaterAndFeed
-            onWater={() => openWatering(plants, crop.id)}
-            onFeed={() => openNutrientLog({ crop: crop.id })}
-          />
+          <>
+            <FeedLabel crop={crop} />
+            <WaterAndFeed
+              onWater={() => openWatering(plants, crop.id)}
+              onFeed={() => openNutrientLog({ crop: crop.id })}
+            />
+          </>
         )
       }
     >
       <ListPage
-        data={plants}
-        renderItem={({ item }) => <PlantRow plant={item} />}
-        ListEmptyComponent={
-          <MessageCard
-            icon="sprout"
-            title="No plants yet"
-            text="Add a plant to log its water and weight."
-          >
-            <Button label="Add plant" tone="primary" onPress={edit} />
-          </MessageCard>
-        }
+        data={items}
+        initialNumToRender={7}
+        renderItem={({ item }) => ('cropId' in item ? <PlantRow plant={item} /> : parts[item.id])}
         ListFooterComponent={
-          <>
-            {canRepeat && (
-              <Label kind="caption" color={colors.ink}>
-                Swipe a plant to the left to repeat its last watering.
-              </Label>
-            )}
-            <CropPlan crop={crop} plants={plants} />
-            <PhaseTimeline season={season} today={today} />
-            <Button
-              label={crop.archived ? 'Bring back' : 'Archive'}
-              icon="archive-outline"
-              onPress={() => toggleArchive(crop)}
-            />
-          </>
+          <Button
+            label={crop.archived ? 'Bring back' : 'Archive'}
+            icon="archive-outline"
+            onPress={() => toggleArchive(crop)}
+          />
         }
       />
     </Screen>

@@ -1,48 +1,61 @@
-import { DoseList } from '@/components/shared/feeding/DoseList';
+import { useStore } from 'react-redux';
+import { DayDoses } from '@/components/shared/feeding/DoseList';
 import { MixButton } from '@/components/shared/feeding/MixButton';
+import { askForPhases } from '@/components/shared/feeding/phaseQuestions';
 import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, layout, Wrap } from '@/components/ui/layout';
 import { useCropPlan } from '@/hooks/useCropPlan';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { useAppDispatch } from '@/hooks/useStore';
-import { changeCrop } from '@/redux/thunks/crops';
-import { copyStandardPlan } from '@/redux/thunks/plans';
-import { positionOn, progressText } from '@/rules/crops/phases';
-import { dosesOn } from '@/rules/plans/dosing';
+import { useSelect } from '@/hooks/useStore';
+import { useUndoable } from '@/hooks/useUndoable';
+import { chosenPlan } from '@/redux/selectors/chosenPlan';
+import { selectCropDay } from '@/redux/selectors/feeding';
+import type { RootState } from '@/redux/store';
+import { choosePlan } from '@/redux/thunks/cropPlans';
 import type { PlanChoice } from '@/rules/plans/planChoice';
+import { routineText, weekText } from '@/rules/plans/planWeek';
 import type { Crop, Plant } from '@/types/records';
 import { openPlanEditor } from '@/utils/planRoutes';
+import { RepeatOffer } from './RepeatOffer';
+import { UnusedRows } from './UnusedRows';
 
 export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[] }) {
-  const dispatch = useAppDispatch();
   const run = useSingleRun();
-  const { plan, rows, season, today } = useCropPlan(crop);
-  const position = positionOn(season, today);
+  const undoable = useUndoable();
+  const store = useStore<RootState>();
+  const { rows, season } = useCropPlan(crop);
+  const day = useSelect(selectCropDay, crop);
 
-  const attach = ({ planId, standard }: PlanChoice) =>
-    run(async () => {
-      if (standard) await dispatch(copyStandardPlan(standard, [crop.id]));
-      else await dispatch(changeCrop(crop.id, { planId }));
-    });
+  async function attach(choice: PlanChoice) {
+    if (!choice.standard && choice.planId === crop.planId) return;
+    const chosen = chosenPlan(store.getState().garden, choice);
+    const { phases } = await askForPhases({ ...crop, ...season }, chosen.rows);
+    const fate = choice.standard || choice.planId ? 'replaced' : 'taken off';
+    const message = day ? `${day.plan.name} is ${fate}. It stays in your plans` : 'Plan attached';
+    await undoable(choosePlan({ cropId: crop.id, phases }, choice), message);
+  }
 
   return (
     <Card>
       <Heading>Fertilizer plan</Heading>
-      <PlanChooser choice={crop} plants={plants} onChoose={attach} />
-      {plan && (
+      <PlanChooser choice={crop} plants={plants} onChoose={(choice) => run(() => attach(choice))} />
+      {day && (
         <>
           <Label kind="caption" style={layout.divided}>
-            {position.week >= 1 ? `This week (week ${position.week})` : progressText(season, today)}
+            {day.week ? `This week (${weekText(day.week)})` : 'This week'}
           </Label>
-          <DoseList doses={dosesOn(rows, season, today)} dosesPer={plan.dosesPer} />
+          <DayDoses day={day} />
+          {day.doses.length > 0 && <Label kind="small">{routineText(day.plan, season)}</Label>}
+          {day.canRepeat && !crop.archived && <RepeatOffer crop={crop} plan={day.plan} />}
+          {!crop.archived && <UnusedRows crop={crop} />}
           <Wrap>
-            <MixButton rows={rows} dosesPer={plan.dosesPer} crops={[{ ...crop, season }]} />
+            <MixButton rows={rows} dosesPer={day.plan.dosesPer} crops={[{ ...crop, season }]} />
             <Button
               label="Edit plan"
               icon="pencil-outline"
-              onPress={() => openPlanEditor(plan.id)}
+              onPress={() => openPlanEditor(day.plan.id, crop.id)}
               style={layout.grow}
             />
           </Wrap>

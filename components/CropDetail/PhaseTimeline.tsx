@@ -1,39 +1,92 @@
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Heading, Label } from '@/components/ui/Label';
-import { Card, Fill, Row } from '@/components/ui/layout';
+import { Card, Fill, Row, Stack } from '@/components/ui/layout';
 import { colors, radius, space } from '@/components/ui/theme';
-import { phaseOn, type Season } from '@/rules/crops/phases';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { useSelect } from '@/hooks/useStore';
+import { useUndoable } from '@/hooks/useUndoable';
+import { selectToday } from '@/redux/selectors/records';
+import { selectSeason } from '@/redux/selectors/seasons';
+import { setPhases } from '@/redux/thunks/cropPlans';
+import { withPhaseStarted, type DatedPhase, type PhaseLength } from '@/rules/crops/phases';
+import type { Crop } from '@/types/records';
 import { count, daySpanText } from '@/utils/wording';
 
-export function PhaseTimeline({ season, today }: { season: Season; today: string }) {
-  const current = phaseOn(season, today);
+function PhaseRow({
+  phase,
+  today,
+  onStart,
+}: {
+  phase: DatedPhase;
+  today: string;
+  onStart?(): void;
+}) {
+  const { name, startDate, endDate, durationDays } = phase;
+  const isOver = endDate < today;
+  const isCurrent = !isOver && startDate <= today;
+  const icon = isCurrent ? 'circle-slice-4' : isOver ? 'circle-slice-8' : 'circle-outline';
+  return (
+    <Stack
+      role="group"
+      aria-label={`Phase ${name}`}
+      style={[styles.phase, isCurrent && styles.current]}
+    >
+      <Row>
+        <Icon name={icon} size={18} color={isCurrent ? colors.coralDark : colors.leaf} />
+        <Fill>
+          <Label kind="strong">{name}</Label>
+          <Label kind="small">
+            {daySpanText(startDate, endDate, today)} · {count(durationDays, 'day')}
+          </Label>
+        </Fill>
+        {isCurrent && (
+          <Label kind="strong" color={colors.coralInk}>
+            Now
+          </Label>
+        )}
+      </Row>
+      {onStart && (
+        <Button
+          label="Start this phase today"
+          icon="flag-outline"
+          accessibilityHint={name}
+          onPress={onStart}
+          style={styles.start}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function PhaseTimeline({ crop }: { crop: Crop }) {
+  const today = useSelect(selectToday);
+  const season = useSelect(selectSeason, crop);
+  const run = useSingleRun();
+  const undoable = useUndoable();
+  const reached = season.phases.findLastIndex(({ startDate }) => startDate <= today);
+
+  function start(phases: PhaseLength[], index: number) {
+    const [before, started] = [phases[index - 1]!, phases[index]!];
+    const message = `${started.name} starts today. ${before.name} took ${count(before.durationDays, 'day')}`;
+    return run(() => undoable(setPhases(crop.id, phases), message));
+  }
+
   return (
     <Card>
       <Heading>Phases</Heading>
-      {season.phases.map((phase) => {
-        const isCurrent = phase === current;
-        const icon = isCurrent
-          ? 'circle-slice-4'
-          : phase.endDate < today
-            ? 'circle-slice-8'
-            : 'circle-outline';
+      {season.phases.map((phase, index) => {
+        // The plants are late for the phase that the calendar has reached, or early for the next.
+        const isNear = !crop.archived && (index === reached || index === reached + 1);
+        const moved = isNear && withPhaseStarted(season, index, today);
         return (
-          <Row key={phase.startDate} style={[styles.phase, isCurrent && styles.current]}>
-            <Icon name={icon} size={18} color={isCurrent ? colors.coralDark : colors.leaf} />
-            <Fill>
-              <Label kind="strong">{phase.name}</Label>
-              <Label kind="small">
-                {daySpanText(phase.startDate, phase.endDate, today)} ·{' '}
-                {count(phase.durationDays, 'day')}
-              </Label>
-            </Fill>
-            {isCurrent && (
-              <Label kind="strong" color={colors.coralInk}>
-                Now
-              </Label>
-            )}
-          </Row>
+          <PhaseRow
+            key={index}
+            phase={phase}
+            today={today}
+            onStart={moved ? () => start(moved, index) : undefined}
+          />
         );
       })}
     </Card>
@@ -43,4 +96,5 @@ export function PhaseTimeline({ season, today }: { season: Season; today: string
 const styles = StyleSheet.create({
   phase: { paddingVertical: space.xs, paddingHorizontal: space.s, borderRadius: radius.small },
   current: { backgroundColor: colors.coralPale },
+  start: { marginBottom: space.xs },
 });

@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
-import { DateField } from '@/components/shared/fields/DateField';
-import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { IconButton } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { Heading } from '@/components/ui/Label';
-import { Card, Wrap } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +9,7 @@ import { useCropActions } from '@/hooks/useCropActions';
 import { useDraft } from '@/hooks/useDraft';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
-import { useAppDispatch, useOpeningState, useSelect } from '@/hooks/useStore';
+import { useAppDispatch, useOpeningState } from '@/hooks/useStore';
 import {
   selectCrops,
   selectLocation,
@@ -25,7 +21,6 @@ import {
 import type { RootState } from '@/redux/store';
 import { saveCrop } from '@/redux/thunks/crops';
 import { checkCrop, cropDraft, newCropDraft, type CropInput } from '@/rules/crops/cropForm';
-import { sameName } from '@/rules/input/fields';
 import type { Notation } from '@/rules/input/units';
 import type { Crop } from '@/types/records';
 import { hapticSaved } from '@/utils/haptics';
@@ -33,10 +28,22 @@ import { newId } from '@/utils/newId';
 import { goBack, goHome } from '@/utils/routes';
 import { showDone } from '@/utils/toast';
 import { PhaseRows } from './PhaseRows';
+import { PlaceAndStart } from './PlaceAndStart';
+import { PlanFields } from './PlanFields';
 import { PlantRows } from './PlantRows';
+import { usePlanFit } from './usePlanFit';
 
-function openingDraft(state: RootState, crop: Crop | undefined, notation: Notation) {
-  const location = selectLocation(state, (crop ?? selectCrops(state).at(-1))?.locationId);
+interface CropEditorProps {
+  crop?: Crop;
+  /** Where a new crop goes. */
+  locationId?: string;
+}
+
+function openingDraft(state: RootState, { crop, locationId }: CropEditorProps, notation: Notation) {
+  const location = selectLocation(
+    state,
+    crop?.locationId ?? locationId ?? selectCrops(state).at(-1)?.locationId,
+  );
   if (!crop) return newCropDraft(newId, selectToday(state), location ?? selectLocations(state)[0]);
   const parts = {
     location,
@@ -46,25 +53,27 @@ function openingDraft(state: RootState, crop: Crop | undefined, notation: Notati
   return cropDraft(crop, parts, notation);
 }
 
-export function CropEditor({ crop }: { crop?: Crop }) {
+export function CropEditor({ crop, locationId }: CropEditorProps) {
   const dispatch = useAppDispatch();
   const notation = useNotation();
-  const locations = useSelect(selectLocations);
-  const opening = useOpeningState((state) => openingDraft(state, crop, notation));
+  const opening = useOpeningState((state) => openingDraft(state, { crop, locationId }, notation));
   const { draft, edit, isDirty } = useDraft(() => opening);
   const finish = useFormExit(isDirty);
   const { askToDelete } = useCropActions();
+  const { choosePlan, askAboutLostPhases } = usePlanFit(draft, edit);
   const { fields, input } = checkCrop(draft, notation);
 
-  const save = (checked: CropInput) =>
-    finish(
+  async function save(checked: CropInput) {
+    const { phases, renames } = await askAboutLostPhases();
+    await finish(
       async () => {
-        await dispatch(saveCrop(checked));
+        await dispatch(saveCrop({ ...checked, phases }, renames));
         hapticSaved();
         showDone('Crop saved');
       },
       crop ? goBack : () => router.replace({ pathname: '/crop/[id]', params: { id: checked.id } }),
     );
+  }
 
   return (
     <Screen
@@ -103,43 +112,21 @@ export function CropEditor({ crop }: { crop?: Crop }) {
           />
         </Card>
         <PlantRows draft={draft} edit={edit} />
-        <Card>
-          <Field
-            label="Location"
-            caption="Location: pick one or type a new one"
-            value={draft.locationName}
-            onChange={(locationName) => edit({ locationName })}
-            error={fields.locationName.error}
-          />
-          {locations.length > 0 && (
-            <Wrap role="radiogroup" aria-label="Known places">
-              {locations.map(({ id, name }) => (
-                <Chip
-                  key={id}
-                  label={name}
-                  isSelected={sameName(name, draft.locationName)}
-                  onPress={() => edit({ locationName: name })}
-                />
-              ))}
-            </Wrap>
-          )}
-          <DateField
-            label="Start date"
-            mode="date"
-            value={draft.startDate}
-            onChange={(startDate) => edit({ startDate })}
-            error={fields.startDate.error}
-          />
-        </Card>
-        <PhaseRows draft={draft} edit={edit} />
-        <Card>
-          <Heading>Fertilizer plan (optional)</Heading>
-          <PlanChooser
-            choice={draft.plan}
-            plants={draft.plants}
-            onChoose={(plan) => edit({ plan })}
-          />
-        </Card>
+        <PlaceAndStart
+          locationName={draft.locationName}
+          locationError={fields.locationName.error}
+          startDate={draft.startDate}
+          startError={fields.startDate.error}
+          edit={edit}
+        />
+        <PhaseRows startDate={draft.startDate} phases={draft.phases} edit={edit} />
+        <PlanFields
+          plan={draft.plan}
+          plants={draft.plants}
+          growthStart={draft.growthStart}
+          edit={edit}
+          onChoose={choosePlan}
+        />
       </Page>
     </Screen>
   );

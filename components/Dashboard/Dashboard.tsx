@@ -45,6 +45,7 @@ export function Dashboard() {
           <IconButton
             label="Week before"
             icon="chevron-left"
+            repeats
             onPress={() => setOffset(offset - 1)}
           />
           <SelectField
@@ -57,6 +58,7 @@ export function Dashboard() {
           <IconButton
             label="Week after"
             icon="chevron-right"
+            repeats
             onPress={() => setOffset(offset + 1)}
           />
         </Row>

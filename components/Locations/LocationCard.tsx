@@ -8,11 +8,11 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { selectCropsAtLocation, selectLocations } from '@/redux/selectors/records';
 import { deleteLocation, renameLocation } from '@/redux/thunks/crops';
+import { cropList } from '@/rules/crops/cropNames';
 import { readUniqueName } from '@/rules/input/fields';
 import type { Location } from '@/types/records';
 import { confirm } from '@/utils/dialog';
 import { withoutId } from '@/utils/lists';
-import { nameList } from '@/utils/wording';
 
 function Rename({ location, onDone }: { location: Location; onDone(): void }) {
   const dispatch = useAppDispatch();
@@ -58,7 +58,7 @@ export function LocationCard({ location }: { location: Location }) {
     <Card style={layout.row}>
       <Fill>
         <Label kind="name">{location.name}</Label>
-        <Label kind="small">{crops.length > 0 ? nameList(crops) : 'No crops'}</Label>
+        <Label kind="small">{crops.length > 0 ? cropList(crops) : 'No crops'}</Label>
       </Fill>
       <IconButton
         label={`Rename ${location.name}`}

@@ -4,7 +4,8 @@ import { LIMITS } from '@/rules/input/limits';
 import { numberDraft, type Notation, type NumberDraft } from '@/rules/input/units';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import type { Crop, Location, Phase, Plant } from '@/types/records';
-import { seasonOf } from './phases';
+import { withoutId } from '@/utils/lists';
+import { DEFAULT_PHASE, seasonOf, type PhaseLength } from './phases';
 import { blankPlant, checkPlant, isUnusedRow, plantDraft, type PlantDraft } from './plantForm';
 
 export interface PhaseDraft {
@@ -21,6 +22,29 @@ export interface CropDraft {
   plants: readonly PlantDraft[];
   phases: readonly PhaseDraft[];
   plan: PlanChoice;
+  growthStart: string | null;
+}
+
+/** The phases as a plan sees them. Each keeps its draft, and `phaseDrafts` gets that back. */
+export const phaseLengths = (phases: readonly PhaseDraft[], notation: Notation) =>
+  phases.map((phase) => ({
+    ...phase,
+    durationDays: readPhaseDays(phase.days, notation).value ?? NaN,
+  }));
+
+export const phaseDrafts = (
+  phases: readonly (PhaseLength & Partial<PhaseDraft>)[],
+  newId: () => string,
+) =>
+  phases.map(({ id = newId(), name, durationDays, days = { text: String(durationDays) } }) => ({
+    id,
+    name,
+    days,
+  }));
+
+export function withPhaseAt(phases: readonly PhaseDraft[], phase: PhaseDraft, index: number) {
+  const others = withoutId(phases, phase.id);
+  return [...others.slice(0, index), phase, ...others.slice(index)];
 }
 
 export const newCropDraft = (
@@ -33,8 +57,9 @@ export const newCropDraft = (
   locationName: location?.name ?? 'Home',
   startDate: today,
   plants: [blankPlant(newId())],
-  phases: [{ id: newId(), name: 'Growing', days: { text: '90' } }],
+  phases: phaseDrafts([DEFAULT_PHASE], newId),
   plan: { planId: null },
+  growthStart: null,
 });
 
 export const cropDraft = (
@@ -53,6 +78,7 @@ export const cropDraft = (
     days: numberDraft(durationDays, notation),
   })),
   plan: { planId: crop.planId },
+  growthStart: crop.growthStart,
 });
 
 export const checkPhase = (phase: PhaseDraft, notation: Notation) => ({
@@ -62,7 +88,10 @@ export const checkPhase = (phase: PhaseDraft, notation: Notation) => ({
 });
 
 /** Dates for the phases, as far as the start and the durations can be read. */
-export function draftPhaseDates({ startDate, phases }: CropDraft, notation: Notation) {
+export function draftPhaseDates(
+  { startDate, phases }: Pick<CropDraft, 'startDate' | 'phases'>,
+  notation: Notation,
+) {
   if (readDay(startDate).error) return [];
   const lengths = [];
   for (const { name, days } of phases) {
@@ -82,10 +111,19 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
   const values = valuesOf(fields);
   const usedRows = draft.plants.filter((plant) => !isUnusedRow(plant));
   const plants = allPresent(usedRows.map((plant) => valuesOf(checkPlant(plant, notation))));
-  const phases = allPresent(draft.phases.map((phase) => valuesOf(checkPhase(phase, notation))));
+  const phases: readonly PhaseLength[] | undefined = allPresent(
+    draft.phases.map((phase) => valuesOf(checkPhase(phase, notation))),
+  );
   const input =
     values && plants && phases && phases.length >= 1 && phases.length <= LIMITS.phases
-      ? { ...values, id: draft.id, plan: draft.plan, plants, phases }
+      ? {
+          ...values,
+          id: draft.id,
+          plan: draft.plan,
+          growthStart: draft.growthStart,
+          plants,
+          phases,
+        }
       : undefined;
   return { fields, input };
 }

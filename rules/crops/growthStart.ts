@@ -19,6 +19,15 @@ export const growthStartOn = (day: string) => day.slice(5).replace('02-29', '03-
 export const growthStartFor = (growth: GuideSpecies['growth'], spring: string) =>
   growth === 'autumn' ? format(addMonths(inCommonYear(spring), 6), 'MM-dd') : spring;
 
+/** The days to offer a crop that is already growing, the likeliest first. */
+export const likelyGrowthStarts = (
+  growth: GuideSpecies['growth'],
+  spring: string,
+  startDate: string,
+) => [
+  ...new Set([growthStartFor(growth, spring), ...USUAL_GROWTH_STARTS, growthStartOn(startDate)]),
+];
+
 /** The latest start of growth up to `day`, and the one after it. */
 export function growthYearOn(growthStart: string, day: string) {
   const thisYear = Number(day.slice(0, 4));

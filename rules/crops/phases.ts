@@ -1,3 +1,4 @@
+import { LIMITS } from '@/rules/input/limits';
 import type { Phase } from '@/types/records';
 import { addDays, daysBetween } from '@/utils/days';
 import { count } from '@/utils/wording';
@@ -72,4 +73,19 @@ export function progressText(season: Season, today: string) {
     return `${phase.name}, day ${daysBetween(phase.startDate, today) + 1} of ${phase.durationDays}`;
   }
   return season.growthStart ? `Week ${positionOn(season, today).week} of its year` : 'Finished';
+}
+
+/**
+ * The phases if the one at `index` starts today, which changes only the length of the one before.
+ * Null where it already does, or where that length is not allowed.
+ */
+export function withPhaseStarted({ phases }: Season, index: number, today: string) {
+  const before = phases[index - 1];
+  if (!before || index >= phases.length) return null;
+  const durationDays = daysBetween(before.startDate, today);
+  const isAllowed = durationDays >= 1 && durationDays <= LIMITS.phaseDays;
+  if (!isAllowed || durationDays === before.durationDays) return null;
+  return phases.map((phase): PhaseLength =>
+    phase === before ? { ...phase, durationDays } : phase,
+  );
 }

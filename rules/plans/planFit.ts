@@ -1,14 +1,17 @@
 // How a crop's phases and year are brought in line with the plan that it takes.
+import { cropList } from '@/rules/crops/cropNames';
 import {
   ADDED_PHASE_DAYS,
   DEFAULT_PHASE,
   type PhaseLength,
   type Season,
 } from '@/rules/crops/phases';
-import { sameName } from '@/rules/input/fields';
+import { findByName, sameName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
+import type { Crop } from '@/types/records';
 import { count, nameList } from '@/utils/wording';
 import { isPhaseRow, phaseNamesIn, weekSpan, type Period } from './dosing';
+import { missingPhases } from './rowDays';
 
 const daysOf = (weeks: number) => Math.min(weeks * 7, LIMITS.phaseDays);
 
@@ -42,10 +45,22 @@ function phaseFor(rows: readonly Period[], name: string): PhaseLength {
   return { name, durationDays: weeks > 1 ? daysOf(weeks) : ADDED_PHASE_DAYS };
 }
 
+export interface PhaseRename {
+  from: string;
+  to: string;
+}
+
+/** It changes either the crop's phases, or a phase's name in the plan. */
 export interface PhaseOffer {
   label: string;
-  phases: readonly PhaseLength[];
+  phases?: readonly PhaseLength[];
+  rename?: PhaseRename;
 }
+
+export const withPhaseRenamed = <Row extends Period>(
+  rows: readonly Row[],
+  { from, to }: PhaseRename,
+) => rows.map((row) => (sameName(row.phaseName ?? '', from) ? { ...row, phaseName: to } : row));
 
 /** The ways to give a crop the phase `missing`, each with all the phases that it then has. */
 export function phaseOffers(
@@ -78,4 +93,23 @@ export function phaseOffers(
     offers.unshift({ label: `Use the plan’s phases: ${nameList(lengths)}`, phases: planned });
   }
   return offers;
+}
+
+type NamedPhase = { id: string; name: string };
+
+/** The plan's phases that an edit took from a crop, and for each renamed one a way to follow it. */
+export function lostPhases(
+  rows: readonly Period[],
+  before: readonly NamedPhase[],
+  after: readonly NamedPhase[],
+  otherCrops: readonly Crop[],
+) {
+  const lost = missingPhases(rows, after).filter((name) => findByName(before, name));
+  const where = otherCrops.length > 0 ? `the plan and in ${cropList(otherCrops)}` : 'the plan';
+  const offers = lost.flatMap((from): PhaseOffer[] => {
+    const to = after.find(({ id }) => id === findByName(before, from)?.id)?.name.trim();
+    if (!to || phaseNamesIn(rows).some((name) => sameName(name, to))) return [];
+    return [{ label: `Call it ${to} in ${where} too`, rename: { from, to } }];
+  });
+  return { lost, offers };
 }

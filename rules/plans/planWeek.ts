@@ -8,7 +8,7 @@ import {
   type Season,
 } from '@/rules/crops/phases';
 import { sameName } from '@/rules/input/fields';
-import type { DoseRow } from '@/types/records';
+import type { DoseRow, FertPlan } from '@/types/records';
 import { addDays } from '@/utils/days';
 import { dayText } from '@/utils/wording';
 import { dosesOn, isActive, isPhaseRow, weekSpan, type Dose, type Period } from './dosing';
@@ -47,6 +47,11 @@ export function stageText(season: Season, day: string, planWeek?: PlanWeek) {
   return phase || !season.growthStart ? `Week ${week} · ${phase ?? 'Finished'}` : `Week ${week}`;
 }
 
+export function routineText({ feeds }: FertPlan, { growthStart }: Season) {
+  const often = feeds === 'weekly' ? 'Once a week.' : 'At every watering.';
+  return growthStart ? `${often} Week 1 starts each ${growthStartText(growthStart)}.` : often;
+}
+
 export interface PlanDay {
   /** Absent before the crop starts. */
   week?: PlanWeek;
@@ -56,7 +61,8 @@ export interface PlanDay {
   /** The doses that the note announces. */
   coming?: Dose[];
   isResting?: boolean;
-  hasEnded?: boolean;
+  /** The plan has run out, and has rows that a new year would bring back. Phases never return. */
+  canRepeat?: boolean;
 }
 
 function pauseOn(rows: readonly DoseRow[], season: Season, day: string, week: PlanWeek) {
@@ -75,7 +81,7 @@ function pauseOn(rows: readonly DoseRow[], season: Season, day: string, week: Pl
   if (!last) return { note: unusedRows(rows, season)[0]?.reason ?? 'The plan has no doses yet' };
   const { number, phaseName } = planWeekOn(rows, season, last);
   const note = `The plan ended in week ${number}${phaseName ? ` of ${phaseName}` : ''}`;
-  return { note, hasEnded: true };
+  return { note, canRepeat: !growthStart && rows.some((row) => row.phaseName === null) };
 }
 
 export function planOn(rows: readonly DoseRow[], season: Season, day: string): PlanDay {

@@ -2,10 +2,18 @@
 import { growthYearOn } from '@/rules/crops/growthStart';
 import { weekOn, type Season } from '@/rules/crops/phases';
 import { findByName, nameKey } from '@/rules/input/fields';
+import type { DoseRow } from '@/types/records';
 import { addDays, daysBetween } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
-import { count, weekSpanText } from '@/utils/wording';
-import { isPhaseRow, lastWeekOf, phaseNamesIn, type Period } from './dosing';
+import { count, nameList, weekSpanText } from '@/utils/wording';
+import {
+  distinctNames,
+  isPhaseRow,
+  lastWeekOf,
+  periodText,
+  phaseNamesIn,
+  type Period,
+} from './dosing';
 
 interface Run {
   from: number;
@@ -99,4 +107,26 @@ export function unusedRows<Row extends Period>(
   return rows
     .filter((row) => runsOf(row).length === 0)
     .map((row) => ({ row, reason: whyUnused(row, season, cropName) }));
+}
+
+/** A line for each reason, with the doses that it costs. Empty if every row applies. */
+export function unusedRowsText(rows: readonly DoseRow[], season: Season) {
+  const listOf = (names: string[]) =>
+    nameList(
+      distinctNames(names).map((name) => ({ name })),
+      3,
+    );
+  const lines = [...groupBy(unusedRows(rows, season), ({ reason }) => reason)].map(
+    ([reason, unused]) => {
+      const lost = unused.map(({ row }) => row);
+      const weekTo = Math.max(...lost.map(lastWeekOf));
+      const period = periodText({
+        ...lost[0]!,
+        weekFrom: Math.min(...lost.map((row) => row.weekFrom)),
+        weekTo: Number.isFinite(weekTo) ? weekTo : null,
+      });
+      return `${reason}, so it misses doses of ${listOf(lost.map((row) => row.product))} (${period}).`;
+    },
+  );
+  return lines.join('\n');
 }

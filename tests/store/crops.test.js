@@ -57,7 +57,7 @@ describe('crops', () => {
     const phases = ['b', 'a'].map((id) => ({ id, name: id, durationDays: 7 }));
     await app.dispatch(saveCrop(cropInput('tomatoes', ['roma', 'z', 'y', 'x'], { phases })));
     expect(plantsOf('tomatoes')).toEqual(['roma', 'z', 'y', 'x']);
-    expect(app.getState().garden.phases.tomatoes.map(({ id }) => id)).toEqual(['b', 'a']);
+    expect(app.getState().garden.phases.tomatoes.map(({ name }) => name)).toEqual(['b', 'a']);
   });
 
   test('an archived crop stays in the statistics, is never due, and stays archived when edited', async () => {
@@ -89,7 +89,7 @@ describe('locations', () => {
   test('one in use cannot be deleted, even by an archived crop', async () => {
     await app.dispatch(changeCrop('herbs', { archived: true }));
     await expect(app.dispatch(deleteLocation(app.get('locations', 'kitchen')))).rejects.toThrow(
-      'Kitchen cannot be deleted: it is used by Herbs.',
+      'Kitchen cannot be deleted: it is used by Herbs (archived).',
     );
     await app.dispatch(deleteLocation(app.get('locations', 'shed')));
     expect(names()).toEqual(['Balcony', 'Kitchen']);

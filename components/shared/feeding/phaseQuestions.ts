@@ -4,29 +4,41 @@ import type { RootState } from '@/redux/store';
 import type { Attachment } from '@/redux/thunks/attachChanges';
 import type { PhaseLength } from '@/rules/crops/phases';
 import type { Period } from '@/rules/plans/dosing';
-import { phaseOffers } from '@/rules/plans/planFit';
+import {
+  phaseOffers,
+  withPhaseRenamed,
+  type PhaseOffer,
+  type PhaseRename,
+} from '@/rules/plans/planFit';
 import { missingPhases } from '@/rules/plans/rowDays';
 import { ask } from '@/utils/dialog';
 
-/** Offers to add or match each of the `wanted` phases. Gives the phases that the grower chose. */
+/** Offers to add or match each of the `wanted` phases, and gives what the grower chose. */
 export async function askForPhases(
   crop: { name: string; phases: readonly PhaseLength[] },
-  rows: readonly Period[],
-  wanted = missingPhases(rows, crop.phases),
+  planRows: readonly Period[],
+  wanted = missingPhases(planRows, crop.phases),
+  renameOffers: readonly PhaseOffer[] = [],
 ) {
   let { phases } = crop;
+  const renames: PhaseRename[] = [];
   for (const missing of wanted) {
+    const rows = renames.reduce(withPhaseRenamed, planRows);
     // One answer can bring several phases.
     if (!missingPhases(rows, phases).includes(missing)) continue;
     const offer = await ask({
-      title: `${crop.name} has no phase ${missing}`,
+      title: `${crop.name.trim() || 'This crop'} has no phase ${missing}`,
       message: `The plan’s doses for ${missing} are given only in a phase of that name.`,
-      choices: phaseOffers(rows, phases, missing),
+      choices: [
+        ...renameOffers.filter(({ rename }) => rename?.from === missing),
+        ...phaseOffers(rows, phases, missing),
+      ],
       cancelLabel: 'Not now',
     });
     phases = offer?.phases ?? phases;
+    if (offer?.rename) renames.push(offer.rename);
   }
-  return phases;
+  return { phases, renames };
 }
 
 /** Asks about the phases that these crops lack, but not again about one they already go without. */
@@ -39,7 +51,7 @@ export function useAttachQuestion() {
       const stored = selectPhases(state, crop.id);
       const declined = missingPhases(selectPlanRows(state, crop.planId), stored);
       const wanted = missingPhases(rows, stored).filter((name) => !declined.includes(name));
-      const phases = await askForPhases(
+      const { phases } = await askForPhases(
         { ...crop, phases: stored },
         rows,
         crop.archived ? [] : wanted,

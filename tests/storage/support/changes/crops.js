@@ -1,3 +1,4 @@
+import { choosePlan, repeatEachYear, setPhases } from '@/redux/thunks/cropPlans';
 import {
   changeCrop,
   deleteCrop,
@@ -20,6 +21,13 @@ export const CROP_CHANGES = {
         null,
       ),
     deleteFeeding: (app) => deleteFeeding(app.get('feedings', 'roma-feeding')),
+    choosePlan: () => choosePlan({ cropId: 'herbs' }, { planId: null, standard: guide[2] }),
+    setPhases: () =>
+      setPhases('herbs', [
+        { name: 'Grow', durationDays: 28 },
+        { name: 'Bloom', durationDays: 63 },
+      ]),
+    repeatEachYear: () => repeatEachYear('herbs', '03-01'),
   }),
   'saveCrop with a new location and a standard plan': () =>
     saveCrop(

@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { GrowthStartField } from '@/components/shared/feeding/GrowthStartField';
+import { PlanChooser } from '@/components/shared/plans/PlanChooser';
+import { Heading } from '@/components/ui/Label';
+import { Card } from '@/components/ui/layout';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { EditDraft } from '@/hooks/useDraft';
+import { useSelect } from '@/hooks/useStore';
+import { selectSettings } from '@/redux/selectors/records';
+import type { CropDraft } from '@/rules/crops/cropForm';
+import type { PlanChoice } from '@/rules/plans/planChoice';
+
+interface PlanFieldsProps extends Pick<CropDraft, 'plan' | 'plants' | 'growthStart'> {
+  edit: EditDraft<CropDraft>;
+  onChoose(choice: PlanChoice): void;
+}
+
+export const PlanFields = memo(function PlanFields(props: PlanFieldsProps) {
+  const { plan, plants, growthStart, edit, onChoose } = props;
+  const spring = useSelect(selectSettings).growthStart;
+  return (
+    <Card>
+      <Heading>Fertilizer plan (optional)</Heading>
+      <PlanChooser choice={plan} plants={plants} onChoose={onChoose} />
+      {(plan.planId || plan.standard || growthStart) && (
+        <SwitchRow
+          label="Perennial: repeat the plan each year"
+          isOn={growthStart !== null}
+          onChange={(isOn) => edit({ growthStart: isOn ? spring : null })}
+        />
+      )}
+      {growthStart && (
+        <GrowthStartField value={growthStart} onChange={(day) => edit({ growthStart: day })} />
+      )}
+    </Card>
+  );
+});

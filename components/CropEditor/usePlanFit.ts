@@ -1,0 +1,43 @@
+import { useRef } from 'react';
+import { useStore } from 'react-redux';
+import { askForPhases } from '@/components/shared/feeding/phaseQuestions';
+import type { EditDraft } from '@/hooks/useDraft';
+import { useLatest } from '@/hooks/useLatest';
+import { useNotation } from '@/hooks/useNotation';
+import { calendarWith, chosenPlan } from '@/redux/selectors/chosenPlan';
+import { selectCropsOnPlan } from '@/redux/selectors/records';
+import type { RootState } from '@/redux/store';
+import { phaseDrafts, phaseLengths, type CropDraft } from '@/rules/crops/cropForm';
+import type { PlanChoice } from '@/rules/plans/planChoice';
+import { lostPhases } from '@/rules/plans/planFit';
+import { withoutId } from '@/utils/lists';
+import { newId } from '@/utils/newId';
+
+/** Keeps the form's phases and its plan in step, when a plan is chosen and when it is saved. */
+export function usePlanFit(draft: CropDraft, edit: EditDraft<CropDraft>) {
+  const store = useStore<RootState>();
+  const notation = useNotation();
+  // The phases that the grower last agreed to for this plan.
+  const agreed = useRef(draft.phases);
+  const crop = () => ({ ...draft, phases: phaseLengths(draft.phases, notation) });
+
+  const choosePlan = useLatest(async (choice: PlanChoice) => {
+    if (!choice.standard && !draft.plan.standard && choice.planId === draft.plan.planId) return;
+    const { garden } = store.getState();
+    const plan = chosenPlan(garden, choice);
+    const { growthStart, phases } = calendarWith(garden, crop(), plan);
+    const answer = await askForPhases({ ...draft, phases }, plan.rows);
+    agreed.current = phaseDrafts(answer.phases, newId);
+    edit({ plan: choice, growthStart, phases: agreed.current });
+  });
+
+  function askAboutLostPhases() {
+    const state = store.getState();
+    const { rows } = chosenPlan(state.garden, draft.plan);
+    const others = withoutId(selectCropsOnPlan(state, draft.plan.planId ?? undefined), draft.id);
+    const { lost, offers } = lostPhases(rows, agreed.current, draft.phases, others);
+    return askForPhases(crop(), rows, lost, offers);
+  }
+
+  return { choosePlan, askAboutLostPhases };
+}
