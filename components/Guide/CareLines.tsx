@@ -15,7 +15,7 @@ const NO_RECORD = {
   icon: 'help-circle-outline',
   title: 'Poison: no record here',
   color: colors.muted,
-  text: 'The guide does not know every plant that can harm pets or people.',
+  text: 'That does not rule out harm to pets or people, as the guide’s list is incomplete.',
 } as const;
 
 interface LineProps {

@@ -7,7 +7,7 @@ const WEIGHTS = { title: 1.5, name: 1, genus: 0.9, group: 0.4 };
 /** A plant that only shares a word with what was typed needs this part of the best score. */
 const LEAST_SHARE = 0.25;
 /** So that "berry" finds the strawberry. */
-const ENDINGS = /\B(berry|currant|melon|mint|grass)\b/g;
+const ENDINGS = /\B(berry|currant|melon|mint|grass|lily)\b/g;
 
 const weighted = (weight: number) => (text: string) => ({ text, weight, words: wordsOf(text) });
 

@@ -27,5 +27,5 @@ test('an entry warns of poison without scrolling, and never reads as safe', asyn
   await expect(app.text('Poison: can kill')).toBeInViewport();
   await expect(page.getByText(/a cat's kidneys/)).toBeInViewport();
   await app.goTo('/guide/spider-plant');
-  await expect(page.getByText(/does not know every plant that can harm/)).toBeInViewport();
+  await expect(page.getByText(/does not rule out harm/)).toBeInViewport();
 });

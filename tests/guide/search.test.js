@@ -51,6 +51,7 @@ test('a whole word comes before a longer one, and is not taken for a typo', () =
   expect(keysFor('peas')).not.toContain('amaryllis');
   expect(keysFor('pear')).not.toContain('pea');
   expect(keysFor('berries')).toEqual(expect.arrayContaining(['strawberry', 'blueberry']));
+  expect(keysFor('lily')).toContain('daylily');
 });
 
 test('"plant" alone does not answer for a plant that the guide lacks', () => {
