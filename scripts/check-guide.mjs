@@ -1,8 +1,9 @@
 // Compares the bundled guide with public plant data. docs/guide-data.md describes the method.
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import Papa from 'papaparse';
 
-const FILES = ['species-names.csv', 'species-ph.csv'];
+const FILES = ['species-names.csv', 'species-ph.csv', 'species-toxic.csv'];
 
 // The guide's name, and the synonym that the public files use for it.
 const SYNONYMS = {
@@ -19,17 +20,7 @@ const SYNONYMS = {
   'matricaria chamomilla': 'matricaria recutita',
 };
 
-function readCsv(path) {
-  const [header, ...rows] = readFileSync(path, 'utf8')
-    .trim()
-    .split(/\r?\n/)
-    .map((line) =>
-      [...line.matchAll(/(?:^|,)(?:"((?:[^"]|"")*)"|([^,]*))/g)].map(
-        ([, quoted, plain]) => quoted?.replaceAll('""', '"') ?? plain,
-      ),
-    );
-  return rows.map((cells) => Object.fromEntries(header.map((name, i) => [name, cells[i]])));
-}
+const readCsv = (path) => Papa.parse(readFileSync(path, 'utf8').trim(), { header: true }).data;
 
 const normalize = (name) =>
   name
@@ -112,16 +103,22 @@ function checkPh(entry, phRows, kind, compare) {
   };
 }
 
+function checkPoison(entry, toxicRows) {
+  const row = toxicRows.find(({ key }) => key === entry.key);
+  if (!row) return null;
+  return { agrees: entry.poison !== null, ours: 'no warning', theirs: `a ${row.match} match` };
+}
+
 const liesWithin = (low, high, min, max) => low >= min && high <= max;
 const overlaps = (low, high, min, max) => low <= max && high >= min;
 
 const folder = process.argv[2];
 if (!folder || !FILES.every((file) => existsSync(join(folder, file)))) {
-  console.error(`Usage: npm run check:guide -- <folder with ${FILES.join(' and ')}>`);
+  console.error(`Usage: npm run check:guide -- <folder with ${FILES.join(', ')}>`);
   process.exit(2);
 }
 
-const [names, phRows] = FILES.map((file) => readCsv(join(folder, file)).map(indexRow));
+const [names, phRows, toxicRows] = FILES.map((file) => readCsv(join(folder, file)).map(indexRow));
 const guide = JSON.parse(
   readFileSync(new URL('../assets/guide/species.json', import.meta.url), 'utf8'),
 ).map(indexEntry);
@@ -131,6 +128,7 @@ const checks = {
   'Wikipedia titles': (entry) => checkTitle(entry, names),
   'pH within the tolerated range': (entry) => checkPh(entry, phRows, 'abs', liesWithin),
   'pH overlaps the best range': (entry) => checkPh(entry, phRows, 'opt', overlaps),
+  'Poison warnings': (entry) => checkPoison(entry, toxicRows),
 };
 
 for (const [label, check] of Object.entries(checks)) {
