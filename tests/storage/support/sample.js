@@ -99,11 +99,11 @@ export const water = (app, plantId, waterMl = 100, more = {}) =>
     { plant: app.get('plants', plantId), amounts: { weightBeforeG: null, waterMl }, ...more },
   ]);
 
-export const feeding = (app, plantIds, product, amount, waterMl) => {
-  const plants = plantIds.map((id) => app.get('plants', id));
-  const watering = waterMl ? { plants, waterMl } : null;
-  return { plants, feeds: [{ product, amount, unit: 'ml' }], at: null, watering };
-};
+export const feeding = (app, plantIds, product, amount, waterMl) => ({
+  feedings: plantIds.map((plantId) => ({ plantId, product, amount, unit: 'ml' })),
+  pours: waterMl ? plantIds.map((id) => ({ plant: app.get('plants', id), waterMl })) : [],
+  at: null,
+});
 
 const plantInput = (id) => ({ id, name: id, speciesKey: null, dryThresholdG: 800 });
 
@@ -113,6 +113,7 @@ export const cropInput = (id, plantIds, more = {}) => ({
   name: id,
   locationName: 'Kitchen',
   startDate: '2026-05-04',
+  growthStart: null,
   plan: { planId: null },
   phases: [{ id: `${id}-0`, name: 'Growing', durationDays: 90 }],
   plants: plantIds.map(plantInput),
