@@ -1,5 +1,5 @@
 import type { Units } from '@/types/records';
-import { fieldText, numberText, withoutFloatNoise, type NumberMarks } from './numberText';
+import { fieldText, numberText, type NumberMarks } from './numberText';
 
 /** How numbers are read and written for this grower. */
 export interface Notation extends NumberMarks {
@@ -30,9 +30,6 @@ export type Quantity = keyof typeof UNITS;
 
 /** `size` is the unit in stored grams or millilitres. */
 export const unitOf = (quantity: Quantity, { units }: Notation) => UNITS[quantity][units];
-
-export const toStored = (shown: number, quantity: Quantity, notation: Notation) =>
-  withoutFloatNoise(shown * unitOf(quantity, notation).size);
 
 function quantityText(stored: number, quantity: Quantity, notation: Notation) {
   const { size, decimals, label } = unitOf(quantity, notation);
