@@ -5,5 +5,5 @@ import { selectPhotos } from '@/redux/selectors/records';
 
 export default function PhotoRoute() {
   const { plant, record } = useLinkedRecord(selectPhotos);
-  return plant && record ? <PhotoViewer plant={plant} photo={record} /> : <Missing what="photo" />;
+  return plant && record ? <PhotoViewer plant={plant} first={record} /> : <Missing what="photo" />;
 }

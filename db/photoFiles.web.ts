@@ -8,6 +8,11 @@ export const photoFiles: PhotoFiles = {
   async save(source, uri) {
     await set(uri, await (await fetch(source)).blob());
   },
+  async read(uri) {
+    const blob = await get<Blob>(uri);
+    return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+  },
+  write: (uri, bytes) => set(uri, new Blob([bytes as BlobPart], { type: 'image/jpeg' })),
   async erase(uri) {
     await del(uri);
     URL.revokeObjectURL(addresses.get(uri) ?? '');
@@ -20,4 +25,6 @@ export const photoFiles: PhotoFiles = {
   },
 };
 
-export const eraseCachedImage = (address: string) => URL.revokeObjectURL(address);
+export const leftInCache = (): string[] => [];
+
+export const eraseCachedFile = (address: string) => URL.revokeObjectURL(address);

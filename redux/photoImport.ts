@@ -1,9 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { eraseCachedImage } from '@/db/photoFiles';
+import { eraseCachedFile, leftInCache } from '@/db/photoFiles';
+import { pickPhotos, unclaimedPhotos } from '@/db/photoPicker';
 import { shrunkSize, timeTaken } from '@/rules/crops/photos';
-import { readExifDate } from '@/utils/exifDate';
+import type { PhotoSource, PickedPhoto } from '@/types/photoFiles';
 import { notEnoughSpace, Refusal } from '@/utils/refusal';
 import { showDone } from '@/utils/toast';
 import { selectSettings } from './selectors/records';
@@ -11,20 +11,8 @@ import type { AppThunk } from './store';
 import { addPhoto } from './thunks/photos';
 import { changeSettings } from './thunks/settings';
 
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', exif: true };
-
-// How Android and iOS report that the picker could not write its copy.
-const DISK_FULL = /^ERR_FAILED_TO_(CREATE|WRITE)_/;
-
-function pickerFailure(cause: { code?: string }) {
-  if (DISK_FULL.test(cause.code ?? '')) return notEnoughSpace(cause);
-  // Android 9 and older also ask for storage as the camera opens.
-  if (cause.code !== 'ERR_USER_REJECTED_PERMISSIONS') return cause;
-  return new Refusal('The camera needs storage access. Allow it, or choose from your library.');
-}
-
 /** Encoding the pixels anew drops all metadata, the location included. */
-async function shrink(source: string) {
+async function shrink(source: string, name: string) {
   const context = ImageManipulator.manipulate(source);
   // A decoded photo takes some 50 MB of native memory, too much to leave to the collector.
   const held: { release(): void }[] = [context];
@@ -32,7 +20,7 @@ async function shrink(source: string) {
     const image = await context
       .renderAsync()
       .catch((cause) =>
-        Promise.reject(new Refusal('That file could not be read as a photo.', { cause })),
+        Promise.reject(new Refusal(`${name} could not be read as a photo.`, { cause })),
       );
     held.push(image);
     return image;
@@ -53,36 +41,42 @@ async function shrink(source: string) {
   }
 }
 
+/** One at a time, to spare memory. A file that fails does not stop those after it. */
 const keep =
-  (plantId: string, { assets }: ImagePicker.ImagePickerResult): AppThunk =>
+  (plantId: string, picked: PickedPhoto[]): AppThunk =>
   async (dispatch) => {
-    for (const asset of assets ?? []) {
-      const takenAt = timeTaken(await readExifDate(asset), Date.now());
-      // The picker's copy is at full size, and still says where it was taken.
-      const shrunk = await shrink(asset.uri).finally(() => eraseCachedImage(asset.uri));
-      await dispatch(addPhoto(plantId, shrunk, takenAt)).finally(() => eraseCachedImage(shrunk));
-      showDone('Photo added');
+    const failures: unknown[] = [];
+    for (const { uri, name, exifDate } of picked) {
+      const called = picked.length === 1 ? 'That file' : (name ?? 'A file');
+      try {
+        // The picker's copy is at full size, and still says where it was taken.
+        const shrunk = await shrink(uri, called).finally(() => eraseCachedFile(uri));
+        const takenAt = timeTaken(exifDate, Date.now());
+        await dispatch(addPhoto(plantId, shrunk, takenAt)).finally(() => eraseCachedFile(shrunk));
+      } catch (error) {
+        failures.push(error);
+      }
     }
+    const added = picked.length - failures.length;
+    const [cause] = failures;
+    if (cause instanceof Refusal && picked.length > 1) {
+      throw new Refusal(`${added} of ${picked.length} added. ${cause.message}`, { cause });
+    }
+    if (cause) throw cause;
+    if (added > 0) showDone(added === 1 ? 'Photo added' : `${added} photos added`);
   };
 
-export const importPhoto =
-  (plantId: string, source: 'camera' | 'library'): AppThunk =>
+export const importPhotos =
+  (plantId: string, source: PhotoSource): AppThunk =>
   async (dispatch) => {
-    // Android may kill the app while the picker is open, so the plant has to outlive it.
+    // Android may close the app's screen while the picker is open, so the plant has to outlive it.
     if (Platform.OS === 'android') await dispatch(changeSettings({ cameraPlantId: plantId }));
-    const launch =
-      source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const result = await launch(PICKER_OPTIONS).catch((cause) =>
-      Promise.reject(pickerFailure(cause)),
-    );
-    await dispatch(keep(plantId, result));
+    await dispatch(keep(plantId, await pickPhotos(source)));
   };
 
-export const mayUseCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
-
-export const recoverPhoto: AppThunk = async (dispatch, getState) => {
+export const recoverPhotos: AppThunk = async (dispatch, getState) => {
   const { cameraPlantId } = selectSettings(getState());
-  if (!cameraPlantId) return;
-  const result = await ImagePicker.getPendingResultAsync();
-  if (result && 'assets' in result) await dispatch(keep(cameraPlantId, result));
+  const leftovers = leftInCache();
+  if (cameraPlantId) await dispatch(keep(cameraPlantId, await unclaimedPhotos()));
+  leftovers.forEach(eraseCachedFile);
 };

@@ -1,23 +1,18 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Label';
-import { Fill, layout, Row, Stack, Wrap } from '@/components/ui/layout';
+import { layout, Wrap } from '@/components/ui/layout';
 import { Hint, MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { Tap } from '@/components/ui/Tap';
-import { colors, radius } from '@/components/ui/theme';
+import { mayUseCamera } from '@/db/photoPicker';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
-import { importPhoto, mayUseCamera } from '@/redux/photoImport';
-import { selectPhotos, selectToday } from '@/redux/selectors/records';
-import { galleryLines, PHOTOS_PER_LINE } from '@/rules/crops/photos';
-import { openPhoto } from '@/utils/routes';
-import { instantText } from '@/utils/timeText';
+import { importPhotos } from '@/redux/photoImport';
+import { selectPhotos } from '@/redux/selectors/records';
+import { galleryLines } from '@/rules/crops/photos';
 import { count } from '@/utils/wording';
-import { PhotoImage } from './PhotoImage';
+import { GalleryLine } from './GalleryLine';
 
 const CAMERA_DENIED =
   'The app may not use the camera. Allow it in your phone’s settings, or choose a photo from your library.';
@@ -25,7 +20,6 @@ const CAMERA_DENIED =
 export function Gallery({ plant, crop }: PlantScreenProps) {
   const dispatch = useAppDispatch();
   const run = useSingleRun();
-  const today = useSelect(selectToday);
   const photos = useSelect(selectPhotos, plant.id);
   const lines = useMemo(() => galleryLines(photos, crop.startDate), [photos, crop.startDate]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -33,7 +27,7 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
   async function takePhoto() {
     const isAllowed = await mayUseCamera();
     setIsCameraDenied(!isAllowed);
-    if (isAllowed) await run(() => dispatch(importPhoto(plant.id, 'camera')));
+    if (isAllowed) await run(() => dispatch(importPhotos(plant.id, 'camera')));
   }
 
   return (
@@ -47,7 +41,7 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
             <Button
               label="Choose from library"
               icon="image-outline"
-              onPress={() => run(() => dispatch(importPhoto(plant.id, 'library')))}
+              onPress={() => run(() => dispatch(importPhotos(plant.id, 'library')))}
               style={layout.grow}
             />
             <Button
@@ -65,27 +59,7 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
         data={lines}
         initialNumToRender={4}
         keyExtractor={(line) => line.photos[0]!.id}
-        renderItem={({ item: line }) => (
-          <Stack>
-            {line.title && <Heading>{line.title}</Heading>}
-            <Row>
-              {Array.from({ length: PHOTOS_PER_LINE }, (_, place) => {
-                const photo = line.photos[place];
-                if (!photo) return <Fill key={place} />;
-                return (
-                  <Tap
-                    key={photo.id}
-                    aria-label={`Photo of ${instantText(photo.takenAt, today)}`}
-                    onPress={() => openPhoto(photo)}
-                    style={styles.thumbnail}
-                  >
-                    <PhotoImage photo={photo} fit="cover" />
-                  </Tap>
-                );
-              })}
-            </Row>
-          </Stack>
-        )}
+        renderItem={({ item }) => <GalleryLine {...item} />}
         ListEmptyComponent={
           <MessageCard
             icon="camera-outline"
@@ -97,13 +71,3 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    flex: 1,
-    aspectRatio: 1,
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: colors.field,
-  },
-});

@@ -1,10 +1,12 @@
 import { photoRemoval } from '@/db/cascade';
-import { put, remove } from '@/db/garden';
+import { put, recordsIn, remove, withId, type Change, type Garden } from '@/db/garden';
+import { newPhotoUri } from '@/db/photoUri';
 import type { Photo } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { notEnoughSpace, Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';
-import { storedPlant } from './changes';
+import { storedPlant, type Undo } from './changes';
+import { commitWithUndo } from './undo';
 
 // Marked as loose, but not to be erased: their records are on the way.
 const beingAdded = new Set<string>();
@@ -26,27 +28,50 @@ export const eraseLooseFiles =
       .catch(() => {});
   };
 
-export const addPhoto =
-  (plantId: string, source: string, takenAt: number): AppThunk =>
-  async (dispatch, _, { repository, photoFiles }) => {
-    const id = newId();
-    const uri = `photos/${id}.jpg`;
-    beingAdded.add(uri);
+/** The files are loose until their records exist, so a kill in between leaves nothing behind. */
+export const commitWithFiles =
+  (
+    uris: string[],
+    writeFiles: () => Promise<void>,
+    describe: (garden: Garden) => Change[],
+  ): AppThunk =>
+  async (dispatch, _, { repository }) => {
+    uris.forEach((uri) => beingAdded.add(uri));
     try {
-      // The file is loose until its record exists, so a kill in between leaves nothing behind.
-      await repository.put('looseFiles', { id: uri });
-      await photoFiles.save(source, uri);
-      await repository.commit((garden) => [
-        put('photos', { id, plantId: storedPlant(garden, plantId).id, uri, takenAt }),
-        remove('looseFiles', { id: uri }),
-      ]);
-    } catch (cause) {
-      throw cause instanceof Refusal ? cause : notEnoughSpace(cause);
+      await repository.commit(() => uris.map((id) => put('looseFiles', { id })));
+      await writeFiles().catch((cause) => {
+        throw cause instanceof Refusal ? cause : notEnoughSpace(cause);
+      });
+      await repository.commit((garden) => {
+        // Another browser tab erases all loose files as it starts.
+        const marked = new Set(recordsIn(garden, 'looseFiles').map(({ id }) => id));
+        if (!uris.every((uri) => marked.has(uri))) {
+          throw new Refusal('The app was opened in another window meanwhile. Try again.');
+        }
+        return [...describe(garden), ...uris.map((id) => remove('looseFiles', { id }))];
+      });
     } finally {
-      beingAdded.delete(uri);
+      uris.forEach((uri) => beingAdded.delete(uri));
       await dispatch(eraseLooseFiles());
     }
   };
+
+export const addPhoto =
+  (plantId: string, source: string, takenAt: number): AppThunk =>
+  (dispatch, _, { photoFiles }) => {
+    const uri = newPhotoUri();
+    const describe = (garden: Garden) => [
+      put('photos', { id: newId(), plantId: storedPlant(garden, plantId).id, uri, takenAt }),
+    ];
+    return dispatch(commitWithFiles([uri], () => photoFiles.save(source, uri), describe));
+  };
+
+export const redatePhoto = ({ id, plantId }: Photo, takenAt: number): AppThunk<Undo> =>
+  commitWithUndo((garden) => {
+    const stored = withId(recordsIn(garden, 'photos', plantId), id);
+    if (!stored) throw new Refusal('That photo has been deleted.');
+    return [put('photos', { ...stored, takenAt })];
+  });
 
 export const deletePhoto =
   (photo: Photo): AppThunk =>

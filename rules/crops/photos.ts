@@ -1,6 +1,7 @@
+import type { Checked } from '@/rules/input/checked';
 import { readDay } from '@/rules/input/fields';
 import type { Photo } from '@/types/records';
-import { dayOf, instantOf, isTime } from '@/utils/days';
+import { dayOf, instantOf, isTime, timeOf } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
 import { weekOn } from './phases';
 
@@ -18,6 +19,14 @@ export function timeTaken(exifDate: unknown, now: number) {
   const day = match && readDay(match.slice(1, 4).join('-')).value;
   if (!day || !isTime(match[4]!)) return now;
   return Math.min(instantOf(day, match[4]) + Number(match[5]) * 1000, now);
+}
+
+/** The photo's time of day, on the day that the grower picked. */
+export function readPhotoDay(picked: string, photo: Photo, now: number): Checked<number> {
+  const day = readDay(picked);
+  if (day.error !== undefined) return day;
+  if (day.value > dayOf(now)) return { error: 'A photo cannot be from the future.' };
+  return { value: Math.min(instantOf(day.value, timeOf(photo.takenAt)), now) };
 }
 
 export const PHOTOS_PER_LINE = 3;

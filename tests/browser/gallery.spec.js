@@ -29,15 +29,55 @@ test('a photo keeps its date, is shrunk, loses its metadata and survives a reloa
   await expect.poll(() => storedFiles(page)).toEqual([]);
 });
 
-test('a file that is no photo is refused', async ({ app, page }) => {
-  await app.open(basil(), GALLERY);
-  await pickFile(page, app.button('Choose from library'), {
-    name: 'notes.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from('text'),
+const PDF = { name: 'label.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') };
+
+for (const file of [PDF, { ...PDF, name: 'label.jpg', mimeType: 'image/jpeg' }]) {
+  test(`${file.name}, which is no photo, is refused`, async ({ app, page }) => {
+    await app.open(basil(), GALLERY);
+    await pickFile(page, app.button('Choose from library'), file);
+    await expect(app.toast()).toHaveText('That file could not be read as a photo.');
+    expect(await app.stored('photos')).toEqual([]);
   });
-  await expect(app.toast()).toHaveText('That file could not be read as a photo.');
-  expect(await app.stored('photos')).toEqual([]);
+}
+
+test('several photos are added around a bad file, and the viewer steps through them', async ({
+  app,
+  page,
+}) => {
+  await app.open(basil(), GALLERY);
+  const [first, ...others] = await Promise.all(
+    ['06', '12', '19'].map((day) => drawPhoto(page, `2026:05:${day} 09:30:00`)),
+  );
+  await pickFile(page, app.button('Choose from library'), [first, PDF, ...others]);
+  await expect(app.toast()).toHaveText('3 of 4 added. label.pdf could not be read as a photo.');
+
+  await app.tap('Photo of 19 May, 09:30');
+  await expect(app.button('Next photo')).toBeDisabled();
+  await app.button('Previous photo').dblclick();
+  await expect(app.text('6 May, 09:30 · 1 of 3')).toBeVisible();
+  await app.tap('Next photo');
+  await app.tap('Delete photo');
+  await app.answer('Delete');
+  await expect(app.heading('Week 1')).toBeVisible();
+  await expect(app.heading('Week 2')).toBeHidden();
+});
+
+test('a photo with no date can be moved to its week', async ({ app, page }) => {
+  await app.open(basil(), GALLERY);
+  await pickFile(page, app.button('Choose from library'), await drawPhoto(page));
+  await expect(app.heading('Week 3')).toBeVisible();
+  await app.tap(/^Photo of 20 May/);
+  await app.tap('Change date');
+  await app.type('Date taken', '2026-05-21');
+  await expect(app.text('A photo cannot be from the future.')).toBeVisible();
+  await expect(app.button('Save')).toBeDisabled();
+  await app.type('Date taken', '2026-05-05');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('Date changed');
+
+  await app.goTo(GALLERY);
+  await expect(app.heading('Week 1')).toBeVisible();
+  await expect(app.heading('Week 3')).toBeHidden();
 });
 
 test('acceptance 10: deleting a crop removes its events and photo files, and the totals drop', async ({

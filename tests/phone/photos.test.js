@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { basil } from '../browser/support/garden';
-import { heading, press, restartApp, startApp, stored } from './support/app';
+import { button, heading, pick, press, restartApp, startApp, stored } from './support/app';
 import { device } from './support/device';
 import { imagesIn } from './support/images';
 
@@ -82,6 +82,37 @@ test('a library photo keeps the date it was taken, and one without is from today
   expect(heading('Week 3')).toBeOnTheScreen();
 });
 
+const takenOn = (day) => ({
+  width: 800,
+  height: 600,
+  exif: { DateTimeOriginal: `2026:05:${day} 09:30:00` },
+});
+
+test('the library gives several photos at once, and a bad file loses none of the others', async () => {
+  await addPhoto('Choose from library', [takenOn('06'), { fileName: 'scan.tif' }, takenOn('13')]);
+  const words = '2 of 3 added. scan.tif could not be read as a photo.';
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(await stored('photos')).toHaveLength(2);
+  expect(imagesIn(Paths.cache)).toEqual([]);
+  expect(device.heldImages.size).toBe(0);
+});
+
+test('the viewer steps through the photos, and follows one whose date is changed', async () => {
+  await addPhoto('Choose from library', ['06', '13', '19'].map(takenOn));
+  expect(screen.getByText('3 photos added')).toBeOnTheScreen();
+  await press('Photo of 13 May, 09:30');
+  await press('Next photo');
+  expect(button('Next photo')).toBeDisabled();
+  const address = shownAddress();
+
+  await press('Change date');
+  await pick('Date taken', new Date(2026, 4, 5));
+  await press('Save');
+  expect(screen.getByText('5 May, 09:30 · 1 of 3')).toBeOnTheScreen();
+  expect(shownAddress()).toBe(address);
+  expect(button('Previous photo')).toBeDisabled();
+});
+
 test.each(['Add photo', 'Choose from library'])(
   'cancelling "%s" leaves no record and no file',
   async (way) => {
@@ -92,13 +123,16 @@ test.each(['Add photo', 'Choose from library'])(
 );
 
 describe('a failure leaves no record and no file', () => {
-  /** Replaces the next move of a file. */
+  /** Replaces the next move of a photo. */
   function onMove(replacement) {
     const { move } = File.prototype;
-    const spy = jest.spyOn(File.prototype, 'move').mockImplementation(async function (target) {
-      spy.mockRestore();
-      await replacement(() => move.call(this, target), target);
-    });
+    const spy = jest
+      .spyOn(File.prototype, 'move')
+      .mockImplementation(async function (target, options) {
+        if (target.extension !== '.jpg') return move.call(this, target, options);
+        spy.mockRestore();
+        await replacement(() => move.call(this, target), target);
+      });
   }
 
   test('a copy that stops halfway says "Not enough space"', async () => {
@@ -124,6 +158,7 @@ describe('a failure leaves no record and no file', () => {
   test.each([
     ['ERR_FAILED_TO_CREATE_FILE', 'Not enough space'],
     ['ERR_FAILED_TO_WRITE_IMAGE', 'Not enough space'],
+    ['ERR_FAILED_TO_READ_IMAGE', /could not open a file that you picked/],
     ['ERR_USER_REJECTED_PERMISSIONS', /needs storage access/],
   ])("the picker's %s is explained", async (code, words) => {
     await addPhoto('Add photo', Object.assign(new Error('The picker failed.'), { code }));
@@ -166,8 +201,17 @@ test('a missing file shows a placeholder that can be deleted', async () => {
   await expectNothingKept();
 });
 
+test('an original that a kill left in the cache is erased at the next start', async () => {
+  device.killsAppInPicker = true;
+  await addPhoto();
+  expect(imagesIn(Paths.cache)).toHaveLength(1);
+  device.pendingResult = null;
+  await restartApp();
+  await expectNothingKept();
+});
+
 if (Platform.OS === 'android') {
-  test('a photo taken while Android killed the app is recovered, once', async () => {
+  test('a photo taken while Android had closed the app’s screen is recovered, once', async () => {
     device.killsAppInPicker = true;
     await addPhoto();
     expect(await stored('photos')).toEqual([]);

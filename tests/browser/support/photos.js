@@ -1,3 +1,17 @@
+import { add } from '@/db/garden';
+import { NOW, showcase } from './garden';
+
+const PHOTOS = ['Sungold', 'Sungold', 'Basil'].map((plantId, index) => ({
+  id: `photo-${index}`,
+  plantId,
+  uri: `photos/photo-${index}.jpg`,
+  takenAt: NOW - index,
+}));
+
+/** The showcase with the records of three photos. A test supplies their files. */
+export const photographed = { ...showcase, changes: PHOTOS.map((photo) => add('photos', photo)) };
+export const photoUris = PHOTOS.map((photo) => photo.uri);
+
 /** An APP1 segment whose only fact is the date taken. */
 function exifSegment(taken) {
   const entry = (tag, type, count, value) => {
@@ -19,13 +33,13 @@ function exifSegment(taken) {
 }
 
 /** A 3,000 by 1,500 photo, as a camera would save it. */
-export async function drawPhoto(page, taken) {
-  const address = await page.evaluate(() => {
+export async function drawPhoto(page, taken, colour = 'green') {
+  const address = await page.evaluate((fillStyle) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 });
-    const brush = Object.assign(canvas.getContext('2d'), { fillStyle: 'green' });
+    const brush = Object.assign(canvas.getContext('2d'), { fillStyle });
     brush.fillRect(500, 300, 2000, 900);
     return canvas.toDataURL('image/jpeg');
-  });
+  }, colour);
   const jpeg = Buffer.from(address.split(',')[1], 'base64');
   const buffer = taken
     ? Buffer.concat([jpeg.subarray(0, 2), exifSegment(taken), jpeg.subarray(2)])
@@ -38,15 +52,32 @@ export async function pickFile(page, button, file) {
   await chooser.setFiles(file);
 }
 
-export const storedFiles = (page) =>
+/** Each stored file as base 64, by its name. */
+export const storedBytes = (page) =>
   page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const done = (request, event = 'onsuccess') =>
+      new Promise((resolve) => (request[event] = () => resolve(request.result)));
+    const files = {};
+    if ((await indexedDB.databases()).every(({ name }) => name !== 'keyval-store')) return files;
     const database = await done(indexedDB.open('keyval-store'));
-    const blobs = await done(database.transaction('keyval').objectStore('keyval').getAll());
-    const describe = async (blob) => {
-      const { width, height } = await createImageBitmap(blob);
-      return { width, height, hasExif: (await blob.text()).includes('Exif') };
-    };
-    return Promise.all(blobs.map(describe));
+    const store = () => database.transaction('keyval').objectStore('keyval');
+    for (const name of await done(store().getAllKeys())) {
+      const reader = new FileReader();
+      reader.readAsDataURL(await done(store().get(name)));
+      files[name] = (await done(reader, 'onload')).split(',')[1];
+    }
+    return files;
   });
+
+export const storedFiles = async (page) =>
+  page.evaluate(
+    (files) =>
+      Promise.all(
+        files.map(atob).map(async (text) => {
+          const bytes = Uint8Array.from(text, (letter) => letter.charCodeAt(0));
+          const { width, height } = await createImageBitmap(new Blob([bytes]));
+          return { width, height, hasExif: text.includes('Exif') };
+        }),
+      ),
+    Object.values(await storedBytes(page)),
+  );

@@ -4,8 +4,9 @@ import { device } from './device';
 
 let lastNumber = 0;
 
-function cacheImage(image) {
-  const file = new File(Paths.cache, `image-${++lastNumber}.jpg`);
+function cacheImage(image, folder = 'ImagePicker') {
+  const file = new File(Paths.cache, folder, `image-${++lastNumber}.jpg`);
+  file.create({ intermediates: true });
   file.write(JSON.stringify(image));
   return file.uri;
 }
@@ -16,14 +17,18 @@ const readImage = (uri) => JSON.parse(new File(uri).textSync());
 export const imagesIn = (folder) =>
   folder
     .list()
+    .filter((item) => item.name !== 'second-copy')
     .flatMap((item) => (item instanceof Directory ? imagesIn(item) : [readImage(item.uri)]));
 
 async function launch(options) {
   const image = device.nextImage;
   if (image instanceof Error) throw image;
   if (!image) return { canceled: true, assets: null };
-  const asset = { ...image, uri: cacheImage(image), exif: options.exif ? image.exif : null };
-  const result = { canceled: false, assets: [asset] };
+  const assets = [image]
+    .flat()
+    .slice(0, options.allowsMultipleSelection ? undefined : 1)
+    .map((one) => ({ ...one, uri: cacheImage(one), exif: options.exif ? one.exif : null }));
+  const result = { canceled: false, assets };
   if (!device.killsAppInPicker) return result;
   device.pendingResult = result;
   return new Promise(() => {});
@@ -60,7 +65,10 @@ function manipulate(source) {
     async renderAsync() {
       if (!width) throw new Error('Could not load the image.');
       const pixels = { width, height };
-      return held({ ...pixels, saveAsync: async () => ({ ...pixels, uri: cacheImage(pixels) }) });
+      return held({
+        ...pixels,
+        saveAsync: async () => ({ ...pixels, uri: cacheImage(pixels, 'ImageManipulator') }),
+      });
     },
   });
   return context;
