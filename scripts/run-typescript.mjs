@@ -14,6 +14,7 @@ buildSync({
   outfile,
   bundle: true,
   platform: 'node',
+  alias: { 'expo-file-system': './bench/diskFileSystem.ts' },
   define: { 'process.env.NODE_ENV': '"production"' },
 });
 

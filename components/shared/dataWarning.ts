@@ -1,4 +1,4 @@
 export const DATA_WARNING = {
   title: 'Your data lives only on this device',
-  text: 'There is no account and no backup. Uninstalling the app deletes your logs, plans and photos.',
+  text: 'Uninstalling the app deletes your logs, plans and photos. To keep them, save a copy in Settings.',
 };

@@ -1,0 +1,84 @@
+// Places outside the app, laid over expo-file-system's mock as its Kotlin and Swift sources behave.
+import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+const isAndroid = Platform.OS === 'android';
+const FOLDER = isAndroid ? 'content://cloud/tree/7/document' : 'file:///mock/Files/Garden';
+const INBOX = 'file:///mock/tmp/Inbox';
+
+export const outside = {};
+
+const isContent = ({ uri }) => uri.startsWith('content://');
+
+function emptied(uri) {
+  const folder = new Directory(uri);
+  folder.create({ intermediates: true, overwrite: true });
+  return folder;
+}
+
+let lastId = 0;
+
+/** An Android provider may give a file an address that does not hold its name. */
+export function putOutside(name, bytes, type = 'application/zip') {
+  const file = outside.folder.createFile(isAndroid ? `id-${++lastId}` : name, type);
+  file.write(bytes);
+  return file;
+}
+
+async function pickFolder() {
+  if (!outside.backsOut) return outside.folder;
+  const code = isAndroid ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED';
+  throw Object.assign(new Error('Cancelled by the user'), { code });
+}
+
+async function pickFile() {
+  if (outside.backsOut) return { canceled: true, result: null };
+  const chosen = outside.folder.list().at(-1);
+  if (isAndroid) return { canceled: false, result: chosen };
+  chosen.copySync(outside.inbox, { overwrite: true });
+  return { canceled: false, result: new File(outside.inbox, chosen.name) };
+}
+
+/** Call once in a test file. Each test starts with an empty folder, and picks its newest file. */
+export function standInForOutsideFiles() {
+  const { open } = File.prototype;
+  Directory.pickDirectoryAsync = pickFolder;
+  File.pickFileAsync = pickFile;
+
+  File.prototype.open = function (mode) {
+    if (isContent(this)) throw new Error('Bad file descriptor');
+    const handle = open.call(this, mode);
+    const { writeBytes, close } = handle;
+    outside.openHandles++;
+    return Object.assign(handle, {
+      writeBytes(bytes) {
+        if (outside.writesLeft-- <= 0) throw new Error('No space left on device');
+        writeBytes.call(handle, bytes);
+      },
+      close() {
+        outside.openHandles--;
+        close.call(handle);
+      },
+    });
+  };
+
+  File.prototype.copy = async function (target, options) {
+    if (target === outside.folder) return outside.store(this.name, this.bytesSync());
+    // Android deletes such a target, and then fails to write to it.
+    if (isContent(target)) throw new Error('The document does not exist.');
+    this.copySync(target, options);
+    if (outside.fetchesNothing) target.write('');
+  };
+
+  beforeEach(() => {
+    Object.assign(outside, {
+      folder: emptied(FOLDER),
+      inbox: emptied(INBOX),
+      store: putOutside,
+      backsOut: false,
+      fetchesNothing: false,
+      writesLeft: Infinity,
+      openHandles: 0,
+    });
+  });
+}
