@@ -2,18 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { Round } from '@/components/Round/Round';
 import { Missing } from '@/components/ui/Missing';
 import { useOpeningState } from '@/hooks/useStore';
-import { selectCrop, selectPlantsOfCrop } from '@/redux/selectors/records';
-import { selectDuePlants } from '@/redux/selectors/status';
+import { selectRound } from '@/redux/selectors/round';
+import type { RoundScope } from '@/utils/routes';
 
 export default function RoundRoute() {
-  const { crop } = useLocalSearchParams<{ crop?: string }>();
-  const { name, plants } = useOpeningState((state) =>
-    crop
-      ? { name: selectCrop(state, crop)?.name, plants: selectPlantsOfCrop(state, crop) }
-      : { name: 'Plants that need water', plants: selectDuePlants(state).all },
-  );
+  const scope = useLocalSearchParams<RoundScope>();
+  const { name, plants } = useOpeningState((state) => selectRound(state, scope));
   return name && plants.length > 0 ? (
-    <Round name={name} plants={plants} />
+    <Round name={name} plants={plants} showsCrops={!scope.crop} />
   ) : (
     <Missing what="round" />
   );

@@ -1,21 +1,16 @@
-import { memo, useState } from 'react';
-import { QuantityField } from '@/components/shared/fields/QuantityField';
-import { SpeciesList } from '@/components/shared/guide/SpeciesList';
-import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
-import { Fields, layout, Stack } from '@/components/ui/layout';
+import { memo } from 'react';
+import { PlantForm } from '@/components/shared/plants/PlantForm';
+import { Icon } from '@/components/ui/Icon';
+import { Label } from '@/components/ui/Label';
+import { Card, layout } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Notice';
 import { RemoveButton } from '@/components/ui/RemoveButton';
-import { SelectField } from '@/components/ui/SelectField';
-import { Sheet } from '@/components/ui/Sheet';
+import { Tap } from '@/components/ui/Tap';
 import type { EditDraft } from '@/hooks/useDraft';
-import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
-import { findSpecies } from '@/redux/selectors/guide';
-import { selectCrop } from '@/redux/selectors/records';
+import { selectCrop, selectPlant } from '@/redux/selectors/records';
 import { type CropDraft } from '@/rules/crops/cropForm';
-import { checkPlant, isUnusedRow, type PlantDraft } from '@/rules/crops/plantForm';
-import type { GuideSpecies } from '@/types/guide';
+import { isUnusedRow, type PlantDraft } from '@/rules/crops/plantForm';
 import { confirm } from '@/utils/dialog';
 import { patchById, withoutId } from '@/utils/lists';
 
@@ -24,20 +19,14 @@ interface PlantFieldsProps {
   cropId: string;
   autoFocus: boolean;
   edit: EditDraft<CropDraft>;
+  /** Given while the plant is one line, with no fields. */
+  onUnfold?(id: string): void;
 }
 
-export const PlantFields = memo(function PlantFields({
-  plant,
-  cropId,
-  autoFocus,
-  edit,
-}: PlantFieldsProps) {
-  const notation = useNotation();
+export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
+  const { plant, cropId, autoFocus, edit, onUnfold } = props;
   const storedIn = useSelect(selectCrop, plant.storedIn);
-  const [isPicking, setIsPicking] = useState(false);
-  const fields = checkPlant(plant, notation);
-  const change = (patch: Partial<PlantDraft>) =>
-    edit(({ plants }) => ({ plants: patchById(plants, plant.id, patch) }));
+  const mark = useSelect(selectPlant, plant.id)?.archived && <Label kind="caption">Archived</Label>;
 
   async function remove() {
     const question = {
@@ -52,55 +41,35 @@ export const PlantFields = memo(function PlantFields({
     }
   }
 
-  function setSpecies(species?: GuideSpecies) {
-    setIsPicking(false);
-    change({ speciesKey: species?.key ?? null, name: plant.name || (species?.commonName ?? '') });
+  if (onUnfold) {
+    return (
+      <Tap
+        aria-label={`Edit ${plant.name}`}
+        onPress={() => onUnfold(plant.id)}
+        style={[layout.card, layout.row]}
+      >
+        <Label kind="name" style={layout.fill}>
+          {plant.name}
+        </Label>
+        {mark}
+        <Icon name="chevron-down" />
+      </Tap>
+    );
   }
-
   return (
-    <Stack style={layout.divided}>
-      <Fields>
-        <Field
-          label="Plant name"
-          autoFocus={autoFocus}
-          value={plant.name}
-          onChange={(name) => change({ name })}
-          error={isUnusedRow(plant) ? undefined : fields.name.error}
-          style={layout.fill}
-        />
-        <RemoveButton label={`Remove ${plant.name.trim() || 'plant'}`} onPress={remove} />
-      </Fields>
-      <Fields>
-        <SelectField
-          label="Species"
-          value={findSpecies(plant.speciesKey)?.commonName}
-          placeholder="Optional"
-          onPress={() => setIsPicking(true)}
-          style={layout.fill}
-        />
-        <QuantityField
-          label="Dry threshold"
-          quantity="weight"
-          placeholder="Optional"
-          value={plant.threshold}
-          onChange={(threshold) => change({ threshold })}
-          error={fields.dryThresholdG.error}
-          style={layout.fill}
-        />
-      </Fields>
+    <Card>
+      {mark}
+      <PlantForm
+        plant={plant}
+        autoFocus={autoFocus}
+        besideName={
+          <RemoveButton label={`Remove ${plant.name.trim() || 'plant'}`} onPress={remove} />
+        }
+        onChange={(patch) => edit(({ plants }) => ({ plants: patchById(plants, plant.id, patch) }))}
+      />
       {storedIn && storedIn.id !== cropId && (
         <Hint text={`Moves here from ${storedIn.name}, with its history, when you save.`} />
       )}
-      {isPicking && (
-        <Sheet title="Choose a species" onClose={() => setIsPicking(false)}>
-          <SpeciesList
-            onPick={setSpecies}
-            header={
-              plant.speciesKey ? <Button label="No species" onPress={() => setSpecies()} /> : null
-            }
-          />
-        </Sheet>
-      )}
-    </Stack>
+    </Card>
   );
 });

@@ -1,25 +1,35 @@
-import { useState } from 'react';
+import { Fragment, useCallback, useState } from 'react';
 import { PlantPicker } from '@/components/shared/plants/PlantPicker';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
-import { Card, layout, Wrap } from '@/components/ui/layout';
+import { layout, Wrap } from '@/components/ui/layout';
+import { colors } from '@/components/ui/theme';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectPlants } from '@/redux/selectors/records';
 import { type CropDraft } from '@/rules/crops/cropForm';
-import { blankPlant, isUnusedRow, plantDraft } from '@/rules/crops/plantForm';
+import { blankPlant, isUnusedRow, plantDraft, type PlantDraft } from '@/rules/crops/plantForm';
 import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { PlantFields } from './PlantFields';
 
-export function PlantRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<CropDraft> }) {
+// More plants than this open as one line each, which is quick to draw and to look through.
+const MOST_UNFOLDED = 3;
+
+/** The plants' part of the Crop Editor's list: its rows, and what stands above and below them. */
+export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>) {
   const notation = useNotation();
   const storedPlants = useSelect(selectPlants);
   const [addedId, setAddedId] = useState<string>();
   const [isPicking, setIsPicking] = useState(false);
   const listedIds = draft.plants.map((plant) => plant.id);
+  const [foldedIds, setFoldedIds] = useState(listedIds.length > MOST_UNFOLDED ? listedIds : []);
+  const unfold = useCallback(
+    (id: string) => setFoldedIds((ids) => ids.filter((other) => other !== id)),
+    [],
+  );
 
   function add() {
     const id = newId();
@@ -32,19 +42,26 @@ export function PlantRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<C
       plants: [...plants.filter((row) => !isUnusedRow(row)), plantDraft(plant, notation)],
     }));
 
-  return (
-    <Card>
-      <Heading>Plants</Heading>
-      {draft.plants.map((plant) => (
-        <PlantFields
-          key={plant.id}
-          plant={plant}
-          cropId={draft.id}
-          edit={edit}
-          autoFocus={plant.id === addedId}
-        />
-      ))}
-      <Label kind="small">{THRESHOLD_HELP} You can set it later.</Label>
+  const renderPlant = useCallback(
+    ({ item }: { item: PlantDraft }) => (
+      <PlantFields
+        plant={item}
+        cropId={draft.id}
+        edit={edit}
+        autoFocus={item.id === addedId && isUnusedRow(item)}
+        onUnfold={foldedIds.includes(item.id) ? unfold : undefined}
+      />
+    ),
+    [draft.id, edit, addedId, foldedIds, unfold],
+  );
+
+  const plantsFooter = (
+    <>
+      {foldedIds.length < listedIds.length && (
+        <Label kind="small" color={colors.ink}>
+          {THRESHOLD_HELP} You can set it later, or do without a scale.
+        </Label>
+      )}
       <Wrap>
         <Button label="Add plant" icon="plus" onPress={add} style={layout.grow} />
         {storedPlants.some(({ id }) => !listedIds.includes(id)) && (
@@ -64,6 +81,21 @@ export function PlantRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<C
           onClose={() => setIsPicking(false)}
         />
       )}
-    </Card>
+    </>
+  );
+
+  return { renderPlant, plantsHeading: <Heading>Plants</Heading>, plantsFooter };
+}
+
+export function PlantRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<CropDraft> }) {
+  const { renderPlant, plantsHeading, plantsFooter } = usePlantRows(draft, edit);
+  return (
+    <>
+      {plantsHeading}
+      {draft.plants.map((item) => (
+        <Fragment key={item.id}>{renderPlant({ item })}</Fragment>
+      ))}
+      {plantsFooter}
+    </>
   );
 }

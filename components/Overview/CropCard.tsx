@@ -1,40 +1,33 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { StatusCard, StatusOrMissing } from '@/components/shared/plants/StatusCard';
+import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
+import { NeedLine, StatusCard } from '@/components/shared/plants/StatusCard';
 import { WaterButton } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
 import { Wrap } from '@/components/ui/layout';
-import { space } from '@/components/ui/theme';
+import { colors, space } from '@/components/ui/theme';
 import { useCropActions } from '@/hooks/useCropActions';
-import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectLocation, selectPlantsOfCrop, selectToday } from '@/redux/selectors/records';
-import { selectSeason } from '@/redux/selectors/seasons';
-import { selectOutlook } from '@/redux/selectors/status';
-import { progressText } from '@/rules/crops/phases';
-import type { Status } from '@/rules/watering/status';
-import type { Crop } from '@/types/records';
+import { useSelect } from '@/hooks/useStore';
+import { selectProgress } from '@/redux/selectors/feeding';
+import { selectLocation, selectToday } from '@/redux/selectors/records';
+import { selectGrowingPlants, type CropSummary } from '@/redux/selectors/status';
+import { cropWords, worstOf } from '@/rules/watering/cropStatus';
+import { nextText } from '@/rules/watering/statusText';
 import { dayOf } from '@/utils/days';
 import { offerActions } from '@/utils/dialog';
 import { openCrop, openCropEditor, openWatering } from '@/utils/routes';
 import { dayText } from '@/utils/wording';
 
-interface CropCardProps {
-  crop: Crop;
-  status: Status;
-  lastWateredAt: number | null;
-}
-
-export const CropCard = memo(function CropCard({ crop, status, lastWateredAt }: CropCardProps) {
+export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: CropSummary) {
   const today = useSelect(selectToday);
   const location = useSelect(selectLocation, crop.locationId);
-  const plants = useSelect(selectPlantsOfCrop, crop.id);
-  const season = useSelect(selectSeason, crop);
-  const missing = useAppSelector((state) =>
-    status === 'unknown' && plants[0] ? selectOutlook(state, plants[0]).missing : null,
-  );
+  const growing = useSelect(selectGrowingPlants, crop.id);
+  const progress = useSelect(selectProgress, crop);
   const { toggleArchive, askToDelete } = useCropActions();
   const lastDay = lastWateredAt === null ? null : dayOf(lastWateredAt);
+  const worst = worstOf(plants);
+  const { counted, due } = cropWords(plants);
 
   const offerMore = () =>
     offerActions(crop.name, [
@@ -45,23 +38,39 @@ export const CropCard = memo(function CropCard({ crop, status, lastWateredAt }: 
 
   return (
     <StatusCard
-      status={status}
+      outlook={worst}
       onPress={() => openCrop(crop.id)}
       onLongPress={offerMore}
       button={
-        plants.length > 0 && (
-          <WaterButton name={crop.name} onPress={() => openWatering(plants, crop.id)} />
+        growing.length > 0 &&
+        !crop.archived && (
+          <WaterButton name={crop.name} onPress={() => openWatering(growing, crop.id)} />
         )
       }
     >
-      <Wrap style={styles.title}>
+      <Wrap style={styles.line}>
         <Label kind="name">{crop.name}</Label>
-        {plants.length > 0 && <StatusOrMissing status={status} missing={missing} />}
+        {worst && (
+          // The day of an OK plant would speak for unknown ones too.
+          <NeedLine
+            outlook={worst}
+            word={counted}
+            when={counted && !due ? null : nextText(worst)}
+          />
+        )}
       </Wrap>
-      <Label kind="small">{progressText(season, today)}</Label>
+      {due && (
+        <Label kind="small" color={colors.ink} numberOfLines={3}>
+          {due}
+        </Label>
+      )}
+      <Wrap style={styles.line}>
+        <Label kind="small">{progress}</Label>
+        <FeedLabel crop={crop} />
+      </Wrap>
       <Wrap style={styles.figures}>
         <Figure caption="Location" value={location?.name ?? 'None'} />
-        <Figure caption="Plants" value={String(plants.length)} />
+        <Figure caption="Plants" value={String(growing.length)} />
         <Figure
           caption="Watered"
           value={!lastDay ? 'Never' : lastDay === today ? 'Today' : dayText(lastDay, today)}
@@ -72,6 +81,6 @@ export const CropCard = memo(function CropCard({ crop, status, lastWateredAt }: 
 });
 
 const styles = StyleSheet.create({
-  title: { rowGap: 0 },
+  line: { rowGap: 0 },
   figures: { marginTop: space.xs, columnGap: space.m, rowGap: space.xs },
 });

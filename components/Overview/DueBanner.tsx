@@ -1,36 +1,50 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { needColors } from '@/components/shared/plants/StatusIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
 import { Fill, layout } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
-import { colors, statusColors } from '@/components/ui/theme';
-import { useAppSelector } from '@/hooks/useStore';
+import { colors } from '@/components/ui/theme';
+import { useSelect } from '@/hooks/useStore';
 import { selectDuePlants } from '@/redux/selectors/status';
+import { inDaysText } from '@/rules/watering/statusText';
 import { count } from '@/utils/wording';
 
-const needText = (plants: number, when: string) =>
-  `${count(plants, 'plant needs', 'plants need')} water ${when}`;
+const needing = (plants: number) => count(plants, 'plant needs', 'plants need');
 
+const LINES = [
+  { need: 'now', ink: colors.coralInk, ground: colors.coralPale, icon: 'water-alert' },
+  { need: 'soon', ink: colors.amberInk, ground: colors.amberPale, icon: 'water-alert' },
+  { need: 'check', ink: colors.water, ground: colors.card, icon: 'magnify' },
+] as const;
+
+/** With nothing due it is a quiet way to the coming days, once there are several plants to plan for. */
 export function DueBanner() {
-  const now = useAppSelector((state) => selectDuePlants(state).now.length);
-  const soon = useAppSelector((state) => selectDuePlants(state).soon.length);
-  if (now + soon === 0) return null;
+  const due = useSelect(selectDuePlants);
+  const lines = LINES.filter(({ need }) => due[need].length > 0);
+  const [worst] = lines;
+  if (!worst && due.comingDays.length < 2) return null;
   return (
     <Tap
       onPress={() => router.navigate('/due')}
-      style={[layout.card, layout.row, now > 0 ? styles.now : styles.soon]}
+      style={[layout.card, layout.row, worst && { backgroundColor: worst.ground }]}
     >
-      <Icon name="water-alert" size={28} color={statusColors[now > 0 ? 'now' : 'soon']} />
+      {worst ? (
+        <Icon name={worst.icon} size={28} color={needColors[worst.need]} />
+      ) : (
+        <Icon name="calendar-outline" />
+      )}
       <Fill>
-        {now > 0 && (
-          <Label kind="name" color={colors.coralInk}>
-            {needText(now, 'now')}
+        {lines.map(({ need, ink }, index) => (
+          <Label key={need} kind={index === 0 ? 'name' : 'strong'} color={ink}>
+            {need === 'check'
+              ? `${count(due.check.length, 'plant')} to check`
+              : `${needing(due[need].length)} water ${need}`}
           </Label>
-        )}
-        {soon > 0 && (
-          <Label kind={now > 0 ? 'strong' : 'name'} color={colors.amberInk}>
-            {needText(soon, 'soon')}
+        ))}
+        {!worst && (
+          <Label kind="strong">
+            Coming days: next plant {inDaysText(Math.min(...due.comingDays))}
           </Label>
         )}
       </Fill>
@@ -38,8 +52,3 @@ export function DueBanner() {
     </Tap>
   );
 }
-
-const styles = StyleSheet.create({
-  now: { backgroundColor: colors.coralPale },
-  soon: { backgroundColor: colors.amberPale },
-});

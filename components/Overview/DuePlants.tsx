@@ -1,18 +1,62 @@
+import { format } from 'date-fns/format';
+import { useMemo } from 'react';
 import { PlantRow } from '@/components/shared/plants/PlantRow';
 import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Label';
+import { layout, Row, Stack } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { useSelect } from '@/hooks/useStore';
-import { selectDuePlants } from '@/redux/selectors/status';
-import { goHome, openWatering } from '@/utils/routes';
+import { selectToday } from '@/redux/selectors/records';
+import { selectCropSummaries, selectDuePlants } from '@/redux/selectors/status';
+import { agendaOf } from '@/rules/watering/agenda';
+import type { Need } from '@/rules/watering/outlook';
+import { inDaysText } from '@/rules/watering/statusText';
+import { addDays, instantOf } from '@/utils/days';
+import { goHome, openRound, openWatering } from '@/utils/routes';
+import { capitalise, dayText } from '@/utils/wording';
+
+const TITLES: Partial<Record<Need, string>> = {
+  now: 'Now',
+  soon: 'Soon',
+  check: 'To check: feel the soil',
+};
+
+/** Before a holiday, one round takes in every plant that is due by the day of coming home. */
+function DayHeading({ days }: { days: number }) {
+  const today = useSelect(selectToday);
+  const day = addDays(today, days);
+  const date = `${format(instantOf(day), 'EEE')} ${dayText(day, today)}`;
+  return (
+    <Row>
+      <Heading style={layout.fill}>
+        {days === 0 ? 'Later today' : `${capitalise(inDaysText(days))}, ${date}`}
+      </Heading>
+      <Button
+        label="Up to here"
+        aria-label={`Water all up to here, ${date}`}
+        icon="watering-can-outline"
+        onPress={() => openRound({ days: String(days) })}
+      />
+    </Row>
+  );
+}
 
 export function DuePlants() {
-  const { now, soon, all } = useSelect(selectDuePlants);
+  const { now, soon, check, all } = useSelect(selectDuePlants);
+  const summaries = useSelect(selectCropSummaries);
+  const rows = useMemo(
+    () =>
+      agendaOf(summaries.flatMap(({ plants }) => plants)).flatMap(([group, plants]) =>
+        plants.map(({ plant }, index) => ({ id: plant.id, plant, opens: index === 0 && group })),
+      ),
+    [summaries],
+  );
   return (
     <Screen
       title="Needs water"
-      context={`${now.length} now, ${soon.length} soon`}
+      context={`${now.length} now, ${soon.length} soon, ${check.length} to check`}
       footer={
         all.length > 1 && (
           <Button
@@ -25,17 +69,29 @@ export function DuePlants() {
       }
     >
       <ListPage
-        data={all}
-        initialNumToRender={6}
-        renderItem={({ item }) => <PlantRow plant={item} showsCrop />}
-        ListEmptyComponent={
-          <MessageCard
-            icon="check-circle-outline"
-            title="Nothing is due"
-            text="No weighed plant needs water now or soon."
-          >
-            <Button label="Go to my crops" tone="primary" onPress={goHome} />
-          </MessageCard>
+        data={rows}
+        initialNumToRender={5}
+        renderItem={({ item: { plant, opens } }) => (
+          <Stack>
+            {typeof opens === 'string' && <Heading>{TITLES[opens]}</Heading>}
+            {typeof opens === 'number' && <DayHeading days={opens} />}
+            <PlantRow plant={plant} showsCrop />
+          </Stack>
+        )}
+        ListHeaderComponent={
+          all.length === 0 ? (
+            <MessageCard
+              icon="check-circle-outline"
+              title="Nothing is due"
+              text={
+                rows.length > 0 ? 'The coming days are below.' : 'No plant needs water or a check.'
+              }
+            >
+              {rows.length === 0 && (
+                <Button label="Go to my crops" tone="primary" onPress={goHome} />
+              )}
+            </MessageCard>
+          ) : null
         }
       />
     </Screen>

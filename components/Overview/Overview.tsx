@@ -4,23 +4,27 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { useSelect } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector, useSelect } from '@/hooks/useStore';
+import { selectSettings } from '@/redux/selectors/records';
 import { selectCropSummaries } from '@/redux/selectors/status';
+import { changeSettings } from '@/redux/thunks/settings';
 import { sortByLastWatering, type SortOrder } from '@/rules/crops/cropOrder';
 import { openCropEditor } from '@/utils/routes';
+import { showFailure } from '@/utils/toast';
 import { count } from '@/utils/wording';
 import { CropCard } from './CropCard';
-import { ALL, CropFilters, filterKeyOf } from './CropFilters';
+import { ALL, ARCHIVED, CropFilters, filterKeyOf } from './CropFilters';
 import { DueBanner } from './DueBanner';
 import { Sections } from './Sections';
 import { StartupNotices } from './StartupNotices';
 
-const createCrop = { label: 'Create crop', icon: 'plus', onPress: () => openCropEditor() } as const;
-
 export function Overview() {
+  const dispatch = useAppDispatch();
   const summaries = useSelect(selectCropSummaries);
   const [chosenFilter, setFilter] = useState(ALL);
-  const [order, setOrder] = useState<SortOrder>('oldest');
+  const order = useAppSelector((state) => selectSettings(state).sortOrder);
+  const setOrder = (sortOrder: SortOrder) =>
+    dispatch(changeSettings({ sortOrder })).catch(showFailure);
 
   const filterKeys = new Set(summaries.map(({ crop }) => filterKeyOf(crop)));
   // A chip goes when its last crop does.
@@ -28,6 +32,15 @@ export function Overview() {
   const active = summaries.filter(({ crop }) => !crop.archived);
   const shown =
     filter === ALL ? active : summaries.filter(({ crop }) => filterKeyOf(crop) === filter);
+  const growing = shown.flatMap(({ plants }) =>
+    plants.filter(({ outlook }) => outlook.need !== 'archived'),
+  );
+  const locationId = filter === ALL || filter === ARCHIVED ? undefined : filter;
+  const createCrop = {
+    label: 'Create crop',
+    icon: 'plus',
+    onPress: () => openCropEditor(undefined, locationId),
+  } as const;
 
   return (
     <Screen
@@ -60,6 +73,7 @@ export function Overview() {
                 onFilter={setFilter}
                 order={order}
                 onOrder={setOrder}
+                offersRound={growing.length > 1}
               />
             )}
           </>

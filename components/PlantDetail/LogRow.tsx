@@ -3,46 +3,23 @@ import { StyleSheet } from 'react-native';
 import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
-import { Fill, layout, Wrap } from '@/components/ui/layout';
+import { Fill, layout } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { colors, space } from '@/components/ui/theme';
 import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { useSelect } from '@/hooks/useStore';
-import { selectProduct, selectToday } from '@/redux/selectors/records';
-import { isFeeding, type Logged } from '@/rules/crops/timeline';
-import { waterText, weightText } from '@/rules/input/units';
+import { useAppSelector, useSelect } from '@/hooks/useStore';
+import { selectNow, selectProduct, selectToday } from '@/redux/selectors/records';
+import { isFeeding } from '@/rules/crops/timeline';
+import { weightText } from '@/rules/input/units';
 import { amountText } from '@/rules/plans/doseUnits';
-import { STATUS_WORDS, statusOfEntry } from '@/rules/watering/status';
-import type { NutrientEvent, WateringEvent } from '@/types/records';
+import { isRepot, timeOfEvent, type PastEvent } from '@/rules/watering/pastEvents';
+import type { NutrientEvent, PastPot, Plant } from '@/types/records';
 import { offerActions } from '@/utils/dialog';
 import { openEntry, openFeeding } from '@/utils/routes';
 import { instantText } from '@/utils/timeText';
-
-function EntryFigures({ entry, thresholdG }: { entry: WateringEvent; thresholdG: number | null }) {
-  const notation = useNotation();
-  const { weightBeforeG, waterMl, weightAfterG, note } = entry;
-  const status = statusOfEntry(entry, thresholdG);
-  const word = status === 'unknown' ? '' : ` · ${STATUS_WORDS[status]}`;
-  return (
-    <>
-      <Wrap style={styles.figures}>
-        {weightBeforeG !== null && (
-          <Figure
-            caption={waterMl ? 'Before' : 'Weight'}
-            value={weightText(weightBeforeG, notation) + word}
-          />
-        )}
-        {waterMl !== null && <Figure caption="Water" value={waterText(waterMl, notation)} />}
-        {weightAfterG !== null && (
-          <Figure caption="After" value={weightText(weightAfterG, notation)} />
-        )}
-      </Wrap>
-      {note ? <Label kind="small">{note}</Label> : null}
-    </>
-  );
-}
+import { EntryFigures } from './EntryFigures';
 
 function FeedingFigure({ feeding }: { feeding: NutrientEvent }) {
   const product = useSelect(selectProduct, feeding.productId);
@@ -54,42 +31,60 @@ function FeedingFigure({ feeding }: { feeding: NutrientEvent }) {
   );
 }
 
-export const LogRow = memo(function LogRow({
-  logged,
-  thresholdG,
-}: {
-  logged: Logged;
-  thresholdG: number | null;
-}) {
-  const when = instantText(logged.at, useSelect(selectToday));
+function RepotFigure({ pot: { dryThresholdG } }: { pot: PastPot }) {
+  const notation = useNotation();
+  return (
+    <>
+      <Label kind="strong">New pot</Label>
+      {dryThresholdG !== null && (
+        <Label kind="small">The one before was dry at {weightText(dryThresholdG, notation)}.</Label>
+      )}
+    </>
+  );
+}
+
+function partsOf(event: PastEvent, plant: Plant, isAhead: boolean) {
+  if (isRepot(event)) return { icon: 'shovel', figures: <RepotFigure pot={event} /> } as const;
+  if (isFeeding(event)) {
+    const figures = <FeedingFigure feeding={event} />;
+    return { icon: 'flask-outline', figures, edit: () => openFeeding(event) } as const;
+  }
+  return {
+    icon: event.waterMl ? 'watering-can-outline' : 'scale',
+    figures: <EntryFigures plant={plant} entry={event} isAhead={isAhead} />,
+    edit: () => openEntry(event),
+  } as const;
+}
+
+export const LogRow = memo(function LogRow({ plant, event }: { plant: Plant; event: PastEvent }) {
+  const at = timeOfEvent(event);
+  const when = instantText(at, useSelect(selectToday));
+  const isAhead = useAppSelector((state) => at > selectNow(state));
   const askToDelete = useLogDeletion(useSingleRun());
-  const edit = () => (isFeeding(logged) ? openFeeding : openEntry)(logged);
+  const { icon, figures, edit } = partsOf(event, plant, isAhead);
   const offerMore = () =>
     offerActions(when, [
-      { label: 'Edit', run: edit },
-      { label: 'Delete', isDestructive: true, run: () => askToDelete(logged) },
+      ...(edit ? [{ label: 'Edit', run: edit }] : []),
+      { label: 'Delete', isDestructive: true, run: () => askToDelete(event) },
     ]);
 
   return (
     <Tap
-      accessibilityHint="Edits this entry"
-      onPress={edit}
+      accessibilityHint={edit && 'Edits this entry'}
+      onPress={edit ?? offerMore}
       onLongPress={offerMore}
       style={[layout.card, layout.row, styles.row]}
     >
-      <Icon
-        name={
-          isFeeding(logged) ? 'flask-outline' : logged.waterMl ? 'watering-can-outline' : 'scale'
-        }
-      />
+      <Icon name={icon} />
       <Fill style={styles.lines}>
         <Label kind="caption" color={colors.ink}>
           {when}
         </Label>
-        {isFeeding(logged) ? (
-          <FeedingFigure feeding={logged} />
-        ) : (
-          <EntryFigures entry={logged} thresholdG={thresholdG} />
+        {figures}
+        {isAhead && (
+          <Label kind="small" color={colors.amberInk}>
+            Ahead of the clock, so it does not count yet. Check its date.
+          </Label>
         )}
       </Fill>
     </Tap>
@@ -99,5 +94,4 @@ export const LogRow = memo(function LogRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: space.s, gap: space.m },
   lines: { gap: 2 },
-  figures: { columnGap: space.l, rowGap: 2 },
 });

@@ -3,10 +3,10 @@ import { Choices } from '@/components/ui/Chip';
 import { Heading } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
 import { WeightChart } from '@/components/WeightChart/WeightChart';
-import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectNow, selectWaterings } from '@/redux/selectors/records';
-import { selectPot } from '@/redux/selectors/status';
-import { recentRange } from '@/rules/watering/weightSeries';
+import { useSelect } from '@/hooks/useStore';
+import { selectNow } from '@/redux/selectors/records';
+import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { recentRange } from '@/rules/watering/chartAxes';
 import type { Plant } from '@/types/records';
 
 const RANGES = [
@@ -17,14 +17,13 @@ const RANGES = [
 
 export const PlantChart = memo(function PlantChart({ plant }: { plant: Plant }) {
   const now = useSelect(selectNow);
-  const pot = useSelect(selectPot, plant);
-  const firstAt = useAppSelector(
-    (state) => selectWaterings(state, plant.id).find((entry) => entry.weightBeforeG)?.at,
-  );
+  const { entries } = useSelect(selectHistory, plant).log;
+  const { dueAt } = useSelect(selectOutlook, plant);
+  const firstAt = useMemo(() => entries.find((entry) => entry.weightBeforeG)?.at, [entries]);
   const [days, setDays] = useState(14);
   const range = useMemo(
-    () => recentRange(pot, firstAt ?? now, now, days),
-    [pot, firstAt, now, days],
+    () => recentRange(dueAt, Math.min(firstAt ?? now, now), now, days),
+    [dueAt, firstAt, now, days],
   );
   return (
     <Card>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -7,18 +6,22 @@ import { layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
-import { useCropPlan } from '@/hooks/useCropPlan';
+import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
+import { selectUpcoming } from '@/redux/selectors/feeding';
 import { findSpecies } from '@/redux/selectors/guide';
-import { selectFeedings, selectWaterings } from '@/redux/selectors/records';
-import { weekOn } from '@/rules/crops/phases';
-import { latestLogs, upcomingEvents } from '@/rules/crops/timeline';
-import { dayOf } from '@/utils/days';
 import {
-  openCropEditor,
+  selectFeedings,
+  selectPastPots,
+  selectToday,
+  selectWaterings,
+} from '@/redux/selectors/records';
+import { pastEvents } from '@/rules/watering/pastEvents';
+import {
   openGallery,
   openHistory,
   openNutrientLog,
+  openPlantEditor,
   openSpecies,
   openWateringLog,
 } from '@/utils/routes';
@@ -31,43 +34,40 @@ import { TodayMark, UpcomingRow } from './UpcomingRow';
 const RECENT_LOGS = 5;
 
 export function PlantDetail({ plant, crop }: PlantScreenProps) {
-  const { rows, season, today } = useCropPlan(crop);
+  const today = useSelect(selectToday);
+  const pastPots = useSelect(selectPastPots, plant.id);
   const waterings = useSelect(selectWaterings, plant.id);
   const feedings = useSelect(selectFeedings, plant.id);
-  const upcoming = useMemo(() => upcomingEvents(season, rows, today), [season, rows, today]);
+  const upcoming = useSelect(selectUpcoming, plant);
+  const { toggleArchive } = usePlantActions(plant);
   const species = findSpecies(plant.speciesKey);
-  const logCount = waterings.length + feedings.length;
-  const lastFeeding = feedings.at(-1);
-  const fedInWeek = lastFeeding && weekOn(crop.startDate, dayOf(lastFeeding.at));
+  const logCount = waterings.length + feedings.length + pastPots.length;
+  const isGrowing = !plant.archived && !crop.archived;
 
   return (
     <Screen
       title={plant.name}
       context={[crop.name, species?.commonName].filter(Boolean).join(' · ')}
       actions={
-        <IconButton label="Edit" icon="pencil-outline" onPress={() => openCropEditor(crop.id)} />
+        <IconButton label="Edit" icon="pencil-outline" onPress={() => openPlantEditor(plant.id)} />
       }
       footer={
-        <WaterAndFeed
-          onWater={() => openWateringLog(plant.id)}
-          onFeed={() => openNutrientLog({ plant: plant.id })}
-        />
+        isGrowing && (
+          <WaterAndFeed
+            onWater={() => openWateringLog(plant.id)}
+            onFeed={() => openNutrientLog({ plant: plant.id })}
+          />
+        )
       }
     >
       <ListPage
         data={upcoming}
         initialNumToRender={3}
         keyExtractor={({ day, title }) => day + title}
-        renderItem={({ item }) => (
-          <UpcomingRow
-            event={item}
-            today={today}
-            isFed={!!item.feeding && item.feeding.week === fedInWeek}
-          />
-        )}
+        renderItem={({ item }) => <UpcomingRow event={item} today={today} />}
         ListHeaderComponent={
           <>
-            <PlantStatus plant={plant} />
+            <PlantStatus plant={plant} crop={crop} />
             <PlantChart plant={plant} />
             <Wrap>
               <Button
@@ -81,6 +81,14 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
                   label="Guide entry"
                   icon="book-open-variant"
                   onPress={() => openSpecies(species.key)}
+                  style={layout.grow}
+                />
+              )}
+              {isGrowing && (
+                <Button
+                  label="Archive"
+                  icon="archive-outline"
+                  onPress={toggleArchive}
                   style={layout.grow}
                 />
               )}
@@ -98,8 +106,8 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
                 onPress={() => openHistory(plant.id)}
               />
             )}
-            {latestLogs(waterings, feedings, RECENT_LOGS).map((logged) => (
-              <LogRow key={logged.id} logged={logged} thresholdG={plant.dryThresholdG} />
+            {pastEvents(pastPots, waterings, feedings, RECENT_LOGS).map((event) => (
+              <LogRow key={event.id} plant={plant} event={event} />
             ))}
             <TodayMark today={today} />
           </>

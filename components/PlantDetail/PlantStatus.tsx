@@ -1,95 +1,85 @@
-import { useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { StatusIcon } from '@/components/shared/plants/StatusIcon';
+import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
+import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
+import { needColors, StatusIcon } from '@/components/shared/plants/StatusIcon';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
-import { Card, Fill, Row, Wrap } from '@/components/ui/layout';
-import { space, statusColors } from '@/components/ui/theme';
+import { Card, Fill, layout, Row, Wrap } from '@/components/ui/layout';
+import { space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
+import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import { selectOutlook, selectPot } from '@/redux/selectors/status';
-import { weightText } from '@/rules/input/units';
-import { STATUS_WORDS } from '@/rules/watering/status';
-import {
-  estimateText,
-  MISSING_ACTIONS,
-  MISSING_REASONS,
-  timingText,
-  whyNoSuggestion,
-} from '@/rules/watering/statusText';
-import type { Plant } from '@/types/records';
+import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { canPutOff } from '@/rules/watering/outlook';
+import { MISSING_ACTIONS, whyNoSuggestion } from '@/rules/watering/statusText';
 import { openWateringLog } from '@/utils/routes';
-import { instantText } from '@/utils/timeText';
-import { capitalise, relativeDayText } from '@/utils/wording';
-import { ThresholdEditor } from './ThresholdEditor';
+import { CareSettings } from './CareSettings';
+import { headlineOf, statusFigures } from './statusWords';
 
-export function PlantStatus({ plant }: { plant: Plant }) {
+export const PlantStatus = memo(function PlantStatus({ plant, crop }: PlantScreenProps) {
   const notation = useNotation();
   const today = useSelect(selectToday);
-  const pot = useSelect(selectPot, plant);
+  const history = useSelect(selectHistory, plant);
   const outlook = useSelect(selectOutlook, plant);
-  const [isEditing, setIsEditing] = useState(false);
-  const { status, missing } = outlook;
-  const { lastWeighing, lastWatering, dailyLossG, dueAt, thresholdG } = pot;
-
-  const figures = {
-    'Estimated weight': estimateText(outlook, notation),
-    'Last weight': lastWeighing?.weightBeforeG
-      ? `${weightText(lastWeighing.weightBeforeG, notation)}, ${relativeDayText(lastWeighing.at, today)}`
-      : 'None',
-    'Last watered': lastWatering ? capitalise(relativeDayText(lastWatering.at, today)) : 'Never',
-    'Daily loss': dailyLossG === null ? 'Not known yet' : weightText(dailyLossG, notation),
-  };
+  const { markMoist, toggleArchive } = usePlantActions(plant);
+  const { status, need, missing, dueAt } = outlook;
+  const { tally } = history;
+  const isGrowing = need !== 'archived';
+  const [title, reason] = headlineOf(history, outlook, today);
+  const weighing = missing && missing !== 'threshold' && MISSING_ACTIONS[missing];
 
   return (
     <Card>
       <Row style={styles.top}>
-        <StatusIcon status={status} size={48} />
+        <StatusIcon status={status} need={need} size={48} />
         <Fill>
-          <Label kind="figure" color={statusColors[status]}>
-            {STATUS_WORDS[status]}
+          <Label kind="figure" color={needColors[need]}>
+            {title}
           </Label>
-          <Label kind="small">
-            {missing ? MISSING_REASONS[missing] : capitalise(timingText(pot, outlook, today))}
-          </Label>
+          <Label kind="small">{reason}</Label>
+          <FeedLabel crop={crop} plant={plant} />
         </Fill>
       </Row>
-      {missing && missing !== 'threshold' && (
-        <Button
-          label={MISSING_ACTIONS[missing]}
-          icon="scale"
-          onPress={() => openWateringLog(plant.id)}
-        />
+      {(weighing || canPutOff(outlook)) && (
+        <Wrap>
+          {canPutOff(outlook) && (
+            <Button
+              label="Still moist"
+              icon="water-check"
+              onPress={markMoist}
+              style={layout.grow}
+            />
+          )}
+          {weighing && (
+            <Button
+              label={weighing}
+              icon="scale"
+              onPress={() => openWateringLog(plant.id)}
+              style={layout.grow}
+            />
+          )}
+        </Wrap>
       )}
       <Wrap style={styles.figures}>
-        {Object.entries(figures).map(([caption, value]) => (
+        {statusFigures(history, outlook, notation, today).map(([caption, value]) => (
           <Figure key={caption} caption={caption} value={value} style={styles.figure} />
         ))}
       </Wrap>
-      {dueAt === null ? (
-        <Label kind="small">{whyNoSuggestion(pot)}</Label>
-      ) : (
-        <Figure caption="Suggested next watering" value={instantText(dueAt, today)} />
+      {isGrowing && dueAt === null && (tally.weighing || weighing) && (
+        <Label kind="small">{whyNoSuggestion(tally)}</Label>
       )}
-      {thresholdG === null || isEditing ? (
-        <ThresholdEditor
-          key={thresholdG}
-          plant={plant}
-          weightG={lastWeighing?.weightBeforeG}
-          onDone={() => setIsEditing(false)}
-        />
-      ) : (
-        <Button
-          label={`Dry threshold: ${weightText(thresholdG, notation)}`}
-          icon="pencil-outline"
-          onPress={() => setIsEditing(true)}
-        />
+      {isGrowing && (
+        <CareSettings plant={plant} history={history} rhythmDays={outlook.rhythmDays} />
+      )}
+      {plant.archived && (
+        <Button label="Bring back" icon="archive-outline" onPress={toggleArchive} />
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { gap: space.m },

@@ -1,63 +1,77 @@
 import { useCallback, useState } from 'react';
+import { WeekFeed } from '@/components/shared/feeding/WeekFeed';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
-import { Button } from '@/components/ui/Button';
-import type { Focusable } from '@/components/ui/Field';
 import { Card } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
+import { useListFocus } from '@/components/ui/useListFocus';
 import { useDraft } from '@/hooks/useDraft';
+import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
 import { useOpeningState, useSelect } from '@/hooks/useStore';
-import { useUndoable } from '@/hooks/useUndoable';
+import { useWeekFeed } from '@/hooks/useWeekFeed';
 import { selectNow } from '@/redux/selectors/records';
-import { selectPot } from '@/redux/selectors/status';
-import { saveEntries } from '@/redux/thunks/waterings';
+import { selectHistory } from '@/redux/selectors/status';
 import { readMoment } from '@/rules/input/fields';
-import { blankRound, checkRound, withLastAmounts, type RoundRow } from '@/rules/watering/roundForm';
+import { isWeighed } from '@/rules/watering/entryAdvice';
+import { potAt } from '@/rules/watering/pots';
+import {
+  blankRound,
+  checkRound,
+  nextField,
+  poursOf,
+  type Column,
+  type RoundRow,
+} from '@/rules/watering/roundForm';
 import type { Plant } from '@/types/records';
-import { patchById } from '@/utils/lists';
+import { groupBy, patchById } from '@/utils/lists';
 import { count } from '@/utils/wording';
-import { RoundCard, type Column } from './RoundCard';
+import { FillButtons } from './FillButtons';
+import { RoundCard } from './RoundCard';
 
-export function Round({ name, plants }: { name: string; plants: readonly Plant[] }) {
+const USUAL_ROW_HEIGHT = 118;
+
+interface RoundProps {
+  name: string;
+  plants: readonly Plant[];
+  showsCrops: boolean;
+}
+
+export function Round({ name, plants, showsCrops }: RoundProps) {
   const notation = useNotation();
   const now = useSelect(selectNow);
-  const undoable = useUndoable();
-  const pots = useOpeningState((state) => plants.map((plant) => selectPot(state, plant)));
-  const { draft, edit, isDirty } = useDraft(() => blankRound(plants, notation));
-  const finish = useFormExit(isDirty);
-  const [fields] = useState(() => new Map<string, Focusable | null>());
+  const histories = useOpeningState((state) => plants.map((plant) => selectHistory(state, plant)));
+  const [weighed] = useState(() => histories.map(isWeighed));
+  const [namesakes] = useState(() => groupBy(plants, (plant) => plant.name));
+  const { draft, edit, isDirty } = useDraft(() => blankRound(plants));
+  const saveEntries = useEntrySaving(useFormExit(isDirty));
+  const { listProps, fieldRef, focus } = useListFocus(draft.rows, USUAL_ROW_HEIGHT);
 
-  const at = readMoment(draft.moment, now);
-  const inputs = checkRound(draft.rows, notation);
-  const lastAmounts = pots.map((pot) => pot.lastWatering?.waterMl ?? null);
-  const firstColumn = pots.some((pot) => pot.lastWeighing || pot.thresholdG) ? 'weight' : 'water';
+  const moment = readMoment(draft.moment, now);
+  const at = moment.value ?? now;
+  const inputs = checkRound(draft.rows, (index) => potAt(histories[index]!.log.pots, at), notation);
+  const feed = useWeekFeed(poursOf(draft.rows, notation), moment.value);
+  const filled = inputs?.filter(({ amounts }) => amounts).length ?? 0;
 
   const change = useCallback(
     (id: string, patch: Partial<RoundRow>) =>
       edit(({ rows }) => ({ rows: patchById(rows, id, patch) })),
     [edit],
   );
-  const register = useCallback(
-    (column: Column, index: number, field: Focusable | null) =>
-      void fields.set(`${column} ${index}`, field),
-    [fields],
-  );
-  // Down the column, and from the last weight to the first water.
   const moveOn = useCallback(
-    (column: Column, index: number) =>
-      fields.get(index + 1 < plants.length ? `${column} ${index + 1}` : 'water 0')?.focus(),
-    [fields, plants.length],
+    (column: Column, index: number) => {
+      const next = nextField(weighed, column, index);
+      focus(plants[next.index]!.id, next.column);
+    },
+    [focus, plants, weighed],
   );
 
+  const logged = filled > 0 ? `${count(filled, 'plant')} logged` : undefined;
   const save =
-    inputs?.length && at.error === undefined
-      ? () =>
-          finish(() =>
-            undoable(saveEntries(inputs, at.value), `${count(inputs.length, 'plant')} logged`),
-          )
+    inputs?.length && !moment.error && !feed.error
+      ? () => saveEntries({ inputs, at: moment.value, feedings: feed.feedings, logged })
       : undefined;
 
   return (
@@ -67,45 +81,43 @@ export function Round({ name, plants }: { name: string; plants: readonly Plant[]
       footer={
         <SaveBar
           onSave={save}
-          note={`${inputs?.length} of ${count(plants.length, 'plant')}. Empty rows are skipped.`}
+          note={`${filled} of ${count(plants.length, 'plant')}. ${feed.note ?? 'Empty rows are skipped.'}`}
           blocker={
-            inputs?.length === 0 ? 'Enter a weight or water. Empty rows are skipped.' : undefined
+            inputs?.length === 0 ? 'Enter a weight or water. Empty rows are skipped.' : feed.error
           }
         />
       }
     >
       <ListPage
+        {...listProps}
         data={draft.rows}
-        initialNumToRender={6}
+        initialNumToRender={4}
         renderItem={({ item, index }) => (
           <RoundCard
             row={item}
             index={index}
-            at={at.value ?? undefined}
-            autoFocus={index === 0 && !isDirty ? firstColumn : undefined}
+            at={at}
+            startsCrop={showsCrops && item.plant.cropId !== plants[index - 1]?.cropId}
+            hasNamesake={showsCrops && namesakes.get(item.plant.name)!.length > 1}
+            autoFocus={index === 0 && !isDirty ? (weighed[0] ? 'weight' : 'water') : undefined}
             isLast={index === plants.length - 1}
             onChange={change}
             onNext={moveOn}
-            register={register}
+            fieldRef={fieldRef}
           />
         )}
-        ListHeaderComponent={
-          lastAmounts.some(Boolean) ? (
-            <Button
-              label="Fill in last amounts"
-              icon="history"
-              onPress={() => edit({ rows: withLastAmounts(draft.rows, lastAmounts, notation) })}
-            />
-          ) : null
-        }
+        ListHeaderComponent={<FillButtons plants={plants} edit={edit} />}
         ListFooterComponent={
-          <Card>
-            <MomentFields
-              value={draft.moment}
-              error={at.error}
-              onChange={(moment) => edit({ moment })}
-            />
-          </Card>
+          <>
+            <WeekFeed feed={feed} />
+            <Card>
+              <MomentFields
+                value={draft.moment}
+                error={moment.error}
+                onChange={(picked) => edit({ moment: picked })}
+              />
+            </Card>
+          </>
         }
       />
     </Screen>

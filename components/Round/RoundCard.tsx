@@ -1,75 +1,63 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { QuantityField } from '@/components/shared/fields/QuantityField';
-import { StatusIcon, StatusWord } from '@/components/shared/plants/StatusIcon';
-import { ThresholdField } from '@/components/shared/watering/ThresholdField';
-import { WeightDoubt } from '@/components/shared/watering/WeightDoubt';
-import type { Focusable } from '@/components/ui/Field';
-import { Label } from '@/components/ui/Label';
-import { Card, Fields, layout, Wrap } from '@/components/ui/layout';
+import { PotFields } from '@/components/shared/watering/PotFields';
+import { Icon } from '@/components/ui/Icon';
+import { Heading } from '@/components/ui/Label';
+import { Card, Fields, layout, Row } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/Tap';
 import { space } from '@/components/ui/theme';
+import type { FieldRef } from '@/components/ui/useListFocus';
+import { useEntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
-import { useWaterNowHaptic } from '@/hooks/useWaterNowHaptic';
-import { selectWaterings } from '@/redux/selectors/records';
-import { selectOutlook } from '@/redux/selectors/status';
-import { readWeight } from '@/rules/input/fields';
-import { quantityDraft, weightText } from '@/rules/input/units';
-import { checkAmounts, weightAfter } from '@/rules/watering/entries';
-import { doubtAbout, entriesBefore, refillAmount } from '@/rules/watering/entryAdvice';
-import type { RoundRow } from '@/rules/watering/roundForm';
-import { statusOfWeight } from '@/rules/watering/status';
-import { estimateText } from '@/rules/watering/statusText';
-
-export type Column = 'weight' | 'water';
+import { selectCrop } from '@/redux/selectors/records';
+import { selectHistory } from '@/redux/selectors/status';
+import { quantityDraft } from '@/rules/input/units';
+import { checkPlantEntry } from '@/rules/watering/entryForm';
+import { potAt } from '@/rules/watering/pots';
+import type { Column, RoundRow } from '@/rules/watering/roundForm';
+import { RoundTitle } from './RoundTitle';
 
 interface RoundCardProps {
   row: RoundRow;
   index: number;
-  /** Set when the round is back-dated. */
-  at: number | undefined;
+  at: number;
+  startsCrop: boolean;
+  /** Another crop's plant has the same name. */
+  hasNamesake: boolean;
   autoFocus: Column | undefined;
   isLast: boolean;
   onChange(id: string, patch: Partial<RoundRow>): void;
   onNext(column: Column, index: number): void;
-  register(column: Column, index: number, field: Focusable | null): void;
+  fieldRef: FieldRef;
 }
 
 export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
-  const { row, index, at, autoFocus, isLast, onChange, onNext, register } = props;
-  const { plant } = row;
+  const { row, index, at, startsCrop, hasNamesake, autoFocus, isLast, onChange, onNext } = props;
+  const { id, plant } = row;
   const notation = useNotation();
-  const outlook = useSelect(selectOutlook, plant);
-  const entries = useSelect(selectWaterings, plant.id);
-  const { fields, amounts } = checkAmounts(row, notation);
-  const weightG = fields.weightBeforeG.value;
-  const readStatus = statusOfWeight(
-    weightG ?? null,
-    readWeight(row.threshold, notation).value ?? null,
-  );
-  const status = weightG ? readStatus : outlook.status;
-  const afterG = amounts && weightAfter(amounts);
-  const earlier = entriesBefore(entries, at);
-  const doubt = weightG ? doubtAbout(earlier, weightG) : null;
-  const refillMl = weightG ? refillAmount(earlier, weightG) : null;
+  const crop = useSelect(selectCrop, plant.cropId);
+  const pot = potAt(useSelect(selectHistory, plant).log.pots, at);
+  const checked = checkPlantEntry(row, pot, notation);
+  const advice = useEntryAdvice(row, checked, at);
+  const [wasOpened, setWasOpened] = useState(false);
+  // A change that will be saved stays in sight.
+  const showsPot = wasOpened || checked.potChange !== undefined;
+  const name = hasNamesake ? `${plant.name}, ${crop?.name}` : plant.name;
   // Says how much to pour, without filling it in or moving the rows.
-  const refillHint = refillMl
-    ? `Refill ${quantityDraft(refillMl, 'water', notation).text}`
-    : undefined;
-  const hasNewThreshold =
-    (row.threshold.stored ?? row.threshold.text) !== (plant.dryThresholdG ?? '');
-  useWaterNowHaptic(readStatus, weightG);
+  const refill = advice.refillMl && quantityDraft(advice.refillMl, 'water', notation).text;
 
-  const field = (column: Column, name: string, error?: string) => (
+  const field = (column: Column, caption: string, error?: string) => (
     <QuantityField
-      ref={(input) => register(column, index, input)}
-      label={`${name}, ${plant.name}`}
-      caption={index === 0 ? name : null}
+      ref={props.fieldRef(id, column)}
+      label={`${caption}, ${name}`}
+      caption={index === 0 ? caption : null}
       quantity={column}
-      placeholder={column === 'water' ? refillHint : undefined}
+      placeholder={column === 'water' && refill ? `Refill ${refill}` : undefined}
       autoFocus={autoFocus === column}
       value={row[column]}
-      onChange={(draft) => onChange(row.id, { [column]: draft })}
+      onChange={(draft) => onChange(id, { [column]: draft })}
       onNext={isLast && column === 'water' ? undefined : () => onNext(column, index)}
       error={error}
       style={layout.fill}
@@ -77,37 +65,45 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
   );
 
   return (
-    <Card style={styles.card}>
-      <Wrap style={styles.title}>
-        <StatusIcon status={status} size={22} />
-        <Label kind="name">{plant.name}</Label>
-        {status !== 'unknown' && <StatusWord status={status} />}
-        <Label kind="small" style={styles.weight}>
-          {afterG
-            ? `${weightText(afterG, notation)} after`
-            : weightG
-              ? ''
-              : estimateText(outlook, notation)}
-        </Label>
-      </Wrap>
-      <Fields>
-        {field('weight', 'Weight before', fields.weightBeforeG.error)}
-        {field('water', 'Water amount', fields.waterMl.error)}
-      </Fields>
-      {doubt && <WeightDoubt doubt={doubt} />}
-      {(doubt?.kind === 'heavy' || hasNewThreshold) && (
-        <ThresholdField
-          value={row.threshold}
-          weightG={weightG}
-          onChange={(threshold) => onChange(row.id, { threshold })}
-        />
+    <>
+      {startsCrop && (
+        <Heading kind="strong" style={styles.crop}>
+          {crop?.name}
+        </Heading>
       )}
-    </Card>
+      <Card style={styles.card}>
+        <Row style={styles.top}>
+          <RoundTitle plant={plant} advice={advice} />
+          <Tap
+            aria-label={`Threshold or new pot, ${name}`}
+            aria-expanded={showsPot}
+            onPress={() => setWasOpened(!showsPot)}
+            style={styles.more}
+          >
+            <Icon name={showsPot ? 'chevron-up' : 'dots-horizontal'} />
+          </Tap>
+        </Row>
+        <Fields>
+          {field('weight', 'Weight before', checked.fields.weightBeforeG.error)}
+          {field('water', 'Water amount', checked.fields.waterMl.error)}
+        </Fields>
+        {showsPot && (
+          <PotFields
+            isOpen
+            draft={row}
+            pot={pot}
+            readingG={advice.readingG}
+            onChange={(patch) => onChange(id, patch)}
+          />
+        )}
+      </Card>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.s, gap: space.xs },
-  title: { rowGap: 0 },
-  weight: { marginLeft: 'auto' },
+  crop: { paddingBottom: space.xs, paddingLeft: space.xs },
+  card: { paddingTop: space.xs, paddingBottom: space.s, gap: space.xs },
+  top: { gap: 0 },
+  more: { alignItems: 'center', marginRight: -space.m },
 });

@@ -1,60 +1,48 @@
-import { StatusIcon, StatusWord } from '@/components/shared/plants/StatusIcon';
+import { NeedWord, StatusIcon } from '@/components/shared/plants/StatusIcon';
 import { Label } from '@/components/ui/Label';
 import { Fields, Fill, layout, Row } from '@/components/ui/layout';
+import type { EntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { weightText } from '@/rules/input/units';
-import type { Outlook, Status } from '@/rules/watering/status';
+import type { Status } from '@/rules/watering/status';
 import { estimateText } from '@/rules/watering/statusText';
-import type { WateringEvent } from '@/types/records';
 
-const Result = ({
-  caption,
-  weight,
-  status,
-}: {
+interface ResultProps {
   caption: string;
-  weight: string;
+  weight: string | null;
   status: Status;
-}) => (
-  <Row accessible role="group" aria-live="polite" style={layout.fill}>
-    {status !== 'unknown' && <StatusIcon status={status} size={26} />}
-    <Fill>
-      <Label kind="caption">{caption}</Label>
-      <Label kind="name">{weight}</Label>
-      {status !== 'unknown' && <StatusWord status={status} />}
-    </Fill>
-  </Row>
-);
-
-interface EntryPreviewProps {
-  entry: WateringEvent;
-  status: Status;
-  after: Outlook;
+  remark?: string | false;
 }
 
-export function EntryPreview({ entry, status, after }: EntryPreviewProps) {
+function Result({ caption, weight, status, remark }: ResultProps) {
+  if (!weight) return <Fill />;
+  return (
+    <Row accessible role="group" aria-live="polite" style={layout.fill}>
+      {status !== 'unknown' && <StatusIcon status={status} size={26} />}
+      <Fill>
+        <Label kind="caption">{caption}</Label>
+        <Label kind="name">{weight}</Label>
+        {status !== 'unknown' && <NeedWord need={status} />}
+        {remark && <Label kind="caption">{remark}</Label>}
+      </Fill>
+    </Row>
+  );
+}
+
+export function EntryPreview({ advice: { entry, readStatus, after } }: { advice: EntryAdvice }) {
   const notation = useNotation();
-  if (after.estimateG === null) return null;
+  if (!entry || !after || after.estimateG === null) return null;
+  const text = (grams: number | null) => (grams === null ? null : weightText(grams, notation));
+  const [sum, estimate] = [text(entry.weightAfterG), estimateText(after, notation)];
   return (
     <Fields>
-      {entry.weightBeforeG ? (
-        <Result
-          caption="This reading"
-          weight={weightText(entry.weightBeforeG, notation)}
-          status={status}
-        />
-      ) : (
-        <Fill />
-      )}
-      {entry.waterMl ? (
-        <Result
-          caption="After watering"
-          weight={estimateText(after, notation)}
-          status={after.status}
-        />
-      ) : (
-        <Fill />
-      )}
+      <Result caption="This reading" weight={text(entry.weightBeforeG)} status={readStatus} />
+      <Result
+        caption="After watering"
+        weight={entry.waterMl ? (sum ?? estimate) : null}
+        status={after.status}
+        remark={sum !== null && after.basis === 'estimated' && `${estimate} once drained`}
+      />
     </Fields>
   );
 }

@@ -1,74 +1,72 @@
 import { useRef, useState } from 'react';
+import { WeekFeed } from '@/components/shared/feeding/WeekFeed';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { QuantityField } from '@/components/shared/fields/QuantityField';
 import { PlantField } from '@/components/shared/plants/PlantField';
-import { ThresholdField } from '@/components/shared/watering/ThresholdField';
-import { WaterChips } from '@/components/shared/watering/WaterChips';
-import { WeightDoubt } from '@/components/shared/watering/WeightDoubt';
-import { Button, IconButton } from '@/components/ui/Button';
+import { PotFields } from '@/components/shared/watering/PotFields';
+import { IconButton } from '@/components/ui/Button';
 import { Field, type Focusable } from '@/components/ui/Field';
 import { Card, Fields, layout } from '@/components/ui/layout';
+import { Hint } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { useDraft } from '@/hooks/useDraft';
+import { useEntryAdvice } from '@/hooks/useEntryAdvice';
+import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
-import { useUndoable } from '@/hooks/useUndoable';
-import { useWaterNowHaptic } from '@/hooks/useWaterNowHaptic';
-import { selectNow, selectWaterings } from '@/redux/selectors/records';
-import { saveEntries } from '@/redux/thunks/waterings';
-import { weightText } from '@/rules/input/units';
-import { amountsText, buildEntry } from '@/rules/watering/entries';
-import { doubtAbout, entriesBefore, outlookAfter } from '@/rules/watering/entryAdvice';
-import { checkEntry, entryDraft, forPlant } from '@/rules/watering/entryForm';
-import { statusOfWeight } from '@/rules/watering/status';
+import { useWeekFeed } from '@/hooks/useWeekFeed';
+import { selectNow } from '@/redux/selectors/records';
+import { selectHistory } from '@/redux/selectors/status';
+import { amountsText } from '@/rules/watering/entries';
+import { isWeighed, lastAmount } from '@/rules/watering/entryAdvice';
+import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
 import type { Plant, WateringEvent } from '@/types/records';
 import { EntryPreview } from './EntryPreview';
+import { WaterChips } from './WaterChips';
 
-export function WateringLog({ firstPlant, entry }: { firstPlant: Plant; entry?: WateringEvent }) {
+interface WateringLogProps {
+  firstPlant: Plant;
+  entry?: WateringEvent;
+  isNewPot: boolean;
+}
+
+export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const notation = useNotation();
   const now = useSelect(selectNow);
-  const undoable = useUndoable();
-  const { draft, edit, isDirty } = useDraft(() => entryDraft(firstPlant, entry, notation));
+  const { draft, edit, isDirty } = useDraft(() => ({
+    ...entryDraft(firstPlant, entry, notation),
+    isNewPot,
+  }));
   const finish = useFormExit(isDirty);
+  const saveEntries = useEntrySaving(finish);
   const askToDelete = useLogDeletion(finish);
   const waterField = useRef<Focusable>(null);
-  const [isThresholdOpen, setIsThresholdOpen] = useState(false);
 
   const { plant } = draft;
-  const { fields, isEmpty, amounts, input } = checkEntry(draft, notation, now);
-  const weightG = fields.weightBeforeG.value;
-  const at = fields.at.value ?? entry?.at;
-  const earlier = entriesBefore(useSelect(selectWaterings, plant.id), at, entry?.id);
-  const typedThresholdG = fields.thresholdG.value ?? null;
-  // An old entry is judged by the threshold of its day, as in the history.
-  const keepsOwn = entry?.plantId === plant.id && typedThresholdG === plant.dryThresholdG;
-  const thresholdG = (keepsOwn ? entry.thresholdG : null) ?? typedThresholdG;
-  const status = statusOfWeight(weightG ?? null, thresholdG);
-  const doubt = weightG ? doubtAbout(earlier, weightG) : null;
-  const preview =
-    amounts && buildEntry('', plant, at ?? Math.max(now, (earlier.at(-1)?.at ?? 0) + 1), amounts);
-  const startsOnWeight =
-    firstPlant.dryThresholdG !== null || earlier.some((other) => other.weightBeforeG);
-  const showsThreshold = isThresholdOpen || plant.dryThresholdG === null || doubt?.kind === 'heavy';
-  useWaterNowHaptic(status, weightG);
+  const history = useSelect(selectHistory, plant);
+  const [firstField] = useState(entry ? null : isWeighed(history) ? 'weight' : 'water');
+  const checked = checkEntry(draft, history.log.pots, notation, now, entry);
+  const { fields, isEmpty, amounts, pot, at, input } = checked;
+  const advice = useEntryAdvice(draft, checked, at, entry);
+  const waterMl = fields.waterMl.value ?? null;
+  const feed = useWeekFeed(entry ? [] : [{ plant, waterMl }], fields.at.value);
+  const wantsThreshold = pot.thresholdG === null && Boolean(fields.weightBeforeG.value);
 
+  const logged =
+    amounts && `${plant.name}: ${amountsText(amounts, notation)} ${entry ? 'saved' : 'logged'}`;
   const save =
-    input &&
-    (() =>
-      finish(() =>
-        undoable(
-          saveEntries([{ ...input, replaces: entry }], input.at),
-          `${plant.name}: ${amountsText(input.amounts, notation)} ${entry ? 'saved' : 'logged'}`,
-        ),
-      ));
+    input && !feed.error
+      ? () => saveEntries({ inputs: [input], at: input.at, feedings: feed.feedings, logged })
+      : undefined;
+  const lacksAmounts = isEmpty && !fields.thresholdG.error && !fields.at.error;
 
   return (
     <Screen
-      title={entry ? 'Edit entry' : 'Watering log'}
+      title={entry ? 'Edit entry' : draft.isNewPot ? 'Repotted' : 'Watering log'}
       context={plant.name}
       actions={
         entry && (
@@ -81,7 +79,11 @@ export function WateringLog({ firstPlant, entry }: { firstPlant: Plant; entry?: 
         )
       }
       footer={
-        <SaveBar onSave={save} blocker={isEmpty ? 'Enter a weight, water or both.' : undefined} />
+        <SaveBar
+          onSave={save}
+          note={feed.note}
+          blocker={lacksAmounts ? 'Enter a weight, water or both.' : feed.error}
+        />
       }
     >
       <Page>
@@ -91,7 +93,7 @@ export function WateringLog({ firstPlant, entry }: { firstPlant: Plant; entry?: 
               label="Weight before"
               quantity="weight"
               look="large"
-              autoFocus={!entry && startsOnWeight}
+              autoFocus={firstField === 'weight'}
               value={draft.weight}
               onChange={(weight) => edit({ weight })}
               onNext={() => waterField.current?.focus()}
@@ -103,39 +105,30 @@ export function WateringLog({ firstPlant, entry }: { firstPlant: Plant; entry?: 
               label="Water amount"
               quantity="water"
               look="large"
-              autoFocus={!entry && !startsOnWeight}
+              autoFocus={firstField === 'water'}
               value={draft.water}
               onChange={(water) => edit({ water })}
               error={fields.waterMl.error}
               style={layout.fill}
             />
           </Fields>
-          <WaterChips earlier={earlier} weightG={weightG} onPick={(water) => edit({ water })} />
-          {preview && (
-            <EntryPreview
-              entry={preview}
-              status={status}
-              after={outlookAfter(earlier, preview, thresholdG)}
-            />
-          )}
-          {doubt && <WeightDoubt doubt={doubt} />}
-          {showsThreshold ? (
-            <ThresholdField
-              value={draft.threshold}
-              weightG={weightG}
-              onChange={(threshold) => {
-                setIsThresholdOpen(true);
-                edit({ threshold });
-              }}
-            />
-          ) : (
-            <Button
-              label={`Dry threshold: ${weightText(plant.dryThresholdG, notation)}`}
-              icon="pencil-outline"
-              onPress={() => setIsThresholdOpen(true)}
-            />
-          )}
+          <WaterChips
+            lastMl={lastAmount(advice.earlier, at)}
+            refillMl={advice.refillMl}
+            onPick={(water) => edit({ water })}
+          />
+          <EntryPreview advice={advice} />
+          {advice.hint && <Hint text={advice.hint} />}
+          <PotFields
+            draft={draft}
+            pot={pot}
+            readingG={advice.readingG}
+            isOpen={wantsThreshold || advice.looksRepotted}
+            canRepot={history.count > 0}
+            onChange={edit}
+          />
         </Card>
+        <WeekFeed feed={feed} />
         <Card>
           <MomentFields
             value={draft.moment}
@@ -145,7 +138,7 @@ export function WateringLog({ firstPlant, entry }: { firstPlant: Plant; entry?: 
           />
           <PlantField
             plant={plant}
-            onChange={(other) => other.id !== plant.id && edit(forPlant(other, notation))}
+            onChange={(other) => other.id !== plant.id && edit({ plant: other, threshold: null })}
           />
           <Field
             label="Note"

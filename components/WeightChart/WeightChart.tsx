@@ -4,13 +4,14 @@ import { Label } from '@/components/ui/Label';
 import { Stack } from '@/components/ui/layout';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
-import { selectToday, selectWaterings } from '@/redux/selectors/records';
-import { selectPot } from '@/redux/selectors/status';
+import { selectNow, selectToday } from '@/redux/selectors/records';
+import { selectHistory, selectOutlook } from '@/redux/selectors/status';
 import { weightText } from '@/rules/input/units';
+import { nearest } from '@/rules/watering/chartAxes';
 import { amountsText } from '@/rules/watering/entries';
-import { nearest, weightSeries } from '@/rules/watering/weightSeries';
+import { weightSeries } from '@/rules/watering/weightSeries';
 import type { Plant } from '@/types/records';
-import { within, type TimeRange } from '@/utils/timeRange';
+import type { TimeRange } from '@/utils/timeRange';
 import { instantText } from '@/utils/timeText';
 import { ChartDrawing } from './ChartDrawing';
 import { chartSummary } from './chartSummary';
@@ -20,30 +21,28 @@ import { CHART_HEIGHT, createScales } from './scales';
 export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }) {
   const notation = useNotation();
   const today = useSelect(selectToday);
-  const entries = useSelect(selectWaterings, plant.id);
-  const pot = useSelect(selectPot, plant);
+  const now = useSelect(selectNow);
+  const history = useSelect(selectHistory, plant);
+  const { dueAt } = useSelect(selectOutlook, plant);
   const [width, setWidth] = useState(0);
   const [touchedAt, setTouchedAt] = useState<number>();
 
-  const { shown, series } = useMemo(
-    () => ({ shown: within(entries, range), series: weightSeries(entries, pot, range) }),
-    [entries, pot, range],
-  );
+  const series = useMemo(() => weightSeries(history, dueAt, range), [history, dueAt, range]);
   const scales = useMemo(
-    () => createScales(series, pot.thresholdG, range, width, notation),
-    [series, pot, range, width, notation],
+    () => createScales(series, range, width, notation),
+    [series, range, width, notation],
   );
   if (!scales) {
     return (
       <Label kind="small">
-        {pot.lastWeighing
+        {history.log.entries.some((entry) => entry.weightBeforeG)
           ? 'No weights in this range.'
           : 'The chart starts with the first weighing.'}
       </Label>
     );
   }
 
-  const touched = touchedAt === undefined ? undefined : nearest(shown, touchedAt);
+  const touched = touchedAt === undefined ? undefined : nearest(series.entries, touchedAt);
   const touch = ({ nativeEvent }: GestureResponderEvent) =>
     setTouchedAt(scales.timeAt(nativeEvent.locationX));
   const after = touched?.weightAfterG ? ` = ${weightText(touched.weightAfterG, notation)}` : '';
@@ -58,7 +57,7 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
       <View
         accessible
         role="img"
-        aria-label={chartSummary(shown, pot, notation, today)}
+        aria-label={chartSummary(series, dueAt, notation, today)}
         style={{ height: CHART_HEIGHT }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
@@ -69,14 +68,16 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
           <ChartDrawing
             scales={scales}
             series={series}
-            entries={shown}
-            thresholdG={pot.thresholdG}
+            now={now}
             touchedAt={touched?.at}
             today={today}
           />
         )}
       </View>
-      <Legend hasThreshold={pot.thresholdG !== null} hasProjection={series.projection.length > 0} />
+      <Legend
+        hasThreshold={series.stretches.some(({ band }) => band)}
+        hasProjection={series.projection.length > 0}
+      />
     </Stack>
   );
 }

@@ -1,13 +1,12 @@
 import { weightText, type Notation } from '@/rules/input/units';
-import type { Pot } from '@/rules/watering/status';
-import type { WateringEvent } from '@/types/records';
+import type { WeightSeries } from '@/rules/watering/weightSeries';
 import { instantText } from '@/utils/timeText';
 import { count } from '@/utils/wording';
 
 /** The chart in words, for screen readers. */
 export function chartSummary(
-  entries: readonly WateringEvent[],
-  pot: Pot,
+  { entries, stretches }: WeightSeries,
+  dueAt: number | null,
   notation: Notation,
   today: string,
 ) {
@@ -15,12 +14,13 @@ export function chartSummary(
   const latestG = readings.at(-1);
   const text = (grams: number) => weightText(grams, notation);
   const extreme = (pick: typeof Math.min) => text(readings.reduce((a, b) => pick(a, b)));
+  const thresholds = stretches.flatMap(({ band }) => (band ? text(band.dryG) : []));
   return [
     `Weight chart: ${count(readings.length, 'weighing')}.`,
     latestG &&
       `Lightest ${extreme(Math.min)}, heaviest ${extreme(Math.max)}, latest ${text(latestG)}.`,
-    pot.thresholdG && `Dry at ${text(pot.thresholdG)}.`,
-    pot.dueAt && `Next watering suggested for ${instantText(pot.dueAt, today)}.`,
+    thresholds.length > 0 && `Dry at ${thresholds.join(', then in a new pot at ')}.`,
+    dueAt && `Next watering suggested for ${instantText(dueAt, today)}.`,
   ]
     .filter(Boolean)
     .join(' ');

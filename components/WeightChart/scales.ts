@@ -1,7 +1,7 @@
 import { numberText } from '@/rules/input/numberText';
 import { unitOf, type Notation } from '@/rules/input/units';
-import { SOON_FACTOR } from '@/rules/watering/status';
-import { axisTicks, type weightSeries } from '@/rules/watering/weightSeries';
+import { axisTicks } from '@/rules/watering/chartAxes';
+import type { WeightSeries } from '@/rules/watering/weightSeries';
 import { type TimeRange } from '@/utils/timeRange';
 
 export const CHART_HEIGHT = 190;
@@ -9,19 +9,18 @@ const TOP = 22;
 const BOTTOM = CHART_HEIGHT - 22;
 const DIGIT_WIDTH = 7;
 
-export type Series = ReturnType<typeof weightSeries>;
-
 /** Maps time and weight to points on the chart. Null when there is nothing to draw. */
 export function createScales(
-  series: Series,
-  thresholdG: number | null,
+  { stretches, projection }: WeightSeries,
   range: TimeRange,
   width: number,
   notation: Notation,
 ) {
-  const weights = [...series.line, ...series.projection].map((point) => point.weightG);
+  const weights = [...stretches.flatMap(({ line }) => line), ...projection].map(
+    (point) => point.weightG,
+  );
   if (weights.length === 0) return null;
-  if (thresholdG !== null) weights.push(thresholdG, thresholdG * SOON_FACTOR);
+  for (const { band } of stretches) if (band) weights.push(band.dryG, band.soonG);
 
   const unit = unitOf('weight', notation);
   const ticks = axisTicks(

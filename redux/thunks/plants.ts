@@ -1,19 +1,62 @@
 import { plantRemoval } from '@/db/cascade';
-import { add, recordsIn, withId, type Change, type Garden } from '@/db/garden';
-import type { CropInput } from '@/rules/crops/cropForm';
+import { add, put, recordsIn, withId, type Change, type Garden } from '@/db/garden';
+import type { PlantInput } from '@/rules/crops/plantForm';
+import type { Plant } from '@/types/records';
+import { MINUTE_MS } from '@/utils/days';
+import type { AppThunk } from '../store';
+import { storedPlant } from './changes';
+import { eraseLooseFiles } from './photos';
+import { potChanges } from './pots';
+import { commitWithUndo } from './undo';
 
-export function plantChanges(garden: Garden, { id: cropId, plants }: CropInput): Change[] {
+function editedPlant(garden: Garden, stored: Plant, { isNewPot, ...fields }: PlantInput) {
+  const newPot = { isNewPot, thresholdG: fields.dryThresholdG };
+  return [
+    ...(isNewPot ? potChanges(garden, stored, Date.now(), newPot) : []),
+    put('plants', { ...stored, ...fields }),
+  ];
+}
+
+export function plantChanges(
+  garden: Garden,
+  {
+    id: cropId,
+    plants,
+    removedPlantIds,
+  }: { id: string; plants: readonly PlantInput[]; removedPlantIds?: readonly string[] },
+): Change[] {
   const stored = recordsIn(garden, 'plants');
   const dropped = stored.filter(
-    (plant) => plant.cropId === cropId && !plants.some(({ id }) => id === plant.id),
+    (plant) =>
+      plant.cropId === cropId && (removedPlantIds?.includes(plant.id) ?? !withId(plants, plant.id)),
   );
   // Plants are listed by age, so new ones are a millisecond apart in the order typed.
-  const firstNewAt = Math.max(Date.now(), (stored.at(-1)?.createdAt ?? 0) + 1);
+  // One that was added under a wrong clock must not put off the first check of all later ones.
+  const now = Date.now();
+  const youngest = stored.findLast(({ createdAt }) => createdAt < now + MINUTE_MS);
+  const firstNewAt = Math.max(now, (youngest?.createdAt ?? 0) + 1);
   return [
     ...dropped.flatMap((plant) => plantRemoval(garden, plant)),
-    ...plants.map((plant, index) => {
-      const kept = { createdAt: firstNewAt + index, ...withId(stored, plant.id) };
-      return add('plants', { ...kept, ...plant, cropId });
+    ...plants.flatMap((plant, index) => {
+      const kept = withId(stored, plant.id);
+      return kept
+        ? editedPlant(garden, { ...kept, cropId }, plant)
+        : add('plants', { ...plant, cropId, createdAt: firstNewAt + index });
     }),
   ];
 }
+
+export const savePlant = (input: PlantInput) =>
+  commitWithUndo((garden) => editedPlant(garden, storedPlant(garden, input.id), input));
+
+export const changePlant = (
+  id: string,
+  patch: Partial<Pick<Plant, 'rhythm' | 'stillMoistAt' | 'archived'>>,
+) => commitWithUndo((garden) => [put('plants', { ...storedPlant(garden, id), ...patch })]);
+
+export const deletePlant =
+  (id: string): AppThunk =>
+  async (dispatch, _, { repository }) => {
+    await repository.commit((garden) => plantRemoval(garden, storedPlant(garden, id)));
+    await dispatch(eraseLooseFiles());
+  };

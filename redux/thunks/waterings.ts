@@ -1,48 +1,47 @@
 import { put, remove, type Garden } from '@/db/garden';
+import type { PlantFeed } from '@/rules/plans/weekFeed';
 import { buildEntry, type Amounts } from '@/rules/watering/entries';
+import type { PotChange } from '@/rules/watering/potForm';
 import type { Plant, WateringEvent } from '@/types/records';
 import { newId } from '@/utils/newId';
-import type { AppThunk } from '../store';
 import { storedPlant } from './changes';
+import { feedingChanges } from './feedingChanges';
+import { potChanges } from './pots';
 import { commitWithUndo } from './undo';
 
-interface EntryInput {
+/** An entry, a change to the pot of its time, or both. */
+export interface EntryInput extends Partial<PotChange> {
   plant: Plant;
-  amounts: Amounts;
+  amounts?: Amounts;
   note?: string;
-  /** Given when the threshold was set along with the entry. */
-  thresholdG?: number | null;
   /** The entry that this one corrects. */
   replaces?: WateringEvent;
 }
 
 export function entryChanges(garden: Garden, input: EntryInput, at: number) {
-  const { amounts, note, replaces, thresholdG = input.plant.dryThresholdG } = input;
-  const setsThreshold = thresholdG !== input.plant.dryThresholdG;
-  const stored = storedPlant(garden, input.plant.id);
-  const plant = setsThreshold ? { ...stored, dryThresholdG: thresholdG } : stored;
-  const entry = buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
-  const keepsThreshold = replaces?.plantId === plant.id && !setsThreshold;
+  const { amounts, note, replaces, thresholdG, isNewPot } = input;
+  const plant = storedPlant(garden, input.plant.id);
+  const entry = amounts && buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
   return [
-    ...(setsThreshold ? [put('plants', plant)] : []),
+    ...(thresholdG === undefined ? [] : potChanges(garden, plant, at, { thresholdG, isNewPot })),
     ...(replaces ? [remove('waterings', replaces)] : []),
-    put('waterings', keepsThreshold ? { ...entry, thresholdG: replaces.thresholdG } : entry),
+    ...(entry ? [put('waterings', { ...replaces, ...entry })] : []),
   ];
 }
 
-/** Stores all of the entries or none. With no `at`, a new entry is logged now. */
-export const saveEntries = (inputs: readonly EntryInput[], at: number | null = null) =>
+/** Stores all of the entries and their feed, or nothing. With no `at`, a new entry is logged now. */
+export const saveEntries = (
+  inputs: readonly EntryInput[],
+  at: number | null = null,
+  feedings: readonly PlantFeed[] = [],
+) =>
   commitWithUndo((garden) => {
     const now = Date.now();
-    return inputs.flatMap((input) => entryChanges(garden, input, at ?? input.replaces?.at ?? now));
+    return [
+      ...inputs.flatMap((input) => entryChanges(garden, input, at ?? input.replaces?.at ?? now)),
+      ...feedingChanges(garden, feedings, at ?? now),
+    ];
   });
 
 export const deleteEntry = (entry: WateringEvent) =>
   commitWithUndo(() => [remove('waterings', entry)]);
-
-export const setThreshold =
-  (plant: Plant, dryThresholdG: number | null): AppThunk =>
-  (_, __, { repository }) =>
-    repository.commit((garden) => [
-      put('plants', { ...storedPlant(garden, plant.id), dryThresholdG }),
-    ]);

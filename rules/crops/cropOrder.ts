@@ -1,4 +1,6 @@
-export type SortOrder = 'oldest' | 'newest';
+import type { Settings } from '@/types/records';
+
+export type SortOrder = Settings['sortOrder'];
 
 /** Crops that were never watered go last in both orders. */
 export const sortByLastWatering = <Item extends { lastWateredAt: number | null }>(

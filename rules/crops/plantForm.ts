@@ -6,6 +6,7 @@ import {
   type Notation,
   type NumberDraft,
 } from '@/rules/input/units';
+import type { GuideSpecies } from '@/types/guide';
 import type { Plant } from '@/types/records';
 
 export interface PlantDraft {
@@ -42,3 +43,16 @@ export const checkPlant = (plant: PlantDraft, notation: Notation) => ({
   speciesKey: { value: plant.speciesKey },
   dryThresholdG: readWeight(plant.threshold, notation),
 });
+
+/** A checked plant. With `isNewPot`, its threshold is that of a pot that starts now. */
+export type PlantInput = Pick<Plant, 'id' | 'name' | 'speciesKey' | 'dryThresholdG'> & {
+  isNewPot?: boolean;
+};
+
+type Species = Pick<GuideSpecies, 'key' | 'commonName'> | undefined;
+
+/** A name that only came from the last species follows the new one. */
+export function withSpecies({ name }: PlantDraft, last: Species, picked: Species) {
+  const isOwnName = name.trim() !== '' && name !== last?.commonName;
+  return { speciesKey: picked?.key ?? null, name: picked && !isOwnName ? picked.commonName : name };
+}

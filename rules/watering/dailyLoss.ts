@@ -1,68 +1,60 @@
-import type { WateringEvent } from '@/types/records';
 import { DAY_MS, HOUR_MS } from '@/utils/days';
-import { sum } from '@/utils/lists';
+import { GRAM_TOLERANCE } from './entries';
+import { largestOfLast } from './fullWeight';
 
-const INTERVALS_NEEDED = 3;
-const SHORTEST_INTERVAL_MS = 12 * HOUR_MS;
+export const INTERVALS_NEEDED = 3;
+export const SHORTEST_INTERVAL_MS = 12 * HOUR_MS;
+const SHORTEST_BREAK_MS = 7 * DAY_MS;
+const SHORTEST_SEASON_MS = 30 * DAY_MS;
+// A pot that loses next to nothing must still get a date that a calendar can show.
+const LONGEST_DRYING_DAYS = 36_500;
 
-/** Far below any scale's last digit, and far above floating-point noise. */
-export const GRAM_TOLERANCE = 1e-7;
-
-type Entries = readonly WateringEvent[];
-
-/** The index of the last weighing before `end`, or -1. */
-export function weighingBefore(entries: Entries, end: number) {
-  let index = end - 1;
-  while (index >= 0 && entries[index]!.weightBeforeG === null) index--;
-  return index;
+export interface WeightPoint {
+  at: number;
+  weightG: number;
 }
 
-/**
- * Intervals chain forward from the first weighing. But a weighing that follows 12 hours with
- * none always starts one, so the chain can be picked up there without reading earlier history.
- */
-function chainStartFor(entries: Entries, weighing: number) {
-  for (let start = weighing; ;) {
-    const previous = weighingBefore(entries, start);
-    if (previous < 0 || entries[start]!.at - entries[previous]!.at >= SHORTEST_INTERVAL_MS) {
-      return start;
-    }
-    start = previous;
+/** A plant's intervals between weighed visits, through all of its pots, oldest first. */
+export interface Intervals {
+  /** The length of each, counted or not. */
+  spansMs: number[];
+  counted: { lossG: number; ms: number }[];
+}
+
+export function addInterval({ spansMs, counted }: Intervals, lossG: number, ms: number) {
+  const isBreak =
+    ms > SHORTEST_BREAK_MS &&
+    spansMs.length > 0 &&
+    ms > 2 * largestOfLast(spansMs, INTERVALS_NEEDED);
+  if (!isBreak && lossG > -GRAM_TOLERANCE) counted.push({ lossG, ms });
+  spansMs.push(ms);
+}
+
+/** Null with too few intervals, and for a pot that lost nothing in them. */
+export function dailyLoss({ counted }: Intervals) {
+  if (counted.length < INTERVALS_NEEDED) return null;
+  let lossG = 0;
+  let totalMs = 0;
+  let lastsMs = SHORTEST_SEASON_MS;
+  for (let index = counted.length - INTERVALS_NEEDED; index < counted.length; index++) {
+    const interval = counted[index]!;
+    lossG += interval.lossG;
+    totalMs += interval.ms;
+    lastsMs = Math.max(lastsMs, 2 * interval.ms);
   }
+  // `lastsMs` is how long after the last weighing it can be trusted.
+  return lossG > GRAM_TOLERANCE ? { gramsADay: lossG / (totalMs / DAY_MS), lastsMs } : null;
 }
 
-function intervalsBetween(entries: Entries, first: number, last: number) {
-  const intervals: { lossG: number; ms: number }[] = [];
-  let start = entries[first]!;
-  let waterMl = start.waterMl ?? 0;
-  for (let index = first + 1; index <= last; index++) {
-    const entry = entries[index]!;
-    if (entry.weightBeforeG !== null && entry.at - start.at >= SHORTEST_INTERVAL_MS) {
-      const lossG = start.weightBeforeG! + waterMl - entry.weightBeforeG;
-      if (lossG > -GRAM_TOLERANCE) intervals.push({ lossG, ms: entry.at - start.at });
-      start = entry;
-      waterMl = 0;
-    }
-    waterMl += entry.waterMl ?? 0;
-  }
-  return intervals;
+/** When a pot that weighed this much reaches the threshold. */
+export function timeDry({ at, weightG }: WeightPoint, thresholdG: number, gramsADay: number) {
+  if (weightG <= thresholdG + GRAM_TOLERANCE) return at;
+  const days = Math.min((weightG - thresholdG) / gramsADay, LONGEST_DRYING_DAYS);
+  return at + Math.round(days * DAY_MS);
 }
 
-/** `entries` are sorted by time. A pot that lost nothing has no daily loss. */
-export function measureLoss(entries: Entries) {
-  let intervals: ReturnType<typeof intervalsBetween> = [];
-  let last = weighingBefore(entries, entries.length);
-  const hasWeighing = last >= 0;
-  while (intervals.length < INTERVALS_NEEDED) {
-    const previous = weighingBefore(entries, last);
-    if (previous < 0) break;
-    const first = chainStartFor(entries, previous);
-    intervals = [...intervalsBetween(entries, first, last), ...intervals].slice(-INTERVALS_NEEDED);
-    last = first;
-  }
-  const weighingsNeeded = INTERVALS_NEEDED - intervals.length + (hasWeighing ? 0 : 1);
-  const lossG = sum(intervals.map((interval) => interval.lossG));
-  const days = sum(intervals.map((interval) => interval.ms)) / DAY_MS;
-  const isKnown = weighingsNeeded === 0 && lossG > GRAM_TOLERANCE;
-  return { dailyLossG: isKnown ? lossG / days : null, weighingsNeeded };
-}
+/** Drying stops at the threshold, and a lighter reading stays as read. */
+export const weightAt = (time: number, from: WeightPoint, thresholdG: number, gramsADay: number) =>
+  time >= timeDry(from, thresholdG, gramsADay)
+    ? Math.min(from.weightG, thresholdG)
+    : from.weightG - (gramsADay * (time - from.at)) / DAY_MS;

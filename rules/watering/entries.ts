@@ -3,12 +3,16 @@ import { readWater, readWeight } from '@/rules/input/fields';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import {
   isBlank,
+  quantityDraft,
   waterText,
   weightText,
   type Notation,
   type NumberDraft,
 } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
+
+/** Far below any scale's last digit, and far above floating-point noise. */
+export const GRAM_TOLERANCE = 1e-7;
 
 export type Amounts = Pick<WateringEvent, 'weightBeforeG' | 'waterMl'>;
 
@@ -17,9 +21,25 @@ export interface AmountsDraft {
   water: NumberDraft;
 }
 
-export function checkAmounts({ weight, water }: AmountsDraft, notation: Notation) {
+/** A weight typed as the threshold is shown is that threshold, though 28.22 oz is 800.02 g. */
+function readAgainst(thresholdG: number | null, draft: NumberDraft, notation: Notation) {
+  const weight = readWeight(draft, notation);
+  if (thresholdG === null || draft.stored !== undefined || !weight.value) return weight;
+  const shown = [
+    weightText(thresholdG, notation),
+    quantityDraft(thresholdG, 'weight', notation).text,
+  ];
+  const isAsShown = shown.some((text) => readWeight({ text }, notation).value === weight.value);
+  return isAsShown ? { value: thresholdG } : weight;
+}
+
+export function checkAmounts(
+  { weight, water }: AmountsDraft,
+  notation: Notation,
+  thresholdG: number | null = null,
+) {
   const fields = {
-    weightBeforeG: readWeight(weight, notation),
+    weightBeforeG: readAgainst(thresholdG, weight, notation),
     waterMl: readWater(water, notation),
   };
   const isEmpty = isBlank(weight) && isBlank(water);
@@ -31,18 +51,18 @@ export const weightAfter = ({ weightBeforeG, waterMl }: Amounts) =>
 
 export const buildEntry = (
   id: string,
-  plant: Pick<Plant, 'id' | 'dryThresholdG'>,
+  plant: Pick<Plant, 'id'>,
   at: number,
   amounts: Amounts,
   note = '',
-): WateringEvent => ({
+) => ({
   id,
   plantId: plant.id,
   at,
   weightBeforeG: amounts.weightBeforeG,
   waterMl: amounts.waterMl,
   weightAfterG: weightAfter(amounts),
-  thresholdG: plant.dryThresholdG,
+  thresholdG: null,
   note,
 });
 

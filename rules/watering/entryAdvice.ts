@@ -1,52 +1,60 @@
-// What the log says about a weight while it is typed. `earlier` holds the entries before it.
+// What the log says about an entry while it is typed. `earlier` is the history before it.
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { WateringEvent } from '@/types/records';
-import { compareEntries, firstIndex } from '@/utils/order';
-import { GRAM_TOLERANCE, weighingBefore } from './dailyLoss';
-import { followReading, outlookOf, readPot } from './status';
+import { withoutId } from '@/utils/lists';
+import { fullWeight } from './fullWeight';
+import { readHistory, tallyWith, wateringBefore, type History } from './history';
+import { withPotChange, type PotChange } from './potForm';
+import { countUntil, type PlantLog } from './pots';
+import { statusOfWeight } from './status';
+import { VISIT_MS } from './visits';
 
-type Entries = readonly WateringEvent[];
-
-const REPOTTED_FACTOR = 1.25;
-
-/** A new entry with no time of its own follows all the others. */
-export const entriesBefore = (entries: Entries, at: number | undefined, ownId?: string) =>
-  at === undefined ? entries : entries.filter((entry) => entry.at <= at && entry.id !== ownId);
-
-/** The pot's weight just after it was last watered, if it had been weighed by then. */
-function lastWeightAfterWatering(earlier: Entries) {
-  const watering = earlier.findLastIndex((entry) => entry.waterMl !== null);
-  const reading = weighingBefore(earlier, watering + 1);
-  if (reading < 0) return null;
-  return withoutFloatNoise(
-    Math.max(...followReading(earlier, reading, null).map((point) => point.weightG)),
-  );
+/** The water of the last visit that was no flood or, while that visit lasts, of its last pour. */
+export function lastAmount({ log, tally: { lastPour } }: History, at: number) {
+  if (!lastPour) return null;
+  if (at - lastPour.startedAt <= VISIT_MS) {
+    return log.entries[wateringBefore(log.entries, lastPour.end)]!.waterMl;
+  }
+  return Math.min(withoutFloatNoise(lastPour.waterMl), LIMITS.waterMl);
 }
 
-/** The water that brings the pot back to its last weight after watering. */
-export function refillAmount(earlier: Entries, weightG: number) {
-  const ml = withoutFloatNoise(
-    Number(((lastWeightAfterWatering(earlier) ?? 0) - weightG).toFixed(9)),
-  );
+/** The water that brings the pot back to its full weight. */
+export function refillAmount(earlier: History, weightG: number) {
+  const ml = Number(((fullWeight(earlier.tally) ?? 0) - weightG).toFixed(9));
   return ml >= 1 && ml <= LIMITS.waterMl ? ml : null;
 }
 
-export function doubtAbout(earlier: Entries, weightG: number) {
-  const lastG = earlier[weighingBefore(earlier, earlier.length)]?.weightBeforeG;
-  if (!lastG) return null;
-  if (weightG < lastG / 2 - GRAM_TOLERANCE) return { kind: 'light', comparedG: lastG } as const;
-  // A repotted plant that was only weighed since should not be doubted a second time.
-  const fullG = Math.max(lastWeightAfterWatering(earlier) ?? 0, lastG);
-  const isHeavy = weightG > fullG * REPOTTED_FACTOR + GRAM_TOLERANCE;
-  return isHeavy ? ({ kind: 'heavy', comparedG: fullG } as const) : null;
+/** What the icon would have shown for the entry's weighing, before its water. */
+export function statusOfReading(earlier: History, entry: WateringEvent) {
+  if (entry.weightBeforeG === null) return 'unknown';
+  return statusOfWeight(entry.weightBeforeG, tallyWith(earlier, { ...entry, waterMl: null }));
 }
 
-export type Doubt = NonNullable<ReturnType<typeof doubtAbout>>;
-
-export function outlookAfter(earlier: Entries, entry: WateringEvent, thresholdG: number | null) {
-  // Among entries of the same instant, it takes the place that it will have once saved.
-  const place = firstIndex(earlier, (other) => compareEntries(other, entry) > 0);
-  const entries = [...earlier.slice(0, place), entry, ...earlier.slice(place)];
-  return outlookOf(readPot(entries, thresholdG), entry.at);
+/** The history ahead of an entry at `at`, in the pot that its form describes. */
+export function historyBefore(
+  present: History,
+  at: number,
+  potChange?: PotChange,
+  replaces?: WateringEvent,
+) {
+  const { entries, pots } = present.log;
+  const log = {
+    entries: replaces ? withoutId(entries, replaces.id) : entries,
+    pots: potChange ? withPotChange(pots, at, potChange) : pots,
+  };
+  return readHistory(log, at, undefined, present);
 }
+
+/** How a stored entry looked in its own time and pot. */
+export function judgeEntry(log: PlantLog, entry: WateringEvent) {
+  const place = log.entries.lastIndexOf(entry, countUntil(log.entries, entry.at));
+  const earlier = readHistory(log, entry.at, Math.max(place, 0));
+  const flood = entry.waterMl === null ? null : tallyWith(earlier, entry).flood;
+  return { status: statusOfReading(earlier, entry), flood };
+}
+
+/** Whether a form should start on the weight: the pot has a threshold, or was weighed last time. */
+export const isWeighed = ({ tally: { pot, weighing }, lastWatering }: History) =>
+  pot.thresholdG !== null ||
+  (weighing !== null && weighing.at >= (lastWatering?.at ?? 0) - VISIT_MS);

@@ -1,45 +1,74 @@
 import { valuesOf } from '@/rules/input/checked';
 import { readMoment, readNote, readWeight, type Moment } from '@/rules/input/fields';
-import { quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
+import { quantityDraft, type Notation } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
 import { checkAmounts, type AmountsDraft } from './entries';
+import { changesPot, SAME_POT, thresholdDraft, type PotDraft } from './potForm';
+import { potAt, type Pot } from './pots';
 
-interface EntryDraft extends AmountsDraft {
+/** What the log, or one row of a round, holds for a plant. */
+export interface PlantEntryDraft extends AmountsDraft, PotDraft {
   plant: Plant;
-  moment: Moment | null;
-  note: string;
-  threshold: NumberDraft;
 }
 
-export const forPlant = (plant: Plant, notation: Notation) => ({
-  plant,
-  threshold: quantityDraft(plant.dryThresholdG, 'weight', notation),
-});
+interface EntryDraft extends PlantEntryDraft {
+  moment: Moment | null;
+  note: string;
+}
 
 export const entryDraft = (
   plant: Plant,
   entry: WateringEvent | undefined,
   notation: Notation,
 ): EntryDraft => ({
-  ...forPlant(plant, notation),
+  plant,
+  ...SAME_POT,
   weight: quantityDraft(entry?.weightBeforeG ?? null, 'weight', notation),
   water: quantityDraft(entry?.waterMl ?? null, 'water', notation),
   moment: null,
   note: entry?.note ?? '',
 });
 
-export function checkEntry(draft: EntryDraft, notation: Notation, now: number) {
-  const { amounts, isEmpty, fields: amountFields } = checkAmounts(draft, notation);
-  const details = {
-    at: readMoment(draft.moment, now),
-    note: readNote(draft.note),
-    thresholdG: readWeight(draft.threshold, notation),
-  };
-  const values = valuesOf(details);
+/** `pot` is the one of the entry's time. A change of pot can be saved with no amounts. */
+export function checkPlantEntry(draft: PlantEntryDraft, pot: Pot, notation: Notation) {
+  const { plant, isNewPot } = draft;
+  const threshold = readWeight(thresholdDraft(draft, pot, notation), notation);
+  const { fields, isEmpty, amounts } = checkAmounts(draft, notation, threshold.value);
+  const change = { thresholdG: threshold.value ?? null, isNewPot };
+  const potChange = threshold.error || changesPot(change, pot.thresholdG) ? change : undefined;
+  const isSound = !threshold.error && (amounts || (isEmpty && potChange));
   return {
-    fields: { ...amountFields, ...details },
+    fields: { ...fields, thresholdG: threshold },
     isEmpty,
     amounts,
-    input: amounts && values && { ...values, amounts, plant: draft.plant },
+    pot,
+    potChange,
+    input: isSound ? { plant, amounts, ...potChange } : undefined,
+  };
+}
+
+export type CheckedEntry = ReturnType<typeof checkPlantEntry>;
+
+export function checkEntry(
+  draft: EntryDraft,
+  pots: readonly Pot[],
+  notation: Notation,
+  now: number,
+  replaces?: WateringEvent,
+) {
+  const details = { at: readMoment(draft.moment, now), note: readNote(draft.note) };
+  const at = details.at.value ?? replaces?.at ?? now;
+  const checked = checkPlantEntry(draft, potAt(pots, at), notation);
+  const values = valuesOf(details);
+  // With no amounts there would be no entry to hold a note, or to correct one.
+  const losesInput = checked.isEmpty && Boolean(replaces || values?.note);
+  return {
+    ...checked,
+    at,
+    fields: { ...checked.fields, ...details },
+    input:
+      checked.input && values && !losesInput
+        ? { ...checked.input, ...values, replaces }
+        : undefined,
   };
 }

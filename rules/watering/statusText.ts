@@ -1,6 +1,19 @@
 import { roughWeightText, weightText, type Notation } from '@/rules/input/units';
-import { count, relativeDayText } from '@/utils/wording';
-import type { Outlook, Pot } from './status';
+import { capitalise, count, relativeDayText } from '@/utils/wording';
+import { dailyLoss, INTERVALS_NEEDED } from './dailyLoss';
+import type { History } from './history';
+import type { Need, Outlook } from './outlook';
+import type { WeightOutlook } from './status';
+import type { Tally } from './tally';
+
+export const NEED_WORDS: Record<Need, string> = {
+  now: 'Water now',
+  soon: 'Water soon',
+  check: 'To check',
+  ok: 'OK',
+  unknown: 'Unknown',
+  archived: 'Archived',
+};
 
 export const THRESHOLD_HELP =
   'Weigh the pot when its soil is dry enough to water: that weight is the dry threshold.';
@@ -11,33 +24,79 @@ export const MISSING_ACTIONS = {
   recentWeight: 'Weigh again',
 };
 
-export const MISSING_REASONS = {
-  threshold: 'This plant has no dry threshold yet.',
-  weight: 'This pot has not been weighed yet.',
-  recentWeight: 'Its last entry is more than seven days old.',
-};
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
 
-export function estimateText({ estimateG, basis }: Outlook, notation: Notation) {
-  if (estimateG === null) return 'Not weighed';
+export function estimateText({ estimateG, basis }: WeightOutlook, notation: Notation) {
+  if (estimateG === null) return 'Not known';
   if (basis === 'estimated') return `≈ ${roughWeightText(estimateG, notation)}`;
   return weightText(estimateG, notation) + (basis === 'floor' ? ' or less' : '');
 }
 
-/** When the plant is due or, with no suggestion, how old the reading is. */
-export function timingText(pot: Pot, outlook: Outlook, today: string) {
-  if (pot.dueAt !== null) {
-    return outlook.status === 'now' ? 'due now' : `due ${relativeDayText(pot.dueAt, today)}`;
-  }
-  if (pot.lastWeighing) return `weighed ${relativeDayText(pot.lastWeighing.at, today)}`;
-  if (pot.lastWatering) return `watered ${relativeDayText(pot.lastWatering.at, today)}`;
-  return 'nothing logged yet';
+export const inDaysText = (days: number) =>
+  days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${days} days`;
+
+const overdueText = (days: number) => `${count(-days, 'day')} overdue`;
+
+function dueText({ status, dueInDays }: Outlook) {
+  if (dueInDays === null) return null;
+  if (dueInDays < 0) return overdueText(dueInDays);
+  return status === 'now' ? 'due now' : `due ${inDaysText(dueInDays)}`;
 }
 
-export function whyNoSuggestion({ weighingsNeeded, dailyLossG }: Pot) {
-  if (weighingsNeeded > 0) {
-    return `A suggested date needs ${count(weighingsNeeded, 'more weighing')}, at least 12 hours apart.`;
-  }
-  return dailyLossG === null
-    ? 'The pot lost no weight between its last weighings, so there is no suggested date.'
-    : 'A suggested date needs a dry threshold.';
+/** The check day, where it is what the plant goes by. */
+export function checkText({ need, checkInDays, dueInDays }: Outlook) {
+  if (checkInDays === null) return null;
+  if (need === 'check') return checkInDays < 0 ? overdueText(checkInDays) : null;
+  const comesFirst = need === 'ok' && dueInDays !== null && checkInDays < dueInDays;
+  return need === 'unknown' || comesFirst ? `check ${inDaysText(checkInDays)}` : null;
 }
+
+/** When the plant is due or, with no suggestion, how old the reading is. */
+export const timingText = ({ tally: { weighing } }: History, outlook: Outlook, today: string) =>
+  dueText(outlook) ?? (weighing && `weighed ${relativeDayText(weighing.at, today)}`);
+
+/** "≈ 850 g · due tomorrow". Empty for a pot that was never weighed. */
+export const weightLine = (history: History, outlook: Outlook, notation: Notation, today: string) =>
+  capitalise(
+    dotted(
+      outlook.estimateG !== null && estimateText(outlook, notation),
+      timingText(history, outlook, today),
+    ),
+  );
+
+/** The one day that matters, for a card. */
+export const nextText = (outlook: Outlook) =>
+  checkText(outlook) ?? (outlook.need === 'check' ? null : dueText(outlook));
+
+/** "Watered 9 days ago · usually every 7". A suggested date says more than the rhythm does. */
+export function wateredText({ lastWatering }: History, outlook: Outlook, today: string) {
+  if (!lastWatering) return 'Not watered yet';
+  const { rhythmDays, dueAt, need } = outlook;
+  const watered = `Watered ${relativeDayText(lastWatering.at, today)}`;
+  if (rhythmDays === null || (dueAt !== null && need !== 'check')) return watered;
+  const days = watered.endsWith('days ago') ? rhythmDays : `${rhythmDays} days`;
+  return dotted(watered, `usually every ${rhythmDays === 1 ? 'day' : days}`);
+}
+
+export function whyNoSuggestion(tally: Tally) {
+  const needed = INTERVALS_NEEDED - tally.counted.length;
+  if (needed > 0) {
+    const weighings = count(needed + (tally.weighing ? 0 : 1), 'more weighing');
+    return `A suggested date needs ${weighings}, at least 12 hours apart.`;
+  }
+  if (!dailyLoss(tally)) {
+    return 'The pot lost no weight between its last weighings, so there is no suggested date.';
+  }
+  if (tally.pot.thresholdG === null) return 'A suggested date needs a dry threshold.';
+  return tally.weighing
+    ? 'Pots dry faster or slower with the seasons, so a suggested date needs a new weighing.'
+    : 'One weighing of the new pot brings the suggested date back.';
+}
+
+/** What a pot's icon lacks. Nothing is asked of a plant that has neither a weight nor a threshold. */
+export const offerText = ({ missing, estimateG }: Outlook) =>
+  missing && (missing !== 'threshold' || estimateG !== null) ? MISSING_ACTIONS[missing] : null;
+
+export const rhythmText = (days: number | null) =>
+  days === null ? 'never' : days === 1 ? 'every day' : `every ${days} days`;

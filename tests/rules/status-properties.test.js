@@ -1,91 +1,200 @@
 import * as fc from 'fast-check';
-import { measureLoss } from '@/rules/watering/dailyLoss';
-import { outlookOf, readPot } from '@/rules/watering/status';
-import { DAY_MS, HOUR_MS } from '@/utils/days';
-import { compareEntries } from '@/utils/order';
+import { judgeEntry } from '@/rules/watering/entryAdvice';
+import { readHistory, tallyWith } from '@/rules/watering/history';
+import { potAt } from '@/rules/watering/pots';
+import { weightOutlook } from '@/rules/watering/status';
+import { addVisit, copyTally, emptyTally, enterPot } from '@/rules/watering/tally';
+import { weightSeries } from '@/rules/watering/weightSeries';
+import { DAY_MS } from '@/utils/days';
 import { entry, onDay, SEEDED } from './fixtures';
+import { historyOn, logOf, seen } from './plantLogs';
 
-const weight = fc.integer({ min: 7000, max: 13_000 }).map((tenths) => tenths / 10);
-const water = fc.integer({ min: 1, max: 600 });
-const amounts = fc.oneof(
-  fc.tuple(weight, water),
-  fc.tuple(weight, fc.constant(null)),
-  fc.tuple(fc.constant(null), water),
-);
+const usually = (common, rare, weight) => fc.oneof({ arbitrary: common, weight }, rare);
+const between = (min, max) => fc.integer({ min, max });
 
-/** Sorted entries, many of them at the same instant or around 12 hours apart. */
-const history = fc
-  .array(fc.tuple(fc.constantFrom(0, 0, 1, 5, 6, 11, 12, 13, 24, 72), amounts), {
-    maxLength: 30,
-    size: 'max',
-  })
-  .map((steps) => {
-    let hours = 0;
-    return steps.map(([gap, pair]) => entry((hours += gap) / 24, ...pair)).sort(compareEntries);
+/** Each log has its own habits: how often it weighs and waters, and how often it slips. */
+const entriesUpTo = (most) =>
+  fc
+    .tuple(fc.constantFrom(2, 8, 40), fc.constantFrom(0, 1, 9, 9), fc.constantFrom(1, 9))
+    .chain(([care, weighs, waters]) => {
+      const hours = usually(
+        fc.constantFrom(12, 24, 72, 170),
+        fc.constantFrom(0, 1, 2, 5, 11, 200, 400, 900),
+        care,
+      );
+      const weight = usually(
+        usually(between(780, 950), between(100, 1600), care),
+        fc.constant(null),
+        weighs,
+      );
+      const water = usually(
+        usually(between(200, 400), fc.constantFrom(20, 700, 900, 1300, 3000), care),
+        fc.constant(null),
+        waters,
+      );
+      return fc
+        .array(fc.tuple(hours, weight, water), { maxLength: most, size: 'max' })
+        .map((steps) => {
+          let day = 0;
+          return steps.map(([gap, grams, ml]) =>
+            entry((day += gap / 24), grams, grams ? ml : (ml ?? 300)),
+          );
+        });
+    });
+
+const lastDay = (entries) => ((entries.at(-1)?.at ?? onDay(0)) - onDay(0)) / DAY_MS;
+const threshold = usually(between(700, 900), fc.constantFrom(null, 150, 1300), 2);
+
+const plantUpTo = (most) =>
+  fc
+    .tuple(
+      entriesUpTo(most),
+      threshold,
+      fc.array(fc.tuple(between(0, 100), threshold), { maxLength: 2 }),
+    )
+    .map(([entries, dryThresholdG, repots]) => {
+      const end = lastDay(entries);
+      const left = repots
+        .map(([percent, grams]) => [(end * percent) / 100, grams])
+        .sort((a, b) => a[0] - b[0]);
+      const fields = { dryThresholdG, left };
+      return { entries, fields, end, log: logOf(entries, fields) };
+    });
+
+const holds = (arbitraries, check, numRuns = 300) =>
+  fc.assert(fc.property(...arbitraries, check), { ...SEEDED, numRuns });
+
+test('more water in the latest entry never makes the due date earlier, floods aside', () => {
+  const lastEntry = [
+    fc.constantFrom(0.01, 0.3, 3, 20),
+    fc.option(between(600, 1200)),
+    between(1, 500),
+    between(1, 300),
+  ];
+  holds([plantUpTo(25), ...lastEntry], ({ entries, fields, end }, gap, grams, ml, extra) => {
+    const [less, more] = [ml, ml + extra].map(
+      (waterMl) =>
+        historyOn([...entries, entry(end + gap, grams, waterMl)], end + gap, fields).tally,
+    );
+    const [early, late] = [less, more].map((tally) => weightOutlook(tally, onDay(end + gap)).dueAt);
+    fc.pre(!less.flood && !more.flood && early !== null);
+    expect(late).toBeGreaterThanOrEqual(early);
   });
+});
 
-const threshold = fc.integer({ min: 600, max: 1200 });
-const waitMs = fc.integer({ min: 0, max: 12 * DAY_MS });
-const lastTime = (entries) => entries.at(-1)?.at ?? onDay(0);
+test('a repot changes nothing as seen before it', () => {
+  holds(
+    [entriesUpTo(25), threshold, threshold, between(1, 100)],
+    (entries, oldG, newG, percent) => {
+      const repotDay = (lastDay(entries) * percent) / 100;
+      const past = entries.filter(({ at }) => at < onDay(repotDay));
+      const [unchanged, repotted] = [
+        [past, { dryThresholdG: oldG }],
+        [entries, { dryThresholdG: newG, left: [[repotDay, oldG]] }],
+      ].map(([all, fields]) => {
+        const history = historyOn(all, lastDay(entries) + 1, fields);
+        return [
+          [repotDay / 2, repotDay].map((day) => seen(all, day - 0.001, fields)),
+          past.map((logged) => judgeEntry(history.log, logged)),
+          weightSeries(history, null, { from: onDay(-1), to: onDay(repotDay) - 1 }),
+        ];
+      });
+      expect(repotted).toEqual(unchanged);
+    },
+  );
+});
 
 test('the order of saving never changes a status', () => {
-  const savedTwice = history.chain((entries) => {
-    const shuffled = fc.shuffledSubarray(entries, { minLength: entries.length });
-    return fc.tuple(shuffled, shuffled);
+  holds([plantUpTo(25), between(0, 12)], ({ entries, fields, end }, wait) => {
+    expect(seen([...entries].reverse(), end + wait, fields)).toEqual(
+      seen(entries, end + wait, fields),
+    );
   });
-  fc.assert(
-    fc.property(savedTwice, threshold, waitMs, (orders, thresholdG, wait) => {
-      const [first, second] = orders.map((saved) => {
-        const entries = [...saved].sort(compareEntries);
-        const pot = readPot(entries, thresholdG);
-        return [pot.dueAt, pot.dailyLossG, outlookOf(pot, lastTime(entries) + wait)];
-      });
-      expect(first).toEqual(second);
-    }),
-    SEEDED,
-  );
 });
 
 test('the icon is "Water now" exactly when the suggested time has come', () => {
-  fc.assert(
-    fc.property(history, threshold, waitMs, (entries, thresholdG, wait) => {
-      const pot = readPot(entries, thresholdG);
-      fc.pre(pot.dueAt !== null);
-      const times = [lastTime(entries) + wait, pot.dueAt - 1, pot.dueAt, pot.dueAt + 1];
-      for (const time of times.filter((at) => at >= lastTime(entries))) {
-        expect(outlookOf(pot, time).status === 'now').toBe(time >= pot.dueAt);
-      }
-    }),
-    SEEDED,
-  );
+  holds([plantUpTo(25)], ({ log, end }) => {
+    const { tally } = readHistory(log, onDay(end));
+    const { dueAt } = weightOutlook(tally, onDay(end));
+    fc.pre(dueAt > onDay(end) && weightOutlook(tally, dueAt).dueAt !== null);
+    expect([dueAt - 1, dueAt].map((at) => weightOutlook(tally, at).status)).toEqual([
+      'soon',
+      'now',
+    ]);
+  });
 });
 
-/** The rule read from the first entry on, in whole tenths of a gram so that it is exact. */
-function forwardDailyLoss(entries) {
-  const tenths = (amount) => Math.round((amount ?? 0) * 10);
-  const isWeighing = ({ weightBeforeG }) => weightBeforeG !== null;
-  const intervals = [];
-  for (let start = entries.findIndex(isWeighing); start >= 0;) {
-    const first = entries[start];
-    const end = entries.findIndex(
-      (other) => isWeighing(other) && other.at >= first.at + 12 * HOUR_MS,
-    );
-    if (end < 0) break;
-    const poured = entries.slice(start, end).reduce((all, { waterMl }) => all + tenths(waterMl), 0);
-    const loss = tenths(first.weightBeforeG) + poured - tenths(entries[end].weightBeforeG);
-    if (loss >= 0) intervals.push({ loss, days: (entries[end].at - first.at) / DAY_MS });
-    start = end;
+describe('reading only the end of a log', () => {
+  function replayed(log, count, at) {
+    const tally = emptyTally(log.pots[0]);
+    for (let index = 0; index < count;) index = addVisit(tally, log, index, count).end;
+    enterPot(tally, potAt(log.pots, at));
+    return tally;
   }
-  const total = (name) => intervals.slice(-3).reduce((all, interval) => all + interval[name], 0);
-  return intervals.length >= 3 && total('loss') > 0 ? total('loss') / 10 / total('days') : null;
-}
+  const text = (tally) => JSON.stringify(copyTally(tally));
 
-test('scanning backwards finds the daily loss of a plain forward reading', () => {
-  fc.assert(
-    fc.property(history, (entries) => {
-      const expected = forwardDailyLoss(entries);
-      expect(measureLoss(entries).dailyLossG).toEqual(expected && expect.closeTo(expected, 6));
-    }),
-    { ...SEEDED, numRuns: 1000 },
-  );
+  test('gives the tally of a replay from the start, afresh or going on from the last', () => {
+    holds(
+      [plantUpTo(90)],
+      ({ log }) => {
+        let earlier;
+        log.entries.forEach(({ at }, index) => {
+          const expected = text(replayed(log, index + 1, at));
+          earlier = readHistory(log, at, index + 1, earlier);
+          for (const { tally } of [earlier, readHistory(log, at, index + 1)]) {
+            if (text(tally) !== expected) expect(text(tally)).toBe(expected);
+          }
+        });
+      },
+      Number(process.env.RUNS ?? 200),
+    );
+  });
+
+  test('notices a change to any earlier entry', () => {
+    holds([plantUpTo(40), fc.nat()], ({ log, end }, place) => {
+      const fewer = {
+        ...log,
+        entries: log.entries.filter((_, index, all) => index !== place % all.length),
+      };
+      for (const [before, after] of [
+        [log, fewer],
+        [fewer, log],
+      ]) {
+        const { tally } = readHistory(
+          after,
+          onDay(end),
+          undefined,
+          readHistory(before, onDay(end)),
+        );
+        expect(text(tally)).toBe(text(replayed(after, after.entries.length, onDay(end))));
+      }
+    });
+  });
+
+  test('previews what saving gives', () => {
+    holds([plantUpTo(40)], ({ entries, fields, end }) => {
+      fc.pre(entries.length > 0);
+      const preview = tallyWith(historyOn(entries.slice(0, -1), end, fields), entries.at(-1));
+      expect(seen(entries, end, fields)).toMatchObject(weightOutlook(preview, onDay(end)));
+    });
+  });
+
+  test.each([
+    ['weighed every time', () => [850, 300], 100],
+    ['never weighed', () => [null, 300], 100],
+    ['weighed only at first', (day) => [day < 3 ? 850 : null, 300], Infinity],
+    ['lighter than its water', () => [850, 900], Infinity],
+  ])('looks at few entries of ten years of a pot %s', (_, amountsOn, mostAtStart) => {
+    const read = new Set();
+    const entries = Array.from({ length: 3650 }, (__, day) => {
+      const { waterMl, ...rest } = entry(day, ...amountsOn(day));
+      return Object.defineProperty(rest, 'waterMl', { get: () => read.add(day) && waterMl });
+    });
+    const log = logOf(entries);
+    const earlier = readHistory(log, onDay(3648));
+    expect(read.size).toBeLessThan(mostAtStart);
+    read.clear();
+    tallyWith(readHistory(log, onDay(3649), undefined, earlier), entry(3650, 850, 300));
+    expect(read.size).toBeLessThan(5);
+  });
 });

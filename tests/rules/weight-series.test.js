@@ -1,31 +1,35 @@
 import * as fc from 'fast-check';
-import { readPot } from '@/rules/watering/status';
-import {
-  axisTicks,
-  dayTicks,
-  nearest,
-  recentRange,
-  thin,
-  weightSeries,
-} from '@/rules/watering/weightSeries';
+import { axisTicks, dayTicks, nearest, recentRange, thin } from '@/rules/watering/chartAxes';
+import { weightSeries } from '@/rules/watering/weightSeries';
 import { DAY_MS } from '@/utils/days';
 import { entry, onDay, SEEDED, STEADY } from './fixtures';
+import { historyOn, MINUTE, seen } from './plantLogs';
 
 const days = (from, to) => ({ from: onDay(from), to: onDay(to) });
 const points = (...pairs) => pairs.map(([day, weightG]) => ({ at: onDay(day), weightG }));
-const seriesOf = (entries, range) => weightSeries(entries, readPot(entries, 800), range);
+
+function seriesOf(entries, range, day = (entries.at(-1).at - onDay(0)) / DAY_MS) {
+  const { stretches, projection } = weightSeries(
+    historyOn(entries, day),
+    seen(entries, day).dueAt,
+    range,
+  );
+  return { line: stretches[0].line, projection };
+}
 
 describe('the series', () => {
   test('is empty with no weighing', () => {
-    expect(seriesOf([], days(0, 14))).toEqual({ line: [], projection: [] });
+    expect(seriesOf([], days(0, 14), 0)).toEqual({ line: [], projection: [] });
     expect(seriesOf([entry(1, null, 300)], days(0, 14))).toEqual({ line: [], projection: [] });
   });
 
   test('puts one entry in the middle of two days', () => {
-    const entries = [entry(0, 850, 300)];
-    const range = recentRange(readPot(entries, 800), onDay(0), onDay(0), 14);
+    const range = recentRange(null, onDay(0), onDay(0), 14);
     expect(range).toEqual(days(-1, 1));
-    expect(seriesOf(entries, range)).toEqual({ line: points([0, 850], [0, 1150]), projection: [] });
+    expect(seriesOf([entry(0, 850, 300)], range)).toEqual({
+      line: points([0, 850], [0, 1150]),
+      projection: [],
+    });
   });
 
   test('is a saw-tooth with a projection to the suggested date', () => {
@@ -33,6 +37,28 @@ describe('the series', () => {
       line: points([5, 950], [6, 850], [6, 1150], [9, 850], [9, 1150]),
       projection: points([9, 1150], [12.5, 800]),
     });
+  });
+
+  test('leaves out a misreading, a flood’s excess and what is ahead of the clock', () => {
+    const slips = [entry(12 - MINUTE, 580), entry(12, 850, 3000), entry(13, 5000)];
+    expect(seriesOf([...STEADY, ...slips], days(11, 14), 12).line).toEqual(
+      points([11, 950], [12, 850], [12, 1150]),
+    );
+  });
+
+  test('gives each pot its own line and band', () => {
+    const history = historyOn([...STEADY, entry(10, 2400)], 10, {
+      dryThresholdG: 2000,
+      left: [[10, 800]],
+    });
+    expect(weightSeries(history, null, days(9, 11)).stretches).toEqual([
+      {
+        ...days(9, 10),
+        line: points([9, 850], [9, 1150]),
+        band: { dryG: 800, soonG: expect.closeTo(920) },
+      },
+      { ...days(10, 11), line: points([10, 2400], [10, 2400]), band: { dryG: 2000, soonG: 2300 } },
+    ]);
   });
 
   test('is cut at the edges of the range', () => {
@@ -53,7 +79,7 @@ describe('the series', () => {
   test('of 5,000 entries is thinned without losing a peak or its end', () => {
     const weights = { 1234: 400, 4321: 3000 };
     const entries = Array.from({ length: 5000 }, (_, day) => entry(day, weights[day] ?? 850, 300));
-    const range = recentRange(readPot(entries, 800), onDay(0), onDay(4999), Infinity);
+    const range = recentRange(null, onDay(0), onDay(4999), Infinity);
     const { line } = seriesOf(entries, range);
     const thinned = thin(line, range, 300);
     expect(line).toHaveLength(10_000);
@@ -67,12 +93,8 @@ describe('the series', () => {
 });
 
 test('the range reaches the suggested date, unless that would squeeze the history', () => {
-  expect(recentRange(readPot(STEADY, 800), onDay(0), onDay(9), 14)).toEqual(days(-0.3125, 12.8125));
-  const slow = readPot(
-    [0, 1, 2, 3].map((day) => entry(day, 2000 - day)),
-    800,
-  );
-  expect((recentRange(slow, onDay(0), onDay(3), 14).to - onDay(0)) / DAY_MS).toBe(17.425);
+  expect(recentRange(onDay(12.5), onDay(0), onDay(9), 14)).toEqual(days(-0.3125, 12.8125));
+  expect((recentRange(onDay(1200), onDay(0), onDay(3), 14).to - onDay(0)) / DAY_MS).toBe(17.425);
 });
 
 describe('axes', () => {

@@ -4,7 +4,7 @@ import { selectCropStatus, selectCropSummaries, selectOutlook } from '@/redux/se
 import { deleteCrop, saveCrop } from '@/redux/thunks/crops';
 import { correctFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import { savePlan } from '@/redux/thunks/plans';
-import { deleteEntry, saveEntries, setThreshold } from '@/redux/thunks/waterings';
+import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
 import { sortByLastWatering } from '@/rules/crops/cropOrder';
 import { DAY_MS } from '@/utils/days';
 import { CHANGES } from '../storage/support/changes';
@@ -72,13 +72,10 @@ describe('entries', () => {
     expect(ofRound()).toEqual([]);
   });
 
-  test('a correction keeps the id, the time and the threshold of its day', async () => {
-    await app.dispatch(setThreshold(plant('mint'), 1700));
+  test('a correction keeps the id and the time', async () => {
     const [replaces] = entriesOf('mint');
     await app.dispatch(water(app, 'mint', 5, { replaces }));
-    expect(entriesOf('mint')).toMatchObject([
-      { id: 'mint-0', at: replaces.at, waterMl: 5, thresholdG: 800 },
-    ]);
+    expect(entriesOf('mint')).toMatchObject([{ id: 'mint-0', at: replaces.at, waterMl: 5 }]);
   });
 
   test('a correction can move an entry to another plant', async () => {
@@ -87,7 +84,10 @@ describe('entries', () => {
   });
 
   test('a threshold set from an older form does not move its plant back', async () => {
-    const saves = [water(app, 'mint', 5, { thresholdG: 500 }), setThreshold(plant('sage'), 600)];
+    const saves = [
+      water(app, 'mint', 5, { thresholdG: 500 }),
+      saveEntries([{ plant: plant('sage'), thresholdG: 600 }]),
+    ];
     await app.dispatch(saveCrop(cropInput('tomatoes', ['roma', 'mint', 'sage'])));
     for (const save of saves) await app.dispatch(save);
     expect([plant('mint'), plant('sage')]).toMatchObject([
@@ -110,8 +110,8 @@ describe('feedings', () => {
   });
 
   test('its water is logged for the chosen plants only', async () => {
-    const watering = { plants: [plant('sage')], waterMl: 500 };
-    await app.dispatch(saveFeeding({ ...feeding(app, HERBS, 'Grow', 5), watering }));
+    const pours = [{ plant: plant('sage'), waterMl: 500 }];
+    await app.dispatch(saveFeeding({ ...feeding(app, HERBS, 'Grow', 5), pours }));
     expect(app.list('waterings').filter(({ at }) => at === NOW)).toMatchObject([
       { plantId: 'sage', waterMl: 500, weightBeforeG: null },
     ]);

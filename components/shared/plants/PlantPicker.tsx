@@ -12,16 +12,22 @@ interface PlantPickerProps extends SheetProps {
 
 export function PlantPicker({ selectedId, hiddenIds = [], onPick, ...sheet }: PlantPickerProps) {
   const plants = useOpeningState((state) =>
-    selectCrops(state).flatMap((crop) =>
-      selectPlantsOfCrop(state, crop.id).map((plant) => ({ plant, crop })),
-    ),
+    selectCrops(state)
+      .flatMap((crop) =>
+        selectPlantsOfCrop(state, crop.id).map((plant) => ({
+          plant,
+          crop,
+          isArchived: plant.archived || crop.archived,
+        })),
+      )
+      .sort((a, b) => Number(a.isArchived) - Number(b.isArchived)),
   );
   const options = plants
     .filter(({ plant }) => !hiddenIds.includes(plant.id))
-    .map(({ plant, crop }) => ({
+    .map(({ plant, crop, isArchived }) => ({
       key: plant.id,
       title: plant.name,
-      detail: crop.name,
+      detail: isArchived ? `${crop.name} · Archived` : crop.name,
       isSelected: plant.id === selectedId,
       onPick: () => onPick(plant),
     }));

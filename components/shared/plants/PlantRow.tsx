@@ -1,84 +1,93 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { WaterButton } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { SwipeRow } from '@/components/ui/SwipeRow';
-import { colors } from '@/components/ui/theme';
+import { Tap } from '@/components/ui/Tap';
+import { colors, size, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
-import { useSingleRun } from '@/hooks/useSingleRun';
+import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
-import { useUndoable } from '@/hooks/useUndoable';
 import { selectCrop, selectToday } from '@/redux/selectors/records';
-import { selectOutlook, selectPot } from '@/redux/selectors/status';
-import { saveEntries } from '@/redux/thunks/waterings';
+import { selectHistory, selectLastAmount, selectOutlook } from '@/redux/selectors/status';
 import { waterText } from '@/rules/input/units';
-import { estimateText, timingText } from '@/rules/watering/statusText';
+import { checkText, wateredText, weightLine } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { offerActions } from '@/utils/dialog';
 import { openGallery, openNutrientLog, openPlant, openWateringLog } from '@/utils/routes';
-import { capitalise } from '@/utils/wording';
-import { StatusCard, StatusOrMissing } from './StatusCard';
+import { NeedLine, StatusCard } from './StatusCard';
 
-function useRepeat(plant: Plant, waterMl: number | null | undefined) {
-  const notation = useNotation();
-  const run = useSingleRun();
-  const undoable = useUndoable();
-  if (!waterMl) return null;
-  const amount = waterText(waterMl, notation);
-  const save = saveEntries([{ plant, amounts: { weightBeforeG: null, waterMl } }]);
-  return {
-    label: `Repeat ${amount}`,
-    icon: 'watering-can',
-    color: colors.leafDark,
-    run: () => run(() => undoable(save, `${plant.name}: ${amount} logged`)),
-  } as const;
-}
-
-export const PlantRow = memo(function PlantRow({
-  plant,
-  showsCrop,
-}: {
+interface PlantRowProps {
   plant: Plant;
   showsCrop?: boolean;
-}) {
+}
+
+export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowProps) {
   const notation = useNotation();
   const today = useSelect(selectToday);
   const crop = useSelect(selectCrop, plant.cropId);
-  const pot = useSelect(selectPot, plant);
+  const history = useSelect(selectHistory, plant);
   const outlook = useSelect(selectOutlook, plant);
-  const timing = timingText(pot, outlook, today);
-  const repeat = useRepeat(plant, pot.lastWatering?.waterMl);
+  const lastMl = useSelect(selectLastAmount, plant);
+  const { water, markMoist, toggleArchive } = usePlantActions(plant);
+  const isGrowing = outlook.need !== 'archived';
+  const isToCheck = outlook.need === 'check';
+  const weight = isGrowing && weightLine(history, outlook, notation, today);
+  const repeat =
+    isGrowing && lastMl
+      ? ({
+          label: `Repeat ${waterText(lastMl, notation)}`,
+          icon: 'watering-can',
+          color: colors.leafDark,
+          run: () => water(lastMl),
+        } as const)
+      : null;
 
   const offerMore = () =>
     offerActions(plant.name, [
       ...(repeat ? [repeat] : []),
-      { label: 'Feed', run: () => openNutrientLog({ plant: plant.id }) },
+      ...(isGrowing ? [{ label: 'Feed', run: () => openNutrientLog({ plant: plant.id }) }] : []),
       { label: 'Gallery', run: () => openGallery(plant.id) },
+      { label: plant.archived ? 'Bring back' : 'Archive', run: toggleArchive },
     ]);
 
   return (
     <SwipeRow action={repeat}>
       {(unlessSwiped) => (
         <StatusCard
-          status={outlook.status}
+          outlook={outlook}
           onPress={unlessSwiped(() => openPlant(plant.id))}
           onLongPress={unlessSwiped(offerMore)}
           button={
-            <WaterButton
-              name={plant.name}
-              onPress={unlessSwiped(() => openWateringLog(plant.id))}
-            />
+            isGrowing && (
+              <View style={isToCheck && styles.twoActions}>
+                <WaterButton
+                  name={plant.name}
+                  onPress={unlessSwiped(() => openWateringLog(plant.id))}
+                />
+                {isToCheck && (
+                  <Tap aria-label={`Still moist, ${plant.name}`} onPress={unlessSwiped(markMoist)}>
+                    <Label kind="caption" color={colors.water} style={styles.moist}>
+                      {'Still\nmoist'}
+                    </Label>
+                  </Tap>
+                )}
+              </View>
+            )
           }
         >
           <Label kind="name">{plant.name}</Label>
-          {showsCrop && <Label kind="caption">{crop?.name}</Label>}
-          <StatusOrMissing {...outlook} />
-          <Label kind="small">
-            {outlook.estimateG === null
-              ? capitalise(timing)
-              : `${estimateText(outlook, notation)} · ${timing}`}
-          </Label>
+          {showsCrop && crop?.name !== plant.name && <Label kind="caption">{crop?.name}</Label>}
+          <NeedLine outlook={outlook} when={checkText(outlook)} />
+          {weight ? <Label kind="small">{weight}</Label> : null}
+          <Label kind="small">{wateredText(history, outlook, today)}</Label>
         </StatusCard>
       )}
     </SwipeRow>
   );
+});
+
+const styles = StyleSheet.create({
+  twoActions: { paddingTop: space.m, alignItems: 'center' },
+  moist: { minWidth: size.target, textAlign: 'center', fontWeight: '600' },
 });

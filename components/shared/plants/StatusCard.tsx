@@ -3,37 +3,48 @@ import { StyleSheet } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Card, Fill, layout } from '@/components/ui/layout';
 import { Tap, type TapProps } from '@/components/ui/Tap';
-import { colors, space } from '@/components/ui/theme';
-import type { Outlook, Status } from '@/rules/watering/status';
-import { MISSING_ACTIONS } from '@/rules/watering/statusText';
-import { StatusIcon, StatusWord } from './StatusIcon';
+import { space } from '@/components/ui/theme';
+import type { Outlook } from '@/rules/watering/outlook';
+import { dotted, offerText } from '@/rules/watering/statusText';
+import { capitalise } from '@/utils/wording';
+import { NeedWord, StatusIcon } from './StatusIcon';
 
 interface StatusCardProps extends TapProps {
-  status: Status;
+  outlook: Outlook | undefined;
   /** The card's main action, beside the part that opens it. */
   button: ReactNode;
   children: ReactNode;
 }
 
-export const StatusCard = ({ status, button, children, ...tap }: StatusCardProps) => (
+export const StatusCard = ({ outlook, button, children, ...tap }: StatusCardProps) => (
   <Card style={styles.card}>
     <Tap {...tap} style={[layout.row, layout.fill, styles.body]}>
-      <StatusIcon status={status} />
+      <StatusIcon status={outlook?.status ?? 'unknown'} need={outlook?.need} />
       <Fill style={styles.lines}>{children}</Fill>
     </Tap>
     {button}
   </Card>
 );
 
-/** The status in a word or, for a grey icon, what would give it one. */
-export const StatusOrMissing = ({ status, missing }: Pick<Outlook, 'status' | 'missing'>) =>
-  missing ? (
-    <Label kind="strong" color={colors.water}>
-      {MISSING_ACTIONS[missing]}
+interface NeedLineProps {
+  outlook: Outlook;
+  /** In place of the need's own word. */
+  word?: string;
+  when?: string | null;
+}
+
+/** The need in a word, and its day. A grey icon has no word: what would colour it is offered quietly. */
+export function NeedLine({ outlook, word, when }: NeedLineProps) {
+  const rest = dotted(when, offerText(outlook));
+  if (outlook.need === 'unknown')
+    return rest ? <Label kind="small">{capitalise(rest)}</Label> : null;
+  return (
+    <Label kind="small">
+      <NeedWord need={outlook.need} text={word} />
+      {rest && ` · ${rest}`}
     </Label>
-  ) : (
-    <StatusWord status={status} />
   );
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.m },

@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Label } from '@/components/ui/Label';
 import { colors, statusColors } from '@/components/ui/theme';
-import { STATUS_WORDS, type Status } from '@/rules/watering/status';
+import type { Need } from '@/rules/watering/outlook';
+import type { Status } from '@/rules/watering/status';
+import { NEED_WORDS } from '@/rules/watering/statusText';
+
+export const needColors: Record<Need, string> = {
+  ...statusColors,
+  check: colors.water,
+  archived: colors.muted,
+};
 
 const mark = (d: string, stroke = colors.white) => (
   <Path
@@ -17,7 +25,7 @@ const mark = (d: string, stroke = colors.white) => (
 );
 
 // A circle, a triangle, a drop and a square, so that the status reads without its colour.
-const SHAPES: Record<Status, ReactElement> = {
+const SHAPES: Record<Status | 'archived', ReactElement> = {
   ok: (
     <>
       <Circle cx={16} cy={16} r={14} />
@@ -42,18 +50,44 @@ const SHAPES: Record<Status, ReactElement> = {
       {mark('M12 12.5a4 4 0 1 1 6 3.5c-1.3.7-2 1.4-2 2.7M16 23.5v.1', colors.muted)}
     </>
   ),
+  archived: (
+    <>
+      <Rect x={3} y={5} width={26} height={6} rx={2} />
+      <Path d="M5 13h22v12a3 3 0 0 1-3 3H8a3 3 0 0 1-3-3z" />
+      {mark('M13 18h6')}
+    </>
+  ),
 };
 
-export const StatusIcon = ({ status, size = 32 }: { status: Status; size?: number }) => (
-  <View accessible role="img" aria-label={`Status: ${STATUS_WORDS[status]}`}>
-    <Svg width={size} height={size} viewBox="0 0 32 32">
-      <G fill={statusColors[status]}>{SHAPES[status]}</G>
-    </Svg>
-  </View>
+// A plant to check keeps the icon of its weight, and gains a magnifying glass.
+const CHECK_BADGE = (
+  <G stroke={colors.white} strokeWidth={1.5} fill="none">
+    <Circle cx={24.5} cy={24.5} r={7.5} fill={needColors.check} />
+    <Circle cx={23.7} cy={23.7} r={2.6} />
+    <Path d="M25.7 25.7l2.3 2.3" strokeLinecap="round" />
+  </G>
 );
 
-export const StatusWord = ({ status }: { status: Status }) => (
-  <Label kind="strong" color={statusColors[status]}>
-    {STATUS_WORDS[status]}
+interface StatusIconProps {
+  status: Status;
+  need?: Need;
+  size?: number;
+}
+
+export const StatusIcon = memo(function StatusIcon({ status, need, size = 32 }: StatusIconProps) {
+  const shape = need === 'archived' ? need : status;
+  return (
+    <View accessible role="img" aria-label={`Status: ${NEED_WORDS[shape]}`}>
+      <Svg width={size} height={size} viewBox="0 0 32 32">
+        <G fill={needColors[shape]}>{SHAPES[shape]}</G>
+        {need === 'check' && CHECK_BADGE}
+      </Svg>
+    </View>
+  );
+});
+
+export const NeedWord = ({ need, text }: { need: Need; text?: string }) => (
+  <Label kind="strong" color={needColors[need]}>
+    {text ?? NEED_WORDS[need]}
   </Label>
 );

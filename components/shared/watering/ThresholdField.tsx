@@ -1,37 +1,64 @@
 import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { DryHint } from '@/components/shared/guide/DryHint';
 import { Chip } from '@/components/ui/Chip';
 import type { NumberFieldProps } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
 import { Stack, Wrap } from '@/components/ui/layout';
+import { Hint } from '@/components/ui/Notice';
 import { useNotation } from '@/hooks/useNotation';
+import { useTypingPause } from '@/hooks/useTypingPause';
 import { readWeight } from '@/rules/input/fields';
-import { quantityDraft, weightText } from '@/rules/input/units';
+import { quantityDraft, weightText, type NumberDraft } from '@/rules/input/units';
+import { doubtThreshold } from '@/rules/watering/doubts';
 import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 
-interface ThresholdFieldProps extends Pick<NumberFieldProps, 'value' | 'onChange' | 'autoFocus'> {
-  /** The weight at hand, offered as the threshold. */
-  weightG: number | null | undefined;
+type Grams = number | null | undefined;
+
+/** Doubts a typed threshold that is far from the last reading. */
+export function ThresholdDoubt({ value, readingG }: { value: NumberDraft; readingG: Grams }) {
+  const notation = useNotation();
+  const typedG = value.stored === undefined ? readWeight(value, notation).value : null;
+  const hint = useTypingPause(doubtThreshold(typedG, readingG, notation), value.text);
+  return hint && <Hint text={hint} />;
 }
 
-export function ThresholdField({ weightG, ...field }: ThresholdFieldProps) {
+interface ThresholdFieldProps extends Pick<
+  NumberFieldProps,
+  'value' | 'onChange' | 'autoFocus' | 'caption'
+> {
+  speciesKey: string | null;
+  /** The weight at hand and the last pot's threshold, each offered as this one. */
+  readingG: Grams;
+  formerG?: Grams;
+}
+
+export function ThresholdField({ speciesKey, readingG, formerG, ...field }: ThresholdFieldProps) {
   const notation = useNotation();
+  const chip = (name: string, grams: Grams) =>
+    grams ? (
+      <Chip
+        label={`${name}: ${weightText(grams, notation)}`}
+        onPress={() => field.onChange(quantityDraft(grams, 'weight', notation))}
+      />
+    ) : null;
   return (
     <Stack>
       <QuantityField
         label="Dry threshold"
         quantity="weight"
+        placeholder="Optional"
         error={readWeight(field.value, notation).error}
         {...field}
       />
       <Label kind="small">{THRESHOLD_HELP}</Label>
-      {weightG ? (
+      <DryHint speciesKey={speciesKey} />
+      {readingG || formerG ? (
         <Wrap>
-          <Chip
-            label={`Use this weight: ${weightText(weightG, notation)}`}
-            onPress={() => field.onChange(quantityDraft(weightG, 'weight', notation))}
-          />
+          {chip('Use this weight', readingG)}
+          {chip('As before', formerG)}
         </Wrap>
       ) : null}
+      <ThresholdDoubt value={field.value} readingG={readingG} />
     </Stack>
   );
 }

@@ -1,17 +1,39 @@
-import { deleteEntry, saveEntries, setThreshold } from '@/redux/thunks/waterings';
+import { changePlant, deletePlant, savePlant } from '@/redux/thunks/plants';
+import { deleteRepot, restorePots } from '@/redux/thunks/pots';
+import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
 import { LONG_NOTE, water } from '../sample';
 import { withUndo } from './withUndo';
 
 const amounts = { weightBeforeG: 820, waterMl: 300 };
+const feeding = { plantId: 'mint', product: 'Kelp', amount: 1, unit: 'ml', inTeaspoons: false };
+
+const repotMint = (app) =>
+  app.dispatch(water(app, 'mint', 100, { thresholdG: null, isNewPot: true }));
 
 export const PLANT_CHANGES = {
   ...withUndo({
     'saveEntries that starts a page': (app) => water(app, 'basil', 100, { note: LONG_NOTE }),
-    'saveEntries for a round': (app) =>
-      saveEntries(app.list('plants').map((plant) => ({ plant, amounts, thresholdG: 700 }))),
+    'saveEntries for a round with new pots and feed': (app) =>
+      saveEntries(
+        app.list('plants').map((plant) => ({ plant, amounts, thresholdG: 700, isNewPot: true })),
+        null,
+        [feeding],
+      ),
     'saveEntries that moves an entry': (app) =>
       water(app, 'roma', 100, { replaces: app.get('waterings', 'mint-0') }),
     deleteEntry: (app) => deleteEntry(app.get('waterings', 'mint-0')),
+    savePlant: () =>
+      savePlant({ id: 'mint', name: 'Mint', speciesKey: null, dryThresholdG: 500, isNewPot: true }),
+    changePlant: () => changePlant('mint', { archived: true }),
   }),
-  setThreshold: (app) => setThreshold(app.get('plants', 'mint'), 500),
+  deletePlant: () => deletePlant('basil'),
+  async deleteRepot(app) {
+    await repotMint(app);
+    return deleteRepot(app.list('pastPots').find(({ plantId }) => plantId === 'mint'));
+  },
+  async restorePots(app) {
+    const plant = app.get('plants', 'mint');
+    await repotMint(app);
+    return restorePots([{ plant, pastPots: [] }]);
+  },
 };

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Figure } from '@/components/ui/Figure';
+import { Label } from '@/components/ui/Label';
+import { Wrap } from '@/components/ui/layout';
+import { colors, space } from '@/components/ui/theme';
+import { useNotation } from '@/hooks/useNotation';
+import { useAppSelector, useSelect } from '@/hooks/useStore';
+import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { waterText, weightText } from '@/rules/input/units';
+import { judgeEntry } from '@/rules/watering/entryAdvice';
+import { NEED_WORDS } from '@/rules/watering/statusText';
+import type { Plant, WateringEvent } from '@/types/records';
+
+interface EntryFiguresProps {
+  plant: Plant;
+  entry: WateringEvent;
+  isAhead: boolean;
+}
+
+export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
+  const notation = useNotation();
+  const { log } = useSelect(selectHistory, plant);
+  const isArchived = useAppSelector((state) => selectOutlook(state, plant).need === 'archived');
+  const { status, flood } = useMemo(() => judgeEntry(log, entry), [log, entry]);
+  const { weightBeforeG, waterMl, weightAfterG, note } = entry;
+  const word = status === 'unknown' || isArchived || isAhead ? '' : ` · ${NEED_WORDS[status]}`;
+  return (
+    <>
+      <Wrap style={styles.figures}>
+        {weightBeforeG !== null && (
+          <Figure
+            caption={waterMl ? 'Before' : 'Weight'}
+            value={weightText(weightBeforeG, notation) + word}
+          />
+        )}
+        {waterMl !== null && <Figure caption="Water" value={waterText(waterMl, notation)} />}
+        {weightAfterG !== null && (
+          <Figure caption="After" value={weightText(weightAfterG, notation)} />
+        )}
+      </Wrap>
+      {flood && !isAhead && (
+        <Label kind="small" color={colors.amberInk}>
+          Far more than usual: the status counts {waterText(flood.countedMl, notation)}.
+        </Label>
+      )}
+      {note ? <Label kind="small">{note}</Label> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { columnGap: space.l, rowGap: 2 } });

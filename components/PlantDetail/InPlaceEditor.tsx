@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { layout, Stack, Wrap } from '@/components/ui/layout';
+import { useLeaveGuard } from '@/hooks/useFormExit';
+import type { History } from '@/rules/watering/history';
+import type { Plant } from '@/types/records';
+
+export interface CareEditorProps {
+  plant: Plant;
+  history: History;
+  onDone(): void;
+}
+
+interface InPlaceEditorProps {
+  /** What is saved, for the button. */
+  name: string;
+  isDirty: boolean;
+  /** Absent while the input has an error. */
+  onSave: (() => unknown) | undefined;
+  onCancel(): void;
+  children: ReactNode;
+}
+
+export function InPlaceEditor({ name, isDirty, onSave, onCancel, children }: InPlaceEditorProps) {
+  useLeaveGuard(isDirty);
+  return (
+    <Stack style={layout.divided}>
+      {children}
+      <Wrap>
+        <Button label="Cancel" onPress={onCancel} style={layout.grow} />
+        <Button
+          label={`Save ${name}`}
+          tone="primary"
+          disabled={!isDirty || !onSave}
+          onPress={() => onSave?.()}
+          style={layout.grow}
+        />
+      </Wrap>
+    </Stack>
+  );
+}

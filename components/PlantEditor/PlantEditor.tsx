@@ -1,0 +1,71 @@
+import { PlantForm } from '@/components/shared/plants/PlantForm';
+import { IconButton } from '@/components/ui/Button';
+import { Label } from '@/components/ui/Label';
+import { Card } from '@/components/ui/layout';
+import { Page } from '@/components/ui/Page';
+import { SaveBar } from '@/components/ui/SaveBar';
+import { Screen } from '@/components/ui/Screen';
+import { useDraft } from '@/hooks/useDraft';
+import { useFormExit } from '@/hooks/useFormExit';
+import { useNotation } from '@/hooks/useNotation';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useThresholdReview } from '@/hooks/useThresholdReview';
+import { useUndoable } from '@/hooks/useUndoable';
+import { deletePlant, savePlant } from '@/redux/thunks/plants';
+import { checkPlant, plantDraft, type PlantInput } from '@/rules/crops/plantForm';
+import { valuesOf } from '@/rules/input/checked';
+import { THRESHOLD_HELP } from '@/rules/watering/statusText';
+import type { Plant } from '@/types/records';
+import { confirm } from '@/utils/dialog';
+import { leavePlantFor } from '@/utils/routes';
+import { showDone } from '@/utils/toast';
+
+const REMOVAL =
+  'Its logs and photos are deleted with it. This cannot be undone. To keep them, archive the plant.';
+
+export function PlantEditor({ plant }: { plant: Plant }) {
+  const dispatch = useAppDispatch();
+  const notation = useNotation();
+  const undoable = useUndoable();
+  const review = useThresholdReview();
+  const { draft, edit, isDirty } = useDraft(() => plantDraft(plant, notation));
+  const finish = useFormExit(isDirty);
+  const input = valuesOf(checkPlant(draft, notation));
+
+  async function save(checked: PlantInput) {
+    const reviewed = await review([checked]);
+    if (!reviewed) return;
+    await finish(() => undoable(savePlant(reviewed.plants[0]!), reviewed.naming('Plant saved')));
+  }
+
+  async function remove() {
+    if (!(await confirm('Remove', { title: `Remove ${plant.name}?`, message: REMOVAL }))) return;
+    await finish(
+      () => dispatch(deletePlant(plant.id)).then(() => showDone(`${plant.name} is removed`)),
+      () => leavePlantFor(plant.cropId),
+    );
+  }
+
+  return (
+    <Screen
+      title="Edit plant"
+      context={plant.name}
+      actions={
+        <IconButton
+          label={`Remove ${plant.name}`}
+          icon="trash-can-outline"
+          tone="danger"
+          onPress={remove}
+        />
+      }
+      footer={<SaveBar onSave={input && (() => save(input))} />}
+    >
+      <Page>
+        <Card>
+          <PlantForm plant={draft} onChange={edit} />
+          <Label kind="small">{THRESHOLD_HELP}</Label>
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

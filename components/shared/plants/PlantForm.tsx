@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { DryHint } from '@/components/shared/guide/DryHint';
+import { SpeciesList } from '@/components/shared/guide/SpeciesList';
+import { ThresholdDoubt } from '@/components/shared/watering/ThresholdField';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Fields, layout } from '@/components/ui/layout';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
+import { useNotation } from '@/hooks/useNotation';
+import { useAppSelector } from '@/hooks/useStore';
+import { findSpecies } from '@/redux/selectors/guide';
+import { selectPlant } from '@/redux/selectors/records';
+import { selectHistory } from '@/redux/selectors/status';
+import { checkPlant, isUnusedRow, withSpecies, type PlantDraft } from '@/rules/crops/plantForm';
+import type { GuideSpecies } from '@/types/guide';
+
+interface PlantFormProps {
+  plant: PlantDraft;
+  autoFocus?: boolean;
+  besideName?: ReactNode;
+  onChange(patch: Partial<PlantDraft>): void;
+}
+
+/** A plant's name, species and threshold, for its own editor and its crop's. */
+export function PlantForm({ plant, autoFocus, besideName, onChange }: PlantFormProps) {
+  const fields = checkPlant(plant, useNotation());
+  const [isPicking, setIsPicking] = useState(false);
+  const species = findSpecies(plant.speciesKey);
+  const readingG = useAppSelector((state) => {
+    const stored = selectPlant(state, plant.id);
+    return stored && selectHistory(state, stored).tally.weighing?.weightBeforeG;
+  });
+
+  function pick(picked?: GuideSpecies) {
+    setIsPicking(false);
+    onChange(withSpecies(plant, species, picked));
+  }
+
+  return (
+    <>
+      <Fields>
+        <Field
+          label="Plant name"
+          autoFocus={autoFocus}
+          value={plant.name}
+          onChange={(name) => onChange({ name })}
+          blocksSave
+          error={isUnusedRow(plant) ? undefined : fields.name.error}
+          style={layout.fill}
+        />
+        {besideName}
+      </Fields>
+      <Fields>
+        <SelectField
+          label="Species"
+          value={species?.commonName}
+          placeholder="Optional"
+          onPress={() => setIsPicking(true)}
+          style={layout.fill}
+        />
+        <QuantityField
+          label="Dry threshold"
+          quantity="weight"
+          placeholder="Optional"
+          value={plant.threshold}
+          onChange={(threshold) => onChange({ threshold })}
+          error={fields.dryThresholdG.error}
+          style={layout.fill}
+        />
+      </Fields>
+      <DryHint speciesKey={plant.speciesKey} />
+      <ThresholdDoubt value={plant.threshold} readingG={readingG} />
+      {isPicking && (
+        <Sheet title="Choose a species" onClose={() => setIsPicking(false)}>
+          <SpeciesList
+            onPick={pick}
+            header={species ? <Button label="No species" onPress={() => pick()} /> : null}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useMemo } from 'react';
+import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { doubtsAbout } from '@/rules/watering/doubts';
+import { buildEntry } from '@/rules/watering/entries';
+import { historyBefore, refillAmount, statusOfReading } from '@/rules/watering/entryAdvice';
+import type { CheckedEntry, PlantEntryDraft } from '@/rules/watering/entryForm';
+import { tallyWith } from '@/rules/watering/history';
+import { weightOutlook } from '@/rules/watering/status';
+import type { WateringEvent } from '@/types/records';
+import { hapticWaterNow } from '@/utils/haptics';
+import { useNotation } from './useNotation';
+import { useAppSelector, useSelect } from './useStore';
+import { useTypingPause } from './useTypingPause';
+
+/** What the rules make of an entry at `at` while it is typed, in the log or in a round. */
+export function useEntryAdvice(
+  { plant, weight, water, isNewPot }: PlantEntryDraft,
+  { fields }: CheckedEntry,
+  at: number,
+  replaces?: WateringEvent,
+) {
+  const notation = useNotation();
+  const history = useSelect(selectHistory, plant);
+  const isArchived = useAppSelector((state) => selectOutlook(state, plant).need === 'archived');
+  const thresholdG = fields.thresholdG.value ?? null;
+  const earlier = useMemo(
+    () => historyBefore(history, at, { thresholdG, isNewPot }, replaces),
+    [history, at, thresholdG, isNewPot, replaces],
+  );
+
+  const weightG = fields.weightBeforeG.value ?? null;
+  const waterMl = fields.waterMl.value ?? null;
+  const entry =
+    weightG || waterMl ? buildEntry('', plant, at, { weightBeforeG: weightG, waterMl }) : null;
+  const readStatus = entry && !isArchived ? statusOfReading(earlier, entry) : 'unknown';
+  const after = entry && weightOutlook(tallyWith(earlier, entry), at);
+  const doubts = entry ? doubtsAbout(earlier, entry, notation) : [];
+
+  const typed = `${weight.text} ${water.text}`;
+  const hint = useTypingPause(doubts.map(({ text }) => text).join(' ') || null, typed);
+  const dryReadingG = useTypingPause(readStatus === 'now' ? weightG : null, weight.text);
+  useEffect(() => {
+    if (dryReadingG) hapticWaterNow();
+  }, [dryReadingG]);
+
+  return {
+    earlier,
+    entry,
+    readStatus,
+    after: after && isArchived ? { ...after, status: 'unknown' as const } : after,
+    refillMl: weightG && refillAmount(earlier, weightG),
+    readingG: weightG ?? earlier.tally.weighing?.weightBeforeG,
+    hint,
+    looksRepotted: hint !== null && doubts[0]?.kind === 'heavy',
+  };
+}
+
+export type EntryAdvice = ReturnType<typeof useEntryAdvice>;

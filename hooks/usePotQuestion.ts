@@ -1,0 +1,54 @@
+import { useStore } from 'react-redux';
+import { selectPastPots, selectPlant } from '@/redux/selectors/records';
+import { selectHistory } from '@/redux/selectors/status';
+import type { RootState } from '@/redux/store';
+import { potChangeText, type PotChange } from '@/rules/watering/potForm';
+import { mayBeNewPot, potAt } from '@/rules/watering/pots';
+import { ask } from '@/utils/dialog';
+import { useNotation } from './useNotation';
+
+const askAbout = (change: string) =>
+  ask({
+    title: 'New pot, or a correction?',
+    message: `${change}.\n\nA new pot leaves earlier entries as they were. A correction applies to all of this pot’s entries.`,
+    choices: [
+      { label: 'New pot', isNewPot: true },
+      { label: 'A correction', isNewPot: false },
+    ],
+  });
+
+/**
+ * Asks about each threshold that has changed a lot, in the pot of `at`. Gives the inputs with the
+ * answers, and each change in words; or undefined if the grower cancels.
+ */
+export function usePotQuestion() {
+  const store = useStore<RootState>();
+  const notation = useNotation();
+  return async <Input extends object>(
+    typed: readonly Input[],
+    changeOf: (input: Input) => Partial<PotChange> & { id: string },
+    at = Date.now(),
+  ) => {
+    const state = store.getState();
+    const inputs = [...typed];
+    const changes = [];
+    for (const [index, input] of typed.entries()) {
+      const { id, thresholdG, isNewPot = false } = changeOf(input);
+      const plant = selectPlant(state, id);
+      if (!plant || thresholdG === undefined) continue;
+      const { log } = selectHistory(state, plant);
+      const change = { thresholdG, isNewPot };
+      const wording = () => potChangeText(change, potAt(log.pots, at), notation);
+      if (!isNewPot && mayBeNewPot(log, at, thresholdG)) {
+        const answer = await askAbout(`${plant.name}: ${wording()}`);
+        if (!answer) return undefined;
+        change.isNewPot = answer.isNewPot;
+        inputs[index] = { ...input, isNewPot: answer.isNewPot };
+      }
+      const text = wording();
+      if (text) changes.push({ plant, pastPots: selectPastPots(state, id), text });
+    }
+    const sentences = changes.map(({ plant, text }) => `${plant.name}: ${text}`);
+    return { inputs, changes, sentences };
+  };
+}

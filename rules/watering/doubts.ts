@@ -1,0 +1,61 @@
+// Numbers that look like typos. They get a hint, and can still be saved.
+import { waterText, weightText, type Notation } from '@/rules/input/units';
+import type { WateringEvent } from '@/types/records';
+import { GRAM_TOLERANCE } from './entries';
+import { fullWeight } from './fullWeight';
+import { tallyWith, type History } from './history';
+
+const REPOTTED_FACTOR = 1.25;
+
+const isOver = (grams: number, limitG: number) => grams > limitG + GRAM_TOLERANCE;
+
+export interface Doubt {
+  kind: 'light' | 'heavy' | 'water';
+  /** Short enough for one line of a round. */
+  text: string;
+}
+
+function doubtWeight({ tally }: History, weightG: number, notation: Notation): Doubt | null {
+  const lastG = tally.weighing?.weightBeforeG;
+  if (!lastG) return null;
+  // A light pot that was last weighed full may well halve on its way to the threshold.
+  if (isOver(Math.min(lastG, tally.pot.thresholdG ?? lastG) / 2, weightG)) {
+    return { kind: 'light', text: `Check this number: it was ${weightText(lastG, notation)}.` };
+  }
+  const mostG = Math.max(fullWeight(tally) ?? 0, tally.latest!.weightG, lastG);
+  return isOver(weightG, mostG * REPOTTED_FACTOR)
+    ? { kind: 'heavy', text: `Typo, or repotted? Far above ${weightText(mostG, notation)}.` }
+    : null;
+}
+
+function doubtWater(earlier: History, entry: WateringEvent, notation: Notation): Doubt | null {
+  const { flood, weighing, pot } = tallyWith(earlier, entry);
+  if (flood) {
+    const counted = waterText(flood.countedMl, notation);
+    const isCut = isOver(flood.waterMl, flood.countedMl);
+    const text = isCut ? `Only ${counted} counts.` : 'Far more than usual.';
+    return { kind: 'water', text: `Typo, or a flush? ${text}` };
+  }
+  const potG = weighing?.weightBeforeG ?? pot.thresholdG;
+  return potG && isOver(entry.waterMl!, 2 * potG)
+    ? { kind: 'water', text: 'Typo? That is over twice the pot’s weight.' }
+    : null;
+}
+
+export const doubtsAbout = (earlier: History, entry: WateringEvent, notation: Notation) =>
+  [
+    entry.weightBeforeG === null ? null : doubtWeight(earlier, entry.weightBeforeG, notation),
+    entry.waterMl === null ? null : doubtWater(earlier, entry, notation),
+  ].filter((doubt) => doubt !== null);
+
+export function doubtThreshold(
+  thresholdG: number | null | undefined,
+  readingG: number | null | undefined,
+  notation: Notation,
+) {
+  if (!thresholdG || !readingG) return null;
+  const isLow = isOver(readingG / 2, thresholdG);
+  if (!isLow && !isOver(thresholdG, 2 * readingG)) return null;
+  const reading = weightText(readingG, notation);
+  return `Check this threshold: it is ${isLow ? 'under half' : 'over twice'} the last reading, ${reading}.`;
+}
