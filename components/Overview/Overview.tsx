@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { RestoreBackupButton } from '@/components/Backup/BackupButtons';
 import { Button, IconButton } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
@@ -85,6 +86,7 @@ export function Overview() {
             text="A crop is one plant or several that you grow together."
           >
             <Button {...createCrop} tone="primary" />
+            {summaries.length === 0 && <RestoreBackupButton isQuiet />}
           </MessageCard>
         }
       />

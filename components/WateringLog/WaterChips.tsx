@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/layout';
 import { useNotation } from '@/hooks/useNotation';
-import { quantityDraft, toStored, waterText, type NumberDraft } from '@/rules/input/units';
+import { quantityDraft, unitOf, waterText, type NumberDraft } from '@/rules/input/units';
 
 const COMMON_AMOUNTS = { metric: [500, 250, 100], imperial: [16, 8, 4] };
 
@@ -26,7 +26,9 @@ export function WaterChips({ lastMl, refillMl, onPick }: WaterChipsProps) {
     <Wrap style={styles.fromRight}>
       {lastMl
         ? chip(lastMl, 'Last: ')
-        : COMMON_AMOUNTS[notation.units].map((amount) => chip(toStored(amount, 'water', notation)))}
+        : COMMON_AMOUNTS[notation.units].map((amount) =>
+            chip(amount * unitOf('water', notation).size),
+          )}
       {refillMl && chip(refillMl, 'Refill: ')}
     </Wrap>
   );
