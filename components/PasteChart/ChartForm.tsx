@@ -9,9 +9,9 @@ import { space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { LIMITS } from '@/rules/input/limits';
 import { chartPlan, type PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
+import type { ChartUnit } from '@/rules/plans/pastedChart/chartUnits';
 import { readChart } from '@/rules/plans/pastedChart/readChart';
 import { unitQuestion, withAnswer } from '@/rules/plans/pastedChart/unitQuestion';
-import type { ChartUnit } from '@/rules/plans/pastedChart/unitText';
 import { ChartPreview } from './ChartPreview';
 import { UnitQuestion } from './UnitQuestion';
 

@@ -1,8 +1,7 @@
 import { Choices } from '@/components/ui/Chip';
 import { Hint } from '@/components/ui/Notice';
-import type { ChartProduct } from '@/rules/plans/pastedChart/readChart';
-import { unitLabel } from '@/rules/plans/pastedChart/unitQuestion';
-import type { ChartUnit } from '@/rules/plans/pastedChart/unitText';
+import type { ChartProduct } from '@/rules/plans/pastedChart/chartProducts';
+import { unitLabel, type ChartUnit } from '@/rules/plans/pastedChart/chartUnits';
 import { nameList } from '@/utils/wording';
 
 interface UnitQuestionProps {

@@ -1,4 +1,6 @@
 import type Papa from 'papaparse';
+import { LIMITS } from '@/rules/input/limits';
+import { sum } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
 
 /** A cell that holds something. Rows and columns count from 1, as in a spreadsheet. */
@@ -12,6 +14,9 @@ const DELIMITERS = ['|', '\t', ';', ','];
 const MARKDOWN_RULE = /^[\s|:+=-]*$/;
 const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u00ad\u200b\u200e\u200f\u2060]/g;
 const MOST_QUOTED = 40;
+// More than any chart within the limits has, so that a huge one is refused before it is read.
+const MOST_ROWS = 1000;
+const MOST_CELLS = 8000;
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- kept out of start-up
 const papa = (): typeof Papa => require('papaparse');
@@ -20,6 +25,7 @@ const plainText = (text: string) =>
   text
     .normalize('NFC')
     .replace(INVISIBLE, '')
+    .replace(/<\/?(?:b|i|em|strong)>/g, '')
     .replace(/(?:\s|<br ?\/?>|&nbsp;)+/g, ' ')
     .trim()
     .replace(/^#+ |^```.*/, '')
@@ -29,20 +35,51 @@ const plainText = (text: string) =>
 
 const withoutFrame = (line: string) => (MARKDOWN_RULE.test(line) ? '' : line.replace(/^\s*\|/, ''));
 
+function refuseTooLarge(rows: readonly string[][]) {
+  const sizes = rows.map((texts) => texts.filter(Boolean).length).filter(Boolean);
+  if (sizes.length > MOST_ROWS || sum(sizes) > MOST_CELLS) {
+    throw new Refusal(
+      `A chart can have ${LIMITS.chartProducts} products and ${LIMITS.chartWeeks} weeks, and this is far larger.`,
+    );
+  }
+}
+
 /** The text as each delimiter would split it. Empty cells are dropped, so size follows the text. */
 export function possibleSplits(text: string) {
   const lines = text.split(/\r\n|[\r\n\u2028\u2029]/);
   return DELIMITERS.filter((delimiter) => text.includes(delimiter)).map((delimiter) => {
     const bare = (delimiter === '|' ? lines.map(withoutFrame) : lines).join('\n');
-    const { data, errors } = papa().parse<string[]>(bare, { delimiter, newline: '\n' });
-    const cells = data.flatMap((texts, row) =>
+    const parsed = papa().parse<string[]>(bare, { delimiter, newline: '\n' });
+    refuseTooLarge(parsed.data);
+    const cells = parsed.data.flatMap((texts, row) =>
       texts.flatMap((typed, column): Cell[] => {
         const plain = typed && plainText(typed);
         return plain ? [{ text: plain, row: row + 1, column: column + 1 }] : [];
       }),
     );
-    return { cells, openQuoteRow: errors[0] && (errors[0].row ?? 0) + 1 };
+    return { cells, parsed };
   });
+}
+
+/** A stray quote swallows cells, and a decimal comma between commas makes two of one. */
+export function refuseBadSplit(
+  { data, errors, meta }: Papa.ParseResult<string[]>,
+  headerRow: number,
+) {
+  if (errors[0]) {
+    throw new Refusal(`Row ${(errors[0].row ?? 0) + 1} has a stray quotation mark ("). Remove it.`);
+  }
+  if (meta.delimiter !== ',') return;
+  const cut = data.findIndex(
+    (texts) =>
+      (texts.length > data[headerRow - 1]!.length || texts.some((text) => /^ \d/.test(text))) &&
+      texts.some((text, at) => /^\d/.test(text) && /^[\d -]*\d$/.test(texts[at - 1] ?? '')),
+  );
+  if (cut >= 0) {
+    throw new Refusal(
+      `Row ${cut + 1} seems to have a comma too many. Commas part the cells here, so write 1,5 as 1.5.`,
+    );
+  }
 }
 
 export const shortened = (text: string) =>

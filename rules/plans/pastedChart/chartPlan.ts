@@ -5,9 +5,10 @@ import { withoutFloatNoise } from '@/rules/input/numberText';
 import { measureSize, type DosesPer } from '@/rules/plans/doseUnits';
 import type { DoseRow } from '@/types/records';
 import { cellName } from './cells';
+import { dosesOf, type ChartProduct } from './chartProducts';
 import type { ChartDose } from './doseCell';
 import type { ChartPeriod } from './periods';
-import { dosesOf, type Chart, type ChartProduct } from './readChart';
+import type { Chart } from './readChart';
 
 export interface PastedPlan {
   /** Phase by phase, which is how a plan knows their order. */
@@ -29,7 +30,8 @@ function rowsOf(product: ChartProduct, { phaseName, weeks }: ChartPeriod) {
     // A phase that runs long stays on its last week. Crop weeks need an end.
     const weekTo = phaseName && week === weeks.at(-1) ? null : (week.to ?? LIMITS.chartWeeks);
     const previous = rows.at(-1);
-    if (previous?.dosePerL === dosePerL && previous.weekTo === week.from - 1) {
+    // An open end keeps a row of its own, which tells how long its phase is meant to be.
+    if (weekTo && previous?.dosePerL === dosePerL && previous.weekTo === week.from - 1) {
       rows[rows.length - 1] = { ...previous, weekTo };
     } else {
       rows.push({

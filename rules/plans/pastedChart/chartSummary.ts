@@ -5,9 +5,10 @@ import { doseLabel } from '@/rules/plans/doseUnits';
 import { groupBy } from '@/utils/lists';
 import { nameList } from '@/utils/wording';
 import type { PastedPlan } from './chartPlan';
+import { dosesOf, type ChartProduct } from './chartProducts';
+import { unitLabel } from './chartUnits';
 import type { ChartPeriod } from './periods';
-import { dosesOf, type Chart, type ChartProduct } from './readChart';
-import { unitLabel } from './unitQuestion';
+import type { Chart } from './readChart';
 
 export const listText = (texts: readonly string[], most?: number) =>
   nameList(
@@ -32,13 +33,20 @@ export const doseSpanText = (product: ChartProduct, marks: NumberMarks) =>
     })
     .join(', ');
 
+function conversionsOf(product: ChartProduct, { rows, dosesPer }: PastedPlan) {
+  const row = rows.find((each) => each.product === product.name);
+  const planned = row && doseLabel(row, dosesPer);
+  return dosesOf([product])
+    .map(unitLabel)
+    .filter((printed) => planned && printed !== planned)
+    .map((printed) => `${printed} to ${planned}`);
+}
+
 /** Each way in which the plan will differ from what is printed. */
 export function chartRemarks(chart: Chart, plan: PastedPlan | undefined) {
   const doses = dosesOf(chart.products);
   const ranges = doses.filter(({ isRange }) => isRange).map(({ cell }) => cell.text);
-  const converted = doses
-    .filter((dose) => plan && unitLabel(dose) !== doseLabel(dose.measure!, plan.dosesPer))
-    .map((dose) => `${unitLabel(dose)} to ${doseLabel(dose.measure!, plan!.dosesPer)}`);
+  const converted = plan ? chart.products.flatMap((product) => conversionsOf(product, plan)) : [];
   const skipped = chart.periods.flatMap(({ weeks }) =>
     weeks.filter((week, at) => at + 1 < weeks.length && weeks[at + 1]!.from - 1 !== week.to),
   );

@@ -1,6 +1,7 @@
 import { parseNumber } from '@/rules/input/parseNumber';
 import { faultAt, type Cell } from './cells';
-import { disagree, readUnit, type ChartUnit } from './unitText';
+import { disagree, type ChartUnit } from './chartUnits';
+import { readUnit } from './unitText';
 import { DATE_PROBLEM, isDate, isNoDose } from './words';
 
 /** A dose as the chart prints it. */

@@ -4,7 +4,7 @@ import { groupBy } from '@/utils/lists';
 import { faultAt, type Cell } from './cells';
 import type { ChartWeek, Line, SortedTable } from './tableLines';
 import { readUnit } from './unitText';
-import { isName, isProductLabel, isReading, isStageName } from './words';
+import { isName, isPhaseLabel, isProductLabel, isReading, isStageName, isWeekLabel } from './words';
 
 type Run = ChartWeek[];
 /** A heading for each run of weeks. */
@@ -57,7 +57,7 @@ export function namePhases(runs: Run[], tables: readonly SortedTable[], captions
     runs.map((run) => spanning(run, (week) => ({ ...week.cell, text: week[part] })));
   const lines = tables[0]!.others;
   const mayHead = ({ label }: Line) =>
-    !label || !isReading(label.text) || /phase|stage|period|week/i.test(label.text);
+    !label || !isReading(label.text) || isPhaseLabel(label.text) || isWeekLabel(label.text);
 
   const sources: Headings[] = [
     inWeeks('phase'),

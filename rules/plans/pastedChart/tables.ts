@@ -1,5 +1,5 @@
 // Makers often print a table for each phase. This parts them, and the loose text around them.
-import type { Cell } from './cells';
+import { faultAt, type Cell } from './cells';
 import {
   countWeeks,
   findWeeks,
@@ -54,6 +54,16 @@ function tablesAcross(rows: readonly Cell[][], firstWeek: Cell) {
   });
 }
 
+/** Down the page, a trimmed corner cannot be told from a column with no heading. */
+function refuseLostCorner([header = [], ...body]: readonly Cell[][], weekColumn: number) {
+  const corner = header[0]!;
+  const width = header.at(-1)!.column;
+  const isShort = body.some((row) => row.at(-1)!.column > width);
+  if (isShort && corner.column === weekColumn && isName(corner.text) && !isWeekLabel(corner.text)) {
+    throw faultAt(corner, 'stands above the weeks. Start its row with a cell that says “Week”.');
+  }
+}
+
 function tablesDown(rows: readonly Cell[][], isWeek: (cell: Cell) => boolean) {
   const lastWeek = rows.flat().findLast(isWeek)!;
   const isInWeekLine = (cell: Cell) => cell.column === lastWeek.column;
@@ -64,6 +74,8 @@ function tablesDown(rows: readonly Cell[][], isWeek: (cell: Cell) => boolean) {
     (row.some((cell) => isInWeekLine(cell) && isWeekLabel(cell.text)) ||
       row.filter((cell) => !isInWeekLine(cell) && isName(cell.text)).length > 1);
   return splitRows(rows, isHeader, isBody).map((part): Table => {
+    const firstBody = part.findIndex(isBody);
+    if (firstBody > 0) refuseLostCorner(part.slice(firstBody - 1), lastWeek.column);
     const lines = linesOf(part.flat(), WEEKS_DOWN);
     const weekLine = lines.find(([cell]) => isInWeekLine(cell!))!;
     return { ...WEEKS_DOWN, weekLine, otherLines: lines.filter((line) => line !== weekLine) };
@@ -73,7 +85,7 @@ function tablesDown(rows: readonly Cell[][], isWeek: (cell: Cell) => boolean) {
 /** A caption has a row to itself: a title, a phase's heading or a footnote. */
 export function findTables(text: string) {
   const { cells, orientation, weekLine } = findWeeks(text);
-  const label = weekLine.findIndex((cell) => isWeekLabel(cell.text) && !/\d/.test(cell.text));
+  const label = weekLine.findIndex((cell) => isWeekLabel(cell.text));
   const weeks = weekLine.filter((cell) => readWeekText(cell.text));
   const firstWeek = weeks.find((cell) => weekLine.indexOf(cell) > label) ?? weeks[0]!;
   const isDown = orientation === WEEKS_DOWN;

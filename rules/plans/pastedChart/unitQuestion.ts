@@ -1,10 +1,6 @@
-import { dosesOf, type Chart } from './readChart';
-import { GALLON, GRAM, LITRE, ML, TEASPOON, type ChartUnit } from './unitText';
-
-export const unitLabel = ({ measure, water }: ChartUnit) =>
-  measure && water
-    ? `${measure.label}/${water.label}`
-    : (measure?.label ?? (water ? `per ${water.label}` : ''));
+import { dosesOf } from './chartProducts';
+import { GALLON, GRAM, LITRE, ML, TEASPOON, type ChartUnit } from './chartUnits';
+import type { Chart } from './readChart';
 
 /** Asks only for what the text leaves open. Undefined where it leaves nothing. */
 export function unitQuestion(chart: Chart) {

@@ -2,9 +2,10 @@
 import { nameKey } from '@/rules/input/fields';
 import { Refusal } from '@/utils/refusal';
 import { cellName, faultAt, type Cell } from './cells';
+import { disagree, unitLabel, type ChartUnit } from './chartUnits';
 import type { Line, ProductLine, SortedTable } from './tableLines';
-import { disagree, GALLON, readUnit, type ChartUnit, type UnitInText } from './unitText';
-import { isReading, isWeekLabel } from './words';
+import { readUnit, type UnitInText } from './unitText';
+import { isPhaseLabel, isReading, isWeekLabel } from './words';
 
 type Statement = UnitInText & { cell: Cell };
 
@@ -47,7 +48,7 @@ function mentions({ cell }: Statement, { label }: ProductLine) {
 }
 
 const headingCells = ({ label, byWeek, beside }: Line) =>
-  label && isReading(label.text) && !/phase|stage/i.test(label.text)
+  label && isReading(label.text) && !isPhaseLabel(label.text)
     ? []
     : [...(label ? [label] : []), ...beside, ...byWeek.values()];
 
@@ -85,9 +86,11 @@ export function unitFinder(
       // A heading inside the table says nothing of the products above it.
       forAll.filter(({ cell }) => cell.row <= end || cell.row > lastRow),
     ];
+    const known = new Map<string, ChartUnit>();
     return (own: ChartUnit) => {
-      const unit = levels.reduce(completed, own);
-      if (imperialNote && unit.water?.per === GALLON.per) {
+      const unit = known.get(unitLabel(own)) ?? levels.reduce(completed, own);
+      known.set(unitLabel(own), unit);
+      if (imperialNote && unit.water?.per === 'gallon') {
         throw faultAt(
           imperialNote,
           'speaks of imperial gallons. Write the unit as ml/imp gal, or remove this.',

@@ -1,29 +1,17 @@
-// Finds a dose's unit in a cell, a heading or a sentence. Either half of it may be missing.
-import { FLUID_OUNCE_ML, GALLON_ML, OUNCE_G } from '@/rules/input/units';
-import type { DosesPer, Measure } from '@/rules/plans/doseUnits';
+// Finds a dose's unit in a cell, a heading or a sentence.
+import { FLUID_OUNCE_ML, OUNCE_G } from '@/rules/input/units';
+import {
+  disagree,
+  GALLON,
+  GRAM,
+  LITRE,
+  ML,
+  TEASPOON,
+  type ChartMeasure,
+  type ChartUnit,
+  type ChartWater,
+} from './chartUnits';
 
-/** One of a chart's measure is `times` of a plan's. */
-export interface ChartMeasure extends Required<Measure> {
-  label: string;
-  times: number;
-}
-
-export interface ChartWater {
-  label: string;
-  litres: number;
-  per: DosesPer;
-}
-
-export interface ChartUnit {
-  measure?: ChartMeasure;
-  water?: ChartWater;
-}
-
-export const ML: ChartMeasure = { label: 'ml', unit: 'ml', inTeaspoons: false, times: 1 };
-export const GRAM: ChartMeasure = { ...ML, label: 'g', unit: 'g' };
-export const TEASPOON: ChartMeasure = { ...ML, label: 'tsp', inTeaspoons: true };
-export const LITRE: ChartWater = { label: 'L', litres: 1, per: 'litre' };
-export const GALLON: ChartWater = { label: 'gal', litres: GALLON_ML / 1000, per: 'gallon' };
 const IMPERIAL_GALLON: ChartWater = { label: 'imp gal', litres: 4.54609, per: 'litre' };
 
 const MEASURES: Record<string, ChartMeasure> = {
@@ -34,7 +22,8 @@ const MEASURES: Record<string, ChartMeasure> = {
   'fl\\.? ?oz|fluid ounces?': { ...ML, label: 'fl oz', times: FLUID_OUNCE_ML },
   'dry oz|oz\\.? wt': { ...GRAM, label: 'dry oz', times: OUNCE_G },
 };
-const INEXACT = 'oz|ounces?|cups?|drops?|caps?|capfuls?|scoops?|spoons?|pumps?|parts?|lbs?|[mk]g';
+const INEXACT =
+  'oz|ounces?|lbs?|[mk]g|cups?|drops?|caps?|capfuls?|scoops?|spoons?|pumps?|squirts?|pinch(?:es)?|tablets?|parts?';
 const WATERS: Record<string, ChartWater> = {
   'l|ltrs?|lt|lit(?:re|er|ro)s?': LITRE,
   'gal(?:lon)?s?': GALLON,
@@ -57,11 +46,13 @@ const SYSTEM = '(?:u\\.?[sk]|imp|imperial)\\.?';
 const WATER =
   `(?:(\\d[\\d.,]{0,6})[ -]?)?(?:${SYSTEM} ?)?${word(Object.keys(WATERS))}` +
   `(?: \\(${SYSTEM}\\)| ${SYSTEM}(?![a-z]))?((?: of)? (?:water(?:ing can)?|can|bucket|tank|reservoir))?`;
-const LINK = '(/|\\b(?:per|pro|par|por|in|for|to)\\b) ?(?:(?:an?|one|my|each|every) )?';
+const LINK =
+  '((?<!\\d)/|\\b(?:per|pro|par|por|in|for|to)\\b) ?(?:(?:an?|one|my|each|every) )?(?! ?ml)';
 const UNIT = new RegExp(`(?:${MEASURE} ?)?${LINK}${WATER}|${MEASURE}`, 'gi');
 
 const UNKNOWN = 'has a unit that cannot be converted. Use ml, g or tsp, per litre or per gallon.';
 const PER_OTHER = /^ ?(?:\/|per\b)|^\W*\d+ ?(?:l|lit\w+|gal\w*)\b/i;
+const ENDS_IN_AMOUNT = /(?:\b(?:\d{1,3}|an?|one|two|three|half)|[¼-¾⅐-⅞]) ?$/i;
 const OF_SOIL = /^(?: of)? (?:soil|compost|substrate|medi(?:um|a)|pot|container)/i;
 
 function waterOf(phrase: string, name: string, amount = '1') {
@@ -110,10 +101,6 @@ export interface UnitInText extends ChartUnit {
   followsNumber?: boolean;
 }
 
-export const disagree = (a: ChartUnit, b: ChartUnit) =>
-  Boolean(a.measure && b.measure && a.measure !== b.measure) ||
-  Boolean(a.water && b.water && a.water.litres !== b.water.litres);
-
 export function readUnit(typed: string): UnitInText {
   if (!/[a-z]/i.test(typed)) return { rest: typed };
   const text = typed.replace(/[ ·]l(?:-1|⁻¹)/gi, '/L');
@@ -126,7 +113,7 @@ export function readUnit(typed: string): UnitInText {
     found.measure ??= unit.measure;
     found.water ??= unit.water;
     found.rest += text.slice(end, match.index);
-    found.followsNumber ??= /[\d¼-¾⅐-⅞] ?$/.test(found.rest.slice(-2));
+    found.followsNumber ??= ENDS_IN_AMOUNT.test(found.rest.slice(-8));
     end = match.index + match[0].length;
   }
   if (end === 0) return { rest: typed };

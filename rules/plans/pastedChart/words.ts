@@ -37,26 +37,31 @@ function phraseOf(needed: string, allowed: string) {
   };
 }
 
-export const isWeekLabel = phraseOf(
+const isWeekPhrase = phraseOf(
   WEEK,
   `no|nr|number|of|crop|overall|${PHASE}|${STAGE}|${PRODUCT}|${DOSE}`,
 );
+export const isWeekLabel = (text: string) => isWeekPhrase(text) && !/\d/.test(readUnit(text).rest);
 export const isStageName = phraseOf(STAGE, `early|mid|late|pre|peak|and|${PHASE}|${WEEK}`);
 export const isProductLabel = phraseOf(PRODUCT, `base|${DOSE}|${WEEK}`);
 export const isDoseLabel = phraseOf(DOSE, 'in|of');
 const isReadingPhrase = phraseOf(READING, QUALIFIER);
 
-const READING_UNIT = /\bppm|\bppfd\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°[cf]\b|\bh(?:ou)?rs\b/i;
-const PH_OR_EC = /^(?:ph|ec)\b|\bph$|^n.p.k$/i;
+const READING_UNIT =
+  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°[cf]\b|\bh(?:ou)?rs\b/i;
+const READING_NAME = /^(?:ph|ec)\b|\bph$|^(?:n.p.k|[npk])$|^[^(]{0,40}\bweek\b/i;
 const BOTTLED = /^(?:ph|ec)[ -]?(?:up|down|plus|minus|perfect|buffer|boost|[+−–-]$)/i;
 
-/** EC, pH, light hours, totals, notes and the like. */
+/** EC, pH, light hours, totals, notes and the like. Only a total shares a dose's unit. */
 export function isReading(text: string) {
-  const { rest, measure } = readUnit(text);
-  if (BOTTLED.test(rest)) return false;
-  return isReadingPhrase(text) || (!measure && (READING_UNIT.test(text) || PH_OR_EC.test(rest)));
+  const { rest, measure, water } = readUnit(text);
+  if (BOTTLED.test(rest) || (measure && water && !/total|sum/i.test(rest))) return false;
+  return (
+    isReadingPhrase(text) || (!measure && (READING_UNIT.test(text) || READING_NAME.test(rest)))
+  );
 }
 
+export const isPhaseLabel = phraseOf(PHASE, `of|plant|crop|${STAGE}`);
 export const isWaterLabel = phraseOf('water|volume|can|tank|reservoir', `size|${QUALIFIER}`);
 
 export const isNoDose = (text: string) =>
@@ -65,6 +70,8 @@ export const isNoDose = (text: string) =>
   );
 
 export const startsAsNumber = (text: string) => /^[.,]?[\d¼-¾⅐-⅞]/.test(text);
+
+export const isFigure = (text: string) => /^[\d.,]+(?:[-–][\d.,]+)?$/.test(text);
 
 export const isName = (text: string) => !isNoDose(text) && wordsOf(readUnit(text).rest).length > 0;
 
