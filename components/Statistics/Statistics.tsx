@@ -1,22 +1,22 @@
 import { useMemo, useState } from 'react';
 import { DateField } from '@/components/shared/fields/DateField';
 import { ErrorText } from '@/components/ui/FieldFrame';
-import { Card, layout, Stack, Wrap } from '@/components/ui/layout';
-import { NamedValue } from '@/components/ui/NamedValue';
+import { Heading } from '@/components/ui/Label';
+import { Card, layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import { selectWaterTotals } from '@/redux/selectors/statistics';
+import { selectPlantToChart, selectWaterTotals } from '@/redux/selectors/statistics';
 import { readDayRange } from '@/rules/crops/statistics';
-import { waterText } from '@/rules/input/units';
+import type { Plant } from '@/types/records';
 import { addDays } from '@/utils/days';
+import { NONE } from '@/utils/lists';
 import { ChosenPlantChart } from './ChosenPlantChart';
 import { Totals } from './Totals';
+import { WaterLine, waterLines } from './WaterLine';
 
 export function Statistics() {
-  const notation = useNotation();
   const today = useSelect(selectToday);
   const [firstDay, setFirstDay] = useState(() => addDays(today, -29));
   const [chosenLastDay, setLastDay] = useState<string>();
@@ -26,31 +26,21 @@ export function Statistics() {
     [firstDay, lastDay],
   );
   const water = useAppSelector((state) => range && selectWaterTotals(state, range));
+  const lines = useMemo(() => waterLines(water?.perCrop ?? NONE), [water]);
+  const toChart = useAppSelector((state) => range && selectPlantToChart(state, range));
+  const [plant = toChart?.plant, setPlant] = useState<Plant>();
+  const chart = range && plant && (
+    <ChosenPlantChart plant={plant} range={range} onChoose={setPlant} />
+  );
 
   return (
     <Screen title="Statistics" context="Both end days count">
       <ListPage
-        data={water?.perCrop}
-        initialNumToRender={2}
-        keyExtractor={({ crop }) => crop.id}
-        renderItem={({ item: { crop, plants, ml } }) => (
-          <Card>
-            <NamedValue
-              isHeading
-              name={crop.archived ? `${crop.name} (archived)` : crop.name}
-              value={waterText(ml, notation)}
-            />
-            <Stack style={layout.divided}>
-              {plants.map((total) => (
-                <NamedValue
-                  key={total.plant.id}
-                  name={total.plant.name}
-                  value={waterText(total.ml, notation)}
-                />
-              ))}
-            </Stack>
-          </Card>
-        )}
+        data={lines}
+        initialNumToRender={toChart?.leads ? 4 : 16}
+        maxToRenderPerBatch={16}
+        renderItem={({ item }) => <WaterLine {...item} />}
+        ListFooterComponent={toChart?.leads ? null : chart}
         ListHeaderComponent={
           <>
             <Card>
@@ -73,7 +63,8 @@ export function Statistics() {
               <ErrorText>{error}</ErrorText>
             </Card>
             {range && water && <Totals range={range} waterMl={water.ml} />}
-            <ChosenPlantChart range={range} />
+            {toChart?.leads && chart}
+            {lines.length > 0 && <Heading>Water per crop and plant</Heading>}
           </>
         }
       />

@@ -4,7 +4,7 @@ import { NamedValue } from '@/components/ui/NamedValue';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectProductTotals } from '@/redux/selectors/statistics';
-import { waterText } from '@/rules/input/units';
+import { totalWaterText } from '@/rules/input/units';
 import { amountText } from '@/rules/plans/doseUnits';
 import type { TimeRange } from '@/utils/timeRange';
 
@@ -14,7 +14,7 @@ export function Totals({ range, waterMl }: { range: TimeRange; waterMl: number }
   return (
     <Card>
       <Heading>Totals</Heading>
-      <NamedValue name="All water" value={waterText(waterMl, notation)} />
+      <NamedValue name="All water" value={totalWaterText(waterMl, notation)} />
       {products.length === 0 && <Label kind="small">No fertilizer was logged on these days.</Label>}
       {products.map(({ product, amounts }) => (
         <NamedValue

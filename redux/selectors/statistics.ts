@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { productTotals, waterTotal } from '@/rules/crops/statistics';
+import { hasWeighing, productTotals, wateredFirst, waterTotal } from '@/rules/crops/statistics';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import { groupBy, NONE, sum } from '@/utils/lists';
 import type { TimeRange } from '@/utils/timeRange';
@@ -8,18 +8,38 @@ import { selectCrops, selectPlants, selectProducts } from './records';
 
 const givenRange = (_: RootState, range: TimeRange) => range;
 
+const allWaterings = (state: RootState) => state.garden.waterings;
+
+const totalOf = (parts: readonly { ml: number }[]) =>
+  withoutFloatNoise(sum(parts.map(({ ml }) => ml)));
+
 export const selectWaterTotals = createSelector(
-  [selectCrops, selectPlants, (state: RootState) => state.garden.waterings, givenRange],
+  [selectCrops, selectPlants, allWaterings, givenRange],
   (crops, allPlants, waterings, range) => {
     const plantsByCrop = groupBy(allPlants, (plant) => plant.cropId);
     const perCrop = crops.map((crop) => {
       const plants = (plantsByCrop.get(crop.id) ?? NONE).map((plant) => ({
         plant,
+        isArchived: plant.archived || crop.archived,
         ml: waterTotal(waterings[plant.id] ?? NONE, range),
       }));
-      return { crop, plants, ml: withoutFloatNoise(sum(plants.map(({ ml }) => ml))) };
+      return { crop, isArchived: crop.archived, plants: wateredFirst(plants), ml: totalOf(plants) };
     });
-    return { perCrop, ml: withoutFloatNoise(sum(perCrop.map(({ ml }) => ml))) };
+    return { perCrop: wateredFirst(perCrop), ml: totalOf(perCrop) };
+  },
+);
+
+/** The plant to chart until one is chosen. It leads only if it is growing and has weights to show. */
+export const selectPlantToChart = createSelector(
+  [selectWaterTotals, allWaterings, givenRange],
+  ({ perCrop }, waterings, range) => {
+    const all = perCrop.flatMap(({ plants }) => plants);
+    const growing = all.filter(({ isArchived }) => !isArchived);
+    const isWeighed = ({ plant }: (typeof all)[number]) =>
+      hasWeighing(waterings[plant.id] ?? NONE, range);
+    const leader = growing.find(isWeighed);
+    const first = leader ?? all.find(isWeighed) ?? growing[0] ?? all[0];
+    return { plant: first?.plant, leads: leader !== undefined };
   },
 );
 

@@ -17,6 +17,17 @@ export function readDayRange(firstDay: string, lastDay: string): Checked<TimeRan
 export const waterTotal = (entries: readonly WateringEvent[], range: TimeRange) =>
   withoutFloatNoise(sum(within(entries, range).map((entry) => entry.waterMl ?? 0)));
 
+/** What was watered comes first, and what is archived last among its like. */
+export function wateredFirst<Total extends { ml: number; isArchived: boolean }>(
+  totals: readonly Total[],
+) {
+  const rank = ({ ml, isArchived }: Total) => (ml > 0 ? 0 : 2) + Number(isArchived);
+  return [...totals].sort((a, b) => rank(a) - rank(b));
+}
+
+export const hasWeighing = (entries: readonly WateringEvent[], range: TimeRange) =>
+  within(entries, range).some((entry) => entry.weightBeforeG !== null);
+
 /** One total for each product and unit. */
 export function productTotals(
   feedingsByPlant: readonly (readonly NutrientEvent[])[],
