@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { ErrorBoundary } from '@/components/ErrorScreen/ErrorBoundary';
 import { DialogHost } from '@/components/Shell/DialogHost';
 import { Navigator } from '@/components/Shell/Navigator';
 import { Startup } from '@/components/Shell/Startup';
@@ -25,7 +26,10 @@ export default function RootLayout() {
           <StatusBar style="dark" />
           <KeyboardProvider>
             <Startup>
-              <Navigator />
+              {/* Sheets are drawn outside the screens, which each have a boundary of their own. */}
+              <ErrorBoundary>
+                <Navigator />
+              </ErrorBoundary>
             </Startup>
           </KeyboardProvider>
           <DialogHost />

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 
@@ -13,7 +14,7 @@ export function Navigator() {
   usePhotoRecovery();
   return (
     <SheetHost>
-      <Stack screenOptions={screenOptions} />
+      <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={ErrorScreen} />
     </SheetHost>
   );
 }
