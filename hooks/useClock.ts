@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { ticked } from '@/redux/clockSlice';
 import { MINUTE_MS } from '@/utils/days';
+import { refreshTimeZone } from '@/utils/timeZone';
 import { useAppDispatch } from './useStore';
 
 /** Ticks the store's clock on each full minute, and when the app comes back to the front. */
@@ -12,6 +13,7 @@ export function useClock() {
     function tick() {
       clearTimeout(timer);
       const now = Date.now();
+      refreshTimeZone(now);
       dispatch(ticked(now));
       timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
     }
