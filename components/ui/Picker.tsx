@@ -1,5 +1,5 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createSearch } from '@/rules/input/search';
 import { SearchField } from './Field';
@@ -42,29 +42,35 @@ interface OptionListProps {
   emptyText?: string;
 }
 
-export const OptionList = ({
+export function OptionList({
   options,
   search,
   header,
   emptyText = 'Nothing matches.',
-}: OptionListProps) => (
-  <>
-    {search && (
-      <Stack style={styles.search}>
-        <SearchField {...search} />
-      </Stack>
-    )}
-    <BottomSheetFlatList
-      {...sheetScrolling}
-      data={options}
-      windowSize={5}
-      initialNumToRender={12}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<Label kind="small">{emptyText}</Label>}
-      renderItem={({ item: { key, ...option } }: { item: Option }) => <OptionRow {...option} />}
-    />
-  </>
-);
+}: OptionListProps) {
+  const list = useRef<BottomSheetFlatListMethods>(null);
+  // The best match comes first, which may be scrolled out of sight.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search?.value]);
+  return (
+    <>
+      {search && (
+        <Stack style={styles.search}>
+          <SearchField {...search} />
+        </Stack>
+      )}
+      <BottomSheetFlatList
+        {...sheetScrolling}
+        ref={list}
+        data={options}
+        windowSize={5}
+        initialNumToRender={12}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<Label kind="small">{emptyText}</Label>}
+        renderItem={({ item: { key, ...option } }: { item: Option }) => <OptionRow {...option} />}
+      />
+    </>
+  );
+}
 
 const FEW_OPTIONS = 12;
 
