@@ -51,6 +51,7 @@ export const forgetLastTap = () => void (lastTap = undefined);
 /** For the root view: keeps a second touch from what is no `Tap`, such as a text field. */
 export const secondTouchShield = {
   onStartShouldSetResponderCapture: startsSecondTouch,
+  onResponderRelease: admitPress,
   // This is where a browser moves the focus, also after a touch.
   onMouseDown: (event: GestureResponderEvent) =>
     isSecondTouch(touchOf(event)) && event.preventDefault(),

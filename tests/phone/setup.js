@@ -16,6 +16,12 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@gorhom/bottom-sheet', () => require('./support/widgets').bottomSheet);
 jest.mock('@react-native-community/datetimepicker', () => require('./support/widgets').datePicker);
 
+// What Hermes lacks, so that a library that calls it fails here too.
+delete Array.prototype.toSorted;
+delete Array.fromAsync;
+delete Object.groupBy;
+delete Map.groupBy;
+
 // With an empty cache, the first test also has to compile the whole app.
 jest.setTimeout(240_000);
 

@@ -52,6 +52,15 @@ describe('Android', () => {
     expect(ours[0]).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
   });
 
+  // From API 37 an app without that permission may always read as offline, so Wikipedia would not open.
+  test('a release with no INTERNET permission targets an API below 37', () => {
+    const settings =
+      read(copy, 'android/gradle.properties') +
+      read(root, 'node_modules/react-native/gradle/libs.versions.toml');
+    const [, target] = /targetSdk(?:Version)? ?= ?"?(\d+)/.exec(settings);
+    expect(Number(target)).toBeLessThan(37);
+  });
+
   test('a debug build can still load its code', () => {
     expect(permissionsIn(source('main/AndroidManifest.xml'))).toContainEqual({
       name: 'INTERNET',
@@ -90,11 +99,21 @@ describe('iOS', () => {
     for (const [, , words] of reasons) expect(words).toContain('stay on this device');
   });
 
-  test('records and photos are left out of backups', () => {
+  test('records, their second copy and photos are left out of backups', () => {
     expect(source('Info.plist')).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
     expect(source('AppDelegate.swift')).toMatch(
-      /didFinishLaunchingWithOptions[^}]*"photos"[^}]*isExcludedFromBackup = true/,
+      /didFinishLaunchingWithOptions[^}]*"photos", "second-copy"[^}]*isExcludedFromBackup = true/,
     );
+  });
+
+  test('it starts in a scene, as iOS 27 demands, and only there', () => {
+    expect(source('Info.plist')).toMatch(
+      /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+    );
+    expect(source('AppDelegate.swift')).toMatch(
+      /class AppDelegate:.*ExpoReactNativeFactoryProvider/,
+    );
+    expect(source('AppDelegate.swift')).not.toContain('startReactNative');
   });
 
   test('the interface is light', () => {
