@@ -1,4 +1,15 @@
-import { flag, number, numberOrNull, oneOf, optional, orNull, text, textOrNull } from './shape';
+import {
+  amount,
+  amountOrNull,
+  flag,
+  number,
+  oneOf,
+  optional,
+  orNull,
+  text,
+  textOrNull,
+  week,
+} from './shape';
 
 export const doseUnit = oneOf('ml', 'g');
 // Teaspoons are stored as millilitres. This only says how the amount was typed, and is shown.
@@ -9,7 +20,7 @@ const dosesPer = optional(oneOf('litre', 'gallon'), 'litre');
 const texts = (value: unknown): value is readonly string[] =>
   Array.isArray(value) && value.every(text);
 const threeNumbers = (value: unknown): value is readonly [number, number, number] =>
-  Array.isArray(value) && value.length === 3 && value.every(number);
+  Array.isArray(value) && value.length === 3 && value.every(amount);
 
 export const planShapes = {
   products: {
@@ -22,7 +33,7 @@ export const planShapes = {
     formerNames: optional(texts, []),
     // From the label of a grower's own feed.
     npk: optional(orNull(threeNumbers), null),
-    labelDosePerL: optional(numberOrNull, null),
+    labelDosePerL: optional(amountOrNull, null),
     dosesPer,
   },
   plans: {
@@ -43,10 +54,10 @@ export const planShapes = {
     // Weeks of the crop, optionally within one phase, or weeks from that phase's first day.
     period: oneOf('cropWeeks', 'phaseWeeks'),
     phaseName: textOrNull,
-    weekFrom: number,
+    weekFrom: week,
     // Null runs to the end of the phase.
-    weekTo: numberOrNull,
-    dosePerL: number,
+    weekTo: orNull(week),
+    dosePerL: amount,
     unit: doseUnit,
     inTeaspoons,
   },

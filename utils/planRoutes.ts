@@ -9,8 +9,4 @@ export const openPlanEditor = (id?: string, crop?: string) => openEditor({ id, c
 /** A copy is only a draft until it is saved. */
 export const openPlanCopy = (copy: string) => openEditor({ copy });
 
-export const openStandardCopy = (
-  species: string,
-  growthStart: string | null,
-  bottle: Record<string, string> | null,
-) => openEditor({ species, growthStart: growthStart ?? undefined, ...bottle });
+export const openStandardCopy = (species: string) => openEditor({ species });

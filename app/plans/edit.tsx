@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
+import { openingPlan, type PlanLink } from '@/components/PlanEditor/openingPlan';
 import { PlanEditor } from '@/components/PlanEditor/PlanEditor';
 import { Missing } from '@/components/ui/Missing';
 import { useOpeningState } from '@/hooks/useStore';
-import { selectPlan } from '@/redux/selectors/records';
 
 export default function PlanEditorRoute() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const plan = useOpeningState((state) => selectPlan(state, id));
-  return id && !plan ? <Missing what="plan" /> : <PlanEditor plan={plan} />;
+  const link = useLocalSearchParams<PlanLink>();
+  const opening = useOpeningState((state) => openingPlan(state, link));
+  return opening ? <PlanEditor opening={opening} cropId={link.crop} /> : <Missing what="plan" />;
 }

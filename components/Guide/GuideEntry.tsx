@@ -1,12 +1,10 @@
-import { StandardPlan } from '@/components/shared/plans/StandardPlan';
+import { StandardPlanOffer } from '@/components/shared/plans/StandardPlanOffer';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
-import { Card, Fields, Fill, layout, Stack, Wrap } from '@/components/ui/layout';
+import { Card, Fields, Fill, layout, Stack } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { usePlanCopy } from '@/hooks/usePlanCopy';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { copyStandardPlan } from '@/redux/thunks/plans';
 import type { GuideSpecies } from '@/types/guide';
 import { openWikipedia } from '@/utils/wikipedia';
 import { CareLines } from './CareLines';
@@ -20,33 +18,23 @@ const Cell = ({ caption, text }: { caption: string; text: string }) => (
 
 export function GuideEntry({ species }: { species: GuideSpecies }) {
   const run = useSingleRun();
-  const openCopy = usePlanCopy();
   return (
     <Screen
       title={species.commonName}
       context={`${species.scientificName} · ${species.group}`}
       footer={
-        <Wrap>
-          <Button
-            label="Wikipedia"
-            icon="wikipedia"
-            onPress={() => run(() => openWikipedia(species))}
-            style={layout.grow}
-          />
-          <Button
-            label="Use standard plan"
-            tone="primary"
-            onPress={() => openCopy(copyStandardPlan(species))}
-            style={layout.grow}
-          />
-        </Wrap>
+        <Button
+          label="Wikipedia"
+          icon="wikipedia"
+          onPress={() => run(() => openWikipedia(species))}
+        />
       }
     >
       <Page>
         <CareLines species={species} />
         <Card>
           <Heading>Standard plan</Heading>
-          <StandardPlan species={species} />
+          <StandardPlanOffer species={species} />
         </Card>
         <Card>
           <Heading>Soil</Heading>

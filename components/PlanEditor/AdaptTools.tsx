@@ -5,24 +5,17 @@ import { Chip } from '@/components/ui/Chip';
 import { NumberField } from '@/components/ui/Field';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { layout, Stack, Wrap } from '@/components/ui/layout';
-import { useNotation } from '@/hooks/useNotation';
 import type { Checked } from '@/rules/input/checked';
 import { readPercent, readWeek } from '@/rules/input/fields';
-import { numberText } from '@/rules/input/numberText';
 import type { NumberDraft } from '@/rules/input/units';
-import { scaleDoses, shiftWeeks } from '@/rules/plans/planAdapt';
+import { tableOf } from '@/rules/plans/chart/layout';
+import { isPhaseRow } from '@/rules/plans/dosing';
+import { scaleDoses, shiftWeeks, type Adaptation } from '@/rules/plans/planAdapt';
 import type { RowDraft } from '@/rules/plans/planForm';
-import { count } from '@/utils/wording';
-
-type Rows = readonly RowDraft[];
-
-export interface ToolProps {
-  rows: Rows;
-  onAdapt(label: string, rows: Rows): void;
-}
+import type { PlanDraft } from './usePlanDraft';
 
 /** A number to adapt the plan by, and why the last try was refused. */
-function useTool(initial: string, onAdapt: ToolProps['onAdapt']) {
+function useTool(initial: string, { change }: PlanDraft) {
   const [value, setValue] = useState<NumberDraft>({ text: initial });
   const [refusal, setRefusal] = useState<string>();
   return {
@@ -35,19 +28,18 @@ function useTool(initial: string, onAdapt: ToolProps['onAdapt']) {
         setValue(draft);
       },
     },
-    apply(label: string, result: Checked<Rows>) {
+    apply(adaptation: Adaptation, result: Checked<readonly RowDraft[]>) {
       setRefusal(result.error);
-      if (result.value) onAdapt(label, result.value);
+      if (result.value) change(tableOf(result.value), { adaptation });
     },
   };
 }
 
-export function ScaleTool({ rows, onAdapt }: ToolProps) {
-  const notation = useNotation();
-  const { field, refusal, apply } = useTool('75', onAdapt);
+export function ScaleTool({ draft }: { draft: PlanDraft }) {
+  const { doses, notation } = draft;
+  const { field, refusal, apply } = useTool('75', draft);
   const { value: typed, error } = readPercent(field.value, notation);
-  const scale = (percent: number) =>
-    apply(`Doses scaled to ${numberText(percent, notation)}%`, scaleDoses(rows, percent, notation));
+  const scale = (percent: number) => apply({ percent }, scaleDoses(doses.rows, percent, notation));
   return (
     <Stack>
       <Wrap style={styles.tool}>
@@ -60,24 +52,21 @@ export function ScaleTool({ rows, onAdapt }: ToolProps) {
   );
 }
 
-export function ShiftTool({ rows, onAdapt }: ToolProps) {
-  const notation = useNotation();
-  const { field, refusal, apply } = useTool('1', onAdapt);
+export function ShiftTool({ draft }: { draft: PlanDraft }) {
+  const { doses, notation } = draft;
+  const { field, refusal, apply } = useTool('1', draft);
   const { value: weeks, error } = readWeek(field.value, notation);
   const button = (label: string, sign: number) => (
     <Button
       label={label}
+      repeats
       disabled={!weeks}
       onPress={() =>
-        weeks &&
-        apply(
-          `Shifted ${count(weeks, 'week')} ${label.toLowerCase()}`,
-          shiftWeeks(rows, sign * weeks, notation),
-        )
+        weeks && apply({ weeks: sign * weeks }, shiftWeeks(doses.rows, sign * weeks, notation))
       }
     />
   );
-  if (!rows.some((row) => row.weeks)) return null;
+  if (doses.rows.every(isPhaseRow)) return null;
   return (
     <Stack style={layout.divided}>
       <Wrap style={styles.tool}>

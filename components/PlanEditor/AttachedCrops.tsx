@@ -1,19 +1,29 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Chip';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, layout, Row } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
 import { useSelect } from '@/hooks/useStore';
 import { selectActiveCrops, selectPlans } from '@/redux/selectors/records';
+import type { PlanFields } from '@/rules/plans/planDraft';
 import type { Crop } from '@/types/records';
+
+const FEEDS = [
+  { label: 'Once a week', value: 'weekly' },
+  { label: 'At every watering', value: 'everyWatering' },
+] as const;
 
 interface AttachedCropsProps {
   planId: string;
   attached: readonly Crop[];
-  onChange(cropIds: string[]): void;
+  feeds: PlanFields['feeds'];
+  onEdit(fields: Partial<PlanFields>): void;
 }
 
-export function AttachedCrops({ planId, attached, onChange }: AttachedCropsProps) {
+export const AttachedCrops = memo(function AttachedCrops(props: AttachedCropsProps) {
+  const { planId, attached, feeds, onEdit } = props;
   const plans = useSelect(selectPlans);
   const [isPicking, setIsPicking] = useState(false);
   const ids = attached.map((crop) => crop.id);
@@ -25,13 +35,21 @@ export function AttachedCrops({ planId, attached, onChange }: AttachedCropsProps
       key: crop.id,
       title: crop.name,
       detail: present && `Replaces ${present.name}`,
-      onPick: () => onChange([...ids, crop.id]),
+      onPick: () => onEdit({ cropIds: [...ids, crop.id] }),
     };
   }
 
   return (
     <Card>
-      <Heading>Crops on this plan</Heading>
+      <FieldFrame label="Give these doses">
+        <Choices
+          label="Give these doses"
+          options={FEEDS}
+          value={feeds}
+          onChange={(chosen) => onEdit({ feeds: chosen })}
+        />
+      </FieldFrame>
+      <Heading style={layout.divided}>Crops on this plan</Heading>
       {attached.length === 0 && <Label kind="small">None yet.</Label>}
       {attached.map((crop) => (
         <Row key={crop.id}>
@@ -39,7 +57,7 @@ export function AttachedCrops({ planId, attached, onChange }: AttachedCropsProps
           <IconButton
             label={`Detach ${crop.name}`}
             icon="link-variant-off"
-            onPress={() => onChange(ids.filter((id) => id !== crop.id))}
+            onPress={() => onEdit({ cropIds: ids.filter((id) => id !== crop.id) })}
           />
         </Row>
       ))}
@@ -55,4 +73,4 @@ export function AttachedCrops({ planId, attached, onChange }: AttachedCropsProps
       )}
     </Card>
   );
-}
+});

@@ -1,88 +1,79 @@
-import { memo, type Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
-import { UnitToggle } from '@/components/Products/UnitToggle';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { Field, NumberField } from '@/components/ui/Field';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { MeasureToggle } from '@/components/Products/MeasureToggle';
+import { IconButton } from '@/components/ui/Button';
+import { Chip, Choices } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Card, Fields, layout, Row, Wrap } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Notice';
 import { SelectField } from '@/components/ui/SelectField';
-import { colors } from '@/components/ui/theme';
-import { useNotation } from '@/hooks/useNotation';
 import { sameName } from '@/rules/input/fields';
-import { isBlank } from '@/rules/input/units';
-import { weeksDraft, type RowDraft } from '@/rules/plans/planForm';
-import { checkRowOnce } from './usePlanDraft';
+import type { DoseNotation } from '@/rules/plans/doseField';
+import { isPhaseRow } from '@/rules/plans/dosing';
+import { rowFieldText, type NumberKey, type RowDraft } from '@/rules/plans/planForm';
+
+const CAPTIONS = { weekFrom: 'From week', weekTo: 'To week', dosePerL: 'Dose' };
+
+const PERIODS = [
+  { label: 'Phase weeks', value: 'phaseWeeks' },
+  { label: 'Crop weeks', value: 'cropWeeks' },
+] as const;
 
 interface PlanRowCardProps {
   row: RowDraft;
   number: number;
-  /** Given to the one row that is marked and scrolled to. */
-  focusRef: Ref<View> | undefined;
+  notation: DoseNotation;
   warning: string | undefined;
   /** The phases of the attached crops. */
   phaseNames: readonly string[];
   onChange(id: string, patch: Partial<RowDraft>): void;
-  onPickProduct(row: RowDraft): void;
-  onDuplicate(row: RowDraft): void;
-  onRemove(row: RowDraft): void;
+  onPickProduct(id: string): void;
+  onDuplicate(id: string): void;
+  onRemove(id: string): void;
 }
 
 export const PlanRowCard = memo(function PlanRowCard(props: PlanRowCardProps) {
-  const {
-    row,
-    number,
-    focusRef,
-    warning,
-    phaseNames,
-    onChange,
-    onPickProduct,
-    onDuplicate,
-    onRemove,
-  } = props;
-  const { fields } = checkRowOnce(row, useNotation());
-  const { weeks, phaseName } = row;
-  const change = (patch: Partial<RowDraft>) => onChange(row.id, patch);
+  const { row, number, notation, warning, phaseNames } = props;
+  const { id, phaseName, errors = {} } = row;
+  const change = (patch: Partial<RowDraft>) => props.onChange(id, patch);
   // The fields are too narrow for a sentence, so their errors stand under the row.
-  const errors = {
-    'From week': fields.weekFrom.error,
-    'To week': fields.weekTo.error,
-    Dose: isBlank(row.dose) ? 'Enter how much goes in a litre.' : fields.dosePerL.error,
-  };
-  const narrow = (caption: keyof typeof errors) => ({
-    label: `${caption}, row ${number}`,
-    caption,
-    isWrong: Boolean(errors[caption]),
-    style: layout.fill,
-  });
+  const numberField = (key: NumberKey, placeholder?: string) => (
+    <Field
+      label={`${CAPTIONS[key]}, row ${number}`}
+      caption={CAPTIONS[key]}
+      look="compact"
+      inputMode={key === 'dosePerL' ? 'decimal' : 'numeric'}
+      placeholder={placeholder}
+      value={rowFieldText(row, key, notation)}
+      onChange={(text) => change({ typed: { [key]: text } })}
+      isWrong={Boolean(errors[key])}
+      style={layout.fill}
+    />
+  );
+  const offered = phaseNames.filter((name) => phaseName !== null && !sameName(name, phaseName));
 
   return (
-    <Card
-      role="group"
-      aria-label={`Row ${number}`}
-      ref={focusRef}
-      style={focusRef && styles.focused}
-    >
+    <Card role="group" aria-label={`Row ${number}`}>
       <Row>
         <SelectField
           label="Product"
           caption={null}
           placeholder="Choose a product"
           value={row.product}
-          error={fields.product.error}
-          onPress={() => onPickProduct(row)}
+          error={errors.product}
+          onPress={() => props.onPickProduct(id)}
           style={layout.fill}
         />
         <IconButton
           label={`Duplicate row ${number}`}
           icon="content-copy"
-          onPress={() => onDuplicate(row)}
+          onPress={() => props.onDuplicate(id)}
         />
         <IconButton
           label={`Remove row ${number}`}
           icon="trash-can-outline"
-          onPress={() => onRemove(row)}
+          onPress={() => props.onRemove(id)}
         />
       </Row>
       {phaseName !== null && (
@@ -90,53 +81,38 @@ export const PlanRowCard = memo(function PlanRowCard(props: PlanRowCardProps) {
           <Field
             label={`Phase, row ${number}`}
             caption="Phase"
-            placeholder="Flowering"
             value={phaseName}
             onChange={(typed) => change({ phaseName: typed })}
-            error={fields.phaseName.error}
+            error={errors.phaseName}
+            blocksSave
           />
-          <Wrap>
-            {phaseNames
-              .filter((name) => !sameName(name, phaseName))
-              .map((name) => (
+          {offered.length > 0 && (
+            <Wrap>
+              {offered.map((name) => (
                 <Chip key={name} label={name} onPress={() => change({ phaseName: name })} />
               ))}
-            <Button
-              label={weeks ? 'Any week' : 'Limit weeks'}
-              onPress={() => change({ weeks: weeks ? null : weeksDraft(1, 4) })}
-            />
-          </Wrap>
+            </Wrap>
+          )}
+          <Choices
+            label={`Weeks counted, row ${number}`}
+            options={PERIODS}
+            value={row.period}
+            onChange={(period) => change({ period })}
+          />
         </>
       )}
       <Fields style={styles.numbers}>
-        {weeks && (
-          <>
-            <NumberField
-              {...narrow('From week')}
-              inputMode="numeric"
-              value={weeks.from}
-              onChange={(from) => change({ weeks: { ...weeks, from } })}
-            />
-            <NumberField
-              {...narrow('To week')}
-              inputMode="numeric"
-              value={weeks.to}
-              onChange={(to) => change({ weeks: { ...weeks, to } })}
-            />
-          </>
-        )}
-        <NumberField {...narrow('Dose')} value={row.dose} onChange={(dose) => change({ dose })} />
-        <UnitToggle perLitre unit={row.unit} onChange={(unit) => change({ unit })} />
+        {numberField('weekFrom')}
+        {numberField('weekTo', isPhaseRow(row) ? 'End' : undefined)}
+        {numberField('dosePerL')}
+        <MeasureToggle measure={row} per={notation.per} onChange={change} />
       </Fields>
-      {Object.entries(errors).map(([caption, error]) => (
-        <ErrorText key={caption}>{error && `${caption}: ${error}`}</ErrorText>
+      {(Object.keys(CAPTIONS) as NumberKey[]).map((key) => (
+        <ErrorText key={key}>{errors[key] && `${CAPTIONS[key]}: ${errors[key]}`}</ErrorText>
       ))}
       {warning && <Hint text={warning} />}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({
-  focused: { boxShadow: `0 0 0 2px ${colors.coral}` },
-  numbers: { alignItems: 'flex-end' },
-});
+const styles = StyleSheet.create({ numbers: { alignItems: 'flex-end' } });

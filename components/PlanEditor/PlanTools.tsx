@@ -1,50 +1,45 @@
-import { useState } from 'react';
+import type { ComponentProps } from 'react';
 import { MixButton } from '@/components/shared/feeding/MixButton';
 import { Button } from '@/components/ui/Button';
 import { Card, layout, Wrap } from '@/components/ui/layout';
-import { useNotation } from '@/hooks/useNotation';
-import type { CropPosition } from '@/rules/crops/phases';
-import { rowDraft, type ValidPlanRow, type RowDraft } from '@/rules/plans/planForm';
 import type { GuideSpecies } from '@/types/guide';
-import { newId } from '@/utils/newId';
-import { ScaleTool, ShiftTool, type ToolProps } from './AdaptTools';
+import { ScaleTool, ShiftTool } from './AdaptTools';
+import { StandardTools } from './StandardTools';
+import type { PlanDraft } from './usePlanDraft';
 
-interface PlanToolsProps extends ToolProps {
-  readRows: readonly ValidPlanRow[];
+interface PlanToolsProps {
+  draft: PlanDraft;
+  crops: ComponentProps<typeof MixButton>['crops'];
   standard: GuideSpecies | undefined;
-  position: CropPosition | undefined;
+  isAdapting: boolean;
+  onAdapting(isAdapting: boolean): void;
 }
 
-export function PlanTools({ rows, readRows, standard, position, onAdapt }: PlanToolsProps) {
-  const notation = useNotation();
-  const [isOpen, setIsOpen] = useState(false);
-  if (rows.length === 0 && !standard) return null;
-
-  const reset = ({ standardPlan }: GuideSpecies) =>
-    onAdapt(
-      'Reset to the standard plan',
-      standardPlan.map((row): RowDraft => rowDraft(row, newId(), notation)),
-    );
-
+export function PlanTools({ draft, crops, standard, isAdapting, onAdapting }: PlanToolsProps) {
+  const { doses, rows } = draft;
+  if (doses.rows.length === 0 && !standard) return null;
   return (
     <>
       <Wrap>
-        <MixButton rows={readRows} position={position} disabled={readRows.length < rows.length} />
+        <MixButton
+          rows={rows}
+          dosesPer={doses.dosesPer}
+          crops={crops}
+          disabled={rows.length < doses.rows.length}
+        />
         <Button
           label="Adapt"
-          icon={isOpen ? 'chevron-up' : 'tune-variant'}
-          aria-expanded={isOpen}
-          onPress={() => setIsOpen(!isOpen)}
+          icon={isAdapting ? 'chevron-up' : 'tune-variant'}
+          aria-expanded={isAdapting}
+          onPress={() => onAdapting(!isAdapting)}
           style={layout.grow}
         />
       </Wrap>
-      {isOpen && (
+      {isAdapting && (
         <Card>
-          <ScaleTool rows={rows} onAdapt={onAdapt} />
-          <ShiftTool rows={rows} onAdapt={onAdapt} />
-          {standard && (
-            <Button label="Reset to standard" icon="restore" onPress={() => reset(standard)} />
-          )}
+          <ScaleTool draft={draft} />
+          <ShiftTool draft={draft} />
+          {standard && <StandardTools draft={draft} standardPlan={standard.standardPlan} />}
         </Card>
       )}
     </>

@@ -1,64 +1,62 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
-import { useOpeningState } from '@/hooks/useStore';
-import { selectCropsOnPlan, selectPlanRows } from '@/redux/selectors/records';
-import { checkRow, rowDraft, type RowDraft } from '@/rules/plans/planForm';
-import { withProductRenamed } from '@/rules/plans/products';
-import type { FertPlan } from '@/types/records';
-import { newId } from '@/utils/newId';
+import { adaptationText, type Adaptation } from '@/rules/plans/planAdapt';
+import { hasChanged, type Doses } from '@/rules/plans/planDraft';
+import { finishedRows } from '@/rules/plans/planForm';
+import type { OpeningPlan } from './openingPlan';
 
-type Rows = readonly RowDraft[];
+const MOST_STEPS = 200;
 
-// A keystroke then checks its own row and no other.
-export const checkRowOnce = weakMapMemoize(checkRow);
+interface Step {
+  /** Changes that follow one another with the same key, as keystrokes in a field do, are one step. */
+  key?: unknown;
+  /** Said beside Undo. */
+  label?: string;
+  adaptation?: Adaptation;
+}
 
-export function usePlanDraft(plan: FertPlan | undefined) {
-  const notation = useNotation();
-  const opening = useOpeningState((state) => ({
-    id: plan?.id ?? newId(),
-    name: plan?.name ?? '',
-    rows: selectPlanRows(state, plan?.id).map((row) => rowDraft(row, row.id, notation)) as Rows,
-    cropIds: selectCropsOnPlan(state, plan?.id).map((crop) => crop.id),
-  }));
-  const { draft, edit, isDirty } = useDraft(() => opening);
-  const [steps, setSteps] = useState<{ label: string; before: Rows }[]>([]);
+export type ChangeDoses = (
+  patch: Partial<Doses> | ((doses: Doses) => Partial<Doses>),
+  step?: Step,
+) => void;
 
-  /** An edit by hand ends the run of steps that can be undone, since undoing would drop it. */
-  const editRows = useCallback(
-    (change: (rows: Rows) => Rows) => {
-      setSteps((current) => (current.length > 0 ? [] : current));
-      edit(({ rows }) => ({ rows: change(rows) }));
-    },
-    [edit],
+export type PlanDraft = ReturnType<typeof usePlanDraft>;
+
+export function usePlanDraft(opening: OpeningPlan) {
+  const marks = useNotation();
+  const { draft: fields, edit, isDirty } = useDraft(() => opening.fields);
+  const [{ doses, steps }, setHistory] = useState({
+    doses: opening.doses,
+    steps: [] as (Step & { before: Doses })[],
+  });
+
+  const change: ChangeDoses = useCallback(
+    (patch, step = {}) =>
+      setHistory(({ doses: before, steps: past }) => ({
+        doses: { ...before, ...(typeof patch === 'function' ? patch(before) : patch) },
+        steps:
+          step.key && step.key === past.at(-1)?.key
+            ? past
+            : [...past.slice(1 - MOST_STEPS), { ...step, before }],
+      })),
+    [],
   );
-  const readRows = useMemo(
-    () => draft.rows.flatMap((row) => checkRowOnce(row, notation).row ?? []),
-    [draft.rows, notation],
-  );
-  const lastStep = steps.at(-1);
+  const last = steps.at(-1);
+  const adaptations = steps.flatMap((step) => step.adaptation ?? []);
 
   return {
-    draft,
+    fields,
     edit,
-    isDirty,
-    editRows,
+    doses,
+    change,
     /** The rows that have no error. */
-    readRows,
-    renameProduct: (from: string, to: string) =>
-      editRows((rows) => withProductRenamed(rows, from, to)),
-    /** Replaces all rows in one step that can be undone. */
-    adapt(label: string, rows: Rows) {
-      setSteps([...steps, { label, before: draft.rows }]);
-      edit({ rows });
-    },
-    undoable: lastStep && {
-      label: lastStep.label,
-      undo() {
-        setSteps(steps.slice(0, -1));
-        edit({ rows: lastStep.before });
-      },
+    rows: useMemo(() => finishedRows(doses.rows), [doses.rows]),
+    notation: useMemo(() => ({ ...marks, per: doses.dosesPer }), [marks, doses.dosesPer]),
+    isDirty: opening.kind === 'copy' || isDirty || hasChanged(doses, opening.doses),
+    lastStep: last && {
+      label: last.adaptation ? adaptationText(adaptations, marks) : last.label,
+      undo: () => setHistory({ doses: last.before, steps: steps.slice(0, -1) }),
     },
   };
 }

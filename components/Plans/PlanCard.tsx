@@ -7,28 +7,29 @@ import { Card, layout, Wrap } from '@/components/ui/layout';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Tap } from '@/components/ui/Tap';
 import { colors, space } from '@/components/ui/theme';
-import { usePlanCopy } from '@/hooks/usePlanCopy';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { findSpecies } from '@/redux/selectors/guide';
 import { selectCropsOnPlan, selectPlanRows } from '@/redux/selectors/records';
-import { copyPlan, deletePlan } from '@/redux/thunks/plans';
-import { distinctNames, weekSpan } from '@/rules/plans/dosing';
+import { deletePlan } from '@/redux/thunks/plans';
+import { distinctNames, isPhaseRow, phaseNamesIn, weekSpan } from '@/rules/plans/dosing';
 import type { FertPlan } from '@/types/records';
 import { confirm, offerActions } from '@/utils/dialog';
-import { openPlanEditor } from '@/utils/planRoutes';
+import { openPlanCopy, openPlanEditor } from '@/utils/planRoutes';
 import { showDone } from '@/utils/toast';
 import { nameList, weekSpanText } from '@/utils/wording';
 
 export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
   const dispatch = useAppDispatch();
   const run = useSingleRun();
-  const openCopy = usePlanCopy();
   const rows = useSelect(selectPlanRows, plan.id);
   const crops = useSelect(selectCropsOnPlan, plan.id);
   const span = weekSpan(rows);
+  const phases = phaseNamesIn(rows.filter(isPhaseRow));
   const source = findSpecies(plan.sourceSpeciesKey);
-  const products = distinctNames(rows.map((row) => row.product)).map((name) => ({ name }));
+  const products = distinctNames([...new Set(rows.map((row) => row.product))]).map((name) => ({
+    name,
+  }));
 
   async function askToDelete() {
     const inUse =
@@ -46,7 +47,7 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
   const copy = {
     label: 'Copy',
     icon: 'content-copy',
-    run: () => openCopy(copyPlan(plan)),
+    run: () => openPlanCopy(plan.id),
   } as const;
   const remove = {
     label: 'Delete',
@@ -70,7 +71,9 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
               {rows.length > 0 && (
                 <Figure
                   caption="Span"
-                  value={span ? weekSpanText(span.from, span.to) : 'By phase'}
+                  value={[span && weekSpanText(span.from, span.to), ...phases]
+                    .filter(Boolean)
+                    .join(', ')}
                 />
               )}
               <Figure caption="Used by" value={nameList(crops) || 'No crop'} />

@@ -1,22 +1,26 @@
 import { useState } from 'react';
+import { ProductPicker } from '@/components/Products/ProductPicker';
+import { editCopyOf } from '@/components/shared/plans/chosenStandard';
 import { StandardPlanSheet } from '@/components/shared/plans/StandardPlanSheet';
 import { Button } from '@/components/ui/Button';
 import { layout, Wrap } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
-import { usePlanCopy } from '@/hooks/usePlanCopy';
-import { useSelect } from '@/hooks/useStore';
-import { selectPlans, selectPlants } from '@/redux/selectors/records';
-import { copyStandardPlan } from '@/redux/thunks/plans';
+import { useAppDispatch, useSelect } from '@/hooks/useStore';
+import { selectPlans, selectPlants, selectProducts } from '@/redux/selectors/records';
+import { editProduct } from '@/redux/thunks/plans';
 import { openPlanEditor } from '@/utils/planRoutes';
+import { showFailure } from '@/utils/toast';
 import { count } from '@/utils/wording';
 import { PlanCard } from './PlanCard';
 
 export function Plans() {
   const plans = useSelect(selectPlans);
   const plants = useSelect(selectPlants);
-  const openCopy = usePlanCopy();
+  const hasProducts = useSelect(selectProducts).length > 0;
+  const dispatch = useAppDispatch();
+  const [showsProducts, setShowsProducts] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
   const standard = {
     label: 'Use standard plan',
@@ -28,6 +32,7 @@ export function Plans() {
     <Screen
       title="Fertilizer plans"
       context={count(plans.length, 'plan')}
+      actions={hasProducts && <Button label="Products" onPress={() => setShowsProducts(true)} />}
       footer={
         <Wrap>
           {plans.length > 0 && <Button {...standard} style={layout.grow} />}
@@ -55,10 +60,16 @@ export function Plans() {
           </MessageCard>
         }
       />
+      {showsProducts && (
+        <ProductPicker
+          onEdit={(edit) => dispatch(editProduct(edit)).catch(showFailure)}
+          onClose={() => setShowsProducts(false)}
+        />
+      )}
       {isChoosing && (
         <StandardPlanSheet
           preferred={plants.map((plant) => plant.speciesKey)}
-          onUse={(species) => openCopy(copyStandardPlan(species))}
+          onUse={editCopyOf}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -26,6 +26,7 @@ export function MeasureToggle({ measure, per, onChange }: MeasureToggleProps) {
       <Button
         label={label}
         aria-label={`Unit: ${label}. Change to ${labelOf(next)}`}
+        repeats
         onPress={() => onChange(next)}
         style={styles.toggle}
       />

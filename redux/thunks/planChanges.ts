@@ -1,12 +1,8 @@
 import { put, recordsIn, withId, type Garden } from '@/db/garden';
-import { findByName } from '@/rules/input/fields';
-import { distinctNames } from '@/rules/plans/dosing';
-import type { Bottle } from '@/rules/plans/ownFeed';
 import { movedSpring, type StandardChoice } from '@/rules/plans/planChoice';
-import { copyName } from '@/rules/plans/planForm';
-import type { ProductEdit } from '@/rules/plans/products';
+import { copyName, doseRowOf } from '@/rules/plans/planForm';
+import { bottleEdit, type ProductEdit } from '@/rules/plans/products';
 import { standardRows } from '@/rules/plans/standardCopy';
-import type { GuideSpecies } from '@/types/guide';
 import { newRecord, type DoseRow, type NewRecord } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { DEFAULT_SETTINGS } from '../selectors/records';
@@ -14,23 +10,10 @@ import { growersNamesIn } from '../selectors/standardPlans';
 import { refuseTakenName, replaceAll } from './changes';
 import { productChanges } from './productChanges';
 
-/** Finds the named products, and creates those that do not exist yet. */
-export function productsNamed(garden: Garden, names: string[]) {
-  const known = recordsIn(garden, 'products');
-  const added = distinctNames(names)
-    .filter((name) => !findByName(known, name))
-    .map((name) => newRecord('products', { id: newId(), name, kind: 'fertilizer' }));
-  const products = [...known, ...added];
-  return {
-    changes: added.map((product) => put('products', product)),
-    productFor: (name: string) => findByName(products, name)!,
-  };
-}
-
 /** What is saved along with a plan. */
 export interface PlanExtras {
   productEdits?: readonly ProductEdit[];
-  /** A newly chosen own feed, by name, or null for none. It is remembered for the next plan. */
+  /** The name of the plan's own feed. One whose label is among the edits is remembered. */
   ownFeed?: string | null;
   /** The grower's day for new growth, to remember. */
   spring?: string;
@@ -55,22 +38,21 @@ export function planChanges(
     ...(ownFeedId !== undefined && { ownFeedId }),
   });
   const planRows = rows.map((row, order) => ({
-    ...row,
+    ...doseRowOf(row),
     id: newId(),
     planId: plan.id,
     order,
     product: productFor(row.product).name,
   }));
-  const remembered = { ...(ownFeedId && { ownFeedId }), ...(spring && { growthStart: spring }) };
+  const isNewFeed = ownFeedId && productEdits?.some(({ to }) => to?.npk);
+  const remembered = { ...(isNewFeed && { ownFeedId }), ...(spring && { growthStart: spring }) };
   return [
     ...changes,
     put('plans', plan),
     ...replaceAll(edited, 'planRows', plan.id, planRows),
-    ...(ownFeedId || spring ? [put('settings', { ...settingsIn(edited), ...remembered })] : []),
+    ...(isNewFeed || spring ? [put('settings', { ...settingsIn(edited), ...remembered })] : []),
   ];
 }
-
-export const bottleEdit = (bottle: Bottle): ProductEdit => ({ name: bottle.name, to: bottle });
 
 /** A copy of a standard plan, in the grower's own product names and feed. It is not yet stored. */
 export function standardCopyOf(garden: Garden, id: string, choice: StandardChoice) {
@@ -94,29 +76,3 @@ export function standardCopyChanges(garden: Garden, id: string, choice: Standard
   const { plan, rows, extras } = standardCopyOf(garden, id, choice);
   return planChanges(garden, plan, rows, extras);
 }
-
-export interface Original {
-  name: string;
-  sourceSpeciesKey: string | null;
-  rows: readonly DoseRow[];
-}
-
-export function copyChanges(
-  garden: Garden,
-  id: string,
-  { name, sourceSpeciesKey, rows }: Original,
-) {
-  const plan = newRecord('plans', {
-    id,
-    name: copyName(name, recordsIn(garden, 'plans')),
-    source: 'custom',
-    sourceSpeciesKey,
-  });
-  return planChanges(garden, plan, rows);
-}
-
-export const standardPlanOf = (species: GuideSpecies): Original => ({
-  name: species.commonName,
-  sourceSpeciesKey: species.key,
-  rows: species.standardPlan,
-});

@@ -1,11 +1,10 @@
 import {
   add,
-  applyEdits,
   everyRecordIn,
   put,
   recordsIn,
   remove,
-  toEdits,
+  withChanges,
   type Change,
   type Garden,
 } from '@/db/garden';
@@ -16,11 +15,14 @@ import type { ProductEdit, ProductLine } from '@/rules/plans/products';
 import { newRecord, type Product } from '@/types/records';
 import { newId } from '@/utils/newId';
 
+// The earliest are kept, as a standard product's own name is its first.
+const MOST_FORMER_NAMES = 20;
+
 /** One commit made of steps, each of which sees the garden as those before it leave it. */
 export function inSteps(garden: Garden, steps: ((garden: Garden) => Change[])[]) {
   const changes = steps.flatMap((step) => {
     const made = step(garden);
-    garden = applyEdits(garden, toEdits(made));
+    garden = withChanges(garden, made);
     return made;
   });
   return { changes, garden };
@@ -42,9 +44,9 @@ function editChanges(garden: Garden, { name, to }: ProductEdit): Change[] {
   if (!to) return rows.length + feedings.length > 0 ? [] : [remove('products', old)];
 
   const kept = findByName(products, to.name) ?? old;
-  const formerNames = distinctNames([...kept.formerNames, ...old.formerNames, old.name]).filter(
-    (former) => !sameName(former, to.name),
-  );
+  const formerNames = distinctNames([...kept.formerNames, ...old.formerNames, old.name])
+    .filter((former) => !sameName(former, to.name))
+    .slice(0, MOST_FORMER_NAMES);
   const renaming = [
     put('products', { ...kept, ...to, formerNames }),
     ...rows.map((row) => put('planRows', { ...row, product: to.name })),

@@ -8,7 +8,6 @@ import { doseFieldText, readGivenDose } from './doseField';
 import { doseLabel, MEASURES } from './doseUnits';
 import type { Bottle, Npk } from './ownFeed';
 
-/** All text, so that it can also travel in a link. */
 export type BottleDraft = Record<'name' | 'n' | 'p' | 'k' | 'dose' | 'doseUnit', string>;
 
 const [MILLILITRES, GRAMS, TEASPOONS] = MEASURES;

@@ -1,42 +1,82 @@
 import type { Checked } from '@/rules/input/checked';
 import { LIMITS } from '@/rules/input/limits';
 import { numberText, withoutFloatNoise, type NumberMarks } from '@/rules/input/numberText';
-import { numberDraft } from '@/rules/input/units';
-import { checkRow, weeksDraft, type RowDraft } from './planForm';
+import { sum } from '@/utils/lists';
+import { capitalise, count } from '@/utils/wording';
+import type { DoseNotation } from './doseField';
+import { doseText } from './doseUnits';
+import { isPhaseRow, weekSpan } from './dosing';
+import type { RowDraft } from './planForm';
 
 type Rows = readonly RowDraft[];
 
-const FIX_FIRST = { error: 'Fix the marked rows first.' };
-
-export function scaleDoses(rows: Rows, percent: number, marks: NumberMarks): Checked<Rows> {
-  const scaled = [];
-  for (const row of rows) {
-    const dose = checkRow(row, marks).fields.dosePerL.value;
-    if (dose === undefined) return FIX_FIRST;
-    const dosePerL = withoutFloatNoise((dose * percent) / 100);
-    if (dosePerL > LIMITS.dosePerL) {
-      return { error: `That would take a dose above ${numberText(LIMITS.dosePerL, marks)}.` };
-    }
-    scaled.push({ ...row, dose: numberDraft(dosePerL, marks) });
-  }
-  return { value: scaled };
+/** What one step did to a plan. */
+export interface Adaptation {
+  label?: string;
+  /** It replaced every row, so that earlier steps no longer count. */
+  startsAnew?: boolean;
+  percent?: number;
+  weeks?: number;
 }
 
-/** Phase rows have no weeks of their own, so they stay. */
+const FIX_FIRST = { error: 'Fix the marked rows first.' };
+
+export const scaledRow = (row: RowDraft, factor: number): RowDraft =>
+  row.errors?.dosePerL
+    ? row
+    : {
+        ...row,
+        dosePerL: factor === 1 ? row.dosePerL : withoutFloatNoise(row.dosePerL * factor),
+        typed: { ...row.typed, dosePerL: undefined },
+      };
+
+export function doseLimitError(rows: Rows, notation: DoseNotation) {
+  const strong = rows.find((row) => row.dosePerL > LIMITS.dosePerL);
+  const most = strong && doseText({ ...strong, dosePerL: LIMITS.dosePerL }, notation, notation.per);
+  return most && `That would take a dose above ${most}.`;
+}
+
+export function scaleDoses(rows: Rows, percent: number, notation: DoseNotation): Checked<Rows> {
+  if (rows.some((row) => row.errors)) return FIX_FIRST;
+  const value = rows.map((row) => scaledRow(row, percent / 100));
+  const error = doseLimitError(value, notation);
+  return error ? { error } : { value };
+}
+
+/** Weeks of a phase move with their phase, so they stay. */
 export function shiftWeeks(rows: Rows, weeks: number, marks: NumberMarks): Checked<Rows> {
-  const shifted = [];
-  for (const row of rows) {
-    if (!row.weeks) {
-      shifted.push(row);
-      continue;
-    }
-    const { weekFrom, weekTo } = checkRow(row, marks).fields;
-    if (weekFrom.value === undefined || weekTo.value === undefined) return FIX_FIRST;
-    if (weekFrom.value + weeks < 1) return { error: 'That would start a row before week 1.' };
-    if (weekTo.value + weeks > LIMITS.weeks) {
-      return { error: `That would end a row after week ${numberText(LIMITS.weeks, marks)}.` };
-    }
-    shifted.push({ ...row, weeks: weeksDraft(weekFrom.value + weeks, weekTo.value + weeks) });
+  if (rows.some((row) => row.errors)) return FIX_FIRST;
+  const { from, to } = weekSpan(rows) ?? {};
+  if (from && from + weeks < 1) return { error: 'That would start a row before week 1.' };
+  if (to && to + weeks > LIMITS.weeks) {
+    return { error: `That would end a row after week ${numberText(LIMITS.weeks, marks)}.` };
   }
-  return { value: shifted };
+  const shifted = (row: RowDraft) => ({
+    ...row,
+    weekFrom: row.weekFrom + weeks,
+    weekTo: row.weekTo && row.weekTo + weeks,
+    typed: undefined,
+  });
+  return { value: rows.map((row) => (isPhaseRow(row) ? row : shifted(row))) };
+}
+
+/** What the steps come to together: half strength twice is 25%. */
+export function adaptationText(all: readonly Adaptation[], marks: NumberMarks) {
+  const steps = all.slice(
+    Math.max(
+      all.findLastIndex((step) => step.startsAnew),
+      0,
+    ),
+  );
+  const percent = steps.reduce((total, step) => (total * (step.percent ?? 100)) / 100, 100);
+  const weeks = sum(steps.map((step) => step.weeks ?? 0));
+  const parts = [
+    steps[0]?.label,
+    steps.findLast((step) => step.label)?.label,
+    withoutFloatNoise(percent) !== 100 && `doses scaled to ${numberText(percent, marks)}%`,
+    weeks !== 0 && `shifted ${count(Math.abs(weeks), 'week')} ${weeks > 0 ? 'later' : 'earlier'}`,
+  ];
+  return capitalise(
+    [...new Set(parts)].filter(Boolean).join(', ') || 'strength and weeks as before',
+  );
 }

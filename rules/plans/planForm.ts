@@ -1,85 +1,90 @@
-import { valuesOf, type Checked } from '@/rules/input/checked';
-import { findByName, readDose, readName, readWeek } from '@/rules/input/fields';
+import type { Checked } from '@/rules/input/checked';
+import { findByName, readName, readWeek } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
-import type { NumberMarks } from '@/rules/input/numberText';
-import { BLANK, numberDraft, type NumberDraft } from '@/rules/input/units';
-import type { DoseRow, DoseUnit } from '@/types/records';
+import type { DoseRow } from '@/types/records';
+import { newId } from '@/utils/newId';
+import { doseFieldText, readGivenDose, type DoseNotation } from './doseField';
+import { isPhaseRow } from './dosing';
 
-export interface RowDraft {
+export type NumberKey = 'weekFrom' | 'weekTo' | 'dosePerL';
+
+/** A stored row is a draft as it is, so a long plan opens with no work for each row. */
+export interface RowDraft extends DoseRow {
   id: string;
-  product: string;
-  /** Null on a weekly row. */
-  phaseName: string | null;
-  /** Null on a phase row, whose weeks stay hidden. */
-  weeks: { from: NumberDraft; to: NumberDraft } | null;
-  dose: NumberDraft;
-  unit: DoseUnit;
+  /** The number fields that were typed in. The others show, and keep, their stored value. */
+  typed?: Partial<Record<NumberKey, string>>;
+  /** Absent on a finished row. */
+  errors?: Partial<Record<NumberKey | 'product' | 'phaseName', string>>;
 }
 
-export type ValidPlanRow = DoseRow & { id: string };
+export const withIds = (rows: readonly DoseRow[]) => rows.map((row) => ({ ...row, id: newId() }));
 
-export const weeksDraft = (from: number, to: number) => ({
-  from: { text: String(from) },
-  to: { text: String(to) },
-});
+export const finishedRows = (rows: readonly RowDraft[]) => rows.filter((row) => !row.errors);
 
-export const rowDraft = (row: DoseRow, id: string, marks: NumberMarks): RowDraft => ({
-  id,
-  product: row.product,
-  phaseName: row.phaseName,
-  weeks: row.weekTo === null ? null : weeksDraft(row.weekFrom, row.weekTo),
-  dose: numberDraft(row.dosePerL, marks),
-  unit: row.unit,
-});
+export function doseRowOf(row: DoseRow): DoseRow {
+  const { product, period, phaseName, weekFrom, weekTo, dosePerL, unit, inTeaspoons } = row;
+  const phase = phaseName?.trim() ?? null;
+  return { product, period, phaseName: phase, weekFrom, weekTo, dosePerL, unit, inTeaspoons };
+}
 
-function readWeeks(
-  { weeks }: RowDraft,
-  marks: NumberMarks,
-): Record<'weekFrom' | 'weekTo', Checked<number>> {
-  if (!weeks) return { weekFrom: { value: 1 }, weekTo: { value: LIMITS.weeks } };
-  const weekFrom = readWeek(weeks.from, marks);
-  const weekTo = readWeek(weeks.to, marks);
+export const rowFieldText = (row: RowDraft, key: NumberKey, notation: DoseNotation) =>
+  row.typed?.[key] ??
+  (key === 'dosePerL' ? doseFieldText(row.dosePerL, row, notation) : String(row[key] ?? ''));
+
+function checkRow(row: RowDraft, notation: DoseNotation) {
+  const text = (key: NumberKey) => rowFieldText(row, key, notation);
+  const weekFrom = readWeek({ text: text('weekFrom') }, notation);
+  const weekTo: Checked<number | null> =
+    isPhaseRow(row) && !text('weekTo').trim()
+      ? { value: null }
+      : readWeek({ text: text('weekTo') }, notation);
+  const dose: Checked<number> =
+    row.typed?.dosePerL === undefined
+      ? { value: row.dosePerL }
+      : readGivenDose(row.typed.dosePerL, row, notation);
   const isBackwards = (weekFrom.value ?? 0) > (weekTo.value ?? Infinity);
+  const errors = {
+    product: row.product ? readName(row.product).error : 'Choose a product.',
+    phaseName: row.phaseName === null ? undefined : readName(row.phaseName).error,
+    weekFrom: weekFrom.error,
+    weekTo: isBackwards ? 'The last week is before the first.' : weekTo.error,
+    dosePerL: dose.error,
+  };
   return {
-    weekFrom,
-    weekTo: isBackwards ? { error: 'The last week is before the first.' } : weekTo,
+    ...row,
+    weekFrom: weekFrom.value ?? row.weekFrom,
+    weekTo: weekTo.value === undefined ? row.weekTo : weekTo.value,
+    dosePerL: dose.value ?? row.dosePerL,
+    errors: Object.values(errors).some(Boolean) ? errors : undefined,
   };
 }
 
-export function checkRow(draft: RowDraft, marks: NumberMarks) {
-  const phaseName: Checked<string | null> =
-    draft.phaseName === null ? { value: null } : readName(draft.phaseName);
-  const product: Checked<string> =
-    draft.product.trim() === '' ? { error: 'Choose a product.' } : readName(draft.product);
-  const fields = {
-    product,
-    phaseName,
-    dosePerL: readDose(draft.dose, marks),
-    ...readWeeks(draft, marks),
-  };
-  const values = valuesOf(fields);
-  const row: ValidPlanRow | undefined = values && {
-    ...values,
-    id: draft.id,
-    unit: draft.unit,
-    inTeaspoons: false,
-    ...(draft.weeks ? { period: 'cropWeeks' } : { period: 'phaseWeeks', weekTo: null }),
-  };
-  return { fields, row };
+export function editRow(row: RowDraft, patch: Partial<RowDraft>, notation: DoseNotation): RowDraft {
+  // Another unit changes what the number in the field means, and not the number.
+  const isResized = (patch.inTeaspoons ?? row.inTeaspoons) !== row.inTeaspoons;
+  const shown = isResized && { dosePerL: rowFieldText(row, 'dosePerL', notation) };
+  return checkRow(
+    { ...row, ...patch, typed: { ...row.typed, ...shown, ...patch.typed } },
+    notation,
+  );
 }
 
-/** Starts the week after the last weekly row ends, and lasts as long. */
-export function nextWeeklyRow(rows: readonly RowDraft[], id: string, marks: NumberMarks): RowDraft {
-  const last = rows.findLast((row) => row.weeks);
-  const weeks = last && valuesOf(readWeeks(last, marks));
-  const from = Math.min((weeks?.weekTo ?? 0) + 1, LIMITS.weeks);
-  const to = Math.min(from + (weeks ? weeks.weekTo - weeks.weekFrom : 3), LIMITS.weeks);
-  return { ...nextPhaseRow(rows, id), phaseName: null, weeks: weeksDraft(from, to) };
-}
-
-export function nextPhaseRow(rows: readonly RowDraft[], id: string): RowDraft {
-  const { product = '', unit = 'ml' } = rows.at(-1) ?? {};
-  return { id, product, phaseName: '', weeks: null, dose: BLANK, unit };
+/** Starts the week after the last row of its kind ends. A weekly row lasts as long as that one. */
+export function nextRow(
+  rows: readonly RowDraft[],
+  { id, period }: Pick<RowDraft, 'id' | 'period'>,
+  notation: DoseNotation,
+): RowDraft {
+  const { product = '', unit = 'ml', inTeaspoons = false } = rows.at(-1) ?? {};
+  const last = rows.findLast((row) => row.period === period);
+  const weekFrom = Math.min((last?.weekTo ?? 0) + 1, LIMITS.weeks);
+  const moreWeeks = last?.weekTo ? Math.max(last.weekTo - last.weekFrom, 0) : 3;
+  const end =
+    period === 'phaseWeeks'
+      ? { phaseName: last?.weekTo ? last.phaseName : '', weekTo: null }
+      : { phaseName: null, weekTo: Math.min(weekFrom + moreWeeks, LIMITS.weeks) };
+  const dose = { dosePerL: 0, typed: { dosePerL: '' }, unit, inTeaspoons };
+  return checkRow({ id, product, period, weekFrom, ...end, ...dose }, notation);
 }
 
 export function copyName(name: string, taken: readonly { name: string }[]) {

@@ -1,42 +1,75 @@
 import type { Season } from '@/rules/crops/phases';
-import { findByName, nameKey, sameName } from '@/rules/input/fields';
+import { nameKey, sameName } from '@/rules/input/fields';
 import { groupBy } from '@/utils/lists';
-import { nameList } from '@/utils/wording';
+import { sectionKey } from './chart/layout';
 import { lastWeekOf, periodText } from './dosing';
-import type { ValidPlanRow } from './planForm';
+import type { RowDraft } from './planForm';
+import { unusedRows } from './rowDays';
 
-const canCoincide = (a: ValidPlanRow, b: ValidPlanRow) =>
-  a.weekFrom <= lastWeekOf(b) &&
-  b.weekFrom <= lastWeekOf(a) &&
-  (a.phaseName === null || b.phaseName === null || sameName(a.phaseName, b.phaseName));
+type Rows = readonly RowDraft[];
 
-/** What is allowed but may be a slip, by row id. */
-export function rowWarnings(
-  rows: readonly ValidPlanRow[],
-  crops: readonly { name: string; season: Season }[],
-) {
-  const warnings = new Map<string, string>();
-  for (const sameProduct of groupBy(rows, (row) => nameKey(row.product)).values()) {
-    for (const row of sameProduct) {
-      const notes = [];
-      const other = sameProduct.find(
-        (candidate) => candidate !== row && canCoincide(row, candidate),
-      );
-      if (other) {
-        const result = other.unit === row.unit ? 'the doses add up' : 'both doses are given';
-        notes.push(`Overlaps another row of this product (${periodText(other)}): ${result}.`);
-      }
-      const { phaseName } = row;
-      const lacking = phaseName
-        ? crops.filter(({ season }) => !findByName(season.phases, phaseName))
-        : [];
-      if (lacking.length > 0) {
-        notes.push(
-          `No phase named “${phaseName}” in ${nameList(lacking)}, so this row is not used there.`,
-        );
-      }
-      if (notes.length > 0) warnings.set(row.id, notes.join(' '));
+const sharePhase = (a: RowDraft, b: RowDraft) =>
+  a.phaseName === null || b.phaseName === null || sameName(a.phaseName, b.phaseName);
+
+// Which crop weeks a phase's weeks fall in depends on the crop, so the two kinds always may.
+const mayShareWeeks = (a: RowDraft, b: RowDraft) =>
+  a.period !== b.period || (a.weekFrom <= lastWeekOf(b) && b.weekFrom <= lastWeekOf(a));
+
+/** Each of one product's rows that overlaps another, with that other. */
+function overlapsIn(rows: Rows) {
+  const overlaps = new Map<RowDraft, RowDraft>();
+  const sections = [...groupBy(rows, sectionKey).values()];
+  for (const section of sections) {
+    const others = sections
+      .filter((one) => one !== section && sharePhase(one[0]!, section[0]!))
+      .flat();
+    let longest: RowDraft | undefined;
+    for (const row of section.sort((a, b) => a.weekFrom - b.weekFrom)) {
+      const other =
+        longest && mayShareWeeks(row, longest)
+          ? longest
+          : others.find((one) => mayShareWeeks(row, one));
+      if (other) overlaps.set(row, other).set(other, overlaps.get(other) ?? row);
+      if (!longest || lastWeekOf(row) > lastWeekOf(longest)) longest = row;
     }
   }
-  return warnings;
+  return [...overlaps];
+}
+
+/** What is allowed but may be a slip: by row id, and in a few words for the whole plan. */
+export function planWarnings(rows: Rows, crops: readonly { name: string; season: Season }[]) {
+  const byRow = new Map<string, string>();
+  const summary = new Set<string>();
+  const warn = ({ id }: RowDraft, text: string) =>
+    byRow.set(id, byRow.has(id) ? `${byRow.get(id)} ${text}` : text);
+
+  const spellings = [...groupBy(rows, (row) => row.product).values()];
+  for (const own of groupBy(spellings, ([row]) => nameKey(row!.product)).values()) {
+    for (const [row, other] of overlapsIn(own.flat())) {
+      const isSure = row.period === other.period;
+      const result = other.unit === row.unit ? 'the doses add up' : 'both doses are given';
+      const overlaps = isSure ? 'Overlaps' : 'May overlap';
+      warn(row, `${overlaps} another row of this product (${periodText(other)}): ${result}.`);
+      summary.add(`Rows of ${own[0]![0]!.product} ${isSure ? '' : 'may '}overlap: ${result}.`);
+    }
+  }
+
+  // Every crop reaches its own weeks, unless its plan starts anew each year.
+  const hasPerennial = crops.some(({ season }) => season.growthStart);
+  const doubtful = rows.filter((row) => hasPerennial || row.phaseName !== null);
+  const periods = [...groupBy(doubtful, periodText).values()].map((same) => ({
+    ...same[0]!,
+    same,
+  }));
+  for (const { name, season } of crops) {
+    const unused = groupBy(unusedRows(periods, season, name), ({ reason }) => reason);
+    for (const [reason, found] of unused) {
+      const rest = found.length > 1 ? ` and ${found.length - 1} more` : '';
+      summary.add(`${reason}, so it misses the doses for ${periodText(found[0]!.row)}${rest}.`);
+      for (const row of found.flatMap((one) => one.row.same)) {
+        warn(row, `${reason}, so this row is not used there.`);
+      }
+    }
+  }
+  return { byRow, summary: [...summary] };
 }

@@ -1,6 +1,7 @@
 import { sameName } from '@/rules/input/fields';
 import type { Product } from '@/types/records';
 import type { Measure } from './doseUnits';
+import type { Bottle } from './ownFeed';
 
 /** A form's use of a product, which it knows by name. */
 export type ProductLine = Measure & { product: string };
@@ -13,6 +14,8 @@ export interface ProductEdit {
   name: string;
   to: (Partial<Omit<Product, 'id' | 'formerNames'>> & { name: string }) | null;
 }
+
+export const bottleEdit = (bottle: Bottle): ProductEdit => ({ name: bottle.name, to: bottle });
 
 export const withProductRenamed = <Line extends { product: string }>(
   lines: readonly Line[],

@@ -2,7 +2,7 @@
 import { findByName, sameName } from '@/rules/input/fields';
 import type { DoseRow, Product } from '@/types/records';
 import { groupBy, sum } from '@/utils/lists';
-import { inOwnFeed, npkOfStandard, type Bottle } from './ownFeed';
+import { inOwnFeed, npkOfStandard, ownDose, type Bottle } from './ownFeed';
 
 type Rows = readonly DoseRow[];
 
@@ -67,9 +67,15 @@ export function growersNames(
   products: readonly Product[],
   copies: readonly StandardCopy[],
 ): GrowersNames {
+  // A guess about one plan reaches another only from rows that still have a standard dose.
+  const guessed = copies.map((copy) => {
+    const doses = copy.standardPlan.map((row) => row.dosePerL);
+    const rows = copy.rows.filter((row) => doses.includes(row.dosePerL));
+    return namesIn({ ...copy, rows }, products);
+  });
   const nameFor = (name: string) =>
     standingFor(products, name)[0]?.name ??
-    copies.map((copy) => namesIn(copy, products).get(name)).find(Boolean) ??
+    guessed.find((names) => names.has(name))?.get(name) ??
     name;
   return new Map(byProduct(standardPlan).map(([name]) => [name, nameFor(name)]));
 }
@@ -81,3 +87,33 @@ export const standardRows = (standardPlan: Rows, names: GrowersNames, bottle: Bo
       ? inOwnFeed(row, npk, bottle)
       : { ...row, product: names.get(row.product) ?? row.product };
   });
+
+/**
+ * What a row of a copy is converted from, if it holds a standard feed or the grower's previous one.
+ * Converting twice can only lose strength, so an unedited row goes back to the standard dose.
+ */
+export function feedIn(
+  row: DoseRow,
+  standardPlan: Rows,
+  names: GrowersNames,
+  previous: Bottle | null,
+) {
+  const feeds = standardPlan.flatMap((standard) => {
+    const npk = npkOfStandard(standard.product);
+    return npk ? { ...standard, npk } : [];
+  });
+  const { dosePerL } = row;
+  if (previous && sameName(row.product, previous.name)) {
+    const origin = feeds.find(
+      (feed) =>
+        feed.weekFrom === row.weekFrom && ownDose(feed.dosePerL, feed.npk, previous) === dosePerL,
+    );
+    return origin ?? { dosePerL, npk: previous.npk };
+  }
+  const alike = feeds.filter(
+    ({ product, unit }) =>
+      unit === row.unit && sameName(names.get(product) ?? product, row.product),
+  );
+  const feed = alike.find(({ weekFrom }) => weekFrom === row.weekFrom) ?? alike[0];
+  return feed && { dosePerL, npk: feed.npk };
+}

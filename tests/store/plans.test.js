@@ -1,17 +1,22 @@
-import { selectPlanRows } from '@/redux/selectors/records';
-import { selectProductTotals } from '@/redux/selectors/statistics';
-import { saveCrop } from '@/redux/thunks/crops';
-import {
-  copyPlan,
-  copyStandardPlan,
-  deletePlan,
-  savePlan,
-  saveProduct,
-} from '@/redux/thunks/plans';
-import guide from '../fixtures/three-species.json';
-import { cropInput, doseRow, NOW, openSample } from '../storage/support/sample';
+import { openingPlan } from '@/components/PlanEditor/openingPlan';
+import { put } from '@/db/garden';
+import { findSpecies } from '@/db/guide';
+import { selectPlanRows, selectSettings } from '@/redux/selectors/records';
+import { selectRememberedBottle } from '@/redux/selectors/standardPlans';
+import { standardCopyChanges } from '@/redux/thunks/planChanges';
+import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
+import { ENGLISH } from '../rules/fixtures';
+import { doseRow, openSample } from '../storage/support/sample';
 
-const [basil] = guide;
+const LEAF_FEED = 'Leaf feed 24-8-16';
+const BOTTLE = {
+  name: 'Shop liquid',
+  npk: [4, 3, 8],
+  unit: 'ml',
+  inTeaspoons: false,
+  labelDosePerL: null,
+  dosesPer: 'litre',
+};
 
 let app;
 beforeEach(async () => {
@@ -20,83 +25,135 @@ beforeEach(async () => {
 
 const plan = (id) => app.get('plans', id);
 const rowsOf = (id) => selectPlanRows(app.getState(), id);
-const dosesOf = (id) => rowsOf(id).map(({ product, dosePerL }) => [product, dosePerL]);
+const dosesOf = (id) => rowsOf(id).map(({ product, dosePerL }) => `${product} ${dosePerL}`);
+const productsOf = (id) => [...new Set(rowsOf(id).map((row) => row.product))];
+const productNames = () => app.list('products').map(({ name }) => name);
 const planIds = () => app.list('crops').map(({ planId }) => planId);
+const rename = (name, to) => app.dispatch(editProduct({ name, to: { name: to } }));
 
-test('copies have new ids throughout, and are named "X (copy)" and "X (copy 2)"', async () => {
-  const copy = () => app.dispatch(copyPlan(plan('summer')));
-  const ids = await Promise.all([copy(), copy()]);
-  expect(ids.map((id) => plan(id).name)).toEqual(['Summer (copy)', 'Summer (copy 2)']);
-  expect(ids.map(dosesOf)).toEqual(
-    Array(2).fill([
-      ['Grow', 2],
-      ['Bloom', 1],
-    ]),
+async function copy(id) {
+  const opening = openingPlan(app.getState(), { copy: id }, ENGLISH);
+  await app.dispatch(savePlan(opening.plan, opening.doses.rows, []));
+  return opening.plan.id;
+}
+
+const copyStandard = (id, more) =>
+  app.repository.commit((garden) =>
+    standardCopyChanges(garden, id, {
+      ...findSpecies('monstera'),
+      ownFeed: null,
+      growthStart: '03-01',
+      ...more,
+    }),
   );
-  expect(new Set(app.list('planRows').map(({ id }) => id)).size).toBe(6);
-  expect(planIds()).toEqual(['summer', 'summer']);
-});
 
-test('editing or deleting a copy never changes its original', async () => {
-  const before = JSON.stringify([plan('summer'), rowsOf('summer')]);
-  const id = await app.dispatch(copyPlan(plan('summer')));
-  await app.dispatch(
-    savePlan({ ...plan(id), name: 'Lean' }, [{ ...rowsOf(id)[0], dosePerL: 0.5 }], []),
-  );
-  expect(dosesOf(id)).toEqual([['Grow', 0.5]]);
-  expect(JSON.stringify([plan('summer'), rowsOf('summer')])).toBe(before);
-  await app.dispatch(deletePlan(plan(id)));
-  expect(JSON.stringify([plan('summer'), rowsOf('summer')])).toBe(before);
-});
-
-test('a standard copy is custom, knows its species, and goes on the chosen crops', async () => {
-  const id = await app.dispatch(copyStandardPlan(basil, ['herbs']));
-  expect(plan(id)).toEqual({
-    id,
-    name: 'Basil (copy)',
-    source: 'custom',
-    dosesPer: 'litre',
-    feeds: 'weekly',
-    ownFeedId: null,
-    sourceSpeciesKey: 'basil',
+describe('copies', () => {
+  test('have new ids throughout, and are named "X (copy)" and "X (copy 2)"', async () => {
+    const ids = [await copy('summer'), await copy('summer')];
+    expect(ids.map((id) => plan(id).name)).toEqual(['Summer (copy)', 'Summer (copy 2)']);
+    expect(ids.map(dosesOf)).toEqual(Array(2).fill(['Grow 2', 'Bloom 1']));
+    expect(new Set(app.list('planRows').map(({ id }) => id)).size).toBe(6);
+    expect(planIds()).toEqual(['summer', 'summer']);
   });
-  expect(rowsOf(id)).toMatchObject(basil.standardPlan);
-  expect(planIds()).toEqual([id, 'summer']);
-  expect(plan(await app.dispatch(copyPlan(plan(id))))).toMatchObject({
-    name: 'Basil (copy 2)',
-    sourceSpeciesKey: 'basil',
+
+  test('are edited and deleted with no change to their original', async () => {
+    const before = JSON.stringify([plan('summer'), rowsOf('summer')]);
+    const id = await copy('summer');
+    await app.dispatch(savePlan(plan(id), [{ ...rowsOf(id)[0], dosePerL: 0.5 }], []));
+    expect(dosesOf(id)).toEqual(['Grow 0.5']);
+    await app.dispatch(deletePlan(plan(id)));
+    expect(JSON.stringify([plan('summer'), rowsOf('summer')])).toBe(before);
+  });
+
+  test('of a standard plan are custom, know their species, and leave the guide as it is', async () => {
+    const before = JSON.stringify(findSpecies('monstera'));
+    await copyStandard('mine');
+    expect(plan('mine')).toMatchObject({
+      name: 'Monstera (copy)',
+      source: 'custom',
+      sourceSpeciesKey: 'monstera',
+      feeds: 'weekly',
+    });
+    expect(rowsOf('mine')).toMatchObject(findSpecies('monstera').standardPlan);
+    await rename(LEAF_FEED, 'Mine');
+    expect(JSON.stringify(findSpecies('monstera'))).toBe(before);
+  });
+
+  test('remember a new bottle and spring, but saving an older plan does not', async () => {
+    await copyStandard('old', { ownFeed: { ...BOTTLE, name: 'Old' } });
+    await copyStandard('new', { ownFeed: BOTTLE, growthStart: '09-01' });
+    await app.dispatch(savePlan(plan('old'), rowsOf('old'), [], { ownFeed: 'Old' }));
+    expect(dosesOf('new')).toEqual(['Shop liquid 0.64', 'Shop liquid 1.28', 'Shop liquid 0.64']);
+    expect(selectRememberedBottle(app.getState())).toEqual(BOTTLE);
+    expect(selectSettings(app.getState()).growthStart).toBe('09-01');
   });
 });
 
-test('editing a standard copy or its product never changes the guide', async () => {
-  const before = JSON.stringify(guide);
-  const id = await app.dispatch(copyStandardPlan(basil));
-  await app.dispatch(savePlan(plan(id), [{ ...rowsOf(id)[0], dosePerL: 9 }], []));
-  const product = app.list('products').find(({ name }) => name === 'Leaf feed');
-  await app.dispatch(saveProduct({ ...product, name: 'Mine' }));
-  expect(dosesOf(id)).toEqual([['Mine', 9]]);
-  expect(JSON.stringify(guide)).toBe(before);
+describe('a later standard copy takes the product that was', () => {
+  beforeEach(() => copyStandard('first'));
+
+  test.each([
+    ['renamed twice', 'Green', () => rename(LEAF_FEED, 'Mine').then(() => rename('mine', 'Green'))],
+    [
+      'merged',
+      'Grow',
+      () => rename(LEAF_FEED, 'Grow').then(() => app.dispatch(deletePlan(plan('first')))),
+    ],
+    [
+      'renamed with no former name kept',
+      'Mine',
+      () =>
+        app.repository.commit(() => [
+          put('products', {
+            ...app.list('products').find(({ name }) => name === LEAF_FEED),
+            name: 'Mine',
+          }),
+          ...rowsOf('first').map((row) => put('planRows', { ...row, product: 'Mine' })),
+        ]),
+    ],
+  ])('%s', async (_, name, change) => {
+    await change();
+    await copyStandard('second');
+    expect(productsOf('second')).toEqual([name]);
+    expect(productNames()).not.toContain(LEAF_FEED);
+  });
 });
 
-test('a standard plan chosen in the Crop Editor is copied as the crop is saved', async () => {
-  await app.dispatch(saveCrop(cropInput('new', [], { plan: { planId: null, standard: basil } })));
-  const { planId } = app.get('crops', 'new');
-  expect(plan(planId)).toMatchObject({ source: 'custom', sourceSpeciesKey: 'basil' });
-  expect(rowsOf(planId)).toMatchObject(basil.standardPlan);
-});
+describe('saving a plan', () => {
+  test('puts it on exactly the chosen crops, and adds each new product once, in its unit', async () => {
+    const feedings = app.list('feedings');
+    const rows = [doseRow('grow', 1), { ...doseRow('Kelp', 2), unit: 'g' }, doseRow('KELP', 3)];
+    await app.dispatch(savePlan(plan('summer'), rows, [{ cropId: 'tomatoes' }]));
+    expect(planIds()).toEqual([null, 'summer']);
+    expect(dosesOf('summer')).toEqual(['Grow 1', 'Kelp 2', 'Kelp 3']);
+    expect(app.list('products').map(({ name, unit }) => `${name} ${unit}`)).toEqual([
+      'Bloom ml',
+      'Grow ml',
+      'Kelp g',
+    ]);
+    expect(app.list('feedings')).toEqual(feedings);
+  });
 
-test('saving a plan puts it on exactly the chosen crops, and adds each new product once', async () => {
-  const feedings = app.list('feedings');
-  const rows = [doseRow('grow', 1), doseRow('Kelp', 2), doseRow('KELP', 3)];
-  await app.dispatch(savePlan(plan('summer'), rows, ['tomatoes']));
-  expect(planIds()).toEqual([null, 'summer']);
-  expect(dosesOf('summer')).toEqual([
-    ['Grow', 1],
-    ['Kelp', 2],
-    ['Kelp', 3],
-  ]);
-  expect(app.list('products').map(({ name }) => name)).toEqual(['Bloom', 'Grow', 'Kelp']);
-  expect(app.list('feedings')).toEqual(feedings);
+  test('keeps the stored fields that its form does not know', async () => {
+    await app.repository.commit(() => [
+      put('plans', { ...plan('summer'), later: 1 }),
+      put('products', { ...app.get('products', 'grow'), later: 2 }),
+    ]);
+    const fields = { id: 'summer', name: 'Lean', source: 'custom', sourceSpeciesKey: null };
+    const productEdits = [{ name: 'Grow', to: { name: 'Leaf' } }];
+    await app.dispatch(savePlan(fields, [doseRow('Leaf', 1)], [], { productEdits }));
+    expect([plan('summer'), app.get('products', 'grow')]).toMatchObject([
+      { name: 'Lean', later: 1 },
+      { name: 'Leaf', later: 2 },
+    ]);
+    expect(dosesOf('summer')).toEqual(['Leaf 1']);
+  });
+
+  test('refuses the name of another', async () => {
+    await expect(
+      app.dispatch(savePlan({ ...plan('summer'), id: 'other' }, [], [])),
+    ).rejects.toThrow('That name is taken.');
+  });
 });
 
 test('deleting a plan detaches its crops, and leaves logged feedings and products', async () => {
@@ -106,25 +163,33 @@ test('deleting a plan detaches its crops, and leaves logged feedings and product
   expect(app.records()).toMatchObject({ plans: [], planRows: [], feedings, products });
 });
 
-test('a product is renamed in every plan and logged feeding', async () => {
-  const copyId = await app.dispatch(copyPlan(plan('summer')));
-  await app.dispatch(saveProduct({ ...app.get('products', 'grow'), name: 'Leaf' }));
-  expect(['summer', copyId].map(dosesOf)).toEqual(
-    Array(2).fill([
-      ['Leaf', 2],
-      ['Bloom', 1],
-    ]),
-  );
-  expect(selectProductTotals(app.getState(), { from: 0, to: NOW })).toMatchObject([
-    { product: { name: 'Leaf' }, amounts: [{ amount: 8 }] },
-  ]);
-});
+describe('a product', () => {
+  test('is renamed in every plan, and keeps its logged feedings', async () => {
+    const copyId = await copy('summer');
+    const feedings = app.list('feedings');
+    await rename('Grow', 'GROW');
+    expect(['summer', copyId].map(dosesOf)).toEqual(Array(2).fill(['GROW 2', 'Bloom 1']));
+    expect([app.get('products', 'grow').name, app.list('feedings')]).toEqual(['GROW', feedings]);
+  });
 
-test("a product cannot take another's name, which would merge their rows", async () => {
-  const renamed = { ...app.get('products', 'grow'), name: 'bloom' };
-  await expect(app.dispatch(saveProduct(renamed))).rejects.toThrow('That name is taken.');
-  expect(dosesOf('summer')).toEqual([
-    ['Grow', 2],
-    ['Bloom', 1],
-  ]);
+  test('is merged with its rows, feedings and label, and no amount changes', async () => {
+    await copyStandard('mine', { ownFeed: { ...BOTTLE, name: 'Grow' } });
+    const feedings = app.list('feedings');
+    await rename('Grow', 'Bloom');
+    expect(productNames()).toEqual(['Bloom']);
+    expect(dosesOf('summer')).toEqual(['Bloom 2', 'Bloom 1']);
+    expect(app.list('feedings')).toEqual(feedings.map((one) => ({ ...one, productId: 'bloom' })));
+    expect(plan('mine').ownFeedId).toBe('bloom');
+    expect(selectRememberedBottle(app.getState())).toEqual({ ...BOTTLE, name: 'Bloom' });
+  });
+
+  test('is deleted only when no plan and no logged feeding uses it', async () => {
+    const deleteAll = () =>
+      Promise.all(productNames().map((name) => app.dispatch(editProduct({ name, to: null }))));
+    await deleteAll();
+    expect(productNames()).toEqual(['Bloom', 'Grow']);
+    await app.dispatch(deletePlan(plan('summer')));
+    await deleteAll();
+    expect(productNames()).toEqual(['Grow']);
+  });
 });

@@ -117,6 +117,7 @@ export function BottleFields({ draft, onChange }: BottleFieldsProps) {
         <Button
           label={draft.doseUnit}
           aria-label={`Unit: ${draft.doseUnit}. Change to ${nextUnit}`}
+          repeats
           onPress={() => change('doseUnit')(nextUnit)}
         />
       </Fields>

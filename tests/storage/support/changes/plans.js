@@ -1,18 +1,24 @@
-import {
-  copyPlan,
-  copyStandardPlan,
-  deletePlan,
-  savePlan,
-  saveProduct,
-} from '@/redux/thunks/plans';
-import guide from '../../../fixtures/three-species.json';
+import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
 import { doseRow } from '../sample';
+
+const OWN_FEED = {
+  productEdits: [
+    { name: 'Grow', to: { name: 'Leaf' } },
+    { name: 'Kelp', to: { name: 'Kelp', npk: [4, 3, 8] } },
+  ],
+  ownFeed: 'Kelp',
+  spring: '09-01',
+};
 
 export const PLAN_CHANGES = {
   savePlan: (app) =>
-    savePlan({ ...app.get('plans', 'summer'), name: 'Lean' }, [doseRow('Kelp', 3)], ['herbs']),
-  copyPlan: (app) => copyPlan(app.get('plans', 'summer')),
-  copyStandardPlan: () => copyStandardPlan(guide[0], ['herbs']),
+    savePlan(
+      { ...app.get('plans', 'summer'), name: 'Lean' },
+      [doseRow('Kelp', 3)],
+      [{ cropId: 'herbs' }],
+      OWN_FEED,
+    ),
   deletePlan: (app) => deletePlan(app.get('plans', 'summer')),
-  saveProduct: (app) => saveProduct({ ...app.get('products', 'grow'), name: 'Leaf' }),
+  'editProduct renaming': () => editProduct({ name: 'Grow', to: { name: 'Leaf' } }),
+  'editProduct merging': () => editProduct({ name: 'Grow', to: { name: 'Bloom' } }),
 };

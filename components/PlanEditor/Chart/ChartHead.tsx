@@ -1,0 +1,111 @@
+import { Animated, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Label } from '@/components/ui/Label';
+import { Tap } from '@/components/ui/Tap';
+import { colors, radius, space } from '@/components/ui/theme';
+import { columnLabel, sectionTitle, type Column } from '@/rules/plans/chart/columns';
+import type { ChartSection } from '@/rules/plans/chart/layout';
+import type { ChartViewport } from './useChartViewport';
+
+interface ChartHeadProps {
+  sections: readonly ChartSection[];
+  columns: readonly Column[];
+  viewport: Pick<ChartViewport, 'sizes' | 'scrollX' | 'columns'>;
+  isCurrent(column: Column): boolean;
+  onPress(section: ChartSection): void;
+}
+
+/** Phases over their weeks. It stays at the top of the page, and follows the chart sideways. */
+export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: ChartHeadProps) {
+  const { sizes, scrollX } = viewport;
+  const { from, to } = viewport.columns;
+
+  function heading(section: ChartSection) {
+    const first = columns.findIndex((column) => column.section === section.key);
+    const end = columns.findLastIndex((column) => column.section === section.key) + 1;
+    if (first >= to || end <= from) return null;
+    const [left, width] = [first * sizes.column, (end - first) * sizes.column];
+    // The title slides along its section, so that it is read above whichever weeks are in view.
+    const slide = Math.max(width - 2 * sizes.column, 1);
+    const translateX = scrollX.interpolate({
+      inputRange: [left, left + slide],
+      outputRange: [0, slide],
+      extrapolate: 'clamp',
+    });
+    const drawnFrom = Math.max(first, from);
+    return (
+      <Tap
+        key={section.key}
+        aria-label={`Change ${sectionTitle(section)}`}
+        onPress={() => onPress(section)}
+        style={[styles.section, { left, width }]}
+      >
+        <Animated.View style={[styles.title, { transform: [{ translateX }] }]}>
+          <Label kind="strong" color={colors.leafInk} numberOfLines={1}>
+            {sectionTitle(section)}
+          </Label>
+          <Icon name="menu-down" size={16} color={colors.leafInk} />
+        </Animated.View>
+        <View style={[styles.weeks, { marginLeft: (drawnFrom - first) * sizes.column }]}>
+          {columns.slice(drawnFrom, Math.min(end, to)).map((column) => (
+            <Label
+              key={column.key}
+              kind="caption"
+              numberOfLines={1}
+              style={[
+                styles.week,
+                { width: sizes.column },
+                !column.isSpare && styles.planned,
+                isCurrent(column) && styles.current,
+              ]}
+            >
+              {columnLabel(column)}
+            </Label>
+          ))}
+        </View>
+      </Tap>
+    );
+  }
+
+  const along = {
+    width: columns.length * sizes.column,
+    transform: [{ translateX: Animated.multiply(scrollX, -1) }],
+  };
+  return (
+    <View style={[styles.head, { height: sizes.head }]}>
+      <Label kind="caption" style={[styles.corner, { width: sizes.names }]}>
+        Week
+      </Label>
+      <View style={styles.window}>
+        <Animated.View style={[styles.along, along]}>{sections.map(heading)}</Animated.View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    backgroundColor: colors.white,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderBottomWidth: 1,
+    borderColor: colors.leaf,
+  },
+  corner: { alignSelf: 'flex-end', paddingLeft: space.s, paddingBottom: 3 },
+  window: { flex: 1, overflow: 'hidden' },
+  along: { flex: 1 },
+  section: {
+    position: 'absolute',
+    height: '100%',
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderColor: colors.leaf,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', paddingTop: space.xs, paddingLeft: space.s },
+  weeks: { flexDirection: 'row' },
+  week: { flexShrink: 0, paddingVertical: 3, textAlign: 'center', fontWeight: '400' },
+  planned: { color: colors.ink, fontWeight: '600' },
+  current: { color: colors.coralInk, backgroundColor: colors.coralPale },
+});

@@ -1,0 +1,24 @@
+import { ProductPicker } from '@/components/Products/ProductPicker';
+import { withProductEdit } from '@/rules/plans/planDraft';
+import type { Product } from '@/types/records';
+import type { PlanDraft } from './usePlanDraft';
+
+interface DraftProductsProps {
+  draft: PlanDraft;
+  selected?: string;
+  onPick(product: Product): void;
+  onClose(): void;
+}
+
+/** The product picker, whose edits become part of the plan's draft. */
+export const DraftProducts = ({
+  draft: { doses, rows, change },
+  ...picker
+}: DraftProductsProps) => (
+  <ProductPicker
+    {...picker}
+    lines={[...rows, ...doses.lines]}
+    edits={doses.productEdits}
+    onEdit={(edit) => change((current) => withProductEdit(current, edit))}
+  />
+);

@@ -1,0 +1,107 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { layout, Wrap } from '@/components/ui/layout';
+import { ListPage } from '@/components/ui/Page';
+import { useListFocus } from '@/components/ui/useListFocus';
+import { useLatest } from '@/hooks/useLatest';
+import { tableOf } from '@/rules/plans/chart/layout';
+import { measureOf } from '@/rules/plans/doseUnits';
+import { editRow, nextRow, type RowDraft } from '@/rules/plans/planForm';
+import { withoutId } from '@/utils/lists';
+import { newId } from '@/utils/newId';
+import { DraftProducts } from './DraftProducts';
+import { PlanRowCard } from './PlanRowCard';
+import type { PlanDraft } from './usePlanDraft';
+
+const USUAL_ROW_HEIGHT = 150;
+
+interface RowsViewProps {
+  draft: PlanDraft;
+  warnings: ReadonlyMap<string, string>;
+  phaseNames: readonly string[];
+  top: ReactElement;
+  children: ReactNode;
+}
+
+export function RowsView({ draft, warnings, phaseNames, top, children }: RowsViewProps) {
+  const { change, notation } = draft;
+  const { rows } = draft.doses;
+  const { listProps, focus } = useListFocus(rows, USUAL_ROW_HEIGHT);
+  const [pickingFor, setPickingFor] = useState<string>();
+  const picked = rows.find(({ id }) => id === pickingFor);
+
+  const changeRow = useCallback(
+    (id: string, patch: Partial<RowDraft>) =>
+      change(
+        (doses) =>
+          tableOf(doses.rows.map((row) => (row.id === id ? editRow(row, patch, notation) : row))),
+        { key: `${id} ${Object.keys(patch.typed ?? patch)}` },
+      ),
+    [change, notation],
+  );
+  const removeRow = useLatest((id: string) =>
+    change(tableOf(withoutId(rows, id)), { label: 'Row removed' }),
+  );
+  const duplicateRow = useLatest((id: string) => {
+    const copyId = newId();
+    change(tableOf(rows.flatMap((row) => (row.id === id ? [row, { ...row, id: copyId }] : row))));
+    focus(copyId);
+  });
+
+  function addButton(label: string, period: RowDraft['period']) {
+    function add() {
+      const row = nextRow(rows, { id: newId(), period }, notation);
+      change({ rows: [...rows, row] });
+      focus(row.id);
+      if (!row.product) setPickingFor(row.id);
+    }
+    return <Button label={label} icon="plus" onPress={add} style={layout.grow} />;
+  }
+
+  return (
+    <>
+      <ListPage
+        {...listProps}
+        data={rows}
+        initialNumToRender={4}
+        renderItem={({ item, index }) => (
+          <PlanRowCard
+            row={item}
+            number={index + 1}
+            notation={notation}
+            warning={warnings.get(item.id)}
+            phaseNames={phaseNames}
+            onChange={changeRow}
+            onPickProduct={setPickingFor}
+            onDuplicate={duplicateRow}
+            onRemove={removeRow}
+          />
+        )}
+        ListHeaderComponent={top}
+        ListFooterComponent={
+          <>
+            <Wrap>
+              {addButton('Add weekly row', 'cropWeeks')}
+              {addButton('Add phase row', 'phaseWeeks')}
+            </Wrap>
+            {children}
+          </>
+        }
+      />
+      {picked && (
+        <DraftProducts
+          draft={draft}
+          selected={picked.product}
+          // A dose that is already there keeps its unit.
+          onPick={(product) =>
+            changeRow(picked.id, {
+              product: product.name,
+              ...(picked.errors?.dosePerL && measureOf(product)),
+            })
+          }
+          onClose={() => setPickingFor(undefined)}
+        />
+      )}
+    </>
+  );
+}

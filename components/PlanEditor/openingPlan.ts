@@ -1,0 +1,76 @@
+import { choiceFor } from '@/components/shared/plans/chosenStandard';
+import { findSpecies } from '@/redux/selectors/guide';
+import {
+  selectCropsOnPlan,
+  selectPlan,
+  selectPlanRows,
+  selectPlans,
+  selectProduct,
+  selectSettings,
+} from '@/redux/selectors/records';
+import type { RootState } from '@/redux/store';
+import { standardCopyOf } from '@/redux/thunks/planChanges';
+import { tableOf } from '@/rules/plans/chart/layout';
+import { bottleOf } from '@/rules/plans/ownFeed';
+import type { Doses, PlanFields } from '@/rules/plans/planDraft';
+import { copyName, withIds } from '@/rules/plans/planForm';
+import { newRecord, type FertPlan } from '@/types/records';
+import { newId } from '@/utils/newId';
+
+/** Names a plan to edit or to copy, or a species whose standard plan to copy, or nothing. */
+export type PlanLink = Partial<Record<'id' | 'crop' | 'copy' | 'species', string>>;
+
+export interface OpeningPlan {
+  kind: 'stored' | 'copy' | 'new';
+  plan: FertPlan;
+  fields: PlanFields;
+  doses: Doses;
+  spring?: string;
+}
+
+/** What the editor starts from, unless the link names something that is gone. */
+export function openingPlan(state: RootState, link: PlanLink) {
+  const opening = (
+    kind: OpeningPlan['kind'],
+    plan: FertPlan,
+    doses: Partial<Doses>,
+  ): OpeningPlan => ({
+    kind,
+    plan,
+    fields: {
+      name: plan.name,
+      feeds: plan.feeds,
+      cropIds: selectCropsOnPlan(state, plan.id).map((crop) => crop.id),
+    },
+    doses: {
+      ...tableOf([]),
+      dosesPer: plan.dosesPer,
+      ownFeed: bottleOf(selectProduct(state, plan.ownFeedId)),
+      productEdits: [],
+      ...doses,
+    },
+  });
+
+  if (link.species) {
+    const species = findSpecies(link.species);
+    if (!species) return undefined;
+    const choice = choiceFor(species);
+    const { ownFeed } = choice;
+    const { plan, rows, extras } = standardCopyOf(state.garden, newId(), choice);
+    const { productEdits = [], spring } = extras;
+    return { ...opening('copy', plan, { rows: withIds(rows), ownFeed, productEdits }), spring };
+  }
+
+  if (link.id || link.copy) {
+    const plan = selectPlan(state, link.id || link.copy);
+    if (!plan) return undefined;
+    const rows = selectPlanRows(state, plan.id);
+    if (link.id) return opening('stored', plan, { rows });
+    const name = copyName(plan.name, selectPlans(state));
+    return opening('copy', { ...plan, id: newId(), name, source: 'custom' }, { rows });
+  }
+
+  const dosesPer = selectSettings(state).units === 'imperial' ? 'gallon' : 'litre';
+  const blank = { id: newId(), name: '', source: 'custom', sourceSpeciesKey: null } as const;
+  return opening('new', newRecord('plans', { ...blank, dosesPer }), {});
+}

@@ -1,0 +1,43 @@
+import { sameName } from '@/rules/input/fields';
+import type { FertPlan } from '@/types/records';
+import type { Table } from './chart/layout';
+import type { DosesPer } from './doseUnits';
+import type { Bottle } from './ownFeed';
+import { doseRowOf, type RowDraft } from './planForm';
+import { afterProductEdit, type ProductEdit } from './products';
+
+/** The part of a plan's draft that Undo steps back through. */
+export interface Doses extends Table {
+  dosesPer: DosesPer;
+  ownFeed: Bottle | null;
+  productEdits: readonly ProductEdit[];
+}
+
+/** The rest of it. */
+export interface PlanFields extends Pick<FertPlan, 'name' | 'feeds'> {
+  cropIds: readonly string[];
+}
+
+export function withProductEdit(doses: Doses, edit: ProductEdit): Doses {
+  const { ownFeed } = doses;
+  const isOwnFeed = ownFeed && sameName(ownFeed.name, edit.name);
+  return {
+    ...doses,
+    rows: afterProductEdit(doses.rows, edit),
+    lines: afterProductEdit(doses.lines, edit),
+    ownFeed: isOwnFeed ? edit.to && { ...ownFeed, name: edit.to.name } : ownFeed,
+    productEdits: [...doses.productEdits, edit],
+  };
+}
+
+const sameRow = (a: RowDraft, b: RowDraft) =>
+  a === b || (!a.errors && JSON.stringify(doseRowOf(a)) === JSON.stringify(doseRowOf(b)));
+
+/** A dose that was typed and then put back counts as unchanged. */
+export const hasChanged = (doses: Doses, opening: Doses) =>
+  doses.dosesPer !== opening.dosesPer ||
+  doses.ownFeed !== opening.ownFeed ||
+  doses.productEdits !== opening.productEdits ||
+  doses.lines.some((line) => line.typedIn) ||
+  doses.rows.length !== opening.rows.length ||
+  doses.rows.some((row, index) => !sameRow(row, opening.rows[index]!));
