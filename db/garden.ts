@@ -23,42 +23,65 @@ export interface ListEdit {
 }
 
 interface Filing<Item> {
-  owner?(record: Item): string;
+  /** The field that holds the owner's id. */
+  owner?: keyof Item;
+  /** Lists rise by this number, then by `compare`, then by id. */
+  rank?: keyof Item;
   compare?(a: Item, b: Item): number;
 }
 
 const NO_OWNER = 'all';
-const byAge = (a: { createdAt: number }, b: { createdAt: number }) => a.createdAt - b.createdAt;
-const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.order;
 const byName = (a: { name: string }, b: { name: string }) => compareNames(a.name, b.name);
-const ofPlant = (record: { plantId: string }) => record.plantId;
 
 const filings: { [C in Collection]: Filing<RecordOf<C>> } = {
   locations: { compare: byName },
-  crops: { compare: byAge },
-  phases: { owner: (phase) => phase.cropId, compare: byOrder },
-  plants: { compare: byAge },
-  pastPots: { owner: ofPlant, compare: (a, b) => a.until - b.until },
-  waterings: { owner: ofPlant, compare: compareEntries },
-  feedings: { owner: ofPlant, compare: (a, b) => a.at - b.at },
+  crops: { rank: 'createdAt' },
+  phases: { owner: 'cropId', rank: 'order' },
+  plants: { rank: 'createdAt' },
+  pastPots: { owner: 'plantId', rank: 'until' },
+  waterings: { owner: 'plantId', rank: 'at', compare: compareEntries },
+  feedings: { owner: 'plantId', rank: 'at' },
   products: { compare: byName },
   plans: { compare: byName },
-  planRows: { owner: (row) => row.planId, compare: byOrder },
-  photos: { owner: ofPlant, compare: (a, b) => a.takenAt - b.takenAt },
+  planRows: { owner: 'planId', rank: 'order' },
+  photos: { owner: 'plantId', rank: 'takenAt' },
   looseFiles: {},
   settings: {},
 };
 
-const filingOf = (collection: Collection): Filing<AnyRecord> => filings[collection];
+const filingOf = (collection: Collection) => filings[collection] as Filing<AnyRecord>;
 
 export const collections = Object.keys(shapes) as Collection[];
 
-export const ownerOf = (collection: Collection, record: AnyRecord) =>
-  filingOf(collection).owner?.(record) ?? NO_OWNER;
+export function ownerOf(collection: Collection, record: AnyRecord) {
+  const { owner } = filingOf(collection);
+  return owner ? record[owner] : NO_OWNER;
+}
 
-export function orderOf(collection: Collection) {
-  const { compare = () => 0 } = filingOf(collection);
-  return (a: AnyRecord, b: AnyRecord) => compare(a, b) || compareText(a.id, b.id);
+function orderOf(collection: Collection) {
+  const { rank, compare } = filingOf(collection);
+  return (a: AnyRecord, b: AnyRecord) =>
+    (rank && +a[rank] - +b[rank]) || compare?.(a, b) || compareText(a.id, b.id);
+}
+
+// The next two see every stored record at each start, where a call for each would take most of the time.
+
+export function haveOneOwner(collection: Collection, records: readonly AnyRecord[]) {
+  const { owner } = filingOf(collection);
+  if (!owner) return true;
+  const first = records[0]?.[owner];
+  for (let index = records.length; --index > 0;) if (records[index]![owner] !== first) return false;
+  return true;
+}
+
+export function sortInPlace(collection: Collection, records: AnyRecord[]) {
+  const { rank } = filingOf(collection);
+  for (let index = records.length, later = Infinity; --index >= 0;) {
+    const value = rank ? +records[index]![rank] : later;
+    if (value >= later) return records.sort(orderOf(collection));
+    later = value;
+  }
+  return records;
 }
 
 export const buildGarden = (listsOf: (collection: Collection) => Record<string, AnyRecord[]>) =>

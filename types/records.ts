@@ -59,8 +59,6 @@ export const shapes = {
     weightBeforeG: amountOrNull,
     waterMl: amountOrNull,
     weightAfterG: amountOrNull,
-    // The plant's threshold when this was logged, so that repotting does not rewrite history.
-    thresholdG: amountOrNull,
     note: text,
   },
   feedings: {

@@ -84,10 +84,9 @@ export function keepWellFormed(shape: Shape, candidates: readonly unknown[]): re
   let records = candidates as Record<string, unknown>[];
   for (const field in shape) {
     const check = shape[field]!;
-    const count = records.length;
-    let passed = 0;
-    while (passed < count && check(records[passed]![field])) passed++;
-    if (passed < count) records = mendField(records, field, check);
+    let index = records.length;
+    while (--index >= 0) if (!check(records[index]![field])) break;
+    if (index >= 0) records = mendField(records, field, check);
   }
   return records;
 }

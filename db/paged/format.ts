@@ -74,5 +74,6 @@ export function indexHolds(text: string, hasPage: (number: number) => boolean) {
   return Array.isArray(runs) && runs.every(runHolds);
 }
 
-/** The highest page number that an index lists. */
-export const lastListed = (text = '') => Number(/(\d+)\]\]$/.exec(text)?.[1] ?? 0);
+/** The highest page number that an index lists. A damaged or lost one may have listed any. */
+export const lastListed = (text = '') =>
+  text === '[]' ? 0 : Number(/(\d+)\]\]$/.exec(text)?.[1] ?? Infinity);

@@ -1,6 +1,7 @@
 // The head says which commit is the last whole one, and so which version of each page counts.
 import type { Collection } from '@/types/records';
 import { countUpTo } from '@/types/shape';
+import { groupBy } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
 import { FORMAT_VERSION } from '../migrations';
 import { lastListed, parseJson, type PageAddress } from './format';
@@ -33,14 +34,12 @@ export function parseHead(text: string | null) {
  * Until then, each of its pages has an older version or a number above all others.
  */
 function wasFinished(commit: number, pages: PageAddress[], indexTexts: Map<Collection, string>) {
-  return [...indexTexts].some(([collection, indexText]) => {
-    const numbers = (isWanted: (page: PageAddress) => boolean) =>
-      pages.flatMap((page) =>
-        page.collection === collection && isWanted(page) ? page.number : [],
-      );
-    const older = new Set(numbers((page) => page.commit < commit));
-    const last = lastListed(indexText);
-    return numbers((page) => page.commit === commit).some((n) => n <= last && !older.has(n));
+  return [...groupBy(pages, (page) => page.collection)].some(([collection, own]) => {
+    const older = new Set(own.filter((page) => page.commit < commit).map((page) => page.number));
+    // A collection gets its index only after its first page.
+    if (older.size === 0 && !indexTexts.has(collection)) return false;
+    const last = lastListed(indexTexts.get(collection));
+    return own.some(({ number }) => number <= last && !older.has(number));
   });
 }
 

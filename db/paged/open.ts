@@ -1,16 +1,16 @@
-import { withChanges } from '../garden';
+import { withChanges, type Change } from '../garden';
 import { FORMAT_VERSION } from '../migrations';
 import type { Finding, Opened } from '../repository';
-import { standInChanges } from '../standIns';
+import { isStandIn, standInChanges } from '../standIns';
 import { commit } from './commit';
 import { HEAD_KEY } from './format';
 import { parseHead } from './head';
 import { createLedger, type Disk } from './ledger';
 import type { Stored } from './read';
 
-function findingOf({ damage, isRestored }: Stored, hasStandIns: boolean): Finding | null {
-  if (hasStandIns) return 'ownersLost';
-  if (damage.length > 0) return 'damaged';
+function findingOf({ damage, isRestored }: Stored, standIns: Change[]): Finding | null {
+  if (standIns.some(isStandIn)) return 'ownersLost';
+  if (damage.length + standIns.length > 0) return 'damaged';
   return isRestored ? 'restored' : null;
 }
 
@@ -24,7 +24,7 @@ export async function openPages(disk: Disk, stored: Stored): Promise<Opened> {
   const garden = withChanges(asRead, ledger.unsaved);
   copy?.expectPages(stored.pages);
 
-  let finding = findingOf(stored, standIns.length > 0);
+  let finding = findingOf(stored, standIns);
   if (finding || stored.head.version < FORMAT_VERSION) {
     await commit(ledger, []).catch(() => (finding ??= 'full'));
   } else await copy?.catchUp(ledger.head).catch(() => {});

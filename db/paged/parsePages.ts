@@ -1,7 +1,7 @@
 import { shapes, type Collection } from '@/types/records';
 import { keepWellFormed } from '@/types/shape';
 import { groupBy } from '@/utils/lists';
-import { collections, ownerOf, put, type AnyRecord, type Change } from '../garden';
+import { collections, haveOneOwner, ownerOf, put, type AnyRecord, type Change } from '../garden';
 import { FORMAT_VERSION, migrate } from '../migrations';
 import { pageKey, parseJson, type Page, type PageAddress } from './format';
 
@@ -17,6 +17,7 @@ const wellFormed = (collection: Collection, candidates: readonly unknown[]) =>
 /** The records of a page that are well formed and have the owner that most of them have. */
 function soundRecords(collection: Collection, candidates: readonly unknown[]) {
   const records = wellFormed(collection, candidates);
+  if (haveOneOwner(collection, records)) return records;
   const byOwner = groupBy(records, (record) => ownerOf(collection, record));
   return [...byOwner.values()].sort((a, b) => b.length - a.length)[0] ?? [];
 }

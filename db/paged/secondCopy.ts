@@ -23,7 +23,8 @@ async function readHead(folder: Folder, names: string[]) {
   const heads = names.filter((name) => name.startsWith(HEAD));
   if (heads.length === 0) return { ended: new Set<string>() };
   const commit = Math.max(...heads.map((name) => Number(name.slice(HEAD.length))));
-  const text = await folder.read(HEAD + commit);
+  // Its name says what matters most, so a damaged one keeps no garden shut.
+  const text = await folder.read(HEAD + commit).catch(() => '');
   const { ended } = Object(parseJson(text));
   return {
     head: { version: parseHead(text)?.version ?? 1, commit },

@@ -1,5 +1,5 @@
 import type { Collection } from '@/types/records';
-import { buildGarden, collections, orderOf, ownerOf, type AnyRecord } from '../garden';
+import { buildGarden, collections, ownerOf, sortInPlace, type AnyRecord } from '../garden';
 import type { Page } from './format';
 
 export type Shelves = ReturnType<typeof createShelves>;
@@ -32,11 +32,10 @@ export function createShelves(pages: readonly Page[]) {
     },
     toGarden: () =>
       buildGarden((collection) => {
-        const compare = orderOf(collection);
         const lists: Record<string, AnyRecord[]> = {};
         shelf(collection).forEach((ownPages, owner) => {
           const records = ([] as AnyRecord[]).concat(...ownPages.map((page) => page.records));
-          lists[owner] = records.sort(compare);
+          lists[owner] = sortInPlace(collection, records);
         });
         return lists;
       }),

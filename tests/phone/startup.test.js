@@ -1,8 +1,9 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { DAY_MS } from '@/utils/days';
 import { basil, NOW, showcase, steady } from '../browser/support/garden';
-import { button, heading, press, restartApp, startApp } from './support/app';
+import { button, heading, press, restartApp, startApp, stored, type } from './support/app';
 import { device } from './support/device';
 
 // A module loads once in a test file, so this test comes first.
@@ -30,6 +31,49 @@ test('a failed read offers a retry, and writes nothing', async () => {
   device.isUnreadable = false;
   await press('Try again');
   expect(button(/^Herbs/)).toBeOnTheScreen();
+});
+
+describe('the second copy', () => {
+  const copiedText = () =>
+    new Directory(Paths.document, 'second-copy')
+      .list()
+      .map((file) => file.textSync().trim())
+      .join();
+
+  async function logWater() {
+    await startApp('/log/water?plant=Basil', basil({ entries: steady(1) }));
+    type('Water amount', '321');
+    await press('Save');
+  }
+
+  test('puts back a store that the system has emptied', async () => {
+    await logWater();
+    device.stored.clear();
+    await restartApp();
+    expect(heading('Your garden was put back')).toBeOnTheScreen();
+    expect(button(/^Herbs/)).toBeOnTheScreen();
+    expect((await stored('waterings')).map((entry) => entry.waterMl)).toEqual([
+      300, 300, 300, 300, 321,
+    ]);
+  });
+
+  test('fails no save when its files cannot be written, and catches up at the next start', async () => {
+    const write = jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    await logWater().finally(() => write.mockRestore());
+    expect([(await stored('waterings')).length, copiedText()]).toEqual([5, '']);
+    await restartApp();
+    expect(copiedText()).toContain('"waterMl":321');
+  });
+
+  test('forgets a deleted crop', async () => {
+    await startApp('/crop/edit?id=Herbs', basil({ entries: steady(1) }));
+    expect(copiedText()).toContain('Basil');
+    await press('Delete crop');
+    await press('Delete');
+    expect(copiedText()).not.toMatch(/Basil|Herbs/);
+  });
 });
 
 test('the status follows the clock when the app returns to the front', async () => {

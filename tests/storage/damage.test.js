@@ -116,6 +116,33 @@ test.each(['-1', '1e21', '1.5', '0'])('a head at commit %s is damage', async (co
   await expectRecovery(await openApp(deviceWith('garden:schema', text)), 'garden:schema', text, []);
 });
 
+test('a head that is one commit behind erases no page', async () => {
+  const text = disk.values.get('garden:schema').replace('"commit":2', '"commit":1');
+  const app = await openApp(deviceWith('garden:schema', text, 'web'));
+  expect(app.startup()).toEqual(OPEN_WITH_NOTICE);
+  await expectRecovery(app, 'garden:schema', text, []);
+});
+
+test('nor does it when the index is damaged or lost too', async () => {
+  const text = disk.values.get('garden:schema').replace('"commit":2', '"commit":1');
+  for (const spoil of [
+    (storage) => storage.setItem('garden:waterings', '[[1,'),
+    (storage) => storage.multiRemove(['garden:waterings']),
+  ]) {
+    const device = deviceWith('garden:schema', text, 'web');
+    await spoil(device.storage);
+    const app = await openApp(device);
+    await app.dispatch(water(app, 'mint'));
+    expect([...device.onDisk().values.values()].join()).toContain('roma-0');
+  }
+});
+
+test('an entry at an impossible time is damage', async () => {
+  const key = pageKeys(disk.values).find((name) => disk.values.get(name).includes('"roma-0"'));
+  const text = disk.values.get(key).replace(/"at":\d+/, '"at":1e30');
+  await expectRecovery(await openApp(deviceWith(key, text)), key, text, ['roma-0']);
+});
+
 test('a lost head or page brings a notice', async () => {
   for (const key of ['garden:schema', ...pageKeys(disk.values)]) {
     const app = await openApp(deviceWith(key));

@@ -1,5 +1,5 @@
 // The fault tests prove nothing unless the stand-in really misbehaves as the phones do.
-import { createDevice } from './support/device';
+import { createDevice, PHONES } from './support/device';
 
 const megabytes = (count) => 'x'.repeat(count * 1024 * 1024);
 const twoFiles = ['a', 'b'].map((key) => [key, key.repeat(2000)]);
@@ -41,4 +41,23 @@ test('iOS shows a failed write until a restart', async () => {
   expect(await device.storage.getItem('key')).toBe('new');
   device.restart();
   expect(await device.storage.getItem('key')).toBe('old');
+});
+
+test.each(PHONES)('%s can lose all of its keys and keep its files', async (platform) => {
+  const device = createDevice(platform, { values: twoFiles, files: twoFiles });
+  device.wipeStorage();
+  expect([await device.storage.getAllKeys(), device.files.size]).toEqual([[], 2]);
+});
+
+test('a full browser takes a value that is no longer than the one it replaces', async () => {
+  const device = createDevice('web', { values: [['key', 'old']] });
+  device.leaveRoom(0);
+  await device.storage.setItem('key', 'new');
+  await expect(device.storage.setItem('key', 'newer')).rejects.toThrow('No space');
+});
+
+test.each(PHONES)('a full %s cannot even remove a key', async (platform) => {
+  const device = createDevice(platform, { values: [['key', 'old']] });
+  device.leaveRoom(0);
+  await expect(device.storage.multiRemove(['key'])).rejects.toThrow('No space');
 });

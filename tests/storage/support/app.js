@@ -28,7 +28,7 @@ export function restartApp({ device }) {
 }
 
 /** All that a grower can see, in an order that does not depend on which owner came first. */
-const recordsOf = (garden) =>
+export const recordsOf = (garden) =>
   Object.fromEntries(
     collections
       .filter((collection) => collection !== 'looseFiles')
@@ -45,6 +45,11 @@ export const OPEN = openWith(null);
 
 export const pageKeys = (values, collection = '\\w+') =>
   [...values.keys()].filter((key) => new RegExp(`^garden:${collection}:\\d+:\\d+$`).test(key));
+
+/** Runs `attempt` with a fault at the first write, then the second, until it gets through. */
+export async function atEachWrite(attempt) {
+  for (let writes = 0; (await attempt(writes)).hasFaulted; writes++);
+}
 
 /** Makes the ids that follow repeatable, so that two runs can be compared. */
 export function seedIds(seed) {

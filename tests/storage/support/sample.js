@@ -32,7 +32,7 @@ const plant = (id, cropId, createdAt) => ({
 export const entry = (id, plantId, daysAgo, note = '') =>
   buildEntry(
     id,
-    { id: plantId, dryThresholdG: 800 },
+    { id: plantId },
     NOW - daysAgo * DAY_MS,
     { weightBeforeG: 850, waterMl: 300 },
     note,

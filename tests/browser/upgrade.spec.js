@@ -1,0 +1,51 @@
+// The fixture is what release 1.0 stored after a walk through its screens, and the figures below are
+// those that it then showed. Never generate it again.
+import stored from '../fixtures/garden-v1-browser.json';
+import { expect, test } from './support/app';
+
+async function fillStorage({ values, photos }) {
+  Object.entries(values).forEach(([key, text]) => localStorage.setItem(key, text));
+  const opening = indexedDB.open('keyval-store');
+  opening.onupgradeneeded = () => opening.result.createObjectStore('keyval');
+  await new Promise((resolve) => (opening.onsuccess = resolve));
+  const files = opening.result.transaction('keyval', 'readwrite').objectStore('keyval');
+  for (const [uri, text] of Object.entries(photos)) {
+    const bytes = Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0));
+    files.put(new Blob([bytes], { type: 'image/jpeg' }), uri);
+  }
+  await new Promise((resolve) => (files.transaction.oncomplete = resolve));
+}
+
+test('a garden made in 1.0 has the same entries, totals, doses and photo', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.evaluate(fillStorage, stored);
+  await app.goTo('/');
+  await expect(app.card('Chillies')).toContainText('Fruiting, day 6 of 60');
+  await expect(app.button('Got it')).toBeHidden();
+
+  const [plant] = await app.stored('plants');
+  const figures = {
+    [`/plant/${plant.id}/history`]: [
+      'Water: 600 ml',
+      'Weight: 1,950 g · Water soon',
+      'Before: 2,000 g · OK',
+      // From before the repot, so it is not judged by today's 1,700 g.
+      'Before: 820 g · Water soon',
+    ],
+    '/statistics': ['All water: 2,230 ml', 'Epsom salt: 0.18 g', 'Fish mix: 1.5 ml'],
+    '/dashboard': ['Fish mix: 2.5 ml/L', 'Epsom salt: 0.3 g/L'],
+  };
+  for (const [path, names] of Object.entries(figures)) {
+    await app.goTo(path);
+    for (const name of names) await expect(app.figure(name)).toBeVisible();
+  }
+  expect(await app.stored('waterings')).toHaveLength(7);
+  expect(await app.stored('pastPots')).toMatchObject([{ dryThresholdG: 800 }]);
+
+  await app.goTo(`/plant/${plant.id}/gallery`);
+  await expect(app.heading('Week 3')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 48);
+});
