@@ -3,7 +3,7 @@ import { createMemoryRepository } from '@/db/memoryRepository';
 import { changeCrop, deleteCrop, deleteLocation, saveCrop } from '@/redux/thunks/crops';
 import { deleteFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import { addPhoto, deletePhoto } from '@/redux/thunks/photos';
-import { deletePlan, savePlan, saveProduct } from '@/redux/thunks/plans';
+import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
 import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
 import { DAY_MS } from '@/utils/days';
 import { Refusal } from '@/utils/refusal';
@@ -66,8 +66,11 @@ const ACTIONS = [
       savePlan({ ...plan, id: `copy-${n}`, name: `Copy ${n}` }, [doseRow('Grow', 1)], []),
   ],
   ['plans', deletePlan],
-  ['plans', (plan, n) => savePlan(plan, Array(n % 150).fill(doseRow('Grow', 1)), ['herbs'])],
-  ['products', (product, n) => saveProduct({ ...product, name: `Feed ${n % 5}` })],
+  [
+    'plans',
+    (plan, n) => savePlan(plan, Array(n % 150).fill(doseRow('Grow', 1)), [{ cropId: 'herbs' }]),
+  ],
+  ['products', (product, n) => editProduct({ name: product.name, to: { name: `Feed ${n % 5}` } })],
 ];
 
 const steps = fc.array(
