@@ -11,7 +11,7 @@ import { useCropActions } from '@/hooks/useCropActions';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectProgress } from '@/redux/selectors/feeding';
 import { selectLocation, selectPlantsOfCrop } from '@/redux/selectors/records';
-import { selectPot } from '@/redux/selectors/status';
+import { selectGrowingPlants, selectLastAmount } from '@/redux/selectors/status';
 import type { Crop } from '@/types/records';
 import { openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
 import { CropPlan } from './CropPlan';
@@ -20,11 +20,10 @@ import { PhaseTimeline } from './PhaseTimeline';
 export function CropDetail({ crop }: { crop: Crop }) {
   const location = useSelect(selectLocation, crop.locationId);
   const progress = useSelect(selectProgress, crop);
-  const all = useSelect(selectPlantsOfCrop, crop.id);
-  const plants = all.filter((plant) => !plant.archived);
-  const archived = all.filter((plant) => plant.archived);
+  const plants = useSelect(selectGrowingPlants, crop.id);
+  const archived = useSelect(selectPlantsOfCrop, crop.id).filter((plant) => plant.archived);
   const canRepeat = useAppSelector((state) =>
-    plants.some((plant) => selectPot(state, plant).lastWatering),
+    plants.some((plant) => selectLastAmount(state, plant)),
   );
   const { toggleArchive } = useCropActions();
   const edit = () => openCropEditor(crop.id);

@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Heading, Label } from '@/components/ui/Label';
-import { Card, Fill, Row, Stack } from '@/components/ui/layout';
+import { Card, Fill, layout, Row, Stack, Wrap } from '@/components/ui/layout';
 import { colors, radius, space } from '@/components/ui/theme';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useSelect } from '@/hooks/useStore';
@@ -10,18 +11,19 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { selectToday } from '@/redux/selectors/records';
 import { selectSeason } from '@/redux/selectors/seasons';
 import { setPhases } from '@/redux/thunks/cropPlans';
-import { withPhaseStarted, type DatedPhase, type PhaseLength } from '@/rules/crops/phases';
+import { withPhaseStarted, type DatedPhase } from '@/rules/crops/phases';
 import type { Crop } from '@/types/records';
+import { addDays } from '@/utils/days';
 import { count, daySpanText } from '@/utils/wording';
 
 function PhaseRow({
   phase,
   today,
-  onStart,
+  children,
 }: {
   phase: DatedPhase;
   today: string;
-  onStart?(): void;
+  children: ReactNode;
 }) {
   const { name, startDate, endDate, durationDays } = phase;
   const isOver = endDate < today;
@@ -47,15 +49,7 @@ function PhaseRow({
           </Label>
         )}
       </Row>
-      {onStart && (
-        <Button
-          label="Start this phase today"
-          icon="flag-outline"
-          accessibilityHint={name}
-          onPress={onStart}
-          style={styles.start}
-        />
-      )}
+      {children}
     </Stack>
   );
 }
@@ -67,28 +61,37 @@ export function PhaseTimeline({ crop }: { crop: Crop }) {
   const undoable = useUndoable();
   const reached = season.phases.findLastIndex(({ startDate }) => startDate <= today);
 
-  function start(phases: PhaseLength[], index: number) {
+  function startButton(index: number, label: string, when: string, day: string) {
+    const phases = !crop.archived && withPhaseStarted(season, index, day);
+    if (!phases) return null;
     const [before, started] = [phases[index - 1]!, phases[index]!];
-    const message = `${started.name} starts today. ${before.name} took ${count(before.durationDays, 'day')}`;
-    return run(() => undoable(setPhases(crop.id, phases), message));
+    const message = `${started.name} starts ${when}, after ${count(before.durationDays, 'day')} of ${before.name}`;
+    return (
+      <Button
+        label={label}
+        accessibilityHint={started.name}
+        onPress={() => run(() => undoable(setPhases(crop.id, phases), message))}
+        style={layout.grow}
+      />
+    );
   }
 
   return (
     <Card>
       <Heading>Phases</Heading>
-      {season.phases.map((phase, index) => {
-        // The plants are late for the phase that the calendar has reached, or early for the next.
-        const isNear = !crop.archived && (index === reached || index === reached + 1);
-        const moved = isNear && withPhaseStarted(season, index, today);
-        return (
-          <PhaseRow
-            key={index}
-            phase={phase}
-            today={today}
-            onStart={moved ? () => start(moved, index) : undefined}
-          />
-        );
-      })}
+      {season.phases.map((phase, index) => (
+        <PhaseRow key={index} phase={phase} today={today}>
+          {/* Plants are late for the phase that the calendar has reached, or early for the next. */}
+          {index > 0 && (index === reached || index === reached + 1) && (
+            <Wrap style={styles.start}>
+              {startButton(index, 'Start this phase today', 'today', today)}
+              {index === reached &&
+                today <= phase.endDate &&
+                startButton(index, 'Not yet', 'in a week', addDays(today, 7))}
+            </Wrap>
+          )}
+        </PhaseRow>
+      ))}
     </Card>
   );
 }

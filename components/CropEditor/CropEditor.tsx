@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { IconButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Card } from '@/components/ui/layout';
-import { Page } from '@/components/ui/Page';
+import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { useCropActions } from '@/hooks/useCropActions';
@@ -10,6 +10,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppDispatch, useOpeningState } from '@/hooks/useStore';
+import { useThresholdReview } from '@/hooks/useThresholdReview';
 import {
   selectCrops,
   selectLocation,
@@ -26,11 +27,10 @@ import type { Crop } from '@/types/records';
 import { hapticSaved } from '@/utils/haptics';
 import { newId } from '@/utils/newId';
 import { goBack, goHome } from '@/utils/routes';
-import { showDone } from '@/utils/toast';
 import { PhaseRows } from './PhaseRows';
 import { PlaceAndStart } from './PlaceAndStart';
 import { PlanFields } from './PlanFields';
-import { PlantRows } from './PlantRows';
+import { usePlantRows } from './PlantRows';
 import { usePlanFit } from './usePlanFit';
 
 interface CropEditorProps {
@@ -61,19 +61,56 @@ export function CropEditor({ crop, locationId }: CropEditorProps) {
   const finish = useFormExit(isDirty);
   const { askToDelete } = useCropActions();
   const { choosePlan, askAboutLostPhases } = usePlanFit(draft, edit);
+  const { renderPlant, plantsHeading, plantsFooter } = usePlantRows(draft, edit);
+  const review = useThresholdReview();
   const { fields, input } = checkCrop(draft, notation);
 
   async function save(checked: CropInput) {
+    const reviewed = await review(checked.plants);
+    if (!reviewed) return;
     const { phases, renames } = await askAboutLostPhases();
     await finish(
       async () => {
-        await dispatch(saveCrop({ ...checked, phases }, renames));
+        await dispatch(saveCrop({ ...checked, plants: reviewed.plants, phases }, renames));
         hapticSaved();
-        showDone('Crop saved');
+        reviewed.announce('Crop saved');
       },
       crop ? goBack : () => router.replace({ pathname: '/crop/[id]', params: { id: checked.id } }),
     );
   }
+
+  // Items of the list, so that those below the first screenful are drawn later.
+  const parts = [
+    { id: 'addPlants', part: plantsFooter },
+    {
+      id: 'place',
+      part: (
+        <PlaceAndStart
+          locationName={draft.locationName}
+          locationError={fields.locationName.error}
+          startDate={draft.startDate}
+          startError={fields.startDate.error}
+          edit={edit}
+        />
+      ),
+    },
+    {
+      id: 'phases',
+      part: <PhaseRows startDate={draft.startDate} phases={draft.phases} edit={edit} />,
+    },
+    {
+      id: 'plan',
+      part: (
+        <PlanFields
+          plan={draft.plan}
+          plants={draft.plants}
+          growthStart={draft.growthStart}
+          edit={edit}
+          onChoose={choosePlan}
+        />
+      ),
+    },
+  ];
 
   return (
     <Screen
@@ -100,34 +137,28 @@ export function CropEditor({ crop, locationId }: CropEditorProps) {
         />
       }
     >
-      <Page>
-        <Card>
-          <Field
-            label="Crop name"
-            placeholder="Balcony tomatoes"
-            autoFocus={!crop}
-            value={draft.name}
-            onChange={(name) => edit({ name })}
-            error={fields.name.error}
-          />
-        </Card>
-        <PlantRows draft={draft} edit={edit} />
-        <PlaceAndStart
-          locationName={draft.locationName}
-          locationError={fields.locationName.error}
-          startDate={draft.startDate}
-          startError={fields.startDate.error}
-          edit={edit}
-        />
-        <PhaseRows startDate={draft.startDate} phases={draft.phases} edit={edit} />
-        <PlanFields
-          plan={draft.plan}
-          plants={draft.plants}
-          growthStart={draft.growthStart}
-          edit={edit}
-          onChoose={choosePlan}
-        />
-      </Page>
+      <ListPage
+        data={[...draft.plants, ...parts]}
+        initialNumToRender={Math.min(draft.plants.length + 3, 7)}
+        // The whole of a usual form stays drawn.
+        windowSize={7}
+        renderItem={({ item }) => ('part' in item ? item.part : renderPlant({ item }))}
+        ListHeaderComponent={
+          <>
+            <Card>
+              <Field
+                label="Crop name"
+                placeholder="Balcony tomatoes"
+                autoFocus={!crop}
+                value={draft.name}
+                onChange={(name) => edit({ name })}
+                error={fields.name.error}
+              />
+            </Card>
+            {plantsHeading}
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -6,7 +6,8 @@ import { Label } from '@/components/ui/Label';
 import { Fields, layout, Row, Stack } from '@/components/ui/layout';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
-import { checkPhase, withPhaseAt, type CropDraft, type PhaseDraft } from '@/rules/crops/cropForm';
+import type { CropDraft } from '@/rules/crops/cropForm';
+import { checkPhase, withPhaseAt, type PhaseDraft } from '@/rules/crops/phaseForm';
 import { patchById } from '@/utils/lists';
 
 interface PhaseFieldsProps {

@@ -7,13 +7,13 @@ import { useLatest } from '@/hooks/useLatest';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
+import type { CropDraft } from '@/rules/crops/cropForm';
 import {
   draftPhaseDates,
   phaseDrafts,
   withPhaseAt,
-  type CropDraft,
   type PhaseDraft,
-} from '@/rules/crops/cropForm';
+} from '@/rules/crops/phaseForm';
 import { ADDED_PHASE_DAYS } from '@/rules/crops/phases';
 import { LIMITS } from '@/rules/input/limits';
 import { withoutId } from '@/utils/lists';

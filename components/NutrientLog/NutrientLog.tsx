@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { ProductPicker } from '@/components/Products/ProductPicker';
-import { DayDoses } from '@/components/shared/feeding/DoseList';
-import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { Button } from '@/components/ui/Button';
-import { Heading, Label } from '@/components/ui/Label';
-import { Card, layout, Wrap } from '@/components/ui/layout';
+import { Heading } from '@/components/ui/Label';
+import { Card } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
@@ -19,13 +17,15 @@ import {
   type FeedLine,
   type PickedProduct,
 } from '@/rules/plans/feedLines';
-import { weekText } from '@/rules/plans/planWeek';
 import type { Crop } from '@/types/records';
 import { newId } from '@/utils/newId';
+import { DoseSource } from './DoseSource';
 import { FeedLineFields } from './FeedLineFields';
 import { FeedTarget } from './FeedTarget';
 import { useFeedingForm } from './useFeedingForm';
 import { OwnWater, WaterFields } from './WaterFields';
+
+const HEADING = { id: 'heading', heading: 'For each plant' };
 
 export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: string | null }) {
   const { draft, edit, cropDay, plants, water, lines, ...form } = useFeedingForm(
@@ -45,33 +45,13 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
       edit((edits) => withLine(edits, withProduct(line, product)));
   }
 
-  const source = (
-    <Card>
-      <Wrap>
-        <Heading style={layout.grow}>For each plant</Heading>
-        <FeedLabel
-          crop={crop}
-          plant={draft.plantId ? plants[0]?.plant : undefined}
-          day={form.day}
-        />
-      </Wrap>
-      {cropDay?.note && <DayDoses day={cropDay} />}
-      {cropDay?.week && !cropDay.note && (
-        <Label kind="small">
-          From {weekText(cropDay.week)} of {cropDay.plan.name}
-          {showsEach && ', by each plant’s own water'}.
-        </Label>
-      )}
-    </Card>
-  );
-
   return (
     <Screen title="Nutrient log" context={crop.name} footer={<SaveBar {...form.saveBar} />}>
       <ListPage
-        data={[...(showsEach ? water.rows : []), { id: 'source', source }, ...lines]}
+        data={[...(showsEach ? water.rows : []), ...(lines.length > 0 ? [HEADING] : []), ...lines]}
         renderItem={({ item }) =>
-          'source' in item ? (
-            item.source
+          'heading' in item ? (
+            <Heading>{item.heading}</Heading>
           ) : 'plant' in item ? (
             <OwnWater
               plant={item.plant}
@@ -99,6 +79,11 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
               plants={form.cropPlants.map(({ plant }) => plant)}
               plantId={draft.plantId}
               onChange={(plantId) => edit({ plantId })}
+            />
+            <DoseSource
+              crop={crop}
+              plant={draft.plantId ? plants[0]?.plant : undefined}
+              day={form.day}
             />
             <WaterFields
               plants={plants}

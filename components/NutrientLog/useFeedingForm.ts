@@ -5,7 +5,7 @@ import { useOpeningState, useSelect } from '@/hooks/useStore';
 import { useUndoable } from '@/hooks/useUndoable';
 import { selectCropDay } from '@/redux/selectors/feeding';
 import { selectNow, selectPlantsOfCrop, selectWaterings } from '@/redux/selectors/records';
-import { selectPot } from '@/redux/selectors/status';
+import { selectLastAmount } from '@/redux/selectors/status';
 import { saveFeeding } from '@/redux/thunks/feedings';
 import { readMoment } from '@/rules/input/fields';
 import { blankFeeding, checkFeeding, feedWater } from '@/rules/plans/feedForm';
@@ -23,7 +23,7 @@ export function useFeedingForm(crop: Crop, firstPlantId: string | null) {
       .map((plant) => ({
         plant,
         entries: selectWaterings(state, plant.id),
-        lastMl: selectPot(state, plant).lastWatering?.waterMl ?? null,
+        lastMl: selectLastAmount(state, plant),
       })),
   );
   const { draft, edit, isDirty } = useDraft(() => blankFeeding(firstPlantId));

@@ -22,7 +22,6 @@ export const UpcomingRow = ({
 }: {
   event: Upcoming;
   today: string;
-  isFed?: boolean;
 }) => (
   <Card style={[layout.row, styles.row]}>
     <Icon name={feeding?.isGiven ? 'check' : feeding ? 'calendar-clock-outline' : 'flag-outline'} />

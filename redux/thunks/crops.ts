@@ -31,7 +31,7 @@ export const saveCrop =
   (input: CropInput, phaseRenames: readonly PhaseRename[] = []): AppThunk =>
   async (dispatch, _, { repository }) => {
     await repository.commit((garden) => {
-      const { id, name, startDate, growthStart = null, locationName, plan } = input;
+      const { id, name, startDate, growthStart, locationName, plan } = input;
       const createdAt = Date.now();
       const known = findByName(recordsIn(garden, 'locations'), locationName);
       const location = known ?? { id: newId(), name: locationName, createdAt };

@@ -1,18 +1,19 @@
 import { allPresent, valuesOf } from '@/rules/input/checked';
-import { readDay, readName, readPhaseDays } from '@/rules/input/fields';
+import { readDay, readName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
-import { numberDraft, type Notation, type NumberDraft } from '@/rules/input/units';
+import { numberDraft, type Notation } from '@/rules/input/units';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import type { Crop, Location, Phase, Plant } from '@/types/records';
-import { withoutId } from '@/utils/lists';
-import { DEFAULT_PHASE, seasonOf, type PhaseLength } from './phases';
-import { blankPlant, checkPlant, isUnusedRow, plantDraft, type PlantDraft } from './plantForm';
-
-export interface PhaseDraft {
-  id: string;
-  name: string;
-  days: NumberDraft;
-}
+import { checkPhase, phaseDrafts, type PhaseDraft } from './phaseForm';
+import { DEFAULT_PHASE, type PhaseLength } from './phases';
+import {
+  blankPlant,
+  checkPlant,
+  isUnusedRow,
+  plantDraft,
+  type PlantDraft,
+  type PlantInput,
+} from './plantForm';
 
 export interface CropDraft {
   id: string;
@@ -20,31 +21,11 @@ export interface CropDraft {
   locationName: string;
   startDate: string;
   plants: readonly PlantDraft[];
+  /** Only these can be removed: a plant that joins the crop meanwhile stays. */
+  openingPlantIds: readonly string[];
   phases: readonly PhaseDraft[];
   plan: PlanChoice;
   growthStart: string | null;
-}
-
-/** The phases as a plan sees them. Each keeps its draft, and `phaseDrafts` gets that back. */
-export const phaseLengths = (phases: readonly PhaseDraft[], notation: Notation) =>
-  phases.map((phase) => ({
-    ...phase,
-    durationDays: readPhaseDays(phase.days, notation).value ?? NaN,
-  }));
-
-export const phaseDrafts = (
-  phases: readonly (PhaseLength & Partial<PhaseDraft>)[],
-  newId: () => string,
-) =>
-  phases.map(({ id = newId(), name, durationDays, days = { text: String(durationDays) } }) => ({
-    id,
-    name,
-    days,
-  }));
-
-export function withPhaseAt(phases: readonly PhaseDraft[], phase: PhaseDraft, index: number) {
-  const others = withoutId(phases, phase.id);
-  return [...others.slice(0, index), phase, ...others.slice(index)];
 }
 
 export const newCropDraft = (
@@ -57,6 +38,7 @@ export const newCropDraft = (
   locationName: location?.name ?? 'Home',
   startDate: today,
   plants: [blankPlant(newId())],
+  openingPlantIds: [],
   phases: phaseDrafts([DEFAULT_PHASE], newId),
   plan: { planId: null },
   growthStart: null,
@@ -72,6 +54,7 @@ export const cropDraft = (
   locationName: parts.location?.name ?? '',
   startDate: crop.startDate,
   plants: parts.plants.map((plant) => plantDraft(plant, notation)),
+  openingPlantIds: parts.plants.map((plant) => plant.id),
   phases: parts.phases.map(({ id, name, durationDays }) => ({
     id,
     name,
@@ -81,27 +64,6 @@ export const cropDraft = (
   growthStart: crop.growthStart,
 });
 
-export const checkPhase = (phase: PhaseDraft, notation: Notation) => ({
-  id: { value: phase.id },
-  name: readName(phase.name),
-  durationDays: readPhaseDays(phase.days, notation),
-});
-
-/** Dates for the phases, as far as the start and the durations can be read. */
-export function draftPhaseDates(
-  { startDate, phases }: Pick<CropDraft, 'startDate' | 'phases'>,
-  notation: Notation,
-) {
-  if (readDay(startDate).error) return [];
-  const lengths = [];
-  for (const { name, days } of phases) {
-    const durationDays = readPhaseDays(days, notation).value;
-    if (durationDays === undefined) break;
-    lengths.push({ name, durationDays });
-  }
-  return seasonOf(startDate, lengths).phases;
-}
-
 export function checkCrop(draft: CropDraft, notation: Notation) {
   const fields = {
     name: readName(draft.name),
@@ -110,9 +72,14 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
   };
   const values = valuesOf(fields);
   const usedRows = draft.plants.filter((plant) => !isUnusedRow(plant));
-  const plants = allPresent(usedRows.map((plant) => valuesOf(checkPlant(plant, notation))));
+  const plants: readonly PlantInput[] | undefined = allPresent(
+    usedRows.map((plant) => valuesOf(checkPlant(plant, notation))),
+  );
   const phases: readonly PhaseLength[] | undefined = allPresent(
     draft.phases.map((phase) => valuesOf(checkPhase(phase, notation))),
+  );
+  const removedPlantIds = draft.openingPlantIds.filter(
+    (id) => !draft.plants.some((plant) => plant.id === id),
   );
   const input =
     values && plants && phases && phases.length >= 1 && phases.length <= LIMITS.phases
@@ -122,6 +89,7 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
           plan: draft.plan,
           growthStart: draft.growthStart,
           plants,
+          removedPlantIds,
           phases,
         }
       : undefined;

@@ -76,13 +76,13 @@ export function progressText(season: Season, today: string) {
 }
 
 /**
- * The phases if the one at `index` starts today, which changes only the length of the one before.
+ * The phases if the one at `index` starts on `day`, which changes only the one before.
  * Null where it already does, or where that length is not allowed.
  */
-export function withPhaseStarted({ phases }: Season, index: number, today: string) {
+export function withPhaseStarted({ phases }: Season, index: number, day: string) {
   const before = phases[index - 1];
-  if (!before || index >= phases.length) return null;
-  const durationDays = daysBetween(before.startDate, today);
+  if (!before) return null;
+  const durationDays = daysBetween(before.startDate, day);
   const isAllowed = durationDays >= 1 && durationDays <= LIMITS.phaseDays;
   if (!isAllowed || durationDays === before.durationDays) return null;
   return phases.map((phase): PhaseLength =>

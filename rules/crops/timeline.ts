@@ -23,7 +23,7 @@ export interface Upcoming {
   day: string;
   title: string;
   /** Set on a scheduled feeding. */
-  feeding?: { week: number; doses: Dose[]; dosesPer: DosesPer; isGiven: boolean };
+  feeding?: { doses: Dose[]; dosesPer: DosesPer; isGiven: boolean };
 }
 
 export function upcomingEvents(
@@ -43,7 +43,7 @@ export function upcomingEvents(
   const feedings = scheduleFeedings(rows, season, today).map(({ day, week, doses }) => ({
     day,
     title: `${capitalise(weekText(week))} feeding`,
-    feeding: { week: week.number, doses, dosesPer, isGiven: isFed && day === today },
+    feeding: { doses, dosesPer, isGiven: isFed && day === today },
   }));
   return [...changes.filter(({ day }) => day >= today), ...feedings].sort((a, b) =>
     compareText(a.day, b.day),

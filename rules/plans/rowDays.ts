@@ -128,5 +128,5 @@ export function unusedRowsText(rows: readonly DoseRow[], season: Season) {
       return `${reason}, so it misses doses of ${listOf(lost.map((row) => row.product))} (${period}).`;
     },
   );
-  return lines.join('\n');
+  return lines.join('\n\n');
 }

@@ -49,13 +49,22 @@ for (const [when, start, days] of [
   test(`a phase that comes ${when} is started today`, async ({ app }) => {
     await app.open(chartGarden(chillies({ start })), '/crop/Chillies');
     await app.tap('Start this phase today');
-    await expect(app.toast()).toContainText(`Bloom starts today. Grow took ${days} days`);
+    await expect(app.toast()).toContainText(`Bloom starts today, after ${days} days of Grow`);
     await expect(app.text('Home · Bloom, day 1 of 63')).toBeVisible();
     await expect(app.figure('Flower: 7 ml/gal')).toBeVisible();
     await app.tap('Undo');
     await expect(app.figure('Phase Grow')).toContainText('28 days');
   });
 }
+
+test('a phase that has not come yet leaves the crop on the last week before it', async ({
+  app,
+}) => {
+  await app.open(chartGarden(chillies({ start: '2026-04-20' })), '/crop/Chillies');
+  await app.tap('Not yet');
+  await expect(app.text('This week (Grow week 5)')).toBeVisible();
+  await expect(app.figure('Base: 7 ml/gal')).toBeVisible();
+});
 
 test('renaming a phase offers to rename it in the plan, and its other crops lose nothing', async ({
   app,

@@ -201,3 +201,13 @@ test('archived plants stand apart, and archived crops are marked', async ({ app 
   await app.tap('Delete Home');
   await expect(app.toast()).toHaveText('Home cannot be deleted: it is used by Herbs (archived).');
 });
+
+test('a much changed threshold asks whether the pot is new', async ({ app }) => {
+  await app.open(basil({ entries: steady(0) }), '/crop/Herbs');
+  await app.tap('Edit');
+  await app.type('Dry threshold', '1700');
+  await app.tap('Save');
+  await app.answer('New pot');
+  await expect(app.toast()).toContainText('1,700 g');
+  expect(await app.stored('pastPots')).toMatchObject([{ dryThresholdG: 800 }]);
+});

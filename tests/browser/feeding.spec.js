@@ -167,3 +167,26 @@ test('teaspoons a gallon stay so on the dashboard and in the log', async ({ app 
   await expect(app.field('Amount of Grow')).toHaveValue('0.5');
   await expect(app.button(/^Unit: tsp/)).toBeVisible();
 });
+
+test('a product renamed in the log is stored only with the feeding', async ({ app }) => {
+  const names = async () => (await app.stored('products')).map(({ name }) => name).sort();
+  async function rename() {
+    await app.tap('Feed');
+    await app.tap('Product: Grow');
+    await app.tap('Rename Grow');
+    await app.type('Product name', 'Green');
+    await app.answer('Save product');
+    await app.tap('Close');
+    await app.type('Water per plant', '1000');
+    await expect(app.field('Amount of Green')).toHaveValue('2.5');
+  }
+  await app.open(garden(), '/crop/Pots');
+  await rename();
+  await app.tap('Back');
+  await app.answer('Discard');
+  expect(await names()).toEqual(['Bloom', 'Grow']);
+  await rename();
+  await app.tap('Save');
+  await expect(app.text('Fed today')).toBeVisible();
+  expect(await names()).toEqual(['Bloom', 'Green']);
+});

@@ -40,3 +40,14 @@ test('from a crop’s plan, the mix opens on that crop', async ({ app }) => {
   await app.choose('Older');
   await expect(app.figure('Base: 6 ml')).toBeVisible();
 });
+
+test('a plan on no crop asks for the phase', async ({ app }) => {
+  await app.open({ plans: showcase.plans }, '/plans/edit?id=Tomato feed');
+  await app.tap('Mix for my can');
+  await expect(app.text('Choose the phase that your crop is in.')).toBeVisible();
+  await app.choose('Another phase');
+  await expect(app.figure('Grow: 1 ml')).toBeVisible();
+  await expect(app.figure('Epsom salt: 0.3 g')).toBeHidden();
+  await app.choose('Fruiting');
+  await expect(app.figure('Epsom salt: 0.3 g')).toBeVisible();
+});

@@ -47,8 +47,9 @@ describe('crops', () => {
     expect(app.device.photos).toContain('photos/basil.jpg');
   });
 
-  test('a plant left out of its crop goes with its logs and photo files', async () => {
-    await app.dispatch(saveCrop(cropInput('herbs', ['mint', 'sage'])));
+  test('a removed plant goes with its logs and photo files, and one unknown to the form stays', async () => {
+    await app.dispatch(saveCrop(cropInput('herbs', ['mint'], { removedPlantIds: ['basil'] })));
+    expect(plantsOf('herbs')).toEqual(['mint', 'sage']);
     expect(JSON.stringify(app.records())).not.toContain('basil');
     expect([...app.device.photos]).toEqual(['photos/roma.jpg']);
   });
@@ -61,7 +62,7 @@ describe('crops', () => {
   });
 
   test('an archived crop stays in the statistics, is never due, and stays archived when edited', async () => {
-    const due = () => selectDuePlants(app.getState()).all.map(({ id }) => id);
+    const due = () => selectDuePlants(app.getState()).now.map(({ id }) => id);
     expect(due()).toEqual(['roma']);
     await app.dispatch(changeCrop('tomatoes', { archived: true }));
     await app.dispatch(saveCrop(cropInput('tomatoes', ['roma'])));

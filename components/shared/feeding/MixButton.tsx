@@ -9,7 +9,6 @@ import { useNotation } from '@/hooks/useNotation';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/records';
 import { changeSettings } from '@/redux/thunks/settings';
-import type { CropPosition } from '@/rules/crops/phases';
 import { quantityDraft, type NumberDraft } from '@/rules/input/units';
 import type { DosesPer } from '@/rules/plans/doseUnits';
 import type { Dose } from '@/rules/plans/dosing';
@@ -21,18 +20,12 @@ import { CropWeek, PlanWeek, type MixCrop } from './MixWeek';
 
 interface MixProps {
   rows: readonly DoseRow[];
-  dosesPer?: DosesPer;
+  dosesPer: DosesPer;
   /** The crops that it may be for. It opens on the first. */
-  crops?: readonly MixCrop[];
-  position?: CropPosition;
+  crops: readonly MixCrop[];
 }
 
-function Mix({
-  rows,
-  dosesPer = 'litre',
-  crops = [],
-  onCan,
-}: MixProps & { onCan(canMl: number): void }) {
+function Mix({ rows, dosesPer, crops, onCan }: MixProps & { onCan(canMl: number): void }) {
   const notation = useNotation();
   const quantity = canQuantity(dosesPer);
   const lastCanMl = useSelect(selectSettings).canMl ?? usualCanMl(dosesPer, notation);

@@ -58,7 +58,13 @@ export function CropWeek({ rows, crop, canField, children }: MixWeekProps & { cr
   return (
     <>
       <Fields>
-        <NumberField {...week.props} caption={calendar.caption(near)} style={layout.fill} />
+        <NumberField
+          {...week.props}
+          caption={calendar.caption(near)}
+          // A week past the phase's end is renamed as one of the next phase.
+          onBlur={() => day && moveTo(day)}
+          style={layout.fill}
+        />
         {canField}
       </Fields>
       {phaseNamesIn(rows).length > 0 && (

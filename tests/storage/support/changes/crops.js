@@ -36,7 +36,8 @@ export const CROP_CHANGES = {
         plan: { planId: null, standard: guide[2] },
       }),
     ),
-  'saveCrop that drops and moves plants': () => saveCrop(cropInput('herbs', ['mint', 'roma'])),
+  'saveCrop that drops and moves plants': () =>
+    saveCrop(cropInput('herbs', ['mint', 'roma'], { removedPlantIds: ['basil', 'sage'] })),
   changeCrop: () => changeCrop('herbs', { archived: true }),
   deleteCrop: () => deleteCrop('herbs'),
   renameLocation: (app) => renameLocation(app.get('locations', 'shed'), 'Barn'),

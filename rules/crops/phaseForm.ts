@@ -1,0 +1,53 @@
+import { readDay, readName, readPhaseDays } from '@/rules/input/fields';
+import type { Notation, NumberDraft } from '@/rules/input/units';
+import { withoutId } from '@/utils/lists';
+import { seasonOf, type PhaseLength } from './phases';
+
+export interface PhaseDraft {
+  id: string;
+  name: string;
+  days: NumberDraft;
+}
+
+/** The phases as a plan sees them. Each keeps its draft, and `phaseDrafts` gets that back. */
+export const phaseLengths = (phases: readonly PhaseDraft[], notation: Notation) =>
+  phases.map((phase) => ({
+    ...phase,
+    durationDays: readPhaseDays(phase.days, notation).value ?? NaN,
+  }));
+
+export const phaseDrafts = (
+  phases: readonly (PhaseLength & Partial<PhaseDraft>)[],
+  newId: () => string,
+) =>
+  phases.map(({ id = newId(), name, durationDays, days = { text: String(durationDays) } }) => ({
+    id,
+    name,
+    days,
+  }));
+
+export function withPhaseAt(phases: readonly PhaseDraft[], phase: PhaseDraft, index: number) {
+  const others = withoutId(phases, phase.id);
+  return [...others.slice(0, index), phase, ...others.slice(index)];
+}
+
+export const checkPhase = (phase: PhaseDraft, notation: Notation) => ({
+  id: { value: phase.id },
+  name: readName(phase.name),
+  durationDays: readPhaseDays(phase.days, notation),
+});
+
+/** Dates for the phases, as far as the start and the durations can be read. */
+export function draftPhaseDates(
+  { startDate, phases }: { startDate: string; phases: readonly PhaseDraft[] },
+  notation: Notation,
+) {
+  if (readDay(startDate).error) return [];
+  const lengths = [];
+  for (const { name, days } of phases) {
+    const durationDays = readPhaseDays(days, notation).value;
+    if (durationDays === undefined) break;
+    lengths.push({ name, durationDays });
+  }
+  return seasonOf(startDate, lengths).phases;
+}
