@@ -17,6 +17,7 @@ import {
   type Infer,
   type InferNew,
 } from './shape';
+import { watering } from './wateringRecord';
 
 const days = countUpTo(365);
 const rhythm = (value: unknown): value is number | 'never' | null =>
@@ -52,15 +53,7 @@ export const shapes = {
   },
   // A pot that its plant has left. An entry at `until` is already in the next one.
   pastPots: { id: text, plantId: text, until: instant, dryThresholdG: amountOrNull },
-  waterings: {
-    id: text,
-    plantId: text,
-    at: instant,
-    weightBeforeG: amountOrNull,
-    waterMl: amountOrNull,
-    weightAfterG: amountOrNull,
-    note: text,
-  },
+  waterings: watering,
   feedings: {
     id: text,
     plantId: text,

@@ -1,11 +1,15 @@
 type Guard<Value> = (value: unknown) => value is Value;
 
-/** A record's fields, each with its check. It is the one source of the record's type too. */
-export type Shape = Record<string, Guard<unknown>>;
+/**
+ * A record's fields, each with its check, or one function that hands back a record that fits.
+ * Either is the one source of the record's type too.
+ */
+export type Shape =
+  Record<string, Guard<unknown>> | ((record: Record<string, unknown>) => object | false);
 
-export type Infer<S extends Shape> = {
-  readonly [Field in keyof S]: S[Field] extends Guard<infer Value> ? Value : never;
-};
+export type Infer<S extends Shape> = S extends (record: never) => infer Checked
+  ? Readonly<Exclude<Checked, false>>
+  : { readonly [Field in keyof S]: S[Field] extends Guard<infer Value> ? Value : never };
 
 type Defaulted<S extends Shape> = {
   [Field in keyof S]: S[Field] extends { byDefault: unknown } ? Field : never;
@@ -29,7 +33,6 @@ export const oneOf =
     choices.includes(value as Choice);
 
 export const number = (value: unknown): value is number => Number.isFinite(value);
-export const numberOrNull = orNull(number);
 
 /** From 1 up. Screens walk through days and weeks one by one, so each count needs an end. */
 export const countUpTo =
@@ -40,18 +43,18 @@ export const countUpTo =
 /** Up to the last week of the longest possible crop. */
 export const week = countUpTo(1043);
 
-// These three run on every entry at each start, so they call nothing.
+const upTo =
+  (most: number) =>
+  (value: unknown): value is number =>
+    typeof value === 'number' && value >= 0 && value <= most;
 
-/** Grams or millilitres, up to more than any form takes. */
-export const amount = (value: unknown): value is number =>
-  typeof value === 'number' && value >= 0 && value <= 1e7;
+/** More grams or millilitres than any form takes. */
+export const MOST_AMOUNT = 1e7;
+export const amount = upTo(MOST_AMOUNT);
+export const amountOrNull = orNull(amount);
 
-export const amountOrNull = (value: unknown): value is number | null =>
-  typeof value === 'number' ? value >= 0 && value <= 1e7 : value === null;
-
-/** Milliseconds since 1970, up to the year 2201. */
-export const instant = (value: unknown): value is number =>
-  typeof value === 'number' && value >= 0 && value <= 7.3e12;
+export const LAST_INSTANT = Date.UTC(2201, 0);
+export const instant = upTo(LAST_INSTANT);
 
 /** YYYY-MM-DD. `Date.parse` is no judge: Hermes takes a 13th month, and V8 31 February. */
 export function day(value: unknown): value is string {
@@ -82,6 +85,7 @@ export const defaultsOf = (shape: Shape) =>
 export function keepWellFormed(shape: Shape, candidates: readonly unknown[]): readonly unknown[] {
   if (candidates.includes(null)) candidates = candidates.filter((record) => record !== null);
   let records = candidates as Record<string, unknown>[];
+  if (typeof shape === 'function') return records.every(shape) ? records : records.filter(shape);
   for (const field in shape) {
     const check = shape[field]!;
     let index = records.length;
