@@ -67,11 +67,12 @@ function editChanges(garden: Garden, { name, to }: ProductEdit): Change[] {
   ];
 }
 
-function lineChanges(garden: Garden, lines: readonly ProductLine[]) {
+function lineChanges(garden: Garden, lines: readonly ProductLine[], edits: readonly ProductEdit[]) {
   const firstLines = new Map([...lines].reverse().map((line) => [nameKey(line.product), line]));
   return [...firstLines.values()].flatMap((line) => {
     const known = findByName(recordsIn(garden, 'products'), line.product);
-    if (known && measureLabel(known) === measureLabel(line)) return [];
+    const isUnitChosen = edits.some(({ to }) => to?.unit && sameName(to.name, line.product));
+    if (known && (isUnitChosen || measureLabel(known) === measureLabel(line))) return [];
     return add('products', { ...(known ?? newProduct(line.product)), ...measureOf(line) });
   });
 }
@@ -84,7 +85,7 @@ export function productChanges(
 ) {
   const { changes, garden } = inSteps(before, [
     ...edits.map((edit) => (current: Garden) => editChanges(current, edit)),
-    (current) => lineChanges(current, lines),
+    (current) => lineChanges(current, lines, edits),
   ]);
   const byName = new Map(recordsIn(garden, 'products').map((one) => [nameKey(one.name), one]));
   return { changes, garden, productFor: (name: string) => byName.get(nameKey(name))! };

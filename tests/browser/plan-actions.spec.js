@@ -9,6 +9,7 @@ async function chooseTomatoPlan(app) {
   await app.type('Search species', 'tomato');
   await app.tap(app.card('Tomato'));
   await app.tap('Use this plan');
+  await expect(app.dialog()).toBeHidden();
 }
 
 test('a chart is pasted and saved in 6 actions', async ({ app }) => {
@@ -45,7 +46,6 @@ test('a searched standard plan is on a crop in 5 actions', async ({ app }) => {
   await app.tap(app.card('Herbs'));
   await chooseTomatoPlan(app);
   await expect(app.button('Plan: Tomato (copy)')).toBeVisible();
-  await expect(app.dialog()).toBeHidden();
   await expect(app.figure('Balanced feed 20-20-20: 0.25 g/L')).toBeVisible();
   expect(app.actions).toBe(5);
 });
@@ -64,7 +64,6 @@ test('through the Crop Editor it takes 7 actions', async ({ app }) => {
   await app.tap(app.card('Herbs'));
   await app.tap('Edit');
   await chooseTomatoPlan(app);
-  await expect(app.dialog()).toBeHidden();
   await app.tap('Save');
   await expect(app.figure('Balanced feed 20-20-20: 0.25 g/L')).toBeVisible();
   expect(app.actions).toBe(7);

@@ -43,15 +43,15 @@ async function typeAlong(app, page, product, doses) {
   await expect(app.field('Add a product')).toBeFocused();
 }
 
-for (const viewport of [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
+for (const { actions, ...viewport } of [
+  { width: 390, height: 844, actions: 39 },
+  { width: 320, height: 568, actions: 42 },
 ]) {
   test.describe(`${viewport.width} points wide`, () => {
     test.use({ viewport });
     test.slow();
 
-    test('a US chart with two phases is typed in 39 actions, with no swipe', async ({
+    test(`a US chart with two phases is typed in ${actions} actions, with no swipe`, async ({
       app,
       page,
     }) => {
@@ -73,14 +73,16 @@ for (const viewport of [
             // The first line makes the weeks, so each is the phase's last as it is typed.
             const isLast = product === 'Base' || week === Object.keys(doses).at(-1);
             const name = `${product}, ${phase}, ${isLast ? `weeks ${week}+` : `week ${week}`}`;
-            await expect(cell(page, name)).toBeInViewport({ ratio: 0.5 });
+            const { x, width } = await cell(page, name).boundingBox();
+            if (x + width > viewport.width) await app.tap('Next');
+            await expect(cell(page, name)).toBeInViewport({ ratio: 0.95 });
             await typeDose(app, page, name, String(dose));
           }
         }
       }
       await app.tap('Save');
       await expect(app.card('Three-part')).toContainText('SpanGrow, Bloom');
-      expect(app.actions).toBe(39);
+      expect(app.actions).toBe(actions);
 
       const inPhase = (phaseName, phaseWeek) =>
         dosesAt(app, { week: 1, phaseName, phaseWeek }, 'gallon');

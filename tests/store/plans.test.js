@@ -5,7 +5,6 @@ import { selectPlanRows, selectSettings } from '@/redux/selectors/records';
 import { selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { standardCopyChanges } from '@/redux/thunks/planChanges';
 import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
-import { ENGLISH } from '../rules/fixtures';
 import { doseRow, openSample } from '../storage/support/sample';
 
 const LEAF_FEED = 'Leaf feed 24-8-16';
@@ -32,7 +31,7 @@ const planIds = () => app.list('crops').map(({ planId }) => planId);
 const rename = (name, to) => app.dispatch(editProduct({ name, to: { name: to } }));
 
 async function copy(id) {
-  const opening = openingPlan(app.getState(), { copy: id }, ENGLISH);
+  const opening = openingPlan(app.getState(), { copy: id });
   await app.dispatch(savePlan(opening.plan, opening.doses.rows, []));
   return opening.plan.id;
 }
@@ -147,6 +146,12 @@ describe('saving a plan', () => {
       { name: 'Leaf', later: 2 },
     ]);
     expect(dosesOf('summer')).toEqual(['Leaf 1']);
+  });
+
+  test('leaves a product the unit that was just chosen for it', async () => {
+    const productEdits = [{ name: 'Grow', to: { name: 'Grow', unit: 'g' } }];
+    await app.dispatch(savePlan(plan('summer'), rowsOf('summer'), [], { productEdits }));
+    expect([app.get('products', 'grow').unit, rowsOf('summer')[0].unit]).toEqual(['g', 'ml']);
   });
 
   test('refuses the name of another', async () => {

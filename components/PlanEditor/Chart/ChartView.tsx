@@ -54,11 +54,11 @@ function placeText(position: Position, columns: readonly Column[]) {
 export function ChartView(props: ChartViewProps) {
   const { draft, cursor, positions, warnings, phaseNames, newLineRef, top, paste, children } =
     props;
-  const { chart, columns, open, moveTo } = cursor;
+  const { chart, columns, moveTo } = cursor;
   const isCurrent = (column: Column) =>
     !column.isSpare && positions.some((one) => isActive(column, one));
   const [first] = positions;
-  const { pageProps, onTopLayout, ...viewport } = useChartViewport(open, () =>
+  const { pageProps, onTopLayout, ...viewport } = useChartViewport(cursor, () =>
     columns.findIndex((column) => first && !column.isSpare && isActive(column, first)),
   );
   const { offerFor, picker } = useLineActions(draft, cursor);

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useKeyboardHeight } from '@/components/ui/keyboard';
 import { size, space } from '@/components/ui/theme';
-import type { OpenCell } from './useChartCursor';
+import type { ChartCursor } from './useChartCursor';
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
@@ -39,7 +39,10 @@ const offsetShowing = (from: number, to: number, room: number, present: number) 
   Math.max(Math.min(Math.max(present, to - room), from), 0);
 
 /** Says which columns and lines are worth drawing, and scrolls the open cell into view. */
-export function useChartViewport(open: OpenCell | undefined, currentColumn: () => number) {
+export function useChartViewport(
+  { chart, columns, open }: ChartCursor,
+  currentColumn: () => number,
+) {
   const { width, height, fontScale } = useWindowDimensions();
   const sizes = useMemo(() => sizesFor(width, fontScale), [width, fontScale]);
   const keyboard = useKeyboardHeight();
@@ -62,7 +65,8 @@ export function useChartViewport(open: OpenCell | undefined, currentColumn: () =
 
   const showOpenCell = useEffectEvent(() => {
     if (!open) return;
-    showColumn(open.columnIndex, 2);
+    // The week before stays in view, and the rest of the room goes to the weeks ahead.
+    showColumn(open.columnIndex, Math.max(sizes.columnsShown - 2, 0));
     const lineTop = top + open.lineIndex * sizes.line;
     const [from, to] = [lineTop - sizes.head, lineTop + sizes.line + space.s];
     const y = offsetShowing(from, to, pageHeight - keyboard, pageOffset.current);
@@ -84,16 +88,16 @@ export function useChartViewport(open: OpenCell | undefined, currentColumn: () =
 
   const linesPassedAt = (y: number) => Math.floor((y + sizes.head - top) / sizes.line);
   const linesPassed = scrolledBy ?? linesPassedAt(0);
-  const around = (first: number, shown: number) => ({
-    from: Math.max(first - margin, 0),
+  const around = (first: number, shown: number, all: number) => ({
+    from: Math.max(Math.min(first, all - shown) - margin, 0),
     to: Math.max(first + shown + margin, 0),
   });
 
   return {
     sizes,
     scrollX,
-    columns: around(firstColumn, sizes.columnsShown + 1),
-    lines: around(linesPassed, Math.ceil(pageHeight / sizes.line)),
+    columns: around(firstColumn, sizes.columnsShown + 1, columns.length),
+    lines: around(linesPassed, Math.ceil(pageHeight / sizes.line), chart.lines.length),
     linesPassed,
     pageProps: {
       ref: page,
