@@ -1,2 +1,2 @@
 /** A phone has no way off a screen that the navigator does not see. The web twin does the work. */
-export const useBrowserGuard: (isDirty: boolean) => void = () => {};
+export const useBrowserGuard = () => {};

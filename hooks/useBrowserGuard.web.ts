@@ -3,8 +3,8 @@ import { useLayoutEffect } from 'react';
 import { goBack } from '@/utils/routes';
 
 /** The router does not ask its screens about the browser's own back button, so this does. */
-export function useBrowserGuard(isDirty: boolean) {
-  const isGuarding = useIsFocused() && isDirty;
+export function useBrowserGuard() {
+  const isGuarding = useIsFocused();
   useLayoutEffect(() => {
     if (!isGuarding) return;
     function onNavigate(event: NavigateEvent) {

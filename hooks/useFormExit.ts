@@ -1,30 +1,34 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
-import { confirm } from '@/utils/dialog';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useRef,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import { goBack } from '@/utils/routes';
 import { hideToast } from '@/utils/toast';
-import { useBrowserGuard } from './useBrowserGuard';
 import { useSingleRun } from './useSingleRun';
 
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'What you entered has not been saved.',
-  cancelLabel: 'Keep editing',
-};
+export interface UnsavedForm {
+  mayLeave: boolean;
+}
+
+export const SetUnsavedForms = createContext<Dispatch<SetStateAction<UnsavedForm[]>>>(() => {});
 
 /** Asks before unsaved input is left. Returns a call that lets the screen go unasked. */
 export function useLeaveGuard(isDirty: boolean) {
-  const navigation = useNavigation();
-  const mayLeave = useRef(false);
-  useBrowserGuard(isDirty);
-  useEffect(() => {
-    if (isDirty) hideToast();
-  }, [isDirty]);
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (mayLeave.current || (await confirm('Discard', DISCARD))) navigation.dispatch(data.action);
-  });
-  return () => void (mayLeave.current = true);
+  const setForms = use(SetUnsavedForms);
+  const form = useRef<UnsavedForm>({ mayLeave: false });
+  useLayoutEffect(() => {
+    if (!isDirty) return;
+    const unsaved = form.current;
+    hideToast();
+    setForms((forms) => [...forms, unsaved]);
+    return () => setForms((forms) => forms.filter((other) => other !== unsaved));
+  }, [isDirty, setForms]);
+  return () => void (form.current.mayLeave = true);
 }
 
 /** Guards a form. Returns `finish`, which writes once and leaves; if the write fails, it stays. */

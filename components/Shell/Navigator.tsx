@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
 import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
+import { LeaveGuard } from './LeaveGuard';
 
 const screenOptions = {
   headerShown: false,
@@ -10,11 +12,17 @@ const screenOptions = {
   fullScreenGestureEnabled: false,
 } as const;
 
+const screenLayout = ({ children }: { children: ReactNode }) => <LeaveGuard>{children}</LeaveGuard>;
+
 export function Navigator() {
   usePhotoRecovery();
   return (
     <SheetHost>
-      <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={ErrorScreen} />
+      <Stack
+        screenLayout={screenLayout}
+        screenOptions={screenOptions}
+        unstable_screenErrorBoundary={ErrorScreen}
+      />
     </SheetHost>
   );
 }

@@ -53,11 +53,18 @@ function toastCard({
 
 const config = { success: toastCard, error: toastCard };
 
+// The library's spring keeps JavaScript busy for a second, and on its way the toast covers the footer.
+const animation = {
+  enter: { type: 'timing', duration: 180 },
+  exit: { type: 'timing', duration: 0 },
+} as const;
+
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Toast
       config={config}
+      animationConfig={animation}
       position="bottom"
       bottomOffset={bottom + CLEARANCE}
       keyboardOffset={CLEARANCE}

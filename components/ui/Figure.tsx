@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Label } from './Label';
 
@@ -7,14 +8,16 @@ interface FigureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Figure = ({ caption, value, style }: FigureProps) => (
-  <View
-    accessible
-    role="group"
-    aria-label={`${caption}: ${value}`}
-    style={[{ maxWidth: '100%' }, style]}
-  >
-    <Label kind="caption">{caption}</Label>
-    <Label kind="strong">{value}</Label>
-  </View>
-);
+export const Figure = memo(function Figure({ caption, value, style }: FigureProps) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${caption}: ${value}`}
+      style={[{ maxWidth: '100%' }, style]}
+    >
+      <Label kind="caption">{caption}</Label>
+      <Label kind="strong">{value}</Label>
+    </View>
+  );
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, fontSize } from './theme';
 
@@ -18,9 +19,9 @@ interface LabelProps extends TextProps {
   color?: string;
 }
 
-export const Label = ({ kind = 'body', color, style, ...props }: LabelProps) => (
-  <Text {...props} style={[styles.shrinks, kinds[kind], color ? { color } : null, style]} />
-);
+export const Label = memo(function Label({ kind = 'body', color, style, ...props }: LabelProps) {
+  return <Text {...props} style={[styles.shrinks, kinds[kind], color ? { color } : null, style]} />;
+});
 
 export const Heading = (props: LabelProps) => (
   <Label role="heading" aria-level={2} kind="name" {...props} />

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -25,10 +25,24 @@ export const Page = (props: ScrollViewProps & { ref?: Ref<ScrollView> }) => (
 
 const renderScroller = (props: ScrollViewProps) => <Scroller {...props} />;
 
+type RenderRow<Item> = (row: { item: Item; index: number }) => ReactNode;
+
+const Row = <Item,>({ render, ...row }: { render: RenderRow<Item>; item: Item; index: number }) =>
+  render(row);
+
+// A browser's list would render all its rows again whenever it draws a few more.
+const KeptRow = memo(Row) as typeof Row;
+
+interface ListPageProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'extraData'> {
+  renderItem: RenderRow<Item>;
+  ref?: Ref<FlatList<Item>>;
+}
+
 /** A page of any length. It draws one screenful first, and keeps only a few around it. */
-export const ListPage = <Item,>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) => (
+export const ListPage = <Item,>({ renderItem, ...props }: ListPageProps<Item>) => (
   <FlatList
     {...scrolling}
+    renderItem={({ item, index }) => <KeptRow render={renderItem} item={item} index={index} />}
     renderScrollComponent={renderScroller}
     initialNumToRender={8}
     maxToRenderPerBatch={6}
