@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/ui/Label';
-import { layout, Row, Stack } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Notice';
+import { colors, radius, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
@@ -31,7 +32,7 @@ export function RestoreSummary({ savedAt, inBackup, present, damage }: RestoreOf
   return (
     <>
       <Label>Saved on {instantText(savedAt, today)}.</Label>
-      <Stack>
+      <Stack style={styles.table}>
         <Row aria-hidden>
           <Label style={styles.name} />
           {['In the copy', 'Here now'].map((title) => (
@@ -48,7 +49,6 @@ export function RestoreSummary({ savedAt, inBackup, present, damage }: RestoreOf
               accessible
               role="group"
               aria-label={`${name}: ${saved} in the copy, ${now} here now`}
-              style={layout.divided}
             >
               <Label kind="small" style={styles.name}>
                 {name}
@@ -64,9 +64,18 @@ export function RestoreSummary({ savedAt, inBackup, present, damage }: RestoreOf
         })}
       </Stack>
       {loss ? <Hint text={`This copy is damaged: ${loss} in it cannot be read.`} /> : null}
-      <Label>The copy replaces everything that is here now. This cannot be undone.</Label>
+      <Label>It replaces everything here. This cannot be undone.</Label>
     </>
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 9 }, figure: { flex: 8, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  table: {
+    gap: space.xs,
+    padding: space.s,
+    borderRadius: radius.small,
+    backgroundColor: colors.field,
+  },
+  name: { flex: 9 },
+  figure: { flex: 8, textAlign: 'right' },
+});

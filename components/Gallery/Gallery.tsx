@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { Button } from '@/components/ui/Button';
-import { layout, Wrap } from '@/components/ui/layout';
+import { layout, Row } from '@/components/ui/layout';
 import { Hint, MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
@@ -37,7 +37,7 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
       footer={
         <>
           {isCameraDenied && <Hint text={CAMERA_DENIED} />}
-          <Wrap>
+          <Row>
             <Button
               label="Choose from library"
               icon="image-outline"
@@ -51,7 +51,7 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
               onPress={takePhoto}
               style={layout.grow}
             />
-          </Wrap>
+          </Row>
         </>
       }
     >

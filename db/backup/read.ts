@@ -42,6 +42,7 @@ export async function readBackup(file: ByteSource, report: Report) {
       damage.photos++;
     });
   }
+  await report(total, total);
 
   return {
     savedAt,

@@ -48,6 +48,8 @@ export async function drawPhoto(page, taken, colour = 'green') {
 }
 
 export async function pickFile(page, button, file) {
+  // Any sooner, and the app would take this and the tap before it for a double tap.
+  await page.waitForTimeout(310);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
   await chooser.setFiles(file);
 }
