@@ -17,11 +17,19 @@ export function createStorageRepository(
   { copyFolder, overflowPlace, lock }: Safeguards = {},
 ) {
   const unread = new Set<string>();
-  return createRepository(async () => {
-    const copy = copyFolder && (await openSecondCopy(copyFolder));
-    const disk = overflowPlace
-      ? await openOverflow(store, overflowPlace)
-      : { store, copy, withReserve: copy?.withReserve };
-    return openPages(disk, await readStored(disk.store, unread, copy));
-  }, lock);
+
+  async function openInBrowser(place: OverflowPlace) {
+    const disk = await openOverflow(store, place);
+    return openPages(disk, await readStored(disk.store, unread));
+  }
+
+  async function openOnPhone() {
+    const copy = copyFolder && (await openSecondCopy(copyFolder).catch(() => undefined));
+    const stored = await readStored(store, unread, copy);
+    const needsCopy = stored.indexTexts.size === 0 || stored.damage.length > 0;
+    if (copyFolder && !copy && needsCopy) throw new Error('The second copy could not be read.');
+    return openPages({ store, copy, withReserve: copy?.withReserve }, stored);
+  }
+
+  return createRepository(overflowPlace ? () => openInBrowser(overflowPlace) : openOnPhone, lock);
 }

@@ -152,8 +152,8 @@ describe.each(PHONES)('on %s', (platform) => {
     expect(textOf(later)).toBe(textOf(app));
   });
 
-  test('files that cannot be read keep no sound garden shut', async () => {
-    failCalls(device, 'getFile');
+  test.each(['getFileNames', 'getFile'])('a failed %s keeps no sound garden shut', async (call) => {
+    failCalls(device, call);
     const later = await restartApp(app);
     expect([later.startup(), textOf(later)]).toEqual([OPEN, textOf(app)]);
   });
