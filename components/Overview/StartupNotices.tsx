@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { DATA_WARNING } from '@/components/shared/dataWarning';
 import { UnitsChoice } from '@/components/shared/UnitsChoice';
 import { Button } from '@/components/ui/Button';
+import { Wrap } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
 import type { Finding } from '@/db/repository';
 import { useSingleRun } from '@/hooks/useSingleRun';
@@ -45,11 +47,17 @@ export function StartupNotices() {
   if (noticeSeen) return null;
   return (
     <MessageCard icon="cellphone-lock" {...DATA_WARNING}>
-      <UnitsChoice />
-      <Button
-        label="Got it"
-        onPress={() => run(() => dispatch(changeSettings({ noticeSeen: true })))}
-      />
+      <Wrap style={styles.answers}>
+        <UnitsChoice />
+        <Button
+          label="Got it"
+          onPress={() => run(() => dispatch(changeSettings({ noticeSeen: true })))}
+        />
+      </Wrap>
     </MessageCard>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { alignSelf: 'stretch', justifyContent: 'space-between' },
+});
