@@ -177,6 +177,8 @@ export const SCREENS = {
   feeding: '/log/feed?plant=Sungold&id=Sungold-f0',
   plans: '/plans',
   'plan-editor': '/plans/edit?id=Tomato feed',
+  'new-plan': '/plans/edit',
+  'standard-copy': '/plans/edit?species=tomato',
   dashboard: '/dashboard',
   guide: '/guide',
   species: '/guide/tomato',
