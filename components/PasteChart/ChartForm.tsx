@@ -21,7 +21,7 @@ interface ChartFormProps {
   onUse(plan: PastedPlan): void;
 }
 
-const EXAMPLE = 'ml/L, Week 1, Week 2, Week 3-6\nGrow, 1, 2, 3\nBloom, -, 1, 4';
+const EXAMPLE = 'For example:\nml/L, Week 1, Week 2, Week 3-6\nGrow, 1, 2, 3\nBloom, -, 1, 4';
 
 function useReading(text: string, answer: ChartUnit | undefined) {
   const notation = useNotation();
@@ -59,6 +59,7 @@ export function ChartForm({ firstText, onType, onUse }: ChartFormProps) {
           label="Chart text"
           multiline
           numberOfLines={5}
+          textAlignVertical="top"
           limit={LIMITS.chartLength}
           placeholder={EXAMPLE}
           autoCorrect={false}

@@ -8,7 +8,7 @@ import type { PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
 import {
   chartRemarks,
   doseSpanText,
-  listText,
+  quotedList,
   weeksText,
 } from '@/rules/plans/pastedChart/chartSummary';
 import type { Chart } from '@/rules/plans/pastedChart/readChart';
@@ -52,12 +52,7 @@ export const ChartPreview = memo(function ChartPreview({ chart, plan }: ChartPre
       </Stack>
       {leftOut.length > 0 && (
         <Label kind="small" style={layout.divided}>
-          Left out:{' '}
-          {listText(
-            leftOut.map((text) => `“${text}”`),
-            MOST_LEFT_OUT,
-          )}
-          .
+          Left out: {quotedList(leftOut, MOST_LEFT_OUT)}.
         </Label>
       )}
     </>

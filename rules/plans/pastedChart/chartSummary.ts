@@ -10,9 +10,15 @@ import { unitLabel } from './chartUnits';
 import type { ChartPeriod } from './periods';
 import type { Chart } from './readChart';
 
-export const listText = (texts: readonly string[], most?: number) =>
+const listText = (texts: readonly string[], most?: number) =>
   nameList(
     [...new Set(texts)].map((name) => ({ name })),
+    most,
+  );
+
+export const quotedList = (texts: readonly string[], most: number) =>
+  listText(
+    texts.map((text) => `“${text}”`),
     most,
   );
 
@@ -47,18 +53,17 @@ export function chartRemarks(chart: Chart, plan: PastedPlan | undefined) {
   const doses = dosesOf(chart.products);
   const ranges = doses.filter(({ isRange }) => isRange).map(({ cell }) => cell.text);
   const converted = plan ? chart.products.flatMap((product) => conversionsOf(product, plan)) : [];
-  const skipped = chart.periods.flatMap(({ weeks }) =>
-    weeks.filter((week, at) => at + 1 < weeks.length && weeks[at + 1]!.from - 1 !== week.to),
+  const skippedAfter = chart.periods.flatMap(({ weeks }) =>
+    weeks
+      .slice(0, -1)
+      .flatMap(({ to, cell }, at) => (weeks[at + 1]!.from - 1 === to ? [] : cell.text)),
   );
   const endless = chart.periods.find(({ phaseName }) => !phaseName)?.weeks.find(({ to }) => !to);
   return [
     ranges.length > 0 && `A range takes its lower end: ${listText(ranges, 4)}.`,
     converted.length > 0 && `The plan converts ${listText(converted)}.`,
-    skipped.length > 0 &&
-      `Weeks that are skipped, after ${listText(
-        skipped.map(({ cell }) => `“${cell.text}”`),
-        3,
-      )}, get no feed.`,
+    skippedAfter.length > 0 &&
+      `Weeks that are skipped, after ${quotedList(skippedAfter, 3)}, get no feed.`,
     endless && `“${endless.cell.text}” has no end, so it runs to week ${LIMITS.chartWeeks}.`,
   ].filter((remark) => typeof remark === 'string');
 }
