@@ -117,5 +117,6 @@ export const cropInput = (id, plantIds, more = {}) => ({
   plan: { planId: null },
   phases: [{ id: `${id}-0`, name: 'Growing', durationDays: 90 }],
   plants: plantIds.map(plantInput),
+  removedPlantIds: [],
   ...more,
 });
