@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Finding } from '@/db/repository';
+import { gardenChanged } from './gardenSlice';
 
 type Startup =
   | { stage: 'opening' }
@@ -18,6 +19,10 @@ export const startupSlice = createSlice({
     openFailed: (_, { payload }: PayloadAction<string>) => ({ stage: 'failed', reason: payload }),
     findingNoted: () => ({ stage: 'open' as const, finding: null }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(gardenChanged, (state) => {
+      if (state.stage === 'open' && state.finding === 'full') state.finding = null;
+    }),
 });
 
 export const { opened, openFailed, findingNoted } = startupSlice.actions;

@@ -1,4 +1,5 @@
 import { createApp, expect, test } from './support/app';
+import { fillStorage } from './support/fillStorage';
 import { basil, showcase, steady } from './support/garden';
 
 /** Changes the text of each key that starts so, and starts the app again. */
@@ -13,15 +14,6 @@ async function spoil(page, prefix, pattern, replacement) {
   );
   await page.reload();
 }
-
-const fillStorage = (page) =>
-  page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
-      } catch {}
-    }
-  });
 
 test('a full disk keeps the form open, and saving works once there is room', async ({
   app,

@@ -2,8 +2,9 @@
 // those that it then showed. Never generate it again.
 import stored from '../fixtures/garden-v1-browser.json';
 import { expect, test } from './support/app';
+import { fillStorage } from './support/fillStorage';
 
-async function fillStorage({ values, photos }) {
+async function storeAll({ values, photos }) {
   Object.entries(values).forEach(([key, text]) => localStorage.setItem(key, text));
   const opening = indexedDB.open('keyval-store');
   opening.onupgradeneeded = () => opening.result.createObjectStore('keyval');
@@ -21,7 +22,7 @@ test('a garden made in 1.0 has the same entries, totals, doses and photo', async
   page,
 }) => {
   await app.open();
-  await page.evaluate(fillStorage, stored);
+  await page.evaluate(storeAll, stored);
   await app.goTo('/');
   await expect(app.card('Chillies')).toContainText('Fruiting, day 6 of 60');
   await expect(app.button('Got it')).toBeHidden();
@@ -48,4 +49,22 @@ test('a garden made in 1.0 has the same entries, totals, doses and photo', async
   await app.goTo(`/plant/${plant.id}/gallery`);
   await expect(app.heading('Week 3')).toBeVisible();
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 48);
+});
+
+test('in a full browser it opens all the same, and a crop can be deleted', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.evaluate(storeAll, stored);
+  await fillStorage(page);
+  await app.goTo('/');
+  await expect(app.heading('Storage is full')).toBeVisible();
+  await app.tap(app.card('Chillies'));
+  await app.tap('Edit');
+  await app.tap('Delete crop');
+  await app.answer('Delete');
+  await expect(app.text('No crops yet')).toBeVisible();
+  await expect(app.heading('Storage is full')).toBeHidden();
+  expect(await app.stored('planRows')).toMatchObject([{ weekTo: 4 }, { weekTo: null }]);
 });
