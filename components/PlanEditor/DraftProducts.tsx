@@ -5,6 +5,7 @@ import type { PlanDraft } from './usePlanDraft';
 
 interface DraftProductsProps {
   draft: PlanDraft;
+  title?: string;
   selected?: string;
   onPick(product: Product): void;
   onClose(): void;

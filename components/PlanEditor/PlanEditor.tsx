@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { PasteChart } from '@/components/PasteChart/PasteChart';
 import { IconButton } from '@/components/ui/Button';
 import type { Focusable } from '@/components/ui/Field';
@@ -31,8 +31,8 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const draft = usePlanDraft(opening);
   const { fields, edit, doses, rows, lastStep } = draft;
   const cursor = useChartCursor(draft);
-  const { moveTo } = cursor;
-  const { crops, positions, phaseNames, warnings } = usePlanCrops(draft, cropId);
+  const { closeCell } = cursor;
+  const crops = usePlanCrops(fields.cropIds, cropId);
   const [view, setView] = useState<PlanView>();
   const [isAdapting, setIsAdapting] = useState(false);
   // A pasted chart is drawn anew, from its first product and week.
@@ -41,7 +41,6 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const name = readUniqueName(fields.name, withoutId(useSelect(selectPlans), opening.plan.id));
   const standard = findSpecies(opening.plan.sourceSpeciesKey);
 
-  const closeCell = useCallback(() => moveTo(), [moveTo]);
   const showView = useLatest((chosen: PlanView) => {
     closeCell();
     setView(chosen);
@@ -82,7 +81,7 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const tools = (
     <PlanTools
       draft={draft}
-      crops={crops}
+      crops={crops.all}
       standard={standard}
       isAdapting={isAdapting}
       onAdapting={(isOn) => {
@@ -92,7 +91,12 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
     />
   );
   const use = (
-    <AttachedCrops planId={opening.plan.id} feeds={fields.feeds} attached={crops} onEdit={edit} />
+    <AttachedCrops
+      planId={opening.plan.id}
+      feeds={fields.feeds}
+      attached={crops.all}
+      onEdit={edit}
+    />
   );
   const isUndoInFooter = lastStep?.label && !cursor.open;
 
@@ -109,7 +113,7 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
           opening={opening}
           draft={draft}
           name={name.value}
-          crops={crops}
+          crops={crops.all}
           cursor={cursor}
           onPastLastLine={() => newLine.current?.focus()}
         />
@@ -118,8 +122,7 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
       {view === 'rows' ? (
         <RowsView
           draft={draft}
-          warnings={warnings.byRow}
-          phaseNames={phaseNames}
+          crops={crops}
           top={
             <>
               {heading}
@@ -134,9 +137,7 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
           key={pastes}
           draft={draft}
           cursor={cursor}
-          positions={positions}
-          warnings={warnings.summary}
-          phaseNames={phaseNames}
+          crops={crops}
           newLineRef={newLine}
           top={heading}
           paste={paste}

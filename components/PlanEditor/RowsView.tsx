@@ -11,21 +11,23 @@ import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
 import { DraftProducts } from './DraftProducts';
 import { PlanRowCard } from './PlanRowCard';
+import type { PlanCrops } from './usePlanCrops';
 import type { PlanDraft } from './usePlanDraft';
+import { usePlanWarnings } from './usePlanWarnings';
 
 const USUAL_ROW_HEIGHT = 150;
 
 interface RowsViewProps {
   draft: PlanDraft;
-  warnings: ReadonlyMap<string, string>;
-  phaseNames: readonly string[];
+  crops: PlanCrops;
   top: ReactElement;
   children: ReactNode;
 }
 
-export function RowsView({ draft, warnings, phaseNames, top, children }: RowsViewProps) {
+export function RowsView({ draft, crops, top, children }: RowsViewProps) {
   const { change, notation } = draft;
   const { rows } = draft.doses;
+  const warnings = usePlanWarnings(draft.rows, crops).byRow;
   const { listProps, focus } = useListFocus(rows, USUAL_ROW_HEIGHT);
   const [pickingFor, setPickingFor] = useState<string>();
   const picked = rows.find(({ id }) => id === pickingFor);
@@ -63,14 +65,14 @@ export function RowsView({ draft, warnings, phaseNames, top, children }: RowsVie
       <ListPage
         {...listProps}
         data={rows}
-        initialNumToRender={4}
+        initialNumToRender={3}
         renderItem={({ item, index }) => (
           <PlanRowCard
             row={item}
             number={index + 1}
             notation={notation}
             warning={warnings.get(item.id)}
-            phaseNames={phaseNames}
+            phaseNames={crops.phaseNames}
             onChange={changeRow}
             onPickProduct={setPickingFor}
             onDuplicate={duplicateRow}

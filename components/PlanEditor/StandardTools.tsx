@@ -37,7 +37,7 @@ function OwnFeedForm({ standardPlan, present, onUse, onDrop }: OwnFeedFormProps)
       <BottleFields draft={typed} onChange={setTyped} />
       {hint && <Hint text={hint} />}
       <Label kind="small">
-        It takes the place of {present?.name ?? 'the standard feeds'}, at a matching strength.
+        The plan’s feed is converted to this one, at a matching strength. Other products stay.
       </Label>
       <Button
         label="Use this feed"

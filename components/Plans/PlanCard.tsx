@@ -12,6 +12,7 @@ import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { findSpecies } from '@/redux/selectors/guide';
 import { selectCropsOnPlan, selectPlanRows } from '@/redux/selectors/records';
 import { deletePlan } from '@/redux/thunks/plans';
+import { cropList } from '@/rules/crops/cropNames';
 import { distinctNames, isPhaseRow, phaseNamesIn, weekSpan } from '@/rules/plans/dosing';
 import type { FertPlan } from '@/types/records';
 import { confirm, offerActions } from '@/utils/dialog';
@@ -32,8 +33,7 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
   }));
 
   async function askToDelete() {
-    const inUse =
-      crops.length > 0 ? `${nameList(crops, Infinity)} will be left with no plan. ` : '';
+    const inUse = crops.length > 0 ? `${cropList(crops)} will be left with no plan. ` : '';
     const message = `${inUse}Logged feedings stay as they are.`;
     if (!(await confirm('Delete', { title: `Delete ${plan.name}?`, message }))) return;
     await run(() => dispatch(deletePlan(plan)).then(() => showDone('Plan deleted')));
@@ -76,7 +76,7 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
                     .join(', ')}
                 />
               )}
-              <Figure caption="Used by" value={nameList(crops) || 'No crop'} />
+              <Figure caption="Used by" value={cropList(crops) || 'No crop'} />
               {source && <Figure caption="From standard plan" value={source.commonName} />}
             </Wrap>
           </Tap>

@@ -79,13 +79,18 @@ function Products({ selected, lines = NONE, edits = NONE, onEdit, onPick }: Prod
 }
 
 /** Picks, adds, renames, merges and deletes products. It stores nothing itself. */
-export function ProductPicker({ onPick, onClose, ...props }: ProductsProps & { onClose(): void }) {
+export function ProductPicker({
+  title = 'Products',
+  onPick,
+  onClose,
+  ...props
+}: ProductsProps & { title?: string; onClose(): void }) {
   function pick(product: Product) {
     onClose();
     onPick?.(product);
   }
   return (
-    <Sheet title="Products" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Products {...props} onPick={onPick && pick} />
     </Sheet>
   );

@@ -7,13 +7,13 @@ import { inOwnFeed, npkOfStandard, ownDose, type Bottle } from './ownFeed';
 type Rows = readonly DoseRow[];
 
 /** A plan's rows, beside those of the standard plan that it was copied from. */
-export interface StandardCopy {
+interface StandardCopy {
   rows: Rows;
   standardPlan: Rows;
 }
 
 /** The grower's name for each standard product. */
-export type GrowersNames = ReadonlyMap<string, string>;
+type GrowersNames = ReadonlyMap<string, string>;
 
 const byProduct = (rows: Rows) => [...groupBy(rows, (row) => row.product)];
 

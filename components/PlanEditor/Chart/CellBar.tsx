@@ -46,7 +46,7 @@ export function CellBar({ draft, cursor, open, onSave, note, onPastLastLine }: C
           </Label>
         </Fill>
         {canSplit(column) && <Button label="Split weeks" disabled={isWrong} onPress={split} />}
-        <IconButton label="Done" icon="keyboard-close" onPress={() => moveTo()} />
+        <IconButton label="Done" icon="keyboard-close" onPress={cursor.closeCell} />
       </Row>
       {typing?.error && !LONE_MARK.test(typing.text) ? (
         <ErrorText>{typing.error}</ErrorText>

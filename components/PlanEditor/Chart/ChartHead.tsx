@@ -1,11 +1,34 @@
-import { Animated, StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { memo, useMemo } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius, space } from '@/components/ui/theme';
 import { columnLabel, sectionTitle, type Column } from '@/rules/plans/chart/columns';
 import type { ChartSection } from '@/rules/plans/chart/layout';
 import type { ChartViewport } from './useChartViewport';
+
+interface TitleProps {
+  text: string;
+  left: number;
+  slide: number;
+  scrollX: Animated.Value;
+}
+
+/** It slides along its section, so that it is read above whichever weeks are in view. */
+const Title = memo(function Title({ text, left, slide, scrollX }: TitleProps) {
+  const translateX = scrollX.interpolate({
+    inputRange: [left, left + slide],
+    outputRange: [0, slide],
+    extrapolate: 'clamp',
+  });
+  return (
+    <Animated.View style={[styles.title, { transform: [{ translateX }] }]}>
+      <Label kind="strong" color={colors.leafInk} numberOfLines={1}>
+        {text} ▾
+      </Label>
+    </Animated.View>
+  );
+});
 
 interface ChartHeadProps {
   sections: readonly ChartSection[];
@@ -19,19 +42,13 @@ interface ChartHeadProps {
 export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: ChartHeadProps) {
   const { sizes, scrollX } = viewport;
   const { from, to } = viewport.columns;
+  const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
 
   function heading(section: ChartSection) {
     const first = columns.findIndex((column) => column.section === section.key);
     const end = columns.findLastIndex((column) => column.section === section.key) + 1;
     if (first >= to || end <= from) return null;
     const [left, width] = [first * sizes.column, (end - first) * sizes.column];
-    // The title slides along its section, so that it is read above whichever weeks are in view.
-    const slide = Math.max(width - 2 * sizes.column, 1);
-    const translateX = scrollX.interpolate({
-      inputRange: [left, left + slide],
-      outputRange: [0, slide],
-      extrapolate: 'clamp',
-    });
     const drawnFrom = Math.max(first, from);
     return (
       <Tap
@@ -40,12 +57,12 @@ export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: C
         onPress={() => onPress(section)}
         style={[styles.section, { left, width }]}
       >
-        <Animated.View style={[styles.title, { transform: [{ translateX }] }]}>
-          <Label kind="strong" color={colors.leafInk} numberOfLines={1}>
-            {sectionTitle(section)}
-          </Label>
-          <Icon name="menu-down" size={16} color={colors.leafInk} />
-        </Animated.View>
+        <Title
+          text={sectionTitle(section)}
+          left={left}
+          slide={Math.max(width - sizes.column, 1)}
+          scrollX={scrollX}
+        />
         <View style={[styles.weeks, { marginLeft: (drawnFrom - first) * sizes.column }]}>
           {columns.slice(drawnFrom, Math.min(end, to)).map((column) => (
             <Label
@@ -69,7 +86,7 @@ export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: C
 
   const along = {
     width: columns.length * sizes.column,
-    transform: [{ translateX: Animated.multiply(scrollX, -1) }],
+    transform: [{ translateX }],
   };
   return (
     <View style={[styles.head, { height: sizes.head }]}>
@@ -93,7 +110,12 @@ const styles = StyleSheet.create({
     borderColor: colors.leaf,
   },
   corner: { alignSelf: 'flex-end', paddingLeft: space.s, paddingBottom: 3 },
-  window: { flex: 1, overflow: 'hidden' },
+  // A browser scrolls what is only hidden to show a focused heading, and the weeks would be off.
+  window: {
+    flex: 1,
+    minWidth: 0,
+    overflow: Platform.OS === 'web' ? ('clip' as 'hidden') : 'hidden',
+  },
   along: { flex: 1 },
   section: {
     position: 'absolute',
@@ -103,7 +125,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderColor: colors.leaf,
   },
-  title: { flexDirection: 'row', alignItems: 'center', paddingTop: space.xs, paddingLeft: space.s },
+  title: { paddingTop: space.xs, paddingLeft: space.s },
   weeks: { flexDirection: 'row' },
   week: { flexShrink: 0, paddingVertical: 3, textAlign: 'center', fontWeight: '400' },
   planned: { color: colors.ink, fontWeight: '600' },

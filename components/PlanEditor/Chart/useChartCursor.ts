@@ -35,11 +35,14 @@ export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft)
     setTyping(undefined);
   }, []);
 
+  const closeCell = useCallback(() => moveTo(), [moveTo]);
+  const always = { chart, columns, moveTo, closeCell };
+
   const wanted = cell && columnKey(cell);
   const lineIndex = chart.lines.findIndex(({ key }) => key === cell?.line);
   const columnIndex = columns.findIndex(({ key }) => key === wanted);
   const [line, column] = [chart.lines[lineIndex], columns[columnIndex]];
-  if (!cell || !line || !column) return { chart, columns, moveTo, open: undefined };
+  if (!cell || !line || !column) return { ...always, open: undefined };
 
   const typing = lastTyping?.rows === doses.rows ? lastTyping : undefined;
   const type = (text: string) => {
@@ -53,5 +56,5 @@ export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft)
     if (!typing?.error) moveTo(nextCell(chart, columns, cell));
   };
   const open = { cell, line, column, lineIndex, columnIndex, typing, type, next };
-  return { chart, columns, moveTo, open };
+  return { ...always, open };
 }

@@ -68,7 +68,7 @@ export function useChartViewport(
     // The week before stays in view, and the rest of the room goes to the weeks ahead.
     showColumn(open.columnIndex, Math.max(sizes.columnsShown - 2, 0));
     const lineTop = top + open.lineIndex * sizes.line;
-    const [from, to] = [lineTop - sizes.head, lineTop + sizes.line + space.s];
+    const [from, to] = [lineTop - sizes.head, lineTop + 2 * sizes.line];
     const y = offsetShowing(from, to, pageHeight - keyboard, pageOffset.current);
     page.current?.scrollTo({ y, animated: false });
   });

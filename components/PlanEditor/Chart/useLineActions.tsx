@@ -9,7 +9,7 @@ import type { PlanDraft } from '../usePlanDraft';
 import type { ChartCursor } from './useChartCursor';
 
 /** What a tap on a line's name offers, and the picker that some of it needs. */
-export function useLineActions(draft: PlanDraft, { chart, moveTo }: ChartCursor) {
+export function useLineActions(draft: PlanDraft, { chart, closeCell }: ChartCursor) {
   const { change, notation } = draft;
   // By its place, since the line's product can be renamed in the picker.
   const [picking, setPicking] = useState<{ index: number; isCopy: boolean; lines: number }>();
@@ -19,7 +19,7 @@ export function useLineActions(draft: PlanDraft, { chart, moveTo }: ChartCursor)
     const line = chart.lines[index]!;
     const [example] = [...line.rows.values()].flat();
     const pick = (isCopy: boolean) => setPicking({ index, isCopy, lines: chart.lines.length });
-    moveTo();
+    closeCell();
     void offerActions(line.product, [
       { label: 'Copy to another product', run: () => pick(true) },
       { label: 'Change or rename product', run: () => pick(false) },
@@ -42,7 +42,7 @@ export function useLineActions(draft: PlanDraft, { chart, moveTo }: ChartCursor)
   const picker = line && (
     <DraftProducts
       draft={draft}
-      selected={picking.isCopy ? undefined : line.product}
+      {...(picking.isCopy ? { title: 'Copy the doses to' } : { selected: line.product })}
       onPick={({ name: product }) =>
         picking.isCopy
           ? change(copyLine(chart, line, product), { label: `Copied to ${product}` })

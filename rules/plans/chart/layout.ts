@@ -13,7 +13,7 @@ export interface Line extends Pick<DoseRow, 'product' | 'unit' | 'inTeaspoons'> 
   typedIn?: readonly string[];
 }
 
-export interface Section extends Pick<DoseRow, 'period' | 'phaseName'> {
+interface Section extends Pick<DoseRow, 'period' | 'phaseName'> {
   /** The weeks in which a column begins. */
   edges: readonly number[];
 }
