@@ -4,8 +4,8 @@ import { Refusal } from '@/utils/refusal';
 import { cellName, faultAt, type Cell } from './cells';
 import { disagree, unitLabel, type ChartUnit } from './chartUnits';
 import type { Line, ProductLine, SortedTable } from './tableLines';
-import { readUnit, type UnitInText } from './unitText';
-import { isPhaseLabel, isReading, isWeekLabel } from './words';
+import { readUnit, UNKNOWN_UNIT, type UnitInText } from './unitText';
+import { isName, isPhaseLabel, isReading, isWeekLabel } from './words';
 
 type Statement = UnitInText & { cell: Cell };
 
@@ -47,6 +47,19 @@ function mentions({ cell }: Statement, { label }: ProductLine) {
   );
 }
 
+/** The unit in a product's name or beside it. One that is not understood must not be passed over. */
+function ownStatements({ label, beside }: ProductLine, unitHeadings: readonly Cell[]) {
+  const isUnitCell = (cell: Cell) =>
+    unitHeadings.some(({ row, column }) => row === cell.row || column === cell.column);
+  const unknown = beside.find((cell) => isUnitCell(cell) && isName(cell.text));
+  if (unknown) throw faultAt(unknown, UNKNOWN_UNIT);
+  const inName = statementsIn([label]);
+  if (inName[0]?.followsNumber && label.text.endsWith(')')) {
+    throw faultAt(label, 'has a dose in its name. Keep only the unit, as in “Grow (ml/L)”.');
+  }
+  return [...inName, ...statementsIn(beside).filter(isGeneral)];
+}
+
 const headingCells = ({ label, byWeek, beside }: Line) =>
   label && isReading(label.text) && !isPhaseLabel(label.text)
     ? []
@@ -74,6 +87,9 @@ export function unitFinder(
       ]),
     ]).filter(isGeneral),
   ];
+  const unitHeadings = tables.flatMap(({ corners }) =>
+    corners.filter(({ text }) => /^units?$/i.test(text)),
+  );
   const imperialNote = notes.find(
     ({ text }) => IMPERIAL.test(text) && /\bgal/i.test(text) && !/\bUS\b/.test(text),
   );
@@ -81,7 +97,7 @@ export function unitFinder(
   return (product: ProductLine) => {
     const end = lastRowOf(product);
     const levels = [
-      [...statementsIn([product.label]), ...statementsIn(product.beside).filter(isGeneral)],
+      ownStatements(product, unitHeadings),
       inNotes.filter((note) => mentions(note, product)),
       // A heading inside the table says nothing of the products above it.
       forAll.filter(({ cell }) => cell.row <= end || cell.row > lastRow),

@@ -50,7 +50,8 @@ const LINK =
   '((?<!\\d)/|\\b(?:per|pro|par|por|in|for|to)\\b) ?(?:(?:an?|one|my|each|every) )?(?! ?ml)';
 const UNIT = new RegExp(`(?:${MEASURE} ?)?${LINK}${WATER}|${MEASURE}`, 'gi');
 
-const UNKNOWN = 'has a unit that cannot be converted. Use ml, g or tsp, per litre or per gallon.';
+export const UNKNOWN_UNIT =
+  'has a unit that cannot be converted. Use ml, g or tsp, per litre or per gallon.';
 const PER_OTHER = /^ ?(?:\/|per\b)|^\W*\d+ ?(?:l|lit\w+|gal\w*)\b/i;
 const ENDS_IN_AMOUNT = /(?:\b(?:\d{1,3}|an?|one|two|three|half)|[¼-¾⅐-⅞]) ?$/i;
 const OF_SOIL = /^(?: of)? (?:soil|compost|substrate|medi(?:um|a)|pot|container)/i;
@@ -77,20 +78,22 @@ function readPhrase(match: RegExpExecArray): (ChartUnit & { problem?: string }) 
   if (alone) {
     const isSetApart = /(?:^|[([]|\bin )$/i.test(before) && /^(?:$|[)\]/]| per\b)/i.test(after);
     if (!isSetApart && (!measure || alone === 'G' || /(?:\d ?|[.'’-])$/.test(before))) return;
-    if (PER_OTHER.test(after)) return { problem: UNKNOWN };
+    if (PER_OTHER.test(after)) return { problem: UNKNOWN_UNIT };
   } else if (!first) {
     if (/^(?:in|to)$/i.test(link!) ? !vessel : /^for$/i.test(link!) && OF_SOIL.test(after)) return;
     if (link === '/' && !/(?:^|[([]|dose|dosage|amount|rate)s? ?$/i.test(before)) {
-      return { problem: UNKNOWN };
+      return { problem: UNKNOWN_UNIT };
     }
   }
   if (name && !measure) {
     const isOunce = /^o/i.test(name);
-    return { problem: isOunce ? 'does not say which ounce. Write “fl oz” or “dry oz”.' : UNKNOWN };
+    return {
+      problem: isOunce ? 'does not say which ounce. Write “fl oz” or “dry oz”.' : UNKNOWN_UNIT,
+    };
   }
   if (!waterName) return { measure };
   const water = waterOf(phrase, waterName, amount);
-  return water && !OF_SOIL.test(after) ? { measure, water } : { problem: UNKNOWN };
+  return water && !OF_SOIL.test(after) ? { measure, water } : { problem: UNKNOWN_UNIT };
 }
 
 export interface UnitInText extends ChartUnit {

@@ -86,6 +86,8 @@ test.each([
     '“UK gallons” in row 3, column 1 speaks of imperial gallons',
     ['ml/gal,Week 1', 'Grow,1', 'UK gallons'],
   ],
+  ['“sachet” in row 2, column 2 has a unit that cannot', ['ml/L,Unit,Week 1', 'Kelp,sachet,1']],
+  ['“Iron (max 5 ml/gal)” in row 2, column 1 has a dose', ['ml/L,Week 1', 'Iron (max 5 ml/gal),1']],
   ['Use at most 80 characters', ['ml/L,Week 1', `${'Grow'.repeat(21)},1`]],
   ['Row 2 seems to have a comma too many', ['ml/L,Week 1,Week 2,Week 3', 'Grow,1,5,2,']],
   ['Row 2 seems to have a comma too many', ['ml/L, Week 1, Week 2, Week 3', 'Grow, 1,5, 2']],
