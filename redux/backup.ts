@@ -1,12 +1,10 @@
 import { format } from 'date-fns/format';
 import { backupFiles } from '@/db/backup/files';
-import { TooLarge } from '@/db/backup/limits';
 import { readBackup } from '@/db/backup/read';
-import { notReadBack } from '@/db/backup/refusals';
+import { BadFile, notReadBack } from '@/db/backup/refusals';
 import { writeBackup } from '@/db/backup/write';
 import { everyRecordIn, put, withChanges, type Garden } from '@/db/garden';
 import type { BackupJob, GardenCounts } from '@/types/backup';
-import { Refusal } from '@/utils/refusal';
 import { count } from '@/utils/wording';
 import { selectSettings } from './selectors/records';
 import type { AppThunk } from './store';
@@ -36,11 +34,9 @@ export const saveBackup: BackupThunk =
       },
       async check(stored) {
         const { damage } = await readBackup(stored, checking).catch((error) => {
-          throw error instanceof Refusal && !(error instanceof TooLarge)
-            ? notReadBack(error)
-            : error;
+          throw error instanceof BadFile ? notReadBack(error) : error;
         });
-        if (damage.records + damage.photos > 0) throw notReadBack();
+        if (damage.photos > 0) throw notReadBack();
       },
     });
     // On a full disk the copy matters all the more, and it is saved even if its date is not.

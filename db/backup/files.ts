@@ -111,7 +111,7 @@ const saveIn = (folder: Directory, { name, write, check }: NewFile) =>
 const openPicked = <Result>(picked: File, read: Reader<Result>) =>
   withCachedFile('picked.zip', async (cached) => {
     try {
-      await picked.copy(cached);
+      await picked.copy(cached, { overwrite: true });
       // From a cloud app that streams its files, Android copies nothing and reports no error.
       if (cached.size < picked.size) throw new Error('The file was fetched in part.');
     } catch (cause) {

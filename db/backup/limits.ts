@@ -10,9 +10,7 @@ const LIMITS = {
   listBytes: [64e6, '64 MB of file names'],
 } as const;
 
-export class TooLarge extends Refusal {}
-
 export function refuseAbove(limit: keyof typeof LIMITS, amount: number) {
   const [most, words] = LIMITS[limit];
-  if (amount > most) throw new TooLarge(`That is too large: a copy holds at most ${words}.`);
+  if (amount > most) throw new Refusal(`That is too large: a copy holds at most ${words}.`);
 }

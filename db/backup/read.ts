@@ -1,11 +1,9 @@
 import type { ByteSource, Report } from '@/types/backup';
-import { Refusal } from '@/utils/refusal';
 import { everyRecordIn } from '../garden';
 import { gardenFrom } from '../wholeGarden';
 import { fromJsonBytes, partName } from './format';
-import { TooLarge } from './limits';
 import { readManifest } from './manifest';
-import { damaged } from './refusals';
+import { BadFile, damaged } from './refusals';
 import { matches, unpack } from './zip/unpack';
 
 export type Backup = Awaited<ReturnType<typeof readBackup>>;
@@ -36,7 +34,7 @@ export async function readBackup(file: ByteSource, report: Report) {
   for (const uri of uris) {
     await report(done++, total);
     await unpack(file, entries.get(uri)).catch((error) => {
-      if (!(error instanceof Refusal) || error instanceof TooLarge) throw error;
+      if (!(error instanceof BadFile)) throw error;
       // One bad photo must not cost the grower years of logs.
       entries.delete(uri);
       damage.photos++;

@@ -1,6 +1,9 @@
 import { Refusal } from '@/utils/refusal';
 
-const refusal = (message: string) => (cause?: unknown) => new Refusal(message, { cause });
+/** The file is at fault, as against a limit or the grower's Cancel. */
+export class BadFile extends Refusal {}
+
+const refusal = (message: string) => (cause?: unknown) => new BadFile(message, { cause });
 
 export const notABackup = refusal('That file is not a copy saved by Home Plant Care.');
 export const cutOff = refusal('That file is cut off. Download or send it again.');

@@ -12,13 +12,15 @@ import { commitWithFiles } from './photos';
  * whole until the commit. A photo keeps its name if the app could have chosen that name itself.
  */
 async function placeOf(uri: string, backup: Backup, photoFiles: PhotoFiles, held: Set<string>) {
-  const isNew = backup.hasPhoto(uri);
+  const hasBytes = backup.hasPhoto(uri);
   if (isPhotoUri(uri)) {
+    // The phone may still have a photo that the copy has lost.
+    if (!hasBytes) return { uri, needsWriting: false };
     const present = await photoFiles.read(uri).catch(() => undefined);
-    if (present && (!isNew || backup.isSamePhoto(uri, present))) return { uri, isNew: false };
-    if (present === null && !(isNew && held.has(uri))) return { uri, isNew };
+    if (present && backup.isSamePhoto(uri, present)) return { uri, needsWriting: false };
+    if (present === null && !held.has(uri)) return { uri, needsWriting: true };
   }
-  return { uri: newPhotoUri(), isNew };
+  return { uri: newPhotoUri(), needsWriting: hasBytes };
 }
 
 export const restoreGarden =
@@ -34,7 +36,7 @@ export const restoreGarden =
       await report(done, photos.length);
       const place = await placeOf(uri, backup, photoFiles, held);
       places.set(uri, place.uri);
-      if (place.isNew) toWrite.push(uri);
+      if (place.needsWriting) toWrite.push(uri);
       else done++;
     }
 

@@ -40,6 +40,7 @@ async function cancelDuring(start, stage) {
   expect(percent()).toBeLessThan(100);
   await press('Cancel');
   expect(screen.queryByRole('progressbar')).toBeNull();
+  expect(screen.queryByText(/did not|could not|Not enough|Copy saved|restored/)).toBeNull();
 }
 
 beforeEach(async () => {
