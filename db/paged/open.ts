@@ -36,7 +36,8 @@ export async function openPages(disk: Disk, stored: Stored): Promise<Opened> {
     async isOvertaken() {
       const text = await store.getItem(HEAD_KEY);
       // A phone that has emptied its store gets this run's garden back with the next commit.
-      if (text === stored.headText || (copy && text === null)) return false;
+      if (copy && text === null) return false;
+      if (text === stored.headText && !ledger.isHeadSure) return false;
       return parseHead(text)?.writer !== ledger.writer;
     },
   };

@@ -73,3 +73,11 @@ test('an old tab does not write over a newer version', async () => {
   await expect(tab.dispatch(water(tab, 'mint'))).rejects.toThrow('newer version');
   expect(tab.device.onDisk()).toEqual(before);
 });
+
+test('a tab writes no half garden after the site’s data was cleared', async () => {
+  const tab = await openSample('web');
+  const { storage } = tab.device;
+  await storage.multiRemove(await storage.getAllKeys());
+  await expect(tab.dispatch(water(tab, 'mint'))).rejects.toThrow('has been deleted');
+  expect(await storage.getAllKeys()).toEqual([]);
+});
