@@ -11,49 +11,18 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppDispatch, useOpeningState } from '@/hooks/useStore';
 import { useThresholdReview } from '@/hooks/useThresholdReview';
-import {
-  selectCrops,
-  selectLocation,
-  selectLocations,
-  selectPhases,
-  selectPlantsOfCrop,
-  selectToday,
-} from '@/redux/selectors/records';
-import type { RootState } from '@/redux/store';
 import { saveCrop } from '@/redux/thunks/crops';
-import { checkCrop, cropDraft, newCropDraft, type CropInput } from '@/rules/crops/cropForm';
-import type { Notation } from '@/rules/input/units';
-import type { Crop } from '@/types/records';
+import { checkCrop, type CropInput } from '@/rules/crops/cropForm';
 import { hapticSaved } from '@/utils/haptics';
-import { newId } from '@/utils/newId';
 import { goBack, goHome } from '@/utils/routes';
+import { openingDraft, type EditedCrop } from './openingDraft';
 import { PhaseRows } from './PhaseRows';
 import { PlaceAndStart } from './PlaceAndStart';
 import { PlanFields } from './PlanFields';
 import { usePlantRows } from './PlantRows';
 import { usePlanFit } from './usePlanFit';
 
-interface CropEditorProps {
-  crop?: Crop;
-  /** Where a new crop goes. */
-  locationId?: string;
-}
-
-function openingDraft(state: RootState, { crop, locationId }: CropEditorProps, notation: Notation) {
-  const location = selectLocation(
-    state,
-    crop?.locationId ?? locationId ?? selectCrops(state).at(-1)?.locationId,
-  );
-  if (!crop) return newCropDraft(newId, selectToday(state), location ?? selectLocations(state)[0]);
-  const parts = {
-    location,
-    plants: selectPlantsOfCrop(state, crop.id),
-    phases: selectPhases(state, crop.id),
-  };
-  return cropDraft(crop, parts, notation);
-}
-
-export function CropEditor({ crop, locationId }: CropEditorProps) {
+export function CropEditor({ crop, locationId }: EditedCrop) {
   const dispatch = useAppDispatch();
   const notation = useNotation();
   const opening = useOpeningState((state) => openingDraft(state, { crop, locationId }, notation));
@@ -81,7 +50,7 @@ export function CropEditor({ crop, locationId }: CropEditorProps) {
 
   // Items of the list, so that those below the first screenful are drawn later.
   const parts = [
-    { id: 'addPlants', part: plantsFooter },
+    { id: 'addPlants', part: <Card>{plantsFooter}</Card> },
     {
       id: 'place',
       part: (

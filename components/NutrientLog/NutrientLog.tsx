@@ -40,15 +40,20 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
   function pick(product: PickedProduct) {
     const line = picking?.line;
     const id = newId();
-    if (!line) edit((edits) => withProductAdded(edits, cropDay?.doses ?? [], product, id));
-    else if (product.name !== line.product)
-      edit((edits) => withLine(edits, withProduct(line, product)));
+    // The picker may have renamed the line's product since it opened.
+    if (lines.some((shown) => shown.id === line?.id && shown.product === product.name)) return;
+    edit((edits) =>
+      line
+        ? withLine(edits, withProduct(line, product))
+        : withProductAdded(edits, cropDay?.doses ?? [], product, id),
+    );
   }
 
   return (
     <Screen title="Nutrient log" context={crop.name} footer={<SaveBar {...form.saveBar} />}>
       <ListPage
         data={[...(showsEach ? water.rows : []), ...(lines.length > 0 ? [HEADING] : []), ...lines]}
+        initialNumToRender={showsEach ? 8 : 4}
         renderItem={({ item }) =>
           'heading' in item ? (
             <Heading>{item.heading}</Heading>

@@ -3,7 +3,7 @@ import { recordsIn, withId, type Garden } from '@/db/garden';
 import { growthStartFor } from '@/rules/crops/growthStart';
 import type { Period } from '@/rules/plans/dosing';
 import type { PlanChoice } from '@/rules/plans/planChoice';
-import { standardCalendar, type Calendar } from '@/rules/plans/planFit';
+import { calendarFor, type Calendar } from '@/rules/plans/planFit';
 import { findSpecies } from './guide';
 import { DEFAULT_SETTINGS } from './records';
 
@@ -29,11 +29,11 @@ export function chosenPlan(garden: Garden, { planId, standard }: PlanChoice): Ch
   };
 }
 
-/** A crop's calendar once it takes a plan. Only one that began as a standard plan changes it. */
+/** A crop's calendar once it takes a plan. A standard one decides whether it is a perennial. */
 export function calendarWith(garden: Garden, calendar: Calendar, plan: ChosenPlan) {
   const species = findSpecies(plan.sourceSpeciesKey);
-  if (!species) return calendar;
+  if (!species) return calendarFor(plan.rows, calendar.phases, calendar.growthStart);
   const spring = (recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS).growthStart;
   const start = plan.growthStart ?? calendar.growthStart ?? growthStartFor(species.growth, spring);
-  return standardCalendar(plan.rows, calendar.phases, species.growth && start);
+  return calendarFor(plan.rows, calendar.phases, species.growth && start);
 }

@@ -3,7 +3,7 @@ import { readWater, type Moment } from '@/rules/input/fields';
 import { BLANK, quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
 import { HOUR_MS } from '@/utils/days';
-import { sum } from '@/utils/lists';
+import { groupBy, sum } from '@/utils/lists';
 import { within } from '@/utils/timeRange';
 import { count } from '@/utils/wording';
 import { checkLine, followsWater, type FeedLine, type LineEdits } from './feedLines';
@@ -88,14 +88,14 @@ export function checkFeeding(
 ) {
   if (lines.length === 0) return { blocker: 'Add a product to save.' };
   const fed = lines.some(followsWater) ? rows.filter((row) => row.waterMl) : rows;
+  // Plants with the same water get the same amounts, which are worked out once.
   const feedings = allPresent(
-    fed.flatMap(({ id, waterMl }) =>
-      lines.map((line) => {
-        const { feed } = checkLine(line, waterMl, notation);
-        return feed && { ...feed, plantId: id };
-      }),
+    [...groupBy(fed, (row) => row.waterMl)].map(([waterMl, alike]) =>
+      allPresent(lines.map((line) => checkLine(line, waterMl, notation).feed))?.flatMap((feed) =>
+        alike.map(({ id }) => ({ ...feed, plantId: id })),
+      ),
     ),
-  );
+  )?.flat();
   if (!feedings?.length || rows.some((row) => row.error)) {
     return { blocker: 'Enter the water or each amount, and fix any marked field.' };
   }

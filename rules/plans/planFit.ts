@@ -29,12 +29,15 @@ function stretchedFor(rows: readonly Period[], phases: readonly PhaseLength[]) {
 
 export type Calendar = Pick<Season, 'growthStart'> & { phases: readonly PhaseLength[] };
 
-/** A standard plan counts either from the season's first growth, or from the crop's start. */
-export const standardCalendar = (
+/** A plan counts either from the season's first growth, or from the crop's start. */
+export const calendarFor = (
   rows: readonly Period[],
   phases: readonly PhaseLength[],
   growthStart: string | null,
-): Calendar => ({ growthStart, phases: growthStart ? phases : stretchedFor(rows, phases) });
+): Calendar => ({
+  growthStart,
+  phases: growthStart || phaseNamesIn(rows).length > 0 ? phases : stretchedFor(rows, phases),
+});
 
 /** As long as its part of the chart, whose last column is empty where every row has an end. */
 function phaseFor(rows: readonly Period[], name: string): PhaseLength {

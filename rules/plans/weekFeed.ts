@@ -2,7 +2,7 @@
 import { LIMITS } from '@/rules/input/limits';
 import type { Crop, FertPlan, NutrientEvent, Plant } from '@/types/records';
 import { groupBy, sum } from '@/utils/lists';
-import { count } from '@/utils/wording';
+import { count, nameList } from '@/utils/wording';
 import { amountFor, type Dose } from './dosing';
 
 export interface Pour {
@@ -34,6 +34,24 @@ export function switchedAll(crops: readonly CropFeed[], isOn: boolean): FeedSwit
   );
 }
 
+type SwitchedCrop = CropFeed & { isOn: boolean; waterMl: number };
+
+function whyUnfed(crops: readonly SwitchedCrop[]) {
+  if (crops.some(({ isDue, waterMl }) => isDue && waterMl > 0))
+    return 'Feed is due, but switched off.';
+  return crops.some(({ isOn }) => isOn) ? 'Feed is logged only with water.' : undefined;
+}
+
+/** Crops with the same doses share a can. */
+export function cansFor<Fed extends SwitchedCrop>(crops: readonly Fed[]) {
+  const fed = crops.filter(({ isOn, waterMl }) => isOn && waterMl > 0);
+  return [...groupBy(fed, ({ doses }) => JSON.stringify(doses)).values()].map((sharing) => ({
+    ...sharing[0]!,
+    names: nameList(sharing.map(({ crop }) => crop)),
+    waterMl: sum(sharing.map(({ waterMl }) => waterMl)),
+  }));
+}
+
 export function weekFeed<Fed extends CropFeed>(
   cropFeeds: readonly Fed[],
   pours: readonly Pour[],
@@ -59,12 +77,10 @@ export function weekFeed<Fed extends CropFeed>(
     })),
   );
   const tooMuch = feedings.find(({ amount }) => amount > LIMITS.nutrientAmount);
-  const isLeftOut = crops.some(({ isDue, isOn, waterMl }) => isDue && !isOn && waterMl > 0);
-  const unfedNote = isLeftOut ? 'Feed is due, but switched off.' : undefined;
   return {
     crops,
     feedings,
-    note: fed.length > 0 ? `With feed for ${count(fed.length, 'plant')}.` : unfedNote,
+    note: fed.length > 0 ? `With feed for ${count(fed.length, 'plant')}.` : whyUnfed(crops),
     error:
       tooMuch && `That is too much ${tooMuch.product} for one plant. Check its dose and the water.`,
   };

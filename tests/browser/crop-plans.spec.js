@@ -117,6 +117,16 @@ test('another standard plan stretches the default phase, in the Crop Editor too'
   expect(await app.stored('crops')).toMatchObject([{ growthStart: '09-01' }]);
 });
 
+test('a long chart does not outlast a default phase either', async ({ app }) => {
+  await app.open(
+    { ...basil(), plans: [{ name: 'Long', rows: [['Grow', 1, 16, 2]] }] },
+    '/crop/Herbs',
+  );
+  await app.tap('Plan: No plan');
+  await app.tap(app.card('Long'));
+  await expect(app.text('Home · Growing, day 17 of 112')).toBeVisible();
+});
+
 test('a plan that has run out offers to repeat each year', async ({ app }) => {
   const plans = [{ name: 'Summer', rows: [['Grow', 1, 30, 2]] }];
   await app.open({ ...basil({}, { start: '2025-06-01', plan: 'Summer' }), plans }, '/crop/Herbs');

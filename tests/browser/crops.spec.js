@@ -25,7 +25,7 @@ test('a first crop needs two names, and opens when saved', async ({ app }) => {
   await app.tap('Save');
   await expect(app.heading('Herbs')).toBeVisible();
   await expect(app.text('Home · Growing, day 1 of 90')).toBeVisible();
-  await expect(app.card('Basil')).toContainText('Set dry threshold');
+  await expect(app.card('Basil')).toContainText('Not watered yet');
   await app.tap('Back');
   await expect(app.card('Herbs')).toContainText('Never');
 });

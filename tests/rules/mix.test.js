@@ -6,7 +6,7 @@ import { blankFeeding, feedWater } from '@/rules/plans/feedForm';
 import { checkLine, feedLines } from '@/rules/plans/feedLines';
 import { measuringAdvice } from '@/rules/plans/mix';
 import { planOn } from '@/rules/plans/planWeek';
-import { switchedAll, weekFeed } from '@/rules/plans/weekFeed';
+import { cansFor, switchedAll, weekFeed } from '@/rules/plans/weekFeed';
 import { HOUR_MS, instantOf } from '@/utils/days';
 import { ENGLISH, entry, IMPERIAL, onDay, PLANT, typed, weekly } from './fixtures';
 
@@ -59,7 +59,7 @@ describe('the week’s feed', () => {
   });
 
   const cropFeed = (id, feeds, isDue, dosePerL = 2) => ({
-    crop: { id },
+    crop: { id, name: id },
     plan: { feeds },
     isDue,
     doses: [dose(dosePerL)],
@@ -93,6 +93,11 @@ describe('the week’s feed', () => {
     expect(amounts(switchedAll(crops, true))).toEqual([0.6, 1, 0.2]);
     expect(amounts(switchedAll(crops, false))).toEqual([]);
     expect(switchedAll([crops[2]], true)).toEqual({ fed: true });
+  });
+
+  test('is mixed in one can for crops with the same doses', () => {
+    const cans = cansFor(weekFeed(crops, pours, { due: true }).crops);
+    expect(cans).toMatchObject([{ names: 'always and due', waterMl: 900 }]);
   });
 
   test('is refused past the limit of one feeding', () => {
