@@ -7,6 +7,9 @@ import { standardCopyChanges } from '@/redux/thunks/planChanges';
 import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
 import { doseRow, openSample } from '../storage/support/sample';
 
+// The editor's opening draft is made beside its links, and the router does not load in Node.
+jest.mock('expo-router', () => ({}));
+
 const LEAF_FEED = 'Leaf feed 24-8-16';
 const BOTTLE = {
   name: 'Shop liquid',
