@@ -8,7 +8,9 @@ test("the router's sitemap is not in the app", async ({ app }) => {
 test('a search in a sheet starts at the top of its list', async ({ app, page }) => {
   await app.open(null, '/crop/edit');
   await app.tap(/^Species/);
-  await app.dialog().getByRole('button').nth(3).hover();
+  // A sheet does not scroll until it is fully open.
+  await expect(app.dialog()).toBeInViewport({ ratio: 1 });
+  await app.dialog().hover();
   await page.mouse.wheel(0, 600);
   const first = app.dialog().getByRole('button').nth(2);
   await expect(first).not.toBeInViewport();

@@ -13,14 +13,14 @@ export async function createFinger(page) {
     await devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: clock / 1000 });
   }
 
-  async function tapAgain(point, afterMs) {
+  async function tapAgain(point, afterMs, downMs = DOWN_MS) {
     await send('touchStart', [point], afterMs);
-    await send('touchEnd', [], DOWN_MS);
+    await send('touchEnd', [], downMs);
   }
 
-  function tap(point) {
+  function tap(point, downMs) {
     clock = Date.now();
-    return tapAgain(point, 400);
+    return tapAgain(point, 400, downMs);
   }
 
   async function doubleTap(point, gapMs) {
