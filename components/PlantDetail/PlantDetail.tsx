@@ -41,7 +41,7 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const upcoming = useSelect(selectUpcoming, plant);
   const { toggleArchive } = usePlantActions(plant);
   const species = findSpecies(plant.speciesKey);
-  const logCount = waterings.length + feedings.length + pastPots.length;
+  const logCount = waterings.length + feedings.length;
   const isGrowing = !plant.archived && !crop.archived;
 
   return (

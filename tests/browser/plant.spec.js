@@ -42,7 +42,7 @@ test('the chart is right with 0, 1 and 5,000 entries', async ({ app, page }) => 
   await app.goTo('/plant/Many');
   await app.choose('All');
   await expect(chart(page)).toHaveAccessibleName(/5000 weighings\. Lightest 820 g, heaviest 869 g/);
-  const line = await chart(page).locator('path').first().getAttribute('d');
+  const line = await page.getByTestId('weight-line').getAttribute('d');
   expect(line).not.toContain('NaN');
   expect(line.split('L').length).toBeLessThan(700);
   await app.tap('All 5000 entries');

@@ -42,7 +42,7 @@ test('one bad row holds back the whole round, and last amounts spare typed ones'
   await app.tap('Fill in last amounts');
   await expect(app.field('Water amount, Sungold')).toHaveValue('304');
   await expect(app.field('Water amount, Roma')).toHaveValue('12abc');
-  await expect(app.text('Use digits only, with no letters or signs.')).toBeVisible();
+  await expect(app.text('Enter a number in ml, with no other letters or signs.')).toBeVisible();
   await expect(app.button('Save')).toBeDisabled();
 });
 
@@ -53,4 +53,34 @@ test('the plants that need water are one round away', async ({ app }) => {
   await app.tap('Fill in last amounts');
   await app.tap('Save');
   await expect(app.text('Nothing is due')).toBeVisible();
+});
+
+test('a room’s round groups plants under their crops, and can fill in only those due', async ({ app, page }) => {
+  const crop = (name, location, ...days) => ({
+    name,
+    location,
+    plants: days.map((ago, index) => ({ id: name + index, name: `Plant ${index + 1}`, entries: [[ago, null, 100 + ago]] })),
+  });
+  await app.open({ crops: [crop('Beans', 'Hall', 9, 1), crop('Figs', 'Porch', 9), crop('Peas', 'Hall', 8)] });
+  await app.choose('Hall');
+  await app.tap('Water all');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Beans', 'Peas']);
+  await app.tap('Only those due');
+  const amounts = { 'Plant 1, Beans': '109', 'Plant 2': '', 'Plant 1, Peas': '108' };
+  for (const [name, ml] of Object.entries(amounts)) {
+    await expect(app.field(`Water amount, ${name}`)).toHaveValue(ml);
+  }
+});
+
+test('hints fit a small phone, and move no row', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open(showcase, ROUND);
+  const lastField = app.field('Water amount, Black Krim');
+  const before = await lastField.boundingBox();
+  await app.type('Weight before, Sungold', '8500');
+  await app.type('Water amount, Roma', '3000');
+  const hints = page.getByText(/^Typo/);
+  await expect(hints).toHaveCount(2);
+  expect(await hints.evaluateAll((all) => all.some((hint) => hint.scrollWidth > hint.clientWidth))).toBe(false);
+  expect(await lastField.boundingBox()).toEqual(before);
 });
