@@ -14,7 +14,7 @@ import { useTypingPause } from './useTypingPause';
 
 /** What the rules make of an entry at `at` while it is typed, in the log or in a round. */
 export function useEntryAdvice(
-  { plant, weight, water, isNewPot }: PlantEntryDraft,
+  { plant, weight, water, threshold, isNewPot }: PlantEntryDraft,
   { fields }: CheckedEntry,
   at: number,
   replaces?: WateringEvent,
@@ -34,7 +34,10 @@ export function useEntryAdvice(
     weightG || waterMl ? buildEntry('', plant, at, { weightBeforeG: weightG, waterMl }) : null;
   const readStatus = entry && !isArchived ? statusOfReading(earlier, entry) : 'unknown';
   const after = entry && weightOutlook(tallyWith(earlier, entry), at);
-  const doubts = entry ? doubtsAbout(earlier, entry, notation) : [];
+  // A threshold that is being typed has its hint under its own field.
+  const doubts = (entry ? doubtsAbout(earlier, entry, notation) : []).filter(
+    ({ kind }) => kind !== 'threshold' || !threshold,
+  );
 
   const typed = `${weight.text} ${water.text}`;
   const hint = useTypingPause(doubts.map(({ text }) => text).join(' ') || null, typed);

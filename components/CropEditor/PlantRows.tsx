@@ -1,4 +1,4 @@
-import { Fragment, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { PlantPicker } from '@/components/shared/plants/PlantPicker';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
@@ -85,17 +85,4 @@ export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>) {
   );
 
   return { renderPlant, plantsHeading: <Heading>Plants</Heading>, plantsFooter };
-}
-
-export function PlantRows({ draft, edit }: { draft: CropDraft; edit: EditDraft<CropDraft> }) {
-  const { renderPlant, plantsHeading, plantsFooter } = usePlantRows(draft, edit);
-  return (
-    <>
-      {plantsHeading}
-      {draft.plants.map((item) => (
-        <Fragment key={item.id}>{renderPlant({ item })}</Fragment>
-      ))}
-      {plantsFooter}
-    </>
-  );
 }

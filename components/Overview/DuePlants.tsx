@@ -2,11 +2,12 @@ import { format } from 'date-fns/format';
 import { useMemo } from 'react';
 import { PlantRow } from '@/components/shared/plants/PlantRow';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Label';
+import { Heading, Label } from '@/components/ui/Label';
 import { layout, Row, Stack } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
+import { colors } from '@/components/ui/theme';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { selectCropSummaries, selectDuePlants } from '@/redux/selectors/status';
@@ -71,9 +72,14 @@ export function DuePlants() {
       <ListPage
         data={rows}
         initialNumToRender={5}
-        renderItem={({ item: { plant, opens } }) => (
+        renderItem={({ item: { plant, opens }, index }) => (
           <Stack>
             {typeof opens === 'string' && <Heading>{TITLES[opens]}</Heading>}
+            {index === all.length && (
+              <Label kind="small" color={colors.ink}>
+                Going away? “Up to here” starts a round with all that is due by that day.
+              </Label>
+            )}
             {typeof opens === 'number' && <DayHeading days={opens} />}
             <PlantRow plant={plant} showsCrop />
           </Stack>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -32,6 +33,7 @@ import { TodayMark, UpcomingRow } from './UpcomingRow';
 
 // Enough to see the last days, and few enough that today stays near.
 const RECENT_LOGS = 5;
+const NEXT_EVENTS = 4;
 
 export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const today = useSelect(selectToday);
@@ -40,6 +42,7 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const feedings = useSelect(selectFeedings, plant.id);
   const upcoming = useSelect(selectUpcoming, plant);
   const { toggleArchive } = usePlantActions(plant);
+  const [showsAll, setShowsAll] = useState(false);
   const species = findSpecies(plant.speciesKey);
   const logCount = waterings.length + feedings.length;
   const isGrowing = !plant.archived && !crop.archived;
@@ -61,10 +64,19 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
       }
     >
       <ListPage
-        data={upcoming}
-        initialNumToRender={3}
+        data={showsAll ? upcoming : upcoming.slice(0, NEXT_EVENTS)}
+        initialNumToRender={1}
         keyExtractor={({ day, title }) => day + title}
         renderItem={({ item }) => <UpcomingRow event={item} today={today} />}
+        ListFooterComponent={
+          upcoming.length > NEXT_EVENTS && !showsAll ? (
+            <Button
+              label="Show all that is planned"
+              icon="calendar-clock-outline"
+              onPress={() => setShowsAll(true)}
+            />
+          ) : null
+        }
         ListHeaderComponent={
           <>
             <PlantStatus plant={plant} crop={crop} />

@@ -59,7 +59,8 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
         role="img"
         aria-label={chartSummary(series, dueAt, notation, today)}
         style={{ height: CHART_HEIGHT }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        // A browser reports no width while another screen covers this one.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={touch}
         onResponderMove={touch}

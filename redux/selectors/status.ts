@@ -54,8 +54,6 @@ function selectStanding(state: RootState, plant: Plant, crop = selectCrop(state,
 export const selectHistory = (state: RootState, plant: Plant) =>
   selectStanding(state, plant).history;
 
-export const selectPot = selectHistory;
-
 export const selectOutlook = (state: RootState, plant: Plant) =>
   selectStanding(state, plant).outlook;
 

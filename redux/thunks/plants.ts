@@ -1,5 +1,6 @@
 import { plantRemoval } from '@/db/cascade';
 import { add, put, recordsIn, withId, type Change, type Garden } from '@/db/garden';
+import type { CropInput } from '@/rules/crops/cropForm';
 import type { PlantInput } from '@/rules/crops/plantForm';
 import type { Plant } from '@/types/records';
 import { MINUTE_MS } from '@/utils/days';
@@ -19,16 +20,11 @@ function editedPlant(garden: Garden, stored: Plant, { isNewPot, ...fields }: Pla
 
 export function plantChanges(
   garden: Garden,
-  {
-    id: cropId,
-    plants,
-    removedPlantIds,
-  }: { id: string; plants: readonly PlantInput[]; removedPlantIds?: readonly string[] },
+  { id: cropId, plants, removedPlantIds }: CropInput,
 ): Change[] {
   const stored = recordsIn(garden, 'plants');
   const dropped = stored.filter(
-    (plant) =>
-      plant.cropId === cropId && (removedPlantIds?.includes(plant.id) ?? !withId(plants, plant.id)),
+    (plant) => plant.cropId === cropId && removedPlantIds.includes(plant.id),
   );
   // Plants are listed by age, so new ones are a millisecond apart in the order typed.
   // One that was added under a wrong clock must not put off the first check of all later ones.

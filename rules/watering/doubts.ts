@@ -10,16 +10,24 @@ const REPOTTED_FACTOR = 1.25;
 const isOver = (grams: number, limitG: number) => grams > limitG + GRAM_TOLERANCE;
 
 export interface Doubt {
-  kind: 'light' | 'heavy' | 'water';
+  kind: 'light' | 'heavy' | 'threshold' | 'water';
   /** Short enough for one line of a round. */
   text: string;
 }
 
 function doubtWeight({ tally }: History, weightG: number, notation: Notation): Doubt | null {
   const lastG = tally.weighing?.weightBeforeG;
-  if (!lastG) return null;
+  const { thresholdG } = tally.pot;
+  if (!lastG) {
+    // A threshold that was typed before any weighing gets its first test.
+    if (!doubtThreshold(thresholdG, weightG, notation)) return null;
+    return {
+      kind: 'threshold',
+      text: `Typo? The dry threshold is ${weightText(thresholdG!, notation)}.`,
+    };
+  }
   // A light pot that was last weighed full may well halve on its way to the threshold.
-  if (isOver(Math.min(lastG, tally.pot.thresholdG ?? lastG) / 2, weightG)) {
+  if (isOver(Math.min(lastG, thresholdG ?? lastG) / 2, weightG)) {
     return { kind: 'light', text: `Check this number: it was ${weightText(lastG, notation)}.` };
   }
   const mostG = Math.max(fullWeight(tally) ?? 0, tally.latest!.weightG, lastG);

@@ -55,14 +55,13 @@ export const buildEntry = (
   at: number,
   amounts: Amounts,
   note = '',
-) => ({
+): WateringEvent => ({
   id,
   plantId: plant.id,
   at,
   weightBeforeG: amounts.weightBeforeG,
   waterMl: amounts.waterMl,
   weightAfterG: weightAfter(amounts),
-  thresholdG: null,
   note,
 });
 

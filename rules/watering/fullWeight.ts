@@ -14,25 +14,21 @@ export interface Fillings {
   fullsG: number[];
 }
 
-/** The largest of the last few, or 0. A plain loop, as it runs for every visit. */
-export function largestOfLast(values: readonly number[], count: number) {
-  let largest = 0;
-  const first = values.length > count ? values.length - count : 0;
-  for (let index = values.length - 1; index >= first; index--) {
-    const value = values[index]!;
-    if (value > largest) largest = value;
-  }
-  return largest;
-}
+/** The largest of the last few, or 0. */
+export const largestOfLast = (values: readonly number[], count: number) =>
+  Math.max(0, ...values.slice(-count));
 
 export const fullWeight = ({ fullsG }: Fillings) => largestOfLast(fullsG, FULL_VISITS) || null;
 
 /** A flood is a flush or a typo. Gives the largest usual amount for one, and else null. */
 export function usualIfFlood({ poursMl, fullsG }: Fillings, waterMl: number) {
   if (fullsG.length === 0 || poursMl.length < VISITS_BEFORE_FLOODS) return null;
+  // The visit before is enough to clear nearly all of them.
+  if (waterMl <= 2 * poursMl[poursMl.length - 1]! && waterMl <= fullsG[fullsG.length - 1]!)
+    return null;
   const usualMl = largestOfLast(poursMl, USUAL_VISITS);
-  const excessMl = waterMl - GRAM_TOLERANCE;
-  return excessMl > 2 * usualMl || excessMl > largestOfLast(fullsG, FULL_VISITS) ? usualMl : null;
+  const mostMl = Math.min(2 * usualMl, largestOfLast(fullsG, FULL_VISITS));
+  return waterMl > mostMl + GRAM_TOLERANCE ? usualMl : null;
 }
 
 /** A flood, with only the water that counts: the usual amount, or what fills the pot. */

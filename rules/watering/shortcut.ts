@@ -6,7 +6,7 @@ import { FULL_VISITS, USUAL_VISITS } from './fullWeight';
 import type { PlantLog } from './pots';
 import { addVisit, emptyTally, type Tally } from './tally';
 
-const FIRST_REACH = 15;
+const FIRST_REACH = 14;
 
 /** The tally of all entries before `index`, where a visit starts. */
 export interface Checkpoint {
@@ -64,7 +64,7 @@ function catchUp(log: PlantLog, start: number, end: number): Checkpoint | undefi
 
 /** A checkpoint before `end`: a late one for most logs, and the very start if none is sure. */
 export function lateCheckpoint(log: PlantLog, end: number): Checkpoint {
-  for (let reach = FIRST_REACH; reach < end; reach *= 3) {
+  for (let reach = FIRST_REACH; reach < end; reach *= 2) {
     const start = pauseBefore(log.entries, end - reach);
     if (start === 0) break;
     const checkpoint = catchUp(log, start, end);

@@ -66,8 +66,11 @@ export const weightLine = (history: History, outlook: Outlook, notation: Notatio
   );
 
 /** The one day that matters, for a card. */
-export const nextText = (outlook: Outlook) =>
-  checkText(outlook) ?? (outlook.need === 'check' ? null : dueText(outlook));
+export function nextText(outlook: Outlook) {
+  const { need, dueInDays } = outlook;
+  const isSaid = need === 'check' || (need === 'now' && dueInDays === 0);
+  return checkText(outlook) ?? (isSaid ? null : dueText(outlook));
+}
 
 /** "Watered 9 days ago · usually every 7". A suggested date says more than the rhythm does. */
 export function wateredText({ lastWatering }: History, outlook: Outlook, today: string) {

@@ -91,7 +91,9 @@ test.describe('on a plan that feeds at every watering', () => {
     crops: [{ ...crop, plan: 'Coco' }],
   };
   const fedByPlant = async (app) =>
-    Object.fromEntries((await app.stored('feedings')).map(({ plantId, amount }) => [plantId, amount]));
+    Object.fromEntries(
+      (await app.stored('feedings')).map(({ plantId, amount }) => [plantId, amount]),
+    );
 
   test('six pots are weighed, given their last amounts and fed in 9 actions', async ({ app }) => {
     await app.open(garden);
@@ -109,7 +111,10 @@ test.describe('on a plan that feeds at every watering', () => {
     expect([await fedByPlant(app), (await app.stored('waterings')).length]).toEqual([{}, 6]);
   });
 
-  test('a swipe feeds too and says so, and the log can leave the feed out', async ({ app, page }) => {
+  test('a swipe feeds too and says so, and the log can leave the feed out', async ({
+    app,
+    page,
+  }) => {
     await app.open(garden, '/crop/Shelf');
     await app.swipeLeft(app.card('A'));
     await expect(app.toast()).toContainText('A: 100 ml logged with feed');

@@ -44,7 +44,10 @@ test('a first watering needs no typing, and asks for no threshold', async ({ app
   await expect(app.card('Herbs')).not.toContainText('threshold');
 });
 
-test('"Still moist" puts a check off, and the rhythm can be set, learnt or switched off', async ({ app, page }) => {
+test('"Still moist" puts a check off, and the rhythm can be set, learnt or switched off', async ({
+  app,
+  page,
+}) => {
   await app.open(unweighed(16, 9), '/plant/Basil');
   await app.tap('Still moist');
   await expect(app.toast()).toContainText('Next check in 3 days');
@@ -68,7 +71,10 @@ test('"Still moist" puts a check off, and the rhythm can be set, learnt or switc
   await expect(app.text('To check')).toBeVisible();
 });
 
-test('before a holiday, one round takes all that are due until the day of coming home', async ({ app, page }) => {
+test('before a holiday, one round takes all that are due until the day of coming home', async ({
+  app,
+  page,
+}) => {
   const plants = [
     { name: 'Cactus', entries: watered(32, 2) },
     { name: 'Fern', entries: watered(2) },
@@ -79,7 +85,12 @@ test('before a holiday, one round takes all that are due until the day of coming
   ];
   await app.open({ crops: [{ name: 'Flat', plants }] }, '/due');
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
-    'Now', 'Soon', /^To check/, 'In 2 days, Fri 22 May', 'In 5 days, Mon 25 May', 'In 28 days, Wed 17 Jun',
+    'Now',
+    'Soon',
+    /^To check/,
+    'In 2 days, Fri 22 May',
+    'In 5 days, Mon 25 May',
+    'In 28 days, Wed 17 Jun',
   ]);
   await expect(app.card('Roma')).toContainText('2 days overdueWatered 6 days ago');
   await app.tap('Water all up to here, Mon 25 May');

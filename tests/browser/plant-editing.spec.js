@@ -1,7 +1,10 @@
 import { expect, test } from './support/app';
 import { basil, showcase, steady } from './support/garden';
 
-test('an archived plant keeps its history, asks for nothing, and can be brought back', async ({ app, page }) => {
+test('an archived plant keeps its history, asks for nothing, and can be brought back', async ({
+  app,
+  page,
+}) => {
   await app.open(showcase, '/plant/Roma');
   await app.tap('Archive');
   await expect(app.status('Archived')).toBeVisible();
@@ -31,7 +34,9 @@ test('an archived crop has its chip in sight, and says no "Water now"', async ({
   await expect(page.getByText(/water now/i)).toHaveCount(0);
 });
 
-test('a plant’s pencil edits that plant, and its name follows the species until it is typed', async ({ app }) => {
+test('a plant’s pencil edits that plant, and its name follows the species until it is typed', async ({
+  app,
+}) => {
   async function pickSpecies(name) {
     await app.tap(/^Species: /);
     await app.type('Search species', name);
@@ -72,7 +77,10 @@ for (const from of ['/crop/Herbs', '/due']) {
   });
 }
 
-test('the overview remembers its order, and gives a new crop the selected location', async ({ app, page }) => {
+test('the overview remembers its order, and gives a new crop the selected location', async ({
+  app,
+  page,
+}) => {
   await app.open(showcase);
   await app.tap('Last watering: oldest first');
   await expect(app.button('Last watering: newest first')).toBeVisible();

@@ -56,6 +56,7 @@ test('the timeline runs from past logs through today to phases and feedings', as
 }) => {
   await app.open(showcase, '/plant/Sungold');
   const top = async (locator) => (await locator.boundingBox()).y;
+  await app.tap('Show all that is planned');
   await app.text('Week 6 feeding').scrollIntoViewIfNeeded();
   const marks = [
     app.figure('Grow: 0.6 ml'),

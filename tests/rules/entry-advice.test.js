@@ -72,12 +72,13 @@ describe('a hint', () => {
   });
 
   test('spares the first weight of any pot, and the right weight after a mistyped one', () => {
-    expect(hints([entry(0, null, 300)], 5)).toBe('');
-    expect(hints(STEADY, 5000, null, NEW_POT)).toBe('');
+    expect(hints([entry(0, null, 300)], 5, null, { dryThresholdG: null })).toBe('');
+    expect(hints(STEADY, 390, null, NEW_POT)).toBe('');
     expect(hints([...STEADY, entry(10, 8500)], 850)).toBe('');
   });
 
   test('doubts a threshold under half or over twice the last reading', () => {
+    expect(hints([], 850, null, { dryThresholdG: 80 })).toBe('Typo? The dry threshold is 80 g.');
     expect([424, 425, 1700, 1701].map((grams) => doubtThreshold(grams, 850, ENGLISH))).toEqual([
       'Check this threshold: it is under half the last reading, 850 g.',
       null,

@@ -15,10 +15,15 @@ const between = (min, max) => fc.integer({ min, max });
 /** Each log has its own habits: how often it weighs and waters, and how often it slips. */
 const entriesUpTo = (most) =>
   fc
-    .tuple(fc.constantFrom(2, 8, 40), fc.constantFrom(0, 1, 9, 9), fc.constantFrom(1, 9))
-    .chain(([care, weighs, waters]) => {
+    .tuple(
+      fc.constantFrom(2, 8, 40),
+      fc.constantFrom(0, 1, 9, 9),
+      fc.constantFrom(1, 9),
+      usually(fc.constant([12, 24, 72, 170]), fc.constant([7]), 6),
+    )
+    .chain(([care, weighs, waters, gaps]) => {
       const hours = usually(
-        fc.constantFrom(12, 24, 72, 170),
+        fc.constantFrom(...gaps),
         fc.constantFrom(0, 1, 2, 5, 11, 200, 400, 900),
         care,
       );
@@ -146,7 +151,7 @@ describe('reading only the end of a log', () => {
           }
         });
       },
-      Number(process.env.RUNS ?? 200),
+      600,
     );
   });
 

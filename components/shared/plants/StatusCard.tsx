@@ -5,7 +5,7 @@ import { Card, Fill, layout } from '@/components/ui/layout';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { space } from '@/components/ui/theme';
 import type { Outlook } from '@/rules/watering/outlook';
-import { dotted, offerText } from '@/rules/watering/statusText';
+import { offerText } from '@/rules/watering/statusText';
 import { capitalise } from '@/utils/wording';
 import { NeedWord, StatusIcon } from './StatusIcon';
 
@@ -35,13 +35,15 @@ interface NeedLineProps {
 
 /** The need in a word, and its day. A grey icon has no word: what would colour it is offered quietly. */
 export function NeedLine({ outlook, word, when }: NeedLineProps) {
-  const rest = dotted(when, offerText(outlook));
-  if (outlook.need === 'unknown')
-    return rest ? <Label kind="small">{capitalise(rest)}</Label> : null;
+  const hasWord = outlook.need !== 'unknown';
+  const offer = offerText(outlook);
+  if (!hasWord && !when && !offer) return null;
   return (
     <Label kind="small">
-      <NeedWord need={outlook.need} text={word} />
-      {rest && ` · ${rest}`}
+      {hasWord && <NeedWord need={outlook.need} text={word} />}
+      {when && (hasWord ? ` · ${when}` : capitalise(when))}
+      {offer && (hasWord || when) && ' · '}
+      {offer && <Label kind="small">{offer}</Label>}
     </Label>
   );
 }

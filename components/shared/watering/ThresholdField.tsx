@@ -14,11 +14,11 @@ import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 
 type Grams = number | null | undefined;
 
-/** Doubts a typed threshold that is far from the last reading. */
+/** Doubts a threshold that is far from the last reading. */
 export function ThresholdDoubt({ value, readingG }: { value: NumberDraft; readingG: Grams }) {
   const notation = useNotation();
-  const typedG = value.stored === undefined ? readWeight(value, notation).value : null;
-  const hint = useTypingPause(doubtThreshold(typedG, readingG, notation), value.text);
+  const thresholdG = readWeight(value, notation).value;
+  const hint = useTypingPause(doubtThreshold(thresholdG, readingG, notation), value.text);
   return hint && <Hint text={hint} />;
 }
 
@@ -50,6 +50,7 @@ export function ThresholdField({ speciesKey, readingG, formerG, ...field }: Thre
         error={readWeight(field.value, notation).error}
         {...field}
       />
+      <ThresholdDoubt value={field.value} readingG={readingG} />
       <Label kind="small">{THRESHOLD_HELP}</Label>
       <DryHint speciesKey={speciesKey} />
       {readingG || formerG ? (
@@ -58,7 +59,6 @@ export function ThresholdField({ speciesKey, readingG, formerG, ...field }: Thre
           {chip('As before', formerG)}
         </Wrap>
       ) : null}
-      <ThresholdDoubt value={field.value} readingG={readingG} />
     </Stack>
   );
 }
