@@ -3,6 +3,7 @@ import { selectUsualFeed } from '@/redux/selectors/feeding';
 import { selectOutlook } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { changePlant } from '@/redux/thunks/plants';
+import { archivingText } from '@/rules/crops/plantForm';
 import { waterText } from '@/rules/input/units';
 import { respiteDays } from '@/rules/watering/checkDay';
 import { inDaysText } from '@/rules/watering/statusText';
@@ -38,11 +39,6 @@ export function usePlantActions(plant: Plant) {
     },
 
     toggleArchive: () =>
-      run(() =>
-        undoable(
-          changePlant(id, { archived: !archived }),
-          `${name} is ${archived ? 'back' : 'archived'}`,
-        ),
-      ),
+      run(() => undoable(changePlant(id, { archived: !archived }), archivingText(plant))),
   };
 }

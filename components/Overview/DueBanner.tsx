@@ -19,11 +19,11 @@ const LINES = [
 ] as const;
 
 /** With nothing due it is a quiet way to the coming days, once there are several plants to plan for. */
-export function DueBanner() {
+export function DueBanner({ hasWatered }: { hasWatered: boolean }) {
   const due = useSelect(selectDuePlants);
   const lines = LINES.filter(({ need }) => due[need].length > 0);
   const [worst] = lines;
-  if (!worst && due.comingDays.length < 2) return null;
+  if (!worst && !(hasWatered && due.comingDays.length > 1)) return null;
   return (
     <Tap
       onPress={() => router.navigate('/due')}

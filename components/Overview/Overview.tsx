@@ -66,7 +66,7 @@ export function Overview() {
           <>
             <StartupNotices />
             <Sections />
-            <DueBanner />
+            <DueBanner hasWatered={active.some(({ lastWateredAt }) => lastWateredAt)} />
             {summaries.length > 0 && (
               <CropFilters
                 keys={filterKeys}
@@ -74,7 +74,7 @@ export function Overview() {
                 onFilter={setFilter}
                 order={order}
                 onOrder={setOrder}
-                offersRound={growing.length > 1}
+                offersRound={active.length > 1 && growing.length > 1}
               />
             )}
           </>

@@ -3,11 +3,9 @@ import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
-import { layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
-import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
 import { selectUpcoming } from '@/redux/selectors/feeding';
 import { findSpecies } from '@/redux/selectors/guide';
@@ -18,15 +16,9 @@ import {
   selectWaterings,
 } from '@/redux/selectors/records';
 import { pastEvents } from '@/rules/watering/pastEvents';
-import {
-  openGallery,
-  openHistory,
-  openNutrientLog,
-  openPlantEditor,
-  openSpecies,
-  openWateringLog,
-} from '@/utils/routes';
+import { openHistory, openNutrientLog, openPlantEditor, openWateringLog } from '@/utils/routes';
 import { LogRow } from './LogRow';
+import { PlantActions } from './PlantActions';
 import { PlantChart } from './PlantChart';
 import { PlantStatus } from './PlantStatus';
 import { TodayMark, UpcomingRow } from './UpcomingRow';
@@ -41,7 +33,6 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const waterings = useSelect(selectWaterings, plant.id);
   const feedings = useSelect(selectFeedings, plant.id);
   const upcoming = useSelect(selectUpcoming, plant);
-  const { toggleArchive } = usePlantActions(plant);
   const [showsAll, setShowsAll] = useState(false);
   const species = findSpecies(plant.speciesKey);
   const logCount = waterings.length + feedings.length;
@@ -81,30 +72,7 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
           <>
             <PlantStatus plant={plant} crop={crop} />
             <PlantChart plant={plant} />
-            <Wrap>
-              <Button
-                label="Gallery"
-                icon="image-multiple-outline"
-                onPress={() => openGallery(plant.id)}
-                style={layout.grow}
-              />
-              {species && (
-                <Button
-                  label="Guide entry"
-                  icon="book-open-variant"
-                  onPress={() => openSpecies(species.key)}
-                  style={layout.grow}
-                />
-              )}
-              {isGrowing && (
-                <Button
-                  label="Archive"
-                  icon="archive-outline"
-                  onPress={toggleArchive}
-                  style={layout.grow}
-                />
-              )}
-            </Wrap>
+            <PlantActions plant={plant} isGrowing={isGrowing} />
             <Heading>Timeline</Heading>
             {logCount === 0 && (
               <Label kind="small" color={colors.ink}>

@@ -24,6 +24,13 @@ export function headlineOf(history: History, outlook: Outlook, today: string) {
   if (missing === 'weight') return [word, 'This pot has not been weighed yet.'];
   if (missing === 'recentWeight') return [word, 'Its last weight is too old to go by.'];
   if (missing) return [capitalise(checkText(outlook) ?? 'no checks'), watered];
+  if (
+    need === 'soon' &&
+    history.tally.poursMl.length === 1 &&
+    outlook.estimateG === fullWeight(history.tally)
+  ) {
+    return [word, 'If the pot is full, add no more. Its next watering shows how much it holds.'];
+  }
   return [word, capitalise(timingText(history, outlook, today)!)];
 }
 
@@ -46,7 +53,10 @@ export function statusFigures(
     'Last weight':
       weighing && `${grams(weighing.weightBeforeG)}, ${relativeDayText(weighing.at, today)}`,
     'Last watered': lastWatering ? capitalise(relativeDayText(lastWatering.at, today)) : 'Never',
-    'Daily loss': weighing && (grams(dailyLoss(tally)?.gramsADay) ?? 'Not known yet'),
+    'Daily loss':
+      weighing &&
+      outlook.estimateG !== null &&
+      (grams(dailyLoss(tally)?.gramsADay) ?? 'Not known yet'),
     'Suggested next watering': dueAt !== null && instantText(dueAt, today),
     'Check day':
       goesByCheck && dayText(addDays(today, checkInDays), today) + (overdue ? `, ${overdue}` : ''),

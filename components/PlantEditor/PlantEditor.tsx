@@ -1,5 +1,5 @@
 import { PlantForm } from '@/components/shared/plants/PlantForm';
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
@@ -12,16 +12,16 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useThresholdReview } from '@/hooks/useThresholdReview';
 import { useUndoable } from '@/hooks/useUndoable';
 import { deletePlant, savePlant } from '@/redux/thunks/plants';
-import { checkPlant, plantDraft, type PlantInput } from '@/rules/crops/plantForm';
+import { archivingText, checkPlant, plantDraft, type PlantInput } from '@/rules/crops/plantForm';
 import { valuesOf } from '@/rules/input/checked';
 import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
-import { confirm } from '@/utils/dialog';
+import { ask } from '@/utils/dialog';
 import { leavePlantFor } from '@/utils/routes';
 import { showDone } from '@/utils/toast';
 
 const REMOVAL =
-  'Its logs and photos are deleted with it. This cannot be undone. To keep them, archive the plant.';
+  'Its logs and photos are deleted with it. This cannot be undone. An archived plant keeps them.';
 
 export function PlantEditor({ plant }: { plant: Plant }) {
   const dispatch = useAppDispatch();
@@ -32,14 +32,27 @@ export function PlantEditor({ plant }: { plant: Plant }) {
   const finish = useFormExit(isDirty);
   const input = valuesOf(checkPlant(draft, notation));
 
-  async function save(checked: PlantInput) {
+  async function save(checked: PlantInput, message = 'Plant saved') {
     const reviewed = await review([checked]);
     if (!reviewed) return;
-    await finish(() => undoable(savePlant(reviewed.plants[0]!), reviewed.naming('Plant saved')));
+    await finish(() => undoable(savePlant(reviewed.plants[0]!), reviewed.naming(message)));
   }
 
+  // What was typed is saved along with it.
+  const toggleArchive = () =>
+    save({ ...(input ?? plant), archived: !plant.archived }, archivingText(plant));
+
   async function remove() {
-    if (!(await confirm('Remove', { title: `Remove ${plant.name}?`, message: REMOVAL }))) return;
+    const answer = await ask<{ label: string; isDestructive?: boolean }>({
+      title: `Remove ${plant.name}?`,
+      message: REMOVAL,
+      choices: [
+        ...(plant.archived ? [] : [{ label: 'Archive instead' }]),
+        { label: 'Remove', isDestructive: true },
+      ],
+    });
+    if (!answer) return;
+    if (!answer.isDestructive) return toggleArchive();
     await finish(
       () => dispatch(deletePlant(plant.id)).then(() => showDone(`${plant.name} is removed`)),
       () => leavePlantFor(plant.cropId),
@@ -65,6 +78,12 @@ export function PlantEditor({ plant }: { plant: Plant }) {
           <PlantForm plant={draft} onChange={edit} />
           <Label kind="small">{THRESHOLD_HELP}</Label>
         </Card>
+        <Button
+          label={plant.archived ? 'Bring back' : 'Archive'}
+          icon="archive-outline"
+          disabled={!input}
+          onPress={toggleArchive}
+        />
       </Page>
     </Screen>
   );

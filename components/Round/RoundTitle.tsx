@@ -9,7 +9,6 @@ import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { selectHistory, selectOutlook } from '@/redux/selectors/status';
 import { weightText } from '@/rules/input/units';
-import { isDue } from '@/rules/watering/outlook';
 import { dotted, estimateText, wateredText } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 
@@ -26,8 +25,8 @@ export function RoundTitle({ plant, advice }: { plant: Plant; advice: EntryAdvic
 
   function details() {
     if (entry?.weightAfterG) {
-      const isShort = after && isDue(after.status);
-      return dotted(`${weightText(entry.weightAfterG, notation)} after`, isShort && 'needs more');
+      const isDry = after?.status === 'now';
+      return dotted(`${weightText(entry.weightAfterG, notation)} after`, isDry && 'still dry');
     }
     const estimate = outlook.estimateG !== null && estimateText(outlook, notation);
     return dotted(estimate, wateredText(history, outlook, today));

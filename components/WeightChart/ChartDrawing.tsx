@@ -35,7 +35,9 @@ export function ChartDrawing({ scales, series, touchedAt, now, today }: ChartDra
   const drySteps = stretches.map(({ from, to, band }, index) =>
     band ? `${stretches[index - 1]?.band ? 'L' : 'M'}${x(from)} ${y(band.dryG)}H${x(to)}` : '',
   );
-  const lines = stretches.map(({ line }) => path(thin(line, range, right - left)));
+  const lines = stretches
+    .flatMap((stretch) => stretch.lines)
+    .map((line) => path(thin(line, range, right - left)));
   const isSparse = series.entries.length <= MOST_DOTS;
 
   return (

@@ -16,7 +16,7 @@ export function createScales(
   width: number,
   notation: Notation,
 ) {
-  const weights = [...stretches.flatMap(({ line }) => line), ...projection].map(
+  const weights = [...stretches.flatMap(({ lines }) => lines.flat()), ...projection].map(
     (point) => point.weightG,
   );
   if (weights.length === 0) return null;

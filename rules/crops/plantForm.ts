@@ -47,7 +47,12 @@ export const checkPlant = (plant: PlantDraft, notation: Notation) => ({
 /** A checked plant. With `isNewPot`, its threshold is that of a pot that starts now. */
 export type PlantInput = Pick<Plant, 'id' | 'name' | 'speciesKey' | 'dryThresholdG'> & {
   isNewPot?: boolean;
+  archived?: boolean;
 };
+
+/** For the toast after a plant is archived or brought back. */
+export const archivingText = (before: Plant) =>
+  `${before.name} is ${before.archived ? 'back' : 'archived'}`;
 
 type Species = Pick<GuideSpecies, 'key' | 'commonName'> | undefined;
 

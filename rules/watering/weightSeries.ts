@@ -22,15 +22,18 @@ function traceVisits({ log, count }: History, range: TimeRange) {
   const before = Math.min(countUntil(log.entries, range.from - 1), count);
   const { checkpoint } = readHistory(log, range.from, before);
   const tally = copyTally(checkpoint.tally);
-  const traces = new Map<Pot, { line: WeightPoint[]; soonG: number | null }>();
+  const traces = new Map<Pot, { lines: WeightPoint[][]; soonG: number | null }>();
   const readings: WeightPoint[] = [];
   for (let { index } = checkpoint; index < count;) {
     const { at, end, firstG, weighing } = addVisit(tally, log, index, count);
     const { pot, latest, beforeG } = tally;
-    if (latest && (weighing || weightOutlook(tally, at).estimateG !== null)) {
-      const line = traces.get(pot)?.line ?? [];
-      line.push({ at, weightG: Math.max(beforeG!, 0) }, latest);
-      traces.set(pot, { line, soonG: pot.thresholdG && soonLimit(tally, pot.thresholdG) });
+    const lines = traces.get(pot)?.lines ?? [[]];
+    if (weighing || weightOutlook(tally, at).estimateG !== null) {
+      lines.at(-1)!.push({ at, weightG: Math.max(beforeG!, 0) }, latest!);
+      traces.set(pot, { lines, soonG: pot.thresholdG && soonLimit(tally, pot.thresholdG) });
+    } else if (lines.at(-1)!.length > 0) {
+      // A line across months of waterings with no weight would say that the pot never dried.
+      lines.push([]);
     }
     if (weighing) {
       for (const weightG of new Set([firstG!, weighing.weightBeforeG!]))
@@ -50,7 +53,9 @@ export function weightSeries(history: History, dueAt: number | null, range: Time
     .map((pot) => ({
       from: Math.max(pot.from, range.from),
       to: Math.min(pot.until, range.to),
-      line: clip(traces.get(pot)?.line ?? [], range),
+      lines: (traces.get(pot)?.lines ?? [])
+        .map((line) => clip(line, range))
+        .filter((line) => line.length > 0),
       band:
         pot.thresholdG === null
           ? null

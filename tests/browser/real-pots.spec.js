@@ -99,3 +99,9 @@ test('hints wait until typing pauses, and stop no save', async ({ app, page }) =
   await app.tap('Save');
   await expect(app.toast()).toContainText('850 g + 2,000 ml logged. Dry threshold set to 80 g');
 });
+
+test('a heavy pot’s first watering does not ask for more', async ({ app, page }) => {
+  await app.open(basil({ threshold: 5000 }), PLANT);
+  await logEntry(app, 5000, 600);
+  await expect(page.getByText('If the pot is full, add no more.')).toBeVisible();
+});

@@ -14,7 +14,7 @@ function seriesOf(entries, range, day = (entries.at(-1).at - onDay(0)) / DAY_MS)
     seen(entries, day).dueAt,
     range,
   );
-  return { line: stretches[0].line, projection };
+  return { line: stretches[0].lines.flat(), projection };
 }
 
 describe('the series', () => {
@@ -54,10 +54,22 @@ describe('the series', () => {
     expect(weightSeries(history, null, days(9, 11)).stretches).toEqual([
       {
         ...days(9, 10),
-        line: points([9, 850], [9, 1150]),
+        lines: [points([9, 850], [9, 1150])],
         band: { dryG: 800, soonG: expect.closeTo(920) },
       },
-      { ...days(10, 11), line: points([10, 2400], [10, 2400]), band: { dryG: 2000, soonG: 2300 } },
+      {
+        ...days(10, 11),
+        lines: [points([10, 2400], [10, 2400])],
+        band: { dryG: 2000, soonG: 2300 },
+      },
+    ]);
+  });
+
+  test('breaks where the pot was watered with too old a weight to go by', () => {
+    const history = historyOn([...STEADY, entry(50, null, 300), entry(60, 900)], 60);
+    expect(weightSeries(history, null, days(9, 60)).stretches[0].lines).toEqual([
+      points([9, 850], [9, 1150]),
+      points([60, 900], [60, 900]),
     ]);
   });
 

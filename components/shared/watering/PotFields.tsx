@@ -11,7 +11,7 @@ import { MISSING_ACTIONS } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { ThresholdField } from './ThresholdField';
 
-export function ThresholdButton({ pot, onPress }: { pot: Pot; onPress(): void }) {
+function ThresholdButton({ pot, onPress }: { pot: Pot; onPress(): void }) {
   const notation = useNotation();
   const shown = pot.thresholdG && `Dry threshold: ${weightText(pot.thresholdG, notation)}`;
   return (
@@ -23,10 +23,6 @@ export function ThresholdButton({ pot, onPress }: { pot: Pot; onPress(): void })
     />
   );
 }
-
-export const RepottedButton = ({ onPress }: { onPress(): void }) => (
-  <Button label="Repotted" icon="shovel" tone="quiet" onPress={onPress} />
-);
 
 interface PotFieldsProps {
   draft: PotDraft & { plant: Plant };
@@ -72,18 +68,25 @@ export function PotFields({
           heavy pruning or a harvest.
         </Label>
       )}
-      <Wrap style={potStyles.actions}>
+      <Wrap style={styles.actions}>
         {!showsField && <ThresholdButton pot={pot} onPress={() => setWasAsked(true)} />}
         {isNewPot ? (
           <Button label="Same pot" icon="undo" tone="quiet" onPress={() => onChange(SAME_POT)} />
         ) : (
-          canRepot && <RepottedButton onPress={() => onChange({ isNewPot: true })} />
+          canRepot && (
+            <Button
+              label="Repotted"
+              icon="shovel"
+              tone="quiet"
+              onPress={() => onChange({ isNewPot: true })}
+            />
+          )
         )}
       </Wrap>
     </>
   );
 }
 
-export const potStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   actions: { justifyContent: 'space-between', rowGap: 0 },
 });
