@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { ScrollView, TextInput } from 'react-native';
 import { basil } from '../browser/support/garden';
-import { button, press, startApp } from './support/app';
+import { button, press, settle, startApp } from './support/app';
 import { viewsAround } from './support/finger';
 
 const around = (element, prop) => viewsAround(element).findLast(({ props }) => prop in props);
@@ -19,4 +20,22 @@ test("a field in a sheet is the sheet's own input, and no other is", async () =>
   expect(screen.queryByTestId('sheet input')).toBeNull();
   await press(/^Species/);
   expect(screen.getByTestId('sheet input')).toHaveAccessibleName('Search species');
+});
+
+test('"next" scrolls to a row that is not drawn yet, and focuses it once it is', async () => {
+  const plants = Array.from({ length: 40 }, (_, index) => ({ name: `Pot ${index + 1}` }));
+  await startApp('/log/round?crop=Bench', { crops: [{ name: 'Bench', plants }] });
+  const drawn = screen.getAllByLabelText(/^Water amount/);
+  const page = around(drawn[0], 'bottomOffset');
+  fireEvent(drawn.at(-1), 'submitEditing');
+
+  const [contentOffset] = ScrollView.prototype.scrollTo.mock.lastCall;
+  const sizes = { layoutMeasurement: { height: 600 }, contentSize: { height: 4000 } };
+  fireEvent(page, 'contentSizeChange', 390, 4000);
+  fireEvent.scroll(page, { nativeEvent: { contentOffset, ...sizes } });
+  await settle();
+  const label = `Water amount, Pot ${drawn.length + 1}`;
+  const row = around(screen.getByLabelText(label), 'onFocusCapture');
+  fireEvent(row, 'layout', { nativeEvent: { layout: { y: 600, height: 100 } } });
+  expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe(label);
 });
