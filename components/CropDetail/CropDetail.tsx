@@ -78,7 +78,7 @@ export function CropDetail({ crop }: { crop: Crop }) {
     >
       <ListPage
         data={items}
-        initialNumToRender={7}
+        initialNumToRender={6}
         renderItem={({ item }) => ('cropId' in item ? <PlantRow plant={item} /> : parts[item.id])}
         ListFooterComponent={
           <Button

@@ -108,7 +108,7 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
     >
       <ListPage
         data={[...draft.plants, ...parts]}
-        initialNumToRender={Math.min(draft.plants.length + 3, 7)}
+        initialNumToRender={7}
         // The whole of a usual form stays drawn.
         windowSize={7}
         renderItem={({ item }) => ('part' in item ? item.part : renderPlant({ item }))}

@@ -2,7 +2,7 @@
 import { firstDayOfWeek, phaseOn, progressText, seasonOf, weekOn } from '@/rules/crops/phases';
 import { readDayRange } from '@/rules/crops/statistics';
 import { momentOf, readDay, readMoment } from '@/rules/input/fields';
-import { dayTicks } from '@/rules/watering/weightSeries';
+import { dayTicks } from '@/rules/watering/chartAxes';
 import { addDays, dayOf, daysBetween, HOUR_MS, instantOf, timeOf } from '@/utils/days';
 import { daySpanText, dayText, relativeDayText } from '@/utils/wording';
 
