@@ -12,6 +12,7 @@ test('acceptance 3: 850 g and 300 ml show 1,150 g after watering', async ({ app,
   await expect(app.text('1,150 g')).toBeVisible();
   await app.tap('Save');
   await expect(app.figure('After: 1,150 g')).toBeVisible();
+  await expect(page).not.toHaveURL(/log/);
   await page.reload();
   await expect(app.figure('After: 1,150 g')).toBeVisible();
   await expect(app.figure('Before: 850 g · Water soon')).toBeVisible();
@@ -30,6 +31,7 @@ test('acceptance 4: 820 g with a threshold of 800 g is "Water soon"', async ({ a
   await app.tap('Save');
   await expect(app.heading('Herbs')).toBeVisible();
   await expect(app.status('Water soon')).toBeVisible();
+  await expect(page).not.toHaveURL(/log/);
   await page.reload();
   await expect(app.status('Water soon')).toBeVisible();
 });
