@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import type { Standing } from '@/redux/selectors/status';
 import { doubtsAbout } from '@/rules/watering/doubts';
 import { buildEntry } from '@/rules/watering/entries';
 import { historyBefore, refillAmount, statusOfReading } from '@/rules/watering/entryAdvice';
@@ -9,19 +9,18 @@ import { weightOutlook } from '@/rules/watering/status';
 import type { WateringEvent } from '@/types/records';
 import { hapticWaterNow } from '@/utils/haptics';
 import { useNotation } from './useNotation';
-import { useAppSelector, useSelect } from './useStore';
 import { useTypingPause } from './useTypingPause';
 
 /** What the rules make of an entry at `at` while it is typed, in the log or in a round. */
 export function useEntryAdvice(
   { plant, weight, water, threshold, isNewPot }: PlantEntryDraft,
   { fields }: CheckedEntry,
+  { history, outlook }: Standing,
   at: number,
   replaces?: WateringEvent,
 ) {
   const notation = useNotation();
-  const history = useSelect(selectHistory, plant);
-  const isArchived = useAppSelector((state) => selectOutlook(state, plant).need === 'archived');
+  const isArchived = outlook.need === 'archived';
   const thresholdG = fields.thresholdG.value ?? null;
   const earlier = useMemo(
     () => historyBefore(history, at, { thresholdG, isNewPot }, replaces),

@@ -37,6 +37,16 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const species = findSpecies(plant.speciesKey);
   const logCount = waterings.length + feedings.length;
   const isGrowing = !plant.archived && !crop.archived;
+  // Rows of the list, so that those below the first screenful are drawn after it.
+  const timeline = [
+    ...pastEvents(pastPots, waterings, feedings, RECENT_LOGS).map((event) => (
+      <LogRow key={event.id} plant={plant} event={event} />
+    )),
+    <TodayMark key="today" today={today} />,
+    ...upcoming
+      .slice(0, showsAll ? undefined : NEXT_EVENTS)
+      .map((event) => <UpcomingRow key={event.day + event.title} event={event} today={today} />),
+  ];
 
   return (
     <Screen
@@ -55,10 +65,9 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
       }
     >
       <ListPage
-        data={showsAll ? upcoming : upcoming.slice(0, NEXT_EVENTS)}
-        initialNumToRender={1}
-        keyExtractor={({ day, title }) => day + title}
-        renderItem={({ item }) => <UpcomingRow event={item} today={today} />}
+        data={timeline}
+        initialNumToRender={2}
+        renderItem={({ item }) => item}
         ListFooterComponent={
           upcoming.length > NEXT_EVENTS && !showsAll ? (
             <Button
@@ -86,10 +95,6 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
                 onPress={() => openHistory(plant.id)}
               />
             )}
-            {pastEvents(pastPots, waterings, feedings, RECENT_LOGS).map((event) => (
-              <LogRow key={event.id} plant={plant} event={event} />
-            ))}
-            <TodayMark today={today} />
           </>
         }
       />

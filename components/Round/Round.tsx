@@ -10,10 +10,8 @@ import { useDraft } from '@/hooks/useDraft';
 import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
-import { useOpeningState, useSelect } from '@/hooks/useStore';
+import { useStandings } from '@/hooks/useStandings';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
-import { selectNow } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
 import { readMoment } from '@/rules/input/fields';
 import { isWeighed } from '@/rules/watering/entryAdvice';
 import { potAt } from '@/rules/watering/pots';
@@ -41,9 +39,8 @@ interface RoundProps {
 
 export function Round({ name, plants, showsCrops }: RoundProps) {
   const notation = useNotation();
-  const now = useSelect(selectNow);
-  const histories = useOpeningState((state) => plants.map((plant) => selectHistory(state, plant)));
-  const [weighed] = useState(() => histories.map(isWeighed));
+  const { now, standings } = useStandings(plants);
+  const [weighed] = useState(() => standings.map(({ history }) => isWeighed(history)));
   const [namesakes] = useState(() => groupBy(plants, (plant) => plant.name));
   const { draft, edit, isDirty } = useDraft(() => blankRound(plants));
   const saveEntries = useEntrySaving(useFormExit(isDirty));
@@ -51,7 +48,11 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
 
   const moment = readMoment(draft.moment, now);
   const at = moment.value ?? now;
-  const inputs = checkRound(draft.rows, (index) => potAt(histories[index]!.log.pots, at), notation);
+  const inputs = checkRound(
+    draft.rows,
+    (index) => potAt(standings[index]!.history.log.pots, at),
+    notation,
+  );
   const feed = useWeekFeed(poursOf(draft.rows, notation), moment.value);
   const filled = inputs?.filter(({ amounts }) => amounts).length ?? 0;
 
@@ -92,9 +93,11 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
         {...listProps}
         data={draft.rows}
         initialNumToRender={4}
+        windowSize={2}
         renderItem={({ item, index }) => (
           <RoundCard
             row={item}
+            standing={standings[index]!}
             index={index}
             at={at}
             startsCrop={showsCrops && item.plant.cropId !== plants[index - 1]?.cropId}

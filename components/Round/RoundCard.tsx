@@ -1,26 +1,26 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { QuantityField } from '@/components/shared/fields/QuantityField';
 import { PotFields } from '@/components/shared/watering/PotFields';
 import { Icon } from '@/components/ui/Icon';
 import { Heading } from '@/components/ui/Label';
-import { Card, Fields, layout, Row } from '@/components/ui/layout';
+import { Card, Fields, Row } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { space } from '@/components/ui/theme';
-import type { FieldRef } from '@/components/ui/useListFocus';
 import { useEntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
+import type { Standing } from '@/redux/selectors/status';
 import { quantityDraft } from '@/rules/input/units';
 import { checkPlantEntry } from '@/rules/watering/entryForm';
 import { potAt } from '@/rules/watering/pots';
 import type { Column, RoundRow } from '@/rules/watering/roundForm';
+import { RoundField, type RoundHandlers } from './RoundField';
 import { RoundTitle } from './RoundTitle';
 
-interface RoundCardProps {
+interface RoundCardProps extends RoundHandlers {
   row: RoundRow;
+  standing: Standing;
   index: number;
   at: number;
   startsCrop: boolean;
@@ -28,19 +28,17 @@ interface RoundCardProps {
   hasNamesake: boolean;
   autoFocus: Column | undefined;
   isLast: boolean;
-  onChange(id: string, patch: Partial<RoundRow>): void;
-  onNext(column: Column, index: number): void;
-  fieldRef: FieldRef;
 }
 
 export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
-  const { row, index, at, startsCrop, hasNamesake, autoFocus, isLast, onChange, onNext } = props;
+  const { row, standing, index, at, startsCrop, hasNamesake, autoFocus, isLast, ...handlers } =
+    props;
   const { id, plant } = row;
   const notation = useNotation();
   const crop = useSelect(selectCrop, plant.cropId);
-  const pot = potAt(useSelect(selectHistory, plant).log.pots, at);
+  const pot = potAt(standing.history.log.pots, at);
   const checked = checkPlantEntry(row, pot, notation);
-  const advice = useEntryAdvice(row, checked, at);
+  const advice = useEntryAdvice(row, checked, standing, at);
   const [wasOpened, setWasOpened] = useState(false);
   // A change that will be saved stays in sight.
   const showsPot = wasOpened || checked.potChange !== undefined;
@@ -48,21 +46,7 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
   // Says how much to pour, without filling it in or moving the rows.
   const refill = advice.refillMl && quantityDraft(advice.refillMl, 'water', notation).text;
 
-  const field = (column: Column, caption: string, error?: string) => (
-    <QuantityField
-      ref={props.fieldRef(id, column)}
-      label={`${caption}, ${name}`}
-      caption={index === 0 ? caption : null}
-      quantity={column}
-      placeholder={column === 'water' && refill ? `Refill ${refill}` : undefined}
-      autoFocus={autoFocus === column}
-      value={row[column]}
-      onChange={(draft) => onChange(id, { [column]: draft })}
-      onNext={isLast && column === 'water' ? undefined : () => onNext(column, index)}
-      error={error}
-      style={layout.fill}
-    />
-  );
+  const field = { ...handlers, id, index, name };
 
   return (
     <>
@@ -73,7 +57,7 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
       )}
       <Card style={styles.card}>
         <Row style={styles.top}>
-          <RoundTitle plant={plant} advice={advice} />
+          <RoundTitle standing={standing} advice={advice} />
           <Tap
             aria-label={`Threshold or new pot, ${name}`}
             aria-expanded={showsPot}
@@ -84,8 +68,22 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
           </Tap>
         </Row>
         <Fields>
-          {field('weight', 'Weight before', checked.fields.weightBeforeG.error)}
-          {field('water', 'Water amount', checked.fields.waterMl.error)}
+          <RoundField
+            {...field}
+            column="weight"
+            autoFocus={autoFocus === 'weight'}
+            value={row.weight}
+            error={checked.fields.weightBeforeG.error}
+          />
+          <RoundField
+            {...field}
+            column="water"
+            isLast={isLast}
+            autoFocus={autoFocus === 'water'}
+            placeholder={refill ? `Refill ${refill}` : undefined}
+            value={row.water}
+            error={checked.fields.waterMl.error}
+          />
         </Fields>
         {showsPot && (
           <PotFields
@@ -93,7 +91,7 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
             draft={row}
             pot={pot}
             readingG={advice.readingG}
-            onChange={(patch) => onChange(id, patch)}
+            onChange={(patch) => handlers.onChange(id, patch)}
           />
         )}
       </Card>

@@ -7,17 +7,15 @@ import type { EntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import type { Standing } from '@/redux/selectors/status';
 import { weightText } from '@/rules/input/units';
 import { dotted, estimateText, wateredText } from '@/rules/watering/statusText';
-import type { Plant } from '@/types/records';
 
 /** Always two lines, whatever is typed: a hint takes the second, so that no row moves. */
-export function RoundTitle({ plant, advice }: { plant: Plant; advice: EntryAdvice }) {
+export function RoundTitle({ standing, advice }: { standing: Standing; advice: EntryAdvice }) {
   const notation = useNotation();
   const today = useSelect(selectToday);
-  const history = useSelect(selectHistory, plant);
-  const outlook = useSelect(selectOutlook, plant);
+  const { plant, history, outlook } = standing;
   const { entry, readStatus, after, hint } = advice;
   const { status, need } = entry?.weightBeforeG
     ? { status: readStatus, need: readStatus }

@@ -17,10 +17,8 @@ import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
-import { useSelect } from '@/hooks/useStore';
+import { useStandings } from '@/hooks/useStandings';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
-import { selectNow } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
 import { amountsText } from '@/rules/watering/entries';
 import { isWeighed, lastAmount } from '@/rules/watering/entryAdvice';
 import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
@@ -36,7 +34,6 @@ interface WateringLogProps {
 
 export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const notation = useNotation();
-  const now = useSelect(selectNow);
   const { draft, edit, isDirty } = useDraft(() => ({
     ...entryDraft(firstPlant, entry, notation),
     isNewPot,
@@ -47,11 +44,12 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const waterField = useRef<Focusable>(null);
 
   const { plant } = draft;
-  const history = useSelect(selectHistory, plant);
+  const { now, standings } = useStandings([plant]);
+  const { history } = standings[0]!;
   const [firstField] = useState(entry ? null : isWeighed(history) ? 'weight' : 'water');
   const checked = checkEntry(draft, history.log.pots, notation, now, entry);
   const { fields, isEmpty, amounts, pot, at, input } = checked;
-  const advice = useEntryAdvice(draft, checked, at, entry);
+  const advice = useEntryAdvice(draft, checked, standings[0]!, at, entry);
   const waterMl = fields.waterMl.value ?? null;
   const feed = useWeekFeed(entry ? [] : [{ plant, waterMl }], fields.at.value);
   const wantsThreshold = pot.thresholdG === null && Boolean(fields.weightBeforeG.value);

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { Dimensions, View, type GestureResponderEvent } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Stack } from '@/components/ui/layout';
+import { size, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectNow, selectToday } from '@/redux/selectors/records';
@@ -18,13 +19,16 @@ import { chartSummary } from './chartSummary';
 import { Legend } from './Legend';
 import { CHART_HEIGHT, createScales } from './scales';
 
+// Saves a second pass: the chart is drawn with its screen, and only corrected if this was off.
+const widthInCard = () => Math.min(Dimensions.get('window').width, size.appWidth) - 4 * space.m;
+
 export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }) {
   const notation = useNotation();
   const today = useSelect(selectToday);
   const now = useSelect(selectNow);
   const history = useSelect(selectHistory, plant);
   const { dueAt } = useSelect(selectOutlook, plant);
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(widthInCard);
   const [touchedAt, setTouchedAt] = useState<number>();
 
   const series = useMemo(() => weightSeries(history, dueAt, range), [history, dueAt, range]);
@@ -65,15 +69,13 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
         onResponderGrant={touch}
         onResponderMove={touch}
       >
-        {width > 0 && (
-          <ChartDrawing
-            scales={scales}
-            series={series}
-            now={now}
-            touchedAt={touched?.at}
-            today={today}
-          />
-        )}
+        <ChartDrawing
+          scales={scales}
+          series={series}
+          now={now}
+          touchedAt={touched?.at}
+          today={today}
+        />
       </View>
       <Legend
         hasThreshold={series.stretches.some(({ band }) => band)}

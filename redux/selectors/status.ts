@@ -16,7 +16,7 @@ import {
   selectWaterings,
 } from './records';
 
-interface Standing extends PlantOutlook {
+export interface Standing extends PlantOutlook {
   crop: Crop | undefined;
   pastPots: readonly PastPot[];
   minute: number;
@@ -39,7 +39,11 @@ function historyOf(state: RootState, plant: Plant, pastPots: readonly PastPot[],
   return readHistory({ entries, pots }, now, count, earlier);
 }
 
-function selectStanding(state: RootState, plant: Plant, crop = selectCrop(state, plant.cropId)) {
+export function selectStanding(
+  state: RootState,
+  plant: Plant,
+  crop = selectCrop(state, plant.cropId),
+) {
   const last = standings.get(plant);
   const pastPots = selectPastPots(state, plant.id);
   const history = historyOf(state, plant, pastPots, last);

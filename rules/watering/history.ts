@@ -29,6 +29,7 @@ const copyOf = ({ index, tally }: Checkpoint) => ({ index, tally: copyTally(tall
 function continues({ entries, pots }: PlantLog, count: number, { log, checkpoint }: History) {
   if (pots !== log.pots || checkpoint.index === 0 || checkpoint.index >= count) return false;
   const earlier = log.entries;
+  if (entries === earlier) return true;
   let { index } = checkpoint;
   while (index >= 0 && entries[index] === earlier[index]) index--;
   return index < 0;
