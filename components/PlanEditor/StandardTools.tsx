@@ -11,7 +11,7 @@ import { useSelect } from '@/hooks/useStore';
 import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { bottleDraft, checkBottle } from '@/rules/plans/bottleForm';
 import { tableOf } from '@/rules/plans/chart/layout';
-import { inOwnFeed, nitrogenHint, type Bottle } from '@/rules/plans/ownFeed';
+import { inOwnFeed, ownFeedHint, type Bottle } from '@/rules/plans/ownFeed';
 import { withIds } from '@/rules/plans/planForm';
 import { bottleEdit } from '@/rules/plans/products';
 import { feedIn, namesIn, standardRows } from '@/rules/plans/standardCopy';
@@ -31,7 +31,7 @@ function OwnFeedForm({ standardPlan, present, onUse, onDrop }: OwnFeedFormProps)
   const remembered = useSelect(selectRememberedBottle);
   const [typed, setTyped] = useState(() => bottleDraft(present ?? remembered, notation));
   const { bottle } = checkBottle(typed, notation);
-  const hint = bottle && nitrogenHint(standardPlan, bottle);
+  const hint = bottle && ownFeedHint(standardPlan, bottle);
   return (
     <SheetPage>
       <BottleFields draft={typed} onChange={setTyped} />

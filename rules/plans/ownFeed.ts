@@ -40,7 +40,7 @@ export const inOwnFeed = <Row extends DoseRow>(row: Row, from: Npk, bottle: Bott
   dosePerL: ownDose(row.dosePerL, from, bottle),
 });
 
-export function nitrogenHint(standardPlan: readonly DoseRow[], bottle: Bottle) {
+function nitrogenHint(standardPlan: readonly DoseRow[], bottle: Bottle) {
   const isShort = standardPlan.flatMap(({ product, dosePerL }) => {
     const from = npkOfStandard(product);
     if (!from) return [];
@@ -50,4 +50,11 @@ export function nitrogenHint(standardPlan: readonly DoseRow[], bottle: Bottle) {
   if (!isShort.includes(true)) return undefined;
   const when = isShort.includes(false) ? ' in some weeks' : '';
   return `${bottle.name} gives under half the nitrogen of the standard plan${when}. Watch for pale lower leaves.`;
+}
+
+/** Where the bottle falls short of the standard feed, or its three numbers cannot tell. */
+export function ownFeedHint(standardPlan: readonly DoseRow[], bottle: Bottle) {
+  const needsAcid = standardPlan.some(({ product }) => product.startsWith('Ericaceous'));
+  const acidHint = needsAcid && 'This plant needs a feed for acid-loving plants: check the label.';
+  return [nitrogenHint(standardPlan, bottle), acidHint].filter(Boolean).join(' ') || undefined;
 }

@@ -2,7 +2,7 @@ import { allSpecies, findSpecies } from '@/db/guide';
 import { bottleDraft, checkBottle } from '@/rules/plans/bottleForm';
 import { doseText } from '@/rules/plans/doseUnits';
 import { dosesIn } from '@/rules/plans/dosing';
-import { nitrogenHint } from '@/rules/plans/ownFeed';
+import { ownFeedHint } from '@/rules/plans/ownFeed';
 import { movedSpring } from '@/rules/plans/planChoice';
 import { feedIn, namesIn, standardRows } from '@/rules/plans/standardCopy';
 import { ENGLISH, GERMAN, weekly } from './fixtures';
@@ -28,7 +28,7 @@ test.each([
   const { bottle } = label(numbers, more);
   const [own] = standardRows([row], NO_NAMES, bottle);
   expect([own.product, doseText(own, ENGLISH)]).toEqual(['Mine', dose]);
-  expect(nitrogenHint([row], bottle)?.includes('under half the nitrogen') ?? false).toBe(isShort);
+  expect(ownFeedHint([row], bottle)?.includes('under half the nitrogen') ?? false).toBe(isShort);
 });
 
 test('Epsom salt is not converted', () => {
@@ -106,4 +106,10 @@ test.each([
   [null, null, undefined],
 ])('growth in %s from %s moves a spring of 1 March to %s', (growth, growthStart, spring) => {
   expect(movedSpring({ growth, growthStart }, '03-01')).toBe(spring);
+});
+
+test('an own feed for an acid-loving plant gets a hint', () => {
+  const hintFor = (key) => ownFeedHint(findSpecies(key).standardPlan, label('7-3-5').bottle);
+  expect(hintFor('blueberry')).toContain('acid-loving');
+  expect(hintFor('basil')).toBeUndefined();
 });

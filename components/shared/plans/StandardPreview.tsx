@@ -15,7 +15,7 @@ import { growthStartFor } from '@/rules/crops/growthStart';
 import { bottleDraft, checkBottle, type BottleDraft } from '@/rules/plans/bottleForm';
 import { doseText } from '@/rules/plans/doseUnits';
 import { periodText } from '@/rules/plans/dosing';
-import { nitrogenHint } from '@/rules/plans/ownFeed';
+import { ownFeedHint } from '@/rules/plans/ownFeed';
 import type { StandardChoice } from '@/rules/plans/planChoice';
 import { standardRows } from '@/rules/plans/standardCopy';
 import type { GuideSpecies } from '@/types/guide';
@@ -50,7 +50,7 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
   const draft = typed ?? bottleDraft(remembered, notation);
   const bottle = typed ? checkBottle(typed, notation).bottle : remembered;
   const ownFeed = (isOwn && bottle) || null;
-  const hint = ownFeed && nitrogenHint(standardPlan, ownFeed);
+  const hint = ownFeed && ownFeedHint(standardPlan, ownFeed);
 
   return (
     <>
