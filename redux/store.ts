@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Repository } from '@/db/repository';
 import type { PhotoFiles } from '@/types/photoFiles';
-import { clockSlice, ticked } from './clockSlice';
+import { clockSlice } from './clockSlice';
 import { gardenChanged, gardenReducer } from './gardenSlice';
 import { startupSlice } from './startupSlice';
 
@@ -34,11 +34,9 @@ export function createAppStore(services: Services) {
       }),
   });
   // The repository speaks only after a write succeeded, so the store never shows unsaved data.
-  services.repository.onChange((garden) => {
-    // First, or an entry made since the last tick would be ahead of the clock.
-    store.dispatch(ticked(Date.now()));
-    store.dispatch(gardenChanged(garden));
-  });
+  services.repository.onChange((garden) =>
+    store.dispatch(gardenChanged({ garden, now: Date.now() })),
+  );
   return store;
 }
 

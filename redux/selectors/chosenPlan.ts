@@ -5,7 +5,7 @@ import type { Period } from '@/rules/plans/dosing';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import { calendarFor, type Calendar } from '@/rules/plans/planFit';
 import { findSpecies } from './guide';
-import { DEFAULT_SETTINGS } from './records';
+import { settingsIn } from './records';
 
 interface ChosenPlan {
   rows: readonly Period[];
@@ -33,7 +33,7 @@ export function chosenPlan(garden: Garden, { planId, standard }: PlanChoice): Ch
 export function calendarWith(garden: Garden, calendar: Calendar, plan: ChosenPlan) {
   const species = findSpecies(plan.sourceSpeciesKey);
   if (!species) return calendarFor(plan.rows, calendar.phases, calendar.growthStart);
-  const spring = (recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS).growthStart;
+  const spring = settingsIn(garden).growthStart;
   const start = plan.growthStart ?? calendar.growthStart ?? growthStartFor(species.growth, spring);
   return calendarFor(plan.rows, calendar.phases, species.growth && start);
 }

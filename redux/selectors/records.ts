@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { recordsIn } from '@/db/garden';
+import { recordsIn, type Garden } from '@/db/garden';
 import { newRecord, type Collection } from '@/types/records';
 import { groupBy, NONE } from '@/utils/lists';
 import type { RootState } from '../store';
@@ -60,8 +60,9 @@ export const selectActiveCrops = createSelector(selectCrops, (crops) =>
   crops.filter((crop) => !crop.archived),
 );
 
-export const selectSettings = (state: RootState) =>
-  recordsIn(state.garden, 'settings')[0] ?? DEFAULT_SETTINGS;
+export const settingsIn = (garden: Garden) => recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS;
+
+export const selectSettings = (state: RootState) => settingsIn(state.garden);
 
 export const selectNow = (state: RootState) => state.clock.now;
 export const selectToday = (state: RootState) => state.clock.today;

@@ -5,7 +5,7 @@ import { bottleEdit, type ProductEdit } from '@/rules/plans/products';
 import { standardRows } from '@/rules/plans/standardCopy';
 import { newRecord, type DoseRow, type NewRecord } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { DEFAULT_SETTINGS } from '../selectors/records';
+import { settingsIn } from '../selectors/records';
 import { growersNamesIn } from '../selectors/standardPlans';
 import { refuseTakenName, replaceAll } from './changes';
 import { productChanges } from './productChanges';
@@ -18,8 +18,6 @@ export interface PlanExtras {
   /** The grower's day for new growth, to remember. */
   spring?: string;
 }
-
-const settingsIn = (garden: Garden) => recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS;
 
 /** Stores a plan with exactly these rows. They get new ids, so they are never shared. */
 export function planChanges(
