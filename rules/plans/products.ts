@@ -17,7 +17,7 @@ export interface ProductEdit {
 
 export const bottleEdit = (bottle: Bottle): ProductEdit => ({ name: bottle.name, to: bottle });
 
-export const withProductRenamed = <Line extends { product: string }>(
+const withProductRenamed = <Line extends { product: string }>(
   lines: readonly Line[],
   from: string,
   to: string,

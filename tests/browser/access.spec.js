@@ -31,7 +31,7 @@ const OVERLAYS = {
     showcase,
     SCREENS.gallery,
     async (app, page) => {
-      await pickFile(page, app.button('Add photo'), await drawPhoto(page));
+      await pickFile(app, 'Add photo', await drawPhoto(page));
       await app.tap(/^Photo of/);
     },
   ],
@@ -39,19 +39,24 @@ const OVERLAYS = {
 
 const screens = Object.entries(SCREENS).map(([name, path]) => [name, [showcase, path]]);
 
-/** A browser has no system text size, so every text but the icons is enlarged in place. */
+/**
+ * A browser has no system text size, so every text is enlarged in place.
+ * The icons are not, nor is the feed chart, which sizes its grid by the system's setting.
+ */
 function enlargeText(factor) {
   const texts = [...document.querySelectorAll('[dir=auto], input, textarea')]
-    .filter((text) => !text.closest('[aria-hidden=true], [aria-label="Feed chart"]'))
+    .filter((text) => !text.closest('[aria-hidden=true], [aria-label^="Feed chart"]'))
     .map((text) => [text, parseFloat(getComputedStyle(text).fontSize)]);
   for (const [text, size] of texts) text.style.fontSize = `${size * factor}px`;
 }
 
 /** Texts and controls that are cut off at the side, and controls too small for a thumb. */
 function findMisfits() {
+  // The feed chart's head is clipped, and follows the chart as that scrolls.
   const scrollsSideways = (element) =>
     element &&
-    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    (['auto', 'clip'].includes(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
   return [...document.querySelectorAll('[dir=auto], input, button, [role=radio]')]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
     .filter((element) => {
@@ -59,8 +64,10 @@ function findMisfits() {
       const isText = element.matches('[dir=auto]:not(input, textarea)');
       const sticksOut =
         (left < -1 || right > window.innerWidth + 1) && !scrollsSideways(element.parentElement);
+      // A long name in the chart ends in an ellipsis, and a tap shows all of it.
       const overflows =
         isText &&
+        !element.closest('[aria-label^="Line of"]') &&
         (element.scrollWidth > element.clientWidth + 1 ||
           element.scrollHeight > element.clientHeight + 2);
       const isTiny = element.matches('button, [role=radio]') && Math.min(width, height) < 43.5;

@@ -11,8 +11,8 @@ async function saveCopy(app, page) {
   return readFileSync(await download.path());
 }
 
-const pickCopy = (app, page, buffer) =>
-  pickFile(page, app.button('Restore from a copy'), { name: 'renamed', mimeType: '', buffer });
+const pickCopy = (app, buffer) =>
+  pickFile(app, 'Restore from a copy', { name: 'renamed', mimeType: '', buffer });
 
 async function everything(app, page) {
   const all = { files: await storedBytes(page) };
@@ -29,7 +29,7 @@ test('a copy restores every record and photo byte in a fresh profile', async ({
 }) => {
   await app.open(showcase, '/plant/Sungold/gallery');
   const photos = [await drawPhoto(page, '2026:05:12 09:30:00'), await drawPhoto(page, null, 'red')];
-  await pickFile(page, app.button('Choose from library'), photos);
+  await pickFile(app, 'Choose from library', photos);
   await expect(app.toast()).toHaveText('2 photos added');
   await app.goTo('/settings');
   await expect(app.text('No copy saved yet')).toBeVisible();
@@ -41,7 +41,7 @@ test('a copy restores every record and photo byte in a fresh profile', async ({
   const freshPage = await browser.newPage();
   const fresh = createApp(freshPage);
   await fresh.open();
-  await pickCopy(fresh, freshPage, zip);
+  await pickCopy(fresh, zip);
   await expect(fresh.dialog()).toContainText(/Saved on 20 May.*replaces everything/);
   await expect(fresh.figure('Plants: 5 in the copy, 0 here now')).toBeVisible();
   await fresh.answer('Restore');
@@ -64,21 +64,21 @@ test('a file that is refused or declined changes nothing, and a restore replaces
   const zip = await saveCopy(app, page);
   const saved = await everything(app, page);
   await app.goTo('/plant/Basil/gallery');
-  await pickFile(page, app.button('Add photo'), await drawPhoto(page));
+  await pickFile(app, 'Add photo', await drawPhoto(page));
   await expect(app.toast()).toHaveText('Photo added');
   await app.goTo('/settings');
   const later = await everything(app, page);
 
-  await pickCopy(app, page, zip.subarray(0, -30));
+  await pickCopy(app, zip.subarray(0, -30));
   await expect(app.toast()).toContainText('cut off');
-  await pickCopy(app, page, Buffer.from('%PDF-1.4'));
+  await pickCopy(app, Buffer.from('%PDF-1.4'));
   await expect(app.toast()).toContainText('not a copy saved by Home Plant Care');
-  await pickCopy(app, page, zip);
+  await pickCopy(app, zip);
   await expect(app.figure('Photos: 0 in the copy, 1 here now')).toBeVisible();
   await app.answer('Cancel');
   expect(await everything(app, page)).toEqual(later);
 
-  await pickCopy(app, page, zip);
+  await pickCopy(app, zip);
   await app.answer('Restore');
   await expect(app.toast()).toHaveText('Garden restored');
   expect(await everything(app, page)).toEqual(saved);

@@ -155,6 +155,7 @@ test('lifting the finger after a long press picks nothing from its menu', async 
 test("a tap on a sheet's backdrop closes it", async ({ app }) => {
   await app.open(showcase, '/log/water?plant=Basil');
   await app.tap('Plant: Basil');
+  await expect(app.button('Close')).toBeInViewport({ ratio: 1 });
   await app.button('Close').click({ trial: true });
   await app.button('Dismiss').tap({ position: { x: 40, y: 20 } });
   await expect(app.dialog()).toBeHidden();

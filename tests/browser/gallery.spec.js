@@ -9,11 +9,7 @@ test('a photo keeps its date, is shrunk, loses its metadata and survives a reloa
   page,
 }) => {
   await app.open(basil(), GALLERY);
-  await pickFile(
-    page,
-    app.button('Choose from library'),
-    await drawPhoto(page, '2026:05:12 09:30:00'),
-  );
+  await pickFile(app, 'Choose from library', await drawPhoto(page, '2026:05:12 09:30:00'));
   await expect(app.heading('Week 2')).toBeVisible();
   expect(await storedFiles(page)).toEqual([{ width: 2000, height: 1000, hasExif: false }]);
 
@@ -34,7 +30,7 @@ const PDF = { name: 'label.pdf', mimeType: 'application/pdf', buffer: Buffer.fro
 for (const file of [PDF, { ...PDF, name: 'label.jpg', mimeType: 'image/jpeg' }]) {
   test(`${file.name}, which is no photo, is refused`, async ({ app, page }) => {
     await app.open(basil(), GALLERY);
-    await pickFile(page, app.button('Choose from library'), file);
+    await pickFile(app, 'Choose from library', file);
     await expect(app.toast()).toHaveText('That file could not be read as a photo.');
     expect(await app.stored('photos')).toEqual([]);
   });
@@ -48,7 +44,7 @@ test('several photos are added around a bad file, and the viewer steps through t
   const [first, ...others] = await Promise.all(
     ['06', '12', '19'].map((day) => drawPhoto(page, `2026:05:${day} 09:30:00`)),
   );
-  await pickFile(page, app.button('Choose from library'), [first, PDF, ...others]);
+  await pickFile(app, 'Choose from library', [first, PDF, ...others]);
   await expect(app.toast()).toHaveText('3 of 4 added. label.pdf could not be read as a photo.');
 
   await app.tap('Photo of 19 May, 09:30');
@@ -64,7 +60,7 @@ test('several photos are added around a bad file, and the viewer steps through t
 
 test('a photo with no date can be moved to its week', async ({ app, page }) => {
   await app.open(basil(), GALLERY);
-  await pickFile(page, app.button('Choose from library'), await drawPhoto(page));
+  await pickFile(app, 'Choose from library', await drawPhoto(page));
   await expect(app.heading('Week 3')).toBeVisible();
   await app.tap(/^Photo of 20 May/);
   await app.tap('Change date');
@@ -87,7 +83,7 @@ test('acceptance 10: deleting a crop removes its events and photo files, and the
   await app.open(showcase, '/statistics');
   await expect(app.figure('All water: 7,575 ml')).toBeVisible();
   await app.goTo('/plant/Sungold/gallery');
-  await pickFile(page, app.button('Add photo'), await drawPhoto(page));
+  await pickFile(app, 'Add photo', await drawPhoto(page));
   await expect(app.heading('Week 5')).toBeVisible();
 
   await app.tap('Back');

@@ -1,7 +1,7 @@
 import { findByName, readName, readNote, readUniqueName, sameName } from '@/rules/input/fields';
 import { createSearch } from '@/rules/input/search';
 import { copyName } from '@/rules/plans/planForm';
-import { withProductRenamed } from '@/rules/plans/products';
+import { afterProductEdit } from '@/rules/plans/products';
 import { compareNames } from '@/utils/order';
 import { count, nameList } from '@/utils/wording';
 import { ODD_NAMES } from './fixtures';
@@ -46,10 +46,9 @@ describe('names and notes', () => {
     expect(findByName(all, name)).toEqual({ name });
     expect(copyName(name, all)).toBe(`${name} (copy)`);
     expect(createSearch(ODD_NAMES, (text) => [text])(name)).toEqual([name]);
-    expect(withProductRenamed([{ product: 'GROW' }, { product: 'Bloom' }], 'Grow', name)).toEqual([
-      { product: name },
-      { product: 'Bloom' },
-    ]);
+    expect(
+      afterProductEdit([{ product: 'GROW' }, { product: 'Bloom' }], { name: 'Grow', to: { name } }),
+    ).toEqual([{ product: name }, { product: 'Bloom' }]);
   });
 });
 

@@ -89,7 +89,11 @@ export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: C
     transform: [{ translateX }],
   };
   return (
-    <View style={[styles.head, { height: sizes.head }]}>
+    <View
+      role="group"
+      aria-label="Feed chart’s weeks"
+      style={[styles.head, { height: sizes.head }]}
+    >
       <Label kind="caption" style={[styles.corner, { width: sizes.names }]}>
         Week
       </Label>

@@ -1,7 +1,7 @@
 import { readUnit } from './unitText';
 import { isDate, isStageName, WEEK } from './words';
 
-export interface WeekSpan {
+interface WeekSpan {
   from: number;
   /** Null for "4+". */
   to: number | null;

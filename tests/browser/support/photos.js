@@ -47,10 +47,11 @@ export async function drawPhoto(page, taken, colour = 'green') {
   return { name: 'plant.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-export async function pickFile(page, button, file) {
-  // Any sooner, and the app would take this and the tap before it for a double tap.
-  await page.waitForTimeout(310);
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
+export async function pickFile(app, button, file) {
+  const [chooser] = await Promise.all([
+    app.button(button).page().waitForEvent('filechooser'),
+    app.tap(button),
+  ]);
   await chooser.setFiles(file);
 }
 
