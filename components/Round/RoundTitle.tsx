@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NeedWord, StatusIcon } from '@/components/shared/plants/StatusIcon';
 import { Label } from '@/components/ui/Label';
 import { Fill, Row } from '@/components/ui/layout';
@@ -11,7 +11,7 @@ import type { Standing } from '@/redux/selectors/status';
 import { weightText } from '@/rules/input/units';
 import { dotted, estimateText, wateredText } from '@/rules/watering/statusText';
 
-/** Always two lines, whatever is typed: a hint takes the second, so that no row moves. */
+/** A hint or result lies over the second line, so that no row moves. */
 export function RoundTitle({ standing, advice }: { standing: Standing; advice: EntryAdvice }) {
   const notation = useNotation();
   const today = useSelect(selectToday);
@@ -21,14 +21,14 @@ export function RoundTitle({ standing, advice }: { standing: Standing; advice: E
     ? { status: readStatus, need: readStatus }
     : outlook;
 
-  function details() {
-    if (entry?.weightAfterG) {
-      const isDry = after?.status === 'now';
-      return dotted(`${weightText(entry.weightAfterG, notation)} after`, isDry && 'still dry');
-    }
-    const estimate = outlook.estimateG !== null && estimateText(outlook, notation);
-    return dotted(estimate, wateredText(history, outlook, today));
-  }
+  const estimate = outlook.estimateG !== null && estimateText(outlook, notation);
+  const result = entry?.weightAfterG
+    ? dotted(
+        `${weightText(entry.weightAfterG, notation)} after`,
+        after?.status === 'now' && 'still dry',
+      )
+    : null;
+  const cover = hint ?? result;
 
   return (
     <Fill>
@@ -43,14 +43,20 @@ export function RoundTitle({ standing, advice }: { standing: Standing; advice: E
           </Label>
         )}
       </Row>
-      <Label
-        aria-live={hint ? 'polite' : undefined}
-        kind="caption"
-        numberOfLines={1}
-        style={hint !== null && styles.hint}
-      >
-        {hint ?? details()}
-      </Label>
+      <View>
+        <Label aria-hidden={cover !== null} kind="caption" style={cover !== null && styles.covered}>
+          {dotted(estimate, wateredText(history, outlook, today))}
+        </Label>
+        {cover !== null && (
+          <Label
+            aria-live={hint ? 'polite' : undefined}
+            kind="caption"
+            style={[styles.cover, hint !== null && styles.hint]}
+          >
+            {cover}
+          </Label>
+        )}
+      </View>
     </Fill>
   );
 }
@@ -58,5 +64,7 @@ export function RoundTitle({ standing, advice }: { standing: Standing; advice: E
 const styles = StyleSheet.create({
   title: { gap: space.s - 2 },
   whole: { flexShrink: 0 },
-  hint: { alignSelf: 'flex-start', color: colors.amberInk, backgroundColor: colors.amberPale },
+  covered: { opacity: 0 },
+  cover: { position: 'absolute', maxHeight: '100%', overflow: 'hidden' },
+  hint: { color: colors.amberInk, backgroundColor: colors.amberPale },
 });
