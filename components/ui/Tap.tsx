@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -18,29 +19,32 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'on
   style?: StyleProp<ViewStyle>;
 }
 
-const guarded = (action: () => unknown, repeats?: boolean) => (event: GestureResponderEvent) => {
-  if (!admitPress(event, repeats)) return;
+const guarded = (action: () => unknown, stepper?: object) => (event: GestureResponderEvent) => {
+  if (!admitPress(event, stepper)) return;
   hapticTick();
   action();
 };
 
 /** The one pressable: large enough for a thumb, it ticks, and it takes a double tap for one. */
-export const Tap = ({ onPress, onLongPress, repeats, style, disabled, ...props }: TapProps) => (
-  <Pressable
-    role="button"
-    {...props}
-    disabled={disabled}
-    onStartShouldSetResponderCapture={disabled ? undefined : startsSecondTouch}
-    onPress={guarded(onPress, repeats)}
-    onLongPress={onLongPress && guarded(onLongPress)}
-    style={({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      disabled && styles.disabled,
-    ]}
-  />
-);
+export function Tap({ onPress, onLongPress, repeats, style, disabled, ...props }: TapProps) {
+  const [identity] = useState({});
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      onStartShouldSetResponderCapture={disabled ? undefined : startsSecondTouch}
+      onPress={guarded(onPress, repeats ? identity : undefined)}
+      onLongPress={onLongPress && guarded(onLongPress)}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },

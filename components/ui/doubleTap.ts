@@ -14,6 +14,8 @@ interface Touch {
 }
 
 let lastTap: Touch | undefined;
+/** Set while the last tap was on a stepper, which alone may take the next one. */
+let lastStepper: object | undefined;
 let lastDownAt = -Infinity;
 
 /** Nothing for a press by key or screen reader: it has no place, or in a browser no click count. */
@@ -34,15 +36,16 @@ function isSecondTouch(touch?: Touch) {
 export function startsSecondTouch(event: GestureResponderEvent) {
   const touch = touchOf(event);
   if (touch) lastDownAt = touch.at;
-  return isSecondTouch(touch);
+  return !lastStepper && isSecondTouch(touch);
 }
 
-/** Notes a press, and says whether it may act. One that `repeats` lets the next one act too. */
-export function admitPress(event: GestureResponderEvent | undefined, repeats = false) {
+/** Notes a press, and says whether it may act. */
+export function admitPress(event: GestureResponderEvent | undefined, stepper?: object) {
   const touch = touchOf(event);
-  const isSecond = isSecondTouch(touch);
-  lastTap = repeats && !isSecond ? undefined : touch;
-  return !isSecond;
+  const mayAct = !isSecondTouch(touch) || (stepper !== undefined && stepper === lastStepper);
+  lastTap = touch;
+  lastStepper = mayAct ? stepper : undefined;
+  return mayAct;
 }
 
 /** After typing, the next tap is a new one. */
@@ -51,7 +54,7 @@ export const forgetLastTap = () => void (lastTap = undefined);
 /** For the root view: keeps a second touch from what is no `Tap`, such as a text field. */
 export const secondTouchShield = {
   onStartShouldSetResponderCapture: startsSecondTouch,
-  onResponderRelease: admitPress,
+  onResponderRelease: (event: GestureResponderEvent) => admitPress(event),
   // This is where a browser moves the focus, also after a touch.
   onMouseDown: (event: GestureResponderEvent) =>
     isSecondTouch(touchOf(event)) && event.preventDefault(),

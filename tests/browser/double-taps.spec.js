@@ -160,3 +160,15 @@ test("a tap on a sheet's backdrop closes it", async ({ app }) => {
   await app.button('Dismiss').tap({ position: { x: 40, y: 20 } });
   await expect(app.dialog()).toBeHidden();
 });
+
+test('a second touch on a stepper does not reach the Undo that the first brought up', async ({
+  app,
+  page,
+}) => {
+  await app.open(showcase, '/plans/edit?id=Tomato feed');
+  await app.tap('Adapt');
+  await app.button('Later').evaluate((button) => button.scrollIntoView({ block: 'end' }));
+  await (await createFinger(page)).doubleTap(await middleOf(app.button('Later')), 160);
+  await page.waitForTimeout(300);
+  await expect(app.text(/^Shifted \d weeks? later/)).toBeVisible();
+});
