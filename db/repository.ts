@@ -104,6 +104,8 @@ export function createRepository(
         storage = undefined;
         return load();
       }),
+    /** Takes in what another browser tab has saved. */
+    refresh: () => commit(() => []),
     onChange(next: (garden: Garden) => void) {
       listener = next;
     },

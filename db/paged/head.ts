@@ -53,7 +53,9 @@ export function findHead(
   const newest = pages.reduce((most, { commit }) => Math.max(most, commit), 0);
   if (!head) {
     const isNew = text === null && pages.length === 0;
-    return { version: isNew ? FORMAT_VERSION : 1, commit: newest, isSound: isNew };
+    // Migrating twice would bring back pots that the grower has deleted since.
+    const version = indexTexts.has('pastPots') ? 2 : 1;
+    return { version: isNew ? FORMAT_VERSION : version, commit: newest, isSound: isNew };
   }
   // At most one commit is ever unfinished.
   const isSound =

@@ -23,6 +23,7 @@ export async function openPages(disk: Disk, stored: Stored): Promise<Opened> {
   ledger.unsaved = ledger.unsaved.concat(standIns);
   const garden = withChanges(asRead, ledger.unsaved);
   copy?.expectPages(stored.pages);
+  await copy?.checkSome(stored.pages, stored.head.commit);
 
   let finding = findingOf(stored, standIns);
   if (finding || stored.head.version < FORMAT_VERSION) {

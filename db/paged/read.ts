@@ -8,6 +8,7 @@ import {
   indexKey,
   pageAddresses,
   pageKey,
+  parseJson,
   type KeyValueStore,
   type PageAddress,
 } from './format';
@@ -53,6 +54,16 @@ function survey(
   return { own, head: { ...copy.head, isSound }, addresses, isVouchedFor: true };
 }
 
+/** iOS fails once on a file that it cannot read, and then takes it for lost. A copy can make that good. */
+const readPages = (store: KeyValueStore, keys: string[], copy?: SecondCopy) =>
+  store.multiGet(keys).catch(async (error) => {
+    const listed = new Set(await store.getAllKeys());
+    const dropped = keys.filter((key) => !listed.has(key));
+    const copied = [...((await copy?.read(dropped)) ?? [])].filter(([, text]) => parseJson(text));
+    if (dropped.length === 0 || copied.length < dropped.length) throw error;
+    return store.multiGet(keys);
+  });
+
 /** Only the same version of a page will do: an older one could hold deleted records. */
 async function parseWithCopy(
   version: number,
@@ -94,7 +105,7 @@ export async function readStored(store: KeyValueStore, unread: Set<string>, copy
   const current = currentVersions(addresses, head);
   const currentKeys = current.map(pageKey);
   const texts: Texts = new Map(
-    await store.multiGet(currentKeys).catch((error) => {
+    await readPages(store, currentKeys, copy).catch((error) => {
       keys.forEach((key) => unread.add(key));
       throw error;
     }),

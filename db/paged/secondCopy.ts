@@ -15,6 +15,7 @@ export interface Folder {
 export type SecondCopy = Awaited<ReturnType<typeof openSecondCopy>>;
 
 const HEAD = 'head:';
+const CHECKED_PAGES = 4;
 const RESERVE = 'reserve';
 const RESERVE_BYTES = 1024 * 1024;
 
@@ -58,6 +59,19 @@ export async function openSecondCopy(folder: Folder) {
       for (const page of pages) {
         const key = pageKey(page);
         if (page.records[0] && !toErase.delete(key)) toWrite.set(key, JSON.stringify(page.records));
+      }
+    },
+
+    /** Reading every file would double a start, so the newest are checked, and a few others in turn. */
+    async checkSome(pages: readonly Page[], commit: number) {
+      const from = (commit * CHECKED_PAGES) % pages.length;
+      const newest = pages.filter((page) => page.commit === commit).slice(0, CHECKED_PAGES);
+      for (const page of [...newest, ...pages.slice(from, from + CHECKED_PAGES)]) {
+        const key = pageKey(page);
+        if (!page.records[0] || toWrite.has(key)) continue;
+        // Writes are not synced, so a power cut can leave a file short.
+        const text = await folder.read(key).catch(() => '');
+        if (!text.endsWith('}]')) toWrite.set(key, JSON.stringify(page.records));
       }
     },
 

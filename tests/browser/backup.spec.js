@@ -83,3 +83,15 @@ test('a file that is refused or declined changes nothing, and a restore replaces
   await expect(app.toast()).toHaveText('Garden restored');
   expect(await everything(app, page)).toEqual(saved);
 });
+
+test('a copy holds what another tab has logged', async ({ app, page, context }) => {
+  await app.open(basil(), '/settings');
+  const other = createApp(await context.newPage());
+  await other.goTo('/log/water?plant=Basil');
+  await other.type('Water amount', '300');
+  await other.tap('Save');
+  await expect(other.toast()).toContainText('logged');
+  await page.bringToFront();
+  await pickCopy(app, await saveCopy(app, page));
+  await expect(app.figure('Log entries: 1 in the copy, 1 here now')).toBeVisible();
+});

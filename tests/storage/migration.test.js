@@ -155,3 +155,15 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(versions).toContain(2);
   });
 });
+
+test('a damaged head does not bring back a migrated pot that was deleted', async () => {
+  const repotted = Object.entries(formatOne).map(([key, text]) => [
+    key,
+    text.replace('"thresholdG":800', '"thresholdG":500'),
+  ]);
+  const app = await openApp(createDevice('web', { values: repotted }));
+  expect(app.list('pastPots')).not.toEqual([]);
+  for (const { id } of app.list('pastPots')) await app.repository.remove('pastPots', id);
+  await app.device.storage.setItem('garden:schema', '{');
+  expect((await restartApp(app)).list('pastPots')).toEqual([]);
+});

@@ -39,8 +39,8 @@ test.each(['getItem', 'getAllKeys', 'multiGet'])(
   },
 );
 
-test('a page that iOS could not read is not taken for lost on the retry', async () => {
-  const device = createDevice('ios', disk);
+test('a page that iOS could not read, and no copy has, is not taken for lost on the retry', async () => {
+  const device = createDevice('ios', { values: disk.values });
   device.unreadableFile = 'garden:waterings:1:1';
   const app = await openApp(device);
   await expectClosed(app, 'could not be read');

@@ -174,3 +174,22 @@ describe.each(PHONES)('on %s', (platform) => {
     expect(updated.list('waterings')).toHaveLength(62);
   });
 });
+
+test('a page whose file iOS cannot read is put back', async () => {
+  const app = await openSample('ios');
+  const device = createDevice('ios', app.device.onDisk());
+  device.unreadableFile = 'garden:waterings:1:1';
+  const opened = await openApp(device);
+  expect([opened.startup(), textOf(opened)]).toEqual([RESTORED, textOf(app)]);
+});
+
+test('a file of the copy that was cut short is written again within a few starts', async () => {
+  const app = await openSample('android');
+  app.device.files.set('garden:waterings:1:1', '');
+  let later = app;
+  for (let start = 0; start < 3; start++) {
+    later = await restartApp(later);
+    await later.dispatch(water(later, 'roma'));
+  }
+  expect(textOf(await openWiped('android', later.device))).toBe(textOf(later));
+});
