@@ -1,5 +1,9 @@
+import { useStore } from 'react-redux';
+import { feedLoggedWith } from '@/redux/selectors/records';
+import type { RootState } from '@/redux/store';
 import { saveEntries, type EntryInput } from '@/redux/thunks/waterings';
 import type { PlantFeed } from '@/rules/plans/weekFeed';
+import { ask } from '@/utils/dialog';
 import { capitalise } from '@/utils/wording';
 import { usePotQuestion } from './usePotQuestion';
 import { useUndoable } from './useUndoable';
@@ -13,8 +17,32 @@ interface Saving {
   logged?: string;
 }
 
+/** Undefined means that the grower cancelled. */
+async function askAboutFeed(
+  { garden }: RootState,
+  { replaces, plant, amounts }: EntryInput,
+  at: Saving['at'],
+) {
+  const leavesFeed =
+    replaces &&
+    feedLoggedWith(garden, replaces).length > 0 &&
+    (replaces.waterMl !== amounts?.waterMl ||
+      replaces.plantId !== plant.id ||
+      replaces.at !== (at ?? replaces.at));
+  if (!leavesFeed) return { withFeed: false };
+  return ask({
+    title: 'This water had feed in it',
+    message: 'The feed can follow your change, at the same strength.',
+    choices: [
+      { label: 'Change the feed too', withFeed: true },
+      { label: 'Only the water', withFeed: false },
+    ],
+  });
+}
+
 /** Saves entries with their pots and feed through `run`, with one toast and one Undo for all. */
 export function useEntrySaving(run: (write: () => Promise<unknown>) => unknown) {
+  const store = useStore<RootState>();
   const askAboutPots = usePotQuestion();
   const undoable = useUndoable();
   return async ({ inputs, at, feedings = [], logged }: Saving) => {
@@ -23,13 +51,15 @@ export function useEntrySaving(run: (write: () => Promise<unknown>) => unknown) 
       (input) => ({ ...input, id: input.plant.id }),
       at ?? inputs[0]?.replaces?.at,
     );
-    if (!answered) return;
+    const feed = answered && (await askAboutFeed(store.getState(), inputs[0]!, at));
+    if (!answered || !feed) return;
+    const entries = answered.inputs.map((input) => ({ ...input, withFeed: feed.withFeed }));
     const { changes, sentences } = answered;
     const isNamed = inputs.length === 1 && logged?.startsWith(`${inputs[0]!.plant.name}:`);
     const message = [
       ...(logged ? [feedings.length > 0 ? `${logged} with feed` : logged] : []),
       ...(isNamed ? changes.map(({ text }) => capitalise(text)) : sentences),
     ].join('. ');
-    run(() => undoable(saveEntries(answered.inputs, at, feedings), message));
+    run(() => undoable(saveEntries(entries, at, feedings), message));
   };
 }

@@ -1,26 +1,57 @@
+import { useStore } from 'react-redux';
+import { feedLoggedWith, selectPlant } from '@/redux/selectors/records';
+import { selectHistory } from '@/redux/selectors/status';
+import type { RootState } from '@/redux/store';
 import { deleteFeeding } from '@/redux/thunks/feedings';
 import { deleteRepot } from '@/redux/thunks/pots';
 import { deleteEntry } from '@/redux/thunks/waterings';
 import { isFeeding } from '@/rules/crops/timeline';
+import { weightText, type Notation } from '@/rules/input/units';
 import { isRepot, type PastEvent } from '@/rules/watering/pastEvents';
-import { confirm } from '@/utils/dialog';
+import { joinedThreshold } from '@/rules/watering/pots';
+import { ask } from '@/utils/dialog';
+import { useNotation } from './useNotation';
 import { useUndoable } from './useUndoable';
 
-const JOINS_POTS = 'The pots before and after it become one, with the latest dry threshold.';
+const choice = (deletion: ReturnType<typeof deleteEntry>, label = 'Delete') => ({
+  label,
+  deletion,
+  isDestructive: true,
+});
 
-const deletionOf = (event: PastEvent) =>
-  isRepot(event)
-    ? deleteRepot(event)
-    : isFeeding(event)
-      ? deleteFeeding(event)
-      : deleteEntry(event);
+function questionFor(state: RootState, event: PastEvent, notation: Notation) {
+  if (isRepot(event)) {
+    const grams = joinedThreshold(
+      selectHistory(state, selectPlant(state, event.plantId)!).log,
+      event,
+    );
+    const threshold = grams
+      ? `a dry threshold of ${weightText(grams, notation)}`
+      : 'no dry threshold';
+    return {
+      message: `The pots before and after it become one, with ${threshold}.`,
+      choices: [choice(deleteRepot(event, grams))],
+    };
+  }
+  if (isFeeding(event)) return { choices: [choice(deleteFeeding(event))] };
+  if (feedLoggedWith(state.garden, event).length === 0)
+    return { choices: [choice(deleteEntry(event))] };
+  return {
+    message: 'The feed that was logged with it stays, unless you delete that too.',
+    choices: [choice(deleteEntry(event)), choice(deleteEntry(event, true), 'Delete with its feed')],
+  };
+}
 
 /** Asks, deletes through `run`, and offers Undo. */
 export function useLogDeletion(run: (write: () => Promise<unknown>) => unknown) {
+  const store = useStore<RootState>();
+  const notation = useNotation();
   const undoable = useUndoable();
   return async (event: PastEvent) => {
-    const message = isRepot(event) ? JOINS_POTS : undefined;
-    if (!(await confirm('Delete', { title: 'Delete this entry?', message }))) return;
-    run(() => undoable(deletionOf(event), 'Entry deleted'));
+    const answer = await ask({
+      title: 'Delete this entry?',
+      ...questionFor(store.getState(), event, notation),
+    });
+    if (answer) run(() => undoable(answer.deletion, 'Entry deleted'));
   };
 }

@@ -2,8 +2,10 @@ import { useStore } from 'react-redux';
 import { selectPastPots, selectPlant } from '@/redux/selectors/records';
 import { selectHistory } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
+import { weightText } from '@/rules/input/units';
+import type { Amounts } from '@/rules/watering/entries';
 import { potChangeText, type PotChange } from '@/rules/watering/potForm';
-import { mayBeNewPot, potAt } from '@/rules/watering/pots';
+import { mayBeNewPot, potAt, readingJustBefore } from '@/rules/watering/pots';
 import { ask } from '@/utils/dialog';
 import { useNotation } from './useNotation';
 
@@ -17,6 +19,16 @@ const askAbout = (change: string) =>
     ],
   });
 
+const askWhere = (reading: string) =>
+  ask({
+    title: 'In which pot was it weighed?',
+    message: reading,
+    choices: [
+      { label: 'In the new pot', isInNewPot: true },
+      { label: 'In the old pot', isInNewPot: false },
+    ],
+  });
+
 /**
  * Asks about each threshold that has changed a lot, in the pot of `at`. Gives the inputs with the
  * answers, and each change in words; or undefined if the grower cancels.
@@ -26,25 +38,37 @@ export function usePotQuestion() {
   const notation = useNotation();
   return async <Input extends object>(
     typed: readonly Input[],
-    changeOf: (input: Input) => Partial<PotChange> & { id: string },
+    changeOf: (input: Input) => Partial<PotChange> & { id: string; amounts?: Amounts },
     at = Date.now(),
   ) => {
     const state = store.getState();
     const inputs = [...typed];
     const changes = [];
     for (const [index, input] of typed.entries()) {
-      const { id, thresholdG, isNewPot = false } = changeOf(input);
+      const { id, amounts, thresholdG, isNewPot = false } = changeOf(input);
       const plant = selectPlant(state, id);
       if (!plant || thresholdG === undefined) continue;
       const { log } = selectHistory(state, plant);
-      const change = { thresholdG, isNewPot };
+      const change: PotChange = { thresholdG, isNewPot };
       const wording = () => potChangeText(change, potAt(log.pots, at), notation);
       if (!isNewPot && mayBeNewPot(log, at, thresholdG)) {
         const answer = await askAbout(`${plant.name}: ${wording()}`);
         if (!answer) return undefined;
         change.isNewPot = answer.isNewPot;
-        inputs[index] = { ...input, isNewPot: answer.isNewPot };
       }
+      const reading =
+        change.isNewPot &&
+        !amounts?.weightBeforeG &&
+        readingJustBefore(log, Math.min(at, Date.now()), thresholdG);
+      if (reading) {
+        const answer = await askWhere(
+          `${plant.name} has just weighed ${weightText(reading.weightBeforeG!, notation)}.`,
+        );
+        if (!answer) return undefined;
+        if (answer.isInNewPot) change.newPotFrom = reading.at;
+      }
+      if (change.isNewPot)
+        inputs[index] = { ...input, isNewPot: true, newPotFrom: change.newPotFrom };
       const text = wording();
       if (text) changes.push({ plant, pastPots: selectPastPots(state, id), text });
     }

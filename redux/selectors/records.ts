@@ -1,7 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { recordsIn, type Garden } from '@/db/garden';
-import { newRecord, type Collection } from '@/types/records';
+import { newRecord, type Collection, type WateringEvent } from '@/types/records';
 import { groupBy, NONE } from '@/utils/lists';
+import { within } from '@/utils/timeRange';
 import type { RootState } from '../store';
 
 export const DEFAULT_SETTINGS = newRecord('settings', { id: 'settings' });
@@ -59,6 +60,9 @@ export const selectCropsAtLocation = grouped(selectCrops, (crop) => crop.locatio
 export const selectActiveCrops = createSelector(selectCrops, (crops) =>
   crops.filter((crop) => !crop.archived),
 );
+
+export const feedLoggedWith = (garden: Garden, { plantId, at, waterMl }: WateringEvent) =>
+  waterMl ? within(recordsIn(garden, 'feedings', plantId), { from: at, to: at }) : NONE;
 
 export const settingsIn = (garden: Garden) => recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS;
 

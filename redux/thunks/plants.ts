@@ -10,8 +10,12 @@ import { eraseLooseFiles } from './photos';
 import { potChanges } from './pots';
 import { commitWithUndo } from './undo';
 
-function editedPlant(garden: Garden, stored: Plant, { isNewPot, ...fields }: PlantInput) {
-  const newPot = { isNewPot, thresholdG: fields.dryThresholdG };
+function editedPlant(
+  garden: Garden,
+  stored: Plant,
+  { isNewPot, newPotFrom, ...fields }: PlantInput,
+) {
+  const newPot = { isNewPot, newPotFrom, thresholdG: fields.dryThresholdG };
   return [
     ...(isNewPot ? potChanges(garden, stored, Date.now(), newPot) : []),
     put('plants', { ...stored, ...fields }),

@@ -1,7 +1,6 @@
 import { put, recordsIn, remove, withId, type Change, type Garden } from '@/db/garden';
 import type { PotChange } from '@/rules/watering/potForm';
-import { potAt, potsOf } from '@/rules/watering/pots';
-import type { PastPot, Plant } from '@/types/records';
+import type { PastPot, Plant, WateringEvent } from '@/types/records';
 import { newId } from '@/utils/newId';
 import type { AppThunk } from '../store';
 import { storedPlant } from './changes';
@@ -13,8 +12,13 @@ export function potChanges(garden: Garden, plant: Plant, at: number, change: Pot
   const past = pastPots.find(({ until }) => at < until);
   const oldG = (past ?? plant).dryThresholdG;
   const dryThresholdG = change.thresholdG;
-  const left = { id: newId(), plantId: plant.id, until: at, dryThresholdG: oldG };
-  const leaves = change.isNewPot && !pastPots.some(({ until }) => until === at);
+  const left = {
+    id: newId(),
+    plantId: plant.id,
+    until: change.newPotFrom ?? at,
+    dryThresholdG: oldG,
+  };
+  const leaves = change.isNewPot && !pastPots.some(({ until }) => until === left.until);
   const corrected = past
     ? put('pastPots', { ...past, dryThresholdG })
     : put('plants', { ...plant, dryThresholdG });
@@ -24,12 +28,19 @@ export function potChanges(garden: Garden, plant: Plant, at: number, change: Pot
   ];
 }
 
-/** Joins a past pot to the one after it, whose threshold holds if it has one. */
-export const deleteRepot = (pot: PastPot) =>
+/** A repot goes with the entry that it was logged with, unless that would pass another. */
+export function movedRepotChanges(garden: Garden, entry: WateringEvent, to: number) {
+  const pots = recordsIn(garden, 'pastPots', entry.plantId);
+  const place = pots.findIndex(({ until }) => until === entry.at);
+  const [before, repot, after] = [pots[place - 1], pots[place], pots[place + 1]];
+  const isBetween = to > (before?.until ?? -Infinity) && to < (after?.until ?? Infinity);
+  return repot && isBetween && to !== entry.at ? [put('pastPots', { ...repot, until: to })] : [];
+}
+
+/** Joins a past pot to the one after it, under one threshold. */
+export const deleteRepot = (pot: PastPot, thresholdG: number | null) =>
   commitWithUndo((garden) => {
     const plant = storedPlant(garden, pot.plantId);
-    const next = potAt(potsOf(plant, recordsIn(garden, 'pastPots', plant.id)), pot.until);
-    const thresholdG = next.thresholdG ?? pot.dryThresholdG;
     return [remove('pastPots', pot), ...potChanges(garden, plant, pot.until, { thresholdG })];
   });
 

@@ -47,6 +47,7 @@ export const checkPlant = (plant: PlantDraft, notation: Notation) => ({
 /** A checked plant. With `isNewPot`, its threshold is that of a pot that starts now. */
 export type PlantInput = Pick<Plant, 'id' | 'name' | 'speciesKey' | 'dryThresholdG'> & {
   isNewPot?: boolean;
+  newPotFrom?: number;
   archived?: boolean;
 };
 

@@ -27,6 +27,8 @@ const DUE_GROUPS = [
 /** For a crop of several plants: a count in place of a word that would hide some, and who is due. */
 export function cropWords(plants: readonly PlantOutlook[]): { counted?: string; due?: string } {
   const growing = plants.filter(({ outlook }) => outlook.need !== 'archived');
+  if (plants[0] && plants.every(({ plant }) => plant.archived))
+    return { counted: 'Every plant is archived' };
   if (growing.length < 2) return {};
   const { need } = worstOf(growing)!;
   const byNeed = groupBy(growing, ({ outlook }) => outlook.need);

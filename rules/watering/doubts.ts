@@ -2,7 +2,7 @@
 import { waterText, weightText, type Notation } from '@/rules/input/units';
 import type { WateringEvent } from '@/types/records';
 import { GRAM_TOLERANCE } from './entries';
-import { fullWeight } from './fullWeight';
+import { fullWeight, isUnusual } from './fullWeight';
 import { tallyWith, type History } from './history';
 
 const REPOTTED_FACTOR = 1.25;
@@ -45,8 +45,11 @@ function doubtWater(earlier: History, entry: WateringEvent, notation: Notation):
     return { kind: 'water', text: `Typo, or a flush? ${text}` };
   }
   const potG = weighing?.weightBeforeG ?? pot.thresholdG;
-  return potG && isOver(entry.waterMl!, 2 * potG)
-    ? { kind: 'water', text: 'Typo? That is over twice the pot’s weight.' }
+  if (potG && isOver(entry.waterMl!, 2 * potG))
+    return { kind: 'water', text: 'Typo? That is over twice the pot’s weight.' };
+  // With no scale there are no floods, but a typo would be offered as the last amount.
+  return isUnusual(earlier.tally, entry.waterMl!)
+    ? { kind: 'water', text: 'Typo, or a flush? Far more than usual.' }
     : null;
 }
 

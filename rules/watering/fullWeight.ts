@@ -20,6 +20,10 @@ export const largestOfLast = (values: readonly number[], count: number) =>
 
 export const fullWeight = ({ fullsG }: Fillings) => largestOfLast(fullsG, FULL_VISITS) || null;
 
+export const isUnusual = ({ poursMl }: Fillings, waterMl: number) =>
+  poursMl.length >= VISITS_BEFORE_FLOODS &&
+  waterMl - GRAM_TOLERANCE > 2 * largestOfLast(poursMl, USUAL_VISITS);
+
 /** A flood is a flush or a typo. Gives the largest usual amount for one, and else null. */
 export function usualIfFlood({ poursMl, fullsG }: Fillings, waterMl: number) {
   if (fullsG.length === 0 || poursMl.length < VISITS_BEFORE_FLOODS) return null;

@@ -14,6 +14,8 @@ export const SAME_POT: PotDraft = { threshold: null, isNewPot: false };
 export interface PotChange {
   thresholdG: number | null;
   isNewPot?: boolean;
+  /** Given when the new pot starts with an earlier reading. */
+  newPotFrom?: number;
 }
 
 /** A new pot starts with no threshold: the old one would call a heavier pot wet for ever. */

@@ -1,6 +1,10 @@
 import type { PastPot, Plant, WateringEvent } from '@/types/records';
 import { firstIndex } from '@/utils/order';
 import { GRAM_TOLERANCE } from './entries';
+import { VISIT_MS } from './visits';
+
+// No pot dries to much less than its threshold.
+const LIGHTEST_SHARE = 0.8;
 
 /** One of the pots that a plant has lived in, from `from` up to just before `until`. */
 export interface Pot {
@@ -32,12 +36,29 @@ export const potAt = (pots: readonly Pot[], at: number) => pots.find((pot) => at
 export const countUntil = (entries: readonly WateringEvent[], at: number) =>
   (entries.at(-1)?.at ?? at) <= at ? entries.length : firstIndex(entries, (entry) => entry.at > at);
 
+export const readingsIn = ({ entries }: PlantLog, { from, until }: Pot) =>
+  entries.filter((entry) => entry.at >= from && entry.at < until && entry.weightBeforeG !== null);
+
+/** A grower may weigh a new pot first, and say that it is new only then. */
+export function readingJustBefore(log: PlantLog, at: number, newThresholdG: number | null) {
+  const reading = readingsIn(log, potAt(log.pots, at)).findLast((entry) => entry.at < at);
+  if (!reading || at - reading.at > VISIT_MS) return undefined;
+  return reading.weightBeforeG! >= LIGHTEST_SHARE * (newThresholdG ?? 0) ? reading : undefined;
+}
+
+/** For the pots on both sides of a repot, once joined. One that was never weighed has no say. */
+export function joinedThreshold(log: PlantLog, repot: PastPot) {
+  const later = potAt(log.pots, repot.until);
+  const [earlierG, laterG] = [repot.dryThresholdG, later.thresholdG];
+  return readingsIn(log, later).length > 0 ? (laterG ?? earlierG) : (earlierG ?? laterG);
+}
+
 /** So large a change on a pot with readings may mean a new pot, which leaves the past alone. */
-export function mayBeNewPot({ entries, pots }: PlantLog, at: number, thresholdG: number | null) {
-  const { from, until, thresholdG: oldG } = potAt(pots, at);
+export function mayBeNewPot(log: PlantLog, at: number, thresholdG: number | null) {
+  const pot = potAt(log.pots, at);
+  const oldG = pot.thresholdG;
   if (oldG === null || thresholdG === null) return false;
   return (
-    Math.abs(thresholdG - oldG) > oldG / 10 + GRAM_TOLERANCE &&
-    entries.some((entry) => entry.at >= from && entry.at < until && entry.weightBeforeG !== null)
+    Math.abs(thresholdG - oldG) > oldG / 10 + GRAM_TOLERANCE && readingsIn(log, pot).length > 0
   );
 }

@@ -73,10 +73,16 @@ export function nextText(outlook: Outlook) {
 }
 
 /** "Watered 9 days ago · usually every 7". A suggested date says more than the rhythm does. */
-export function wateredText({ lastWatering }: History, outlook: Outlook, today: string) {
+export function wateredText(
+  { lastWatering, count: entries }: History,
+  outlook: Outlook,
+  today: string,
+) {
   if (!lastWatering) return 'Not watered yet';
   const { rhythmDays, dueAt, need } = outlook;
   const watered = `Watered ${relativeDayText(lastWatering.at, today)}`;
+  // Nothing is usual yet on the day of the first entry.
+  if (entries === 1 && watered.endsWith('today')) return watered;
   if (rhythmDays === null || (dueAt !== null && need !== 'check')) return watered;
   const days = watered.endsWith('days ago') ? rhythmDays : `${rhythmDays} days`;
   return dotted(watered, `usually every ${rhythmDays === 1 ? 'day' : days}`);

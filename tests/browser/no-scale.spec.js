@@ -98,3 +98,13 @@ test('before a holiday, one round takes all that are due until the day of coming
   await app.tap('Save');
   await expect(app.toast()).toContainText('5 plants logged');
 });
+
+test('far more water than usual gets a hint with no scale too', async ({ app }) => {
+  const entries = [6, 4, 2].map((days) => [days, null, 200]);
+  await app.open(
+    { crops: [{ name: 'Sill', plants: [{ name: 'Fern', entries }] }] },
+    '/log/water?plant=Fern',
+  );
+  await app.type('Water amount', '2000');
+  await expect(app.text('Typo, or a flush? Far more than usual.')).toBeVisible();
+});

@@ -135,3 +135,34 @@ test('a correction judges the whole pot anew, and a tenth or a removal asks noth
   await expect(app.button('Dry threshold: 770 g')).toBeVisible();
   expect(await app.stored('pastPots')).toEqual([]);
 });
+
+test('a pot that is weighed first and declared after keeps the daily loss', async ({ app }) => {
+  await app.open(basil({ entries: [...steady(3), [0.01, 1140, 300]] }), PLANT);
+  await app.tap('Repotted');
+  await app.type('Dry threshold', '1090');
+  await app.tap('Save');
+  await app.answer('In the new pot');
+  await expect(app.figure('Daily loss: 100 g')).toBeVisible();
+  await expect(app.figure('Full weight: 1,440 g')).toBeVisible();
+});
+
+const repotted = (entries) =>
+  basil({ threshold: 400, pastPots: [[1, 800]], entries: [...steady(3), ...entries] });
+
+test('a repot follows its entry to another time', async ({ app, page }) => {
+  await app.open(repotted([[1, 450, 300]]), '/log/water?plant=Basil&id=Basil-4');
+  await page.getByLabel('Time', { exact: true }).fill('09:00');
+  await app.tap('Save');
+  await expect(app.toast()).toBeVisible();
+  const [{ until }] = await app.stored('pastPots');
+  expect(until).toBe(Date.parse('2026-05-19T07:00:00Z'));
+});
+
+test('deleting a new pot that was never weighed brings the old threshold back', async ({ app }) => {
+  await app.open(repotted([]), PLANT);
+  await app.tap(app.card('New pot'));
+  await app.answer('Delete');
+  await expect(app.dialog()).toContainText('a dry threshold of 800 g');
+  await app.answer('Delete');
+  await expect(app.button('Dry threshold: 800 g')).toBeVisible();
+});

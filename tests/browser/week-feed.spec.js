@@ -55,3 +55,17 @@ test('a back-dated watering takes the feed of its own week', async ({ app, page 
   await app.tap('Save');
   await expect.poll(() => amountsOf(app)).toEqual([1.5, 3]);
 });
+
+test('correcting or deleting a watering can take its feed along', async ({ app }) => {
+  const fed = { ...room, crops: [crop('Coco', 'Always', 3000, [[1, 'Base', 6, 'ml']])] };
+  const entry = '/log/water?plant=Coco 1&id=Coco 1-0';
+  await app.open(fed, entry);
+  await app.type('Water amount', '300');
+  await app.tap('Save');
+  await app.answer('Change the feed too');
+  await expect.poll(() => amountsOf(app)).toEqual([0.6]);
+  await app.goTo(entry);
+  await app.tap('Delete entry');
+  await app.answer('Delete with its feed');
+  await expect.poll(() => amountsOf(app)).toEqual([]);
+});

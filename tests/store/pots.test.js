@@ -4,6 +4,7 @@ import { selectDuePlants, selectHistory, selectOutlook } from '@/redux/selectors
 import { changePlant, savePlant } from '@/redux/thunks/plants';
 import { deleteRepot } from '@/redux/thunks/pots';
 import { saveEntries } from '@/redux/thunks/waterings';
+import { joinedThreshold } from '@/rules/watering/pots';
 import { DAY_MS, MINUTE_MS } from '@/utils/days';
 import { NOW, openSample, water } from '../storage/support/sample';
 
@@ -34,7 +35,10 @@ test.each([
   [null, 800],
 ])('deleting a repot to a threshold of %j leaves one pot at %d g', async (newG, joinedG) => {
   await change(2, newG, true);
-  await app.dispatch(deleteRepot(selectPastPots(app.getState(), 'roma')[0]));
+  await app.dispatch(water(app, 'roma', null, { amounts: { weightBeforeG: 2000, waterMl: null } }));
+  const [repot] = selectPastPots(app.getState(), 'roma');
+  const { log } = selectHistory(app.getState(), app.get('plants', 'roma'));
+  await app.dispatch(deleteRepot(repot, joinedThreshold(log, repot)));
   expect(thresholds()).toEqual([joinedG]);
 });
 

@@ -29,7 +29,10 @@ export const PLANT_CHANGES = {
   deletePlant: () => deletePlant('basil'),
   async deleteRepot(app) {
     await repotMint(app);
-    return deleteRepot(app.list('pastPots').find(({ plantId }) => plantId === 'mint'));
+    return deleteRepot(
+      app.list('pastPots').find(({ plantId }) => plantId === 'mint'),
+      800,
+    );
   },
   async restorePots(app) {
     const plant = app.get('plants', 'mint');
