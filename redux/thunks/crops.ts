@@ -36,7 +36,9 @@ export const saveCrop =
       const known = findByName(recordsIn(garden, 'locations'), locationName);
       const location = known ?? { id: newId(), name: locationName, createdAt };
       const copyId = newId();
-      const planId = plan.standard ? copyId : plan.planId;
+      const planId = plan.standard
+        ? copyId
+        : (repository.get('plans', plan.planId ?? '')?.id ?? null);
       const kept = { archived: false, createdAt, ...repository.get('crops', id) };
       return [
         ...(known ? [] : [put('locations', location)]),

@@ -21,8 +21,8 @@ export interface CropDraft {
   locationName: string;
   startDate: string;
   plants: readonly PlantDraft[];
-  /** Only these can be removed: a plant that joins the crop meanwhile stays. */
-  openingPlantIds: readonly string[];
+  /** Only changes to these are saved, so what happens to the crop's plants meanwhile stays. */
+  openingPlants: readonly PlantDraft[];
   phases: readonly PhaseDraft[];
   plan: PlanChoice;
   growthStart: string | null;
@@ -38,31 +38,34 @@ export const newCropDraft = (
   locationName: location?.name ?? 'Home',
   startDate: today,
   plants: [blankPlant(newId())],
-  openingPlantIds: [],
+  openingPlants: [],
   phases: phaseDrafts([DEFAULT_PHASE], newId),
   plan: { planId: null },
   growthStart: null,
 });
 
-export const cropDraft = (
+export function cropDraft(
   crop: Crop,
   parts: { location?: Location; plants: readonly Plant[]; phases: readonly Phase[] },
   notation: Notation,
-): CropDraft => ({
-  id: crop.id,
-  name: crop.name,
-  locationName: parts.location?.name ?? '',
-  startDate: crop.startDate,
-  plants: parts.plants.map((plant) => plantDraft(plant, notation)),
-  openingPlantIds: parts.plants.map((plant) => plant.id),
-  phases: parts.phases.map(({ id, name, durationDays }) => ({
-    id,
-    name,
-    days: numberDraft(durationDays, notation),
-  })),
-  plan: { planId: crop.planId },
-  growthStart: crop.growthStart,
-});
+): CropDraft {
+  const plants = parts.plants.map((plant) => plantDraft(plant, notation));
+  return {
+    id: crop.id,
+    name: crop.name,
+    locationName: parts.location?.name ?? '',
+    startDate: crop.startDate,
+    plants,
+    openingPlants: plants,
+    phases: parts.phases.map(({ id, name, durationDays }) => ({
+      id,
+      name,
+      days: numberDraft(durationDays, notation),
+    })),
+    plan: { planId: crop.planId },
+    growthStart: crop.growthStart,
+  };
+}
 
 export function checkCrop(draft: CropDraft, notation: Notation) {
   const fields = {
@@ -71,16 +74,18 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
     startDate: readDay(draft.startDate),
   };
   const values = valuesOf(fields);
-  const usedRows = draft.plants.filter((plant) => !isUnusedRow(plant));
+  const editedRows = draft.plants.filter(
+    (plant) => !isUnusedRow(plant) && !draft.openingPlants.includes(plant),
+  );
   const plants: readonly PlantInput[] | undefined = allPresent(
-    usedRows.map((plant) => valuesOf(checkPlant(plant, notation))),
+    editedRows.map((plant) => valuesOf(checkPlant(plant, notation))),
   );
   const phases: readonly PhaseLength[] | undefined = allPresent(
     draft.phases.map((phase) => valuesOf(checkPhase(phase, notation))),
   );
-  const removedPlantIds = draft.openingPlantIds.filter(
-    (id) => !draft.plants.some((plant) => plant.id === id),
-  );
+  const removedPlantIds = draft.openingPlants
+    .map(({ id }) => id)
+    .filter((id) => !draft.plants.some((plant) => plant.id === id));
   const input =
     values && plants && phases && phases.length >= 1 && phases.length <= LIMITS.phases
       ? {

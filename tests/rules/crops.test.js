@@ -69,7 +69,8 @@ describe('the crop form', () => {
     expect(checkCrop(reopened, IMPERIAL).input).toMatchObject({
       locationName: 'Shed',
       plan: { planId: 'plan' },
-      plants: [{ dryThresholdG: 800 }],
+      plants: [],
+      removedPlantIds: [],
       phases,
     });
   });
