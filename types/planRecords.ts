@@ -22,6 +22,17 @@ const texts = (value: unknown): value is readonly string[] =>
 const threeNumbers = (value: unknown): value is readonly [number, number, number] =>
   Array.isArray(value) && value.length === 3 && value.every(amount);
 
+/** `place` is its index among all of the plan's phases. */
+export interface UnfedPhase {
+  name: string;
+  weeks: number;
+  place: number;
+}
+
+const unfedPhases = (value: unknown): value is readonly UnfedPhase[] =>
+  Array.isArray(value) &&
+  value.every((phase) => text(phase?.name) && week(phase.weeks) && amount(phase.place));
+
 export const planShapes = {
   products: {
     id: text,
@@ -45,6 +56,8 @@ export const planShapes = {
     ownFeedId: optional(textOrNull, null),
     dosesPer,
     feeds: optional(oneOf('weekly', 'everyWatering'), 'weekly'),
+    // The chart's phases of plain water, which no row names.
+    unfedPhases: optional(unfedPhases, []),
   },
   planRows: {
     id: text,

@@ -31,7 +31,7 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
   async function attach(choice: PlanChoice) {
     if (!choice.standard && choice.planId === crop.planId) return;
     const chosen = chosenPlan(store.getState().garden, choice);
-    const { phases } = await askForPhases({ ...crop, ...season }, chosen.rows);
+    const { phases } = await askForPhases({ ...crop, ...season }, chosen);
     const fate = choice.standard || choice.planId ? 'replaced' : 'taken off';
     const message = day ? `${day.plan.name} is ${fate}. It stays in your plans` : 'Plan attached';
     await undoable(choosePlan({ cropId: crop.id, phases }, choice), message);

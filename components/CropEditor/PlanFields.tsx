@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { GrowthStartField } from '@/components/shared/feeding/GrowthStartField';
 import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { Heading } from '@/components/ui/Label';
@@ -18,6 +18,13 @@ interface PlanFieldsProps extends Pick<CropDraft, 'plan' | 'plants' | 'growthSta
 export const PlanFields = memo(function PlanFields(props: PlanFieldsProps) {
   const { plan, plants, growthStart, edit, onChoose } = props;
   const spring = useSelect(selectSettings).growthStart;
+  const [lastDay, setLastDay] = useState<string | null>(null);
+
+  function setPerennial(isOn: boolean) {
+    setLastDay(growthStart);
+    edit({ growthStart: isOn ? (lastDay ?? spring) : null });
+  }
+
   return (
     <Card>
       <Heading>Fertilizer plan (optional)</Heading>
@@ -26,7 +33,7 @@ export const PlanFields = memo(function PlanFields(props: PlanFieldsProps) {
         <SwitchRow
           label="Perennial: repeat the plan each year"
           isOn={growthStart !== null}
-          onChange={(isOn) => edit({ growthStart: isOn ? spring : null })}
+          onChange={setPerennial}
         />
       )}
       {growthStart && (

@@ -26,18 +26,18 @@ export function usePlanFit(draft: CropDraft, edit: EditDraft<CropDraft>) {
     if (!choice.standard && !draft.plan.standard && choice.planId === draft.plan.planId) return;
     const { garden } = store.getState();
     const plan = chosenPlan(garden, choice);
-    const { growthStart, phases } = calendarWith(garden, crop(), plan);
-    const answer = await askForPhases({ ...draft, phases }, plan.rows);
+    const { growthStart, phases } = calendarWith(garden, crop(), plan, draft.plan);
+    const answer = await askForPhases({ ...draft, phases }, plan);
     agreed.current = phaseDrafts(answer.phases, newId);
     edit({ plan: choice, growthStart, phases: agreed.current });
   });
 
   function askAboutLostPhases() {
     const state = store.getState();
-    const { rows } = chosenPlan(state.garden, draft.plan);
+    const plan = chosenPlan(state.garden, draft.plan);
     const others = withoutId(selectCropsOnPlan(state, draft.plan.planId ?? undefined), draft.id);
-    const { lost, offers } = lostPhases(rows, agreed.current, draft.phases, others);
-    return askForPhases(crop(), rows, lost, offers);
+    const { lost, offers } = lostPhases(plan.rows, agreed.current, draft.phases, others);
+    return askForPhases(crop(), plan, lost, offers);
   }
 
   return { choosePlan, askAboutLostPhases };

@@ -31,7 +31,7 @@ export function FeedLineFields({ line, waters = [], dosesPer, ...handlers }: Fee
         <SelectField
           label="Product"
           value={product}
-          onPress={() => onPickProduct({ ...line, typed: field.value })}
+          onPress={() => onPickProduct(line)}
           style={layout.fill}
         />
         {onRemove && <RemoveButton label={`Remove ${product}`} onPress={() => onRemove(line)} />}

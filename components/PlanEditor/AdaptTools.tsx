@@ -8,14 +8,14 @@ import { layout, Stack, Wrap } from '@/components/ui/layout';
 import type { Checked } from '@/rules/input/checked';
 import { readPercent, readWeek } from '@/rules/input/fields';
 import type { NumberDraft } from '@/rules/input/units';
-import { tableOf } from '@/rules/plans/chart/layout';
+import { withRows } from '@/rules/plans/chart/unfedPhases';
 import { isPhaseRow } from '@/rules/plans/dosing';
 import { scaleDoses, shiftWeeks, type Adaptation } from '@/rules/plans/planAdapt';
 import type { RowDraft } from '@/rules/plans/planForm';
 import type { PlanDraft } from './usePlanDraft';
 
 /** A number to adapt the plan by, and why the last try was refused. */
-function useTool(initial: string, { change }: PlanDraft) {
+function useTool(initial: string, { doses, change }: PlanDraft) {
   const [value, setValue] = useState<NumberDraft>({ text: initial });
   const [refusal, setRefusal] = useState<string>();
   return {
@@ -30,7 +30,7 @@ function useTool(initial: string, { change }: PlanDraft) {
     },
     apply(adaptation: Adaptation, result: Checked<readonly RowDraft[]>) {
       setRefusal(result.error);
-      if (result.value) change(tableOf(result.value), { adaptation });
+      if (result.value) change(withRows(doses, result.value), { adaptation });
     },
   };
 }

@@ -9,7 +9,7 @@ import { useSelect } from '@/hooks/useStore';
 import { findSpecies } from '@/redux/selectors/guide';
 import { selectPlans } from '@/redux/selectors/records';
 import { readUniqueName } from '@/rules/input/fields';
-import { tableOf } from '@/rules/plans/chart/layout';
+import { tableWith } from '@/rules/plans/chart/unfedPhases';
 import type { DosesPer } from '@/rules/plans/doseUnits';
 import type { PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
 import { scaledRow } from '@/rules/plans/planAdapt';
@@ -32,14 +32,14 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const { fields, edit, doses, rows, lastStep } = draft;
   const cursor = useChartCursor(draft);
   const { closeCell } = cursor;
-  const crops = usePlanCrops(fields.cropIds, cropId);
+  const crops = usePlanCrops(opening.plan.id, draft, cropId);
   const [view, setView] = useState<PlanView>();
   const [isAdapting, setIsAdapting] = useState(false);
   // A pasted chart is drawn anew, from its first product and week.
   const [pastes, setPastes] = useState(0);
   const newLine = useRef<Focusable>(null);
   const name = readUniqueName(fields.name, withoutId(useSelect(selectPlans), opening.plan.id));
-  const standard = findSpecies(opening.plan.sourceSpeciesKey);
+  const standard = findSpecies(doses.sourceSpeciesKey);
 
   const showView = useLatest((chosen: PlanView) => {
     closeCell();
@@ -53,10 +53,15 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
       rows: doses.rows.map((row) => scaledRow(row, factor)),
     }));
   });
-  const takeChart = useLatest(({ rows: pasted, dosesPer, title }: PastedPlan) => {
+  const takeChart = useLatest(({ rows: pasted, unfedPhases, dosesPer, title }: PastedPlan) => {
     const label = rows.length > 0 ? 'replaced by the pasted chart' : 'chart pasted';
     draft.change(
-      { ...tableOf(withIds(pasted)), dosesPer },
+      {
+        ...tableWith(withIds(pasted), unfedPhases),
+        dosesPer,
+        sourceSpeciesKey: null,
+        ownFeed: null,
+      },
       { adaptation: { label, startsAnew: true } },
     );
     setPastes(pastes + 1);

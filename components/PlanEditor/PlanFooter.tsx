@@ -6,6 +6,7 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useAppDispatch } from '@/hooks/useStore';
 import { savePlan } from '@/redux/thunks/plans';
+import { unfedPhasesOf } from '@/rules/plans/chart/unfedPhases';
 import { hapticSaved } from '@/utils/haptics';
 import { showDone } from '@/utils/toast';
 import { nameList } from '@/utils/wording';
@@ -39,8 +40,8 @@ export function PlanFooter({
 
   const save = (checkedName: string) =>
     finish(async () => {
-      const { id, source, sourceSpeciesKey } = opening.plan;
-      const { dosesPer, productEdits, ownFeed } = doses;
+      const { id, source } = opening.plan;
+      const { sourceSpeciesKey, dosesPer, productEdits, ownFeed } = doses;
       const plan = {
         id,
         source,
@@ -48,9 +49,12 @@ export function PlanFooter({
         name: checkedName,
         feeds: fields.feeds,
         dosesPer,
+        unfedPhases: unfedPhasesOf(doses),
       };
       const extras = { productEdits, ownFeed: ownFeed?.name ?? null, spring: opening.spring };
-      await dispatch(savePlan(plan, rows, await askToAttach(fields.cropIds, rows), extras));
+      await dispatch(
+        savePlan(plan, rows, await askToAttach(fields.cropIds, { ...plan, rows }), extras),
+      );
       hapticSaved();
       showDone('Plan saved');
     });

@@ -4,7 +4,7 @@ import { layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { useListFocus } from '@/components/ui/useListFocus';
 import { useLatest } from '@/hooks/useLatest';
-import { tableOf } from '@/rules/plans/chart/layout';
+import { withRows } from '@/rules/plans/chart/unfedPhases';
 import { measureOf } from '@/rules/plans/doseUnits';
 import { editRow, nextRow, type RowDraft } from '@/rules/plans/planForm';
 import { withoutId } from '@/utils/lists';
@@ -36,17 +36,25 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
     (id: string, patch: Partial<RowDraft>) =>
       change(
         (doses) =>
-          tableOf(doses.rows.map((row) => (row.id === id ? editRow(row, patch, notation) : row))),
+          withRows(
+            doses,
+            doses.rows.map((row) => (row.id === id ? editRow(row, patch, notation) : row)),
+          ),
         { key: `${id} ${Object.keys(patch.typed ?? patch)}` },
       ),
     [change, notation],
   );
   const removeRow = useLatest((id: string) =>
-    change(tableOf(withoutId(rows, id)), { label: 'Row removed' }),
+    change(withRows(draft.doses, withoutId(rows, id)), { label: 'Row removed' }),
   );
   const duplicateRow = useLatest((id: string) => {
     const copyId = newId();
-    change(tableOf(rows.flatMap((row) => (row.id === id ? [row, { ...row, id: copyId }] : row))));
+    change(
+      withRows(
+        draft.doses,
+        rows.flatMap((row) => (row.id === id ? [row, { ...row, id: copyId }] : row)),
+      ),
+    );
     focus(copyId);
   });
 

@@ -11,6 +11,7 @@ import { useSelect } from '@/hooks/useStore';
 import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { bottleDraft, checkBottle } from '@/rules/plans/bottleForm';
 import { tableOf } from '@/rules/plans/chart/layout';
+import { withRows } from '@/rules/plans/chart/unfedPhases';
 import { inOwnFeed, ownFeedHint, type Bottle } from '@/rules/plans/ownFeed';
 import { withIds } from '@/rules/plans/planForm';
 import { bottleEdit } from '@/rules/plans/products';
@@ -71,7 +72,8 @@ export function StandardTools({
     setIsOpen(false);
     change(
       {
-        ...tableOf(withIds(standardRows(standardPlan, growersNames(), ownFeed))),
+        ...tableOf(withIds(standardRows(standardPlan, growersNames(), ownFeed, products))),
+        dosesPer: (ownFeed && ownFeed !== doses.ownFeed ? ownFeed : doses).dosesPer,
         ownFeed,
         productEdits,
       },
@@ -93,7 +95,7 @@ export function StandardTools({
       return reset(ownFeed, productEdits);
     setIsOpen(false);
     change(
-      { ...tableOf(converted), ownFeed, productEdits },
+      { ...withRows(doses, converted), dosesPer: ownFeed.dosesPer, ownFeed, productEdits },
       { adaptation: { label: `converted to ${ownFeed.name}` } },
     );
   }

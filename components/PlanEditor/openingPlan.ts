@@ -10,7 +10,7 @@ import {
 } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
 import { standardCopyOf } from '@/redux/thunks/planChanges';
-import { tableOf } from '@/rules/plans/chart/layout';
+import { tableWith } from '@/rules/plans/chart/unfedPhases';
 import { bottleOf } from '@/rules/plans/ownFeed';
 import type { Doses, PlanFields } from '@/rules/plans/planDraft';
 import { copyName, withIds } from '@/rules/plans/planForm';
@@ -43,7 +43,8 @@ export function openingPlan(state: RootState, link: PlanLink) {
       cropIds: selectCropsOnPlan(state, plan.id).map((crop) => crop.id),
     },
     doses: {
-      ...tableOf([]),
+      ...tableWith(doses.rows ?? [], plan.unfedPhases),
+      sourceSpeciesKey: plan.sourceSpeciesKey,
       dosesPer: plan.dosesPer,
       ownFeed: bottleOf(selectProduct(state, plan.ownFeedId)),
       productEdits: [],

@@ -1,17 +1,32 @@
 import { useMemo } from 'react';
-import { useSelect } from '@/hooks/useStore';
+import { recordsIn } from '@/db/garden';
+import { useAppSelector, useSelect } from '@/hooks/useStore';
+import { calendarWith } from '@/redux/selectors/chosenPlan';
 import { selectToday } from '@/redux/selectors/records';
-import { selectCropsInSeason } from '@/redux/selectors/seasons';
-import { positionOn } from '@/rules/crops/phases';
+import { positionOn, seasonOf } from '@/rules/crops/phases';
 import { distinctNames } from '@/rules/plans/dosing';
+import type { PlanDraft } from './usePlanDraft';
 
 export type PlanCrops = ReturnType<typeof usePlanCrops>;
 
 /** A plan's crops, with the one that the grower came from first, and where each stands today. */
-export function usePlanCrops(cropIds: readonly string[], firstCropId: string | undefined) {
+export function usePlanCrops(planId: string, draft: PlanDraft, firstCropId: string | undefined) {
+  const { cropIds } = draft.fields;
+  const { sourceSpeciesKey } = draft.doses;
   const today = useSelect(selectToday);
-  const attached = useSelect(selectCropsInSeason, cropIds);
+  const garden = useAppSelector((state) => state.garden);
   return useMemo(() => {
+    const attached = recordsIn(garden, 'crops')
+      .filter(({ id }) => cropIds.includes(id))
+      .map((crop) => {
+        const phases = recordsIn(garden, 'phases', crop.id);
+        // Saving may make a newly attached crop a perennial, which changes its week.
+        const { growthStart } =
+          crop.planId === planId
+            ? crop
+            : calendarWith(garden, { ...crop, phases }, { rows: [], sourceSpeciesKey }, crop);
+        return { ...crop, season: seasonOf(crop.startDate, phases, growthStart) };
+      });
     const isFirst = ({ id }: { id: string }) => Number(id === firstCropId);
     const all = [...attached].sort((a, b) => isFirst(b) - isFirst(a));
     const growing = all.filter((crop) => !crop.archived);
@@ -24,5 +39,5 @@ export function usePlanCrops(cropIds: readonly string[], firstCropId: string | u
         .map(({ name, season }) => ({ name, ...positionOn(season, today) }))
         .filter(({ week }) => week >= 1),
     };
-  }, [attached, firstCropId, today]);
+  }, [garden, cropIds, planId, sourceSpeciesKey, firstCropId, today]);
 }

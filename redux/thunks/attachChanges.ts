@@ -41,7 +41,7 @@ export function attachChanges(
   const crop = withId(recordsIn(garden, 'crops'), cropId);
   if (!crop) return [];
   if (crop.planId === plan.id) return phaseChanges(garden, cropId, phases);
-  const calendar = calendarWith(garden, { ...crop, phases }, { ...plan, rows, growthStart });
+  const calendar = calendarWith(garden, { ...crop, phases }, { ...plan, rows, growthStart }, crop);
   return [
     put('crops', { ...crop, planId: plan.id, growthStart: calendar.growthStart }),
     ...phaseChanges(garden, cropId, calendar.phases),

@@ -66,7 +66,12 @@ export function standardCopyOf(garden: Garden, id: string, choice: StandardChoic
     sourceSpeciesKey: choice.key,
     dosesPer: ownFeed?.dosesPer ?? 'litre',
   });
-  const rows = standardRows(standardPlan, growersNamesIn(garden, standardPlan), ownFeed);
+  const rows = standardRows(
+    standardPlan,
+    growersNamesIn(garden, standardPlan),
+    ownFeed,
+    recordsIn(garden, 'products'),
+  );
   return { plan, rows, extras };
 }
 

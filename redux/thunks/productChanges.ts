@@ -71,7 +71,9 @@ function lineChanges(garden: Garden, lines: readonly ProductLine[], edits: reado
   const firstLines = new Map([...lines].reverse().map((line) => [nameKey(line.product), line]));
   return [...firstLines.values()].flatMap((line) => {
     const known = findByName(recordsIn(garden, 'products'), line.product);
-    const isUnitChosen = edits.some(({ to }) => to?.unit && sameName(to.name, line.product));
+    // A label's unit is what its doses are converted to.
+    const isUnitChosen =
+      known?.npk || edits.some(({ to }) => to?.unit && sameName(to.name, line.product));
     if (known && (isUnitChosen || measureLabel(known) === measureLabel(line))) return [];
     return add('products', { ...(known ?? newProduct(line.product)), ...measureOf(line) });
   });

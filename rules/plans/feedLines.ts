@@ -69,7 +69,7 @@ export const withProductEdit = ({ ownLines, productEdits }: LineEdits, edit: Pro
   productEdits: [...productEdits, edit],
 });
 
-/** Another product brings its own unit. The number stays as it is shown. */
+/** Another product brings its own unit. A typed number stays, but not the plan's. */
 export function withProduct(line: FeedLine, { name, unit, inTeaspoons }: PickedProduct): FeedLine {
   if (name === line.product) return line;
   const keepsMeasure = unit === line.unit && inTeaspoons === line.inTeaspoons;

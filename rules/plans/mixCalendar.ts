@@ -1,3 +1,4 @@
+import { growthYearOn } from '@/rules/crops/growthStart';
 import { firstDayOfWeek, phaseOn, planStartOn, weekOn, type Season } from '@/rules/crops/phases';
 import { addDays, daysBetween } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
@@ -15,8 +16,16 @@ export function mixCalendar(rows: readonly Period[], season: Season, today: stri
   return {
     firstDay,
     weekOf: (day: string) => weekOn(weekOne(day), day),
-    dayIn: (week: number, near: string) =>
-      addDays(firstDayOfWeek(weekOne(near), week), daysBetween(weekOne(near), near) % 7),
+    dayIn(week: number, near: string) {
+      const day = addDays(
+        firstDayOfWeek(weekOne(near), week),
+        daysBetween(weekOne(near), near) % 7,
+      );
+      // A perennial that was started later in the year first has that week in the next.
+      return season.growthStart && day < season.startDate
+        ? firstDayOfWeek(growthYearOn(season.growthStart, near).next, week)
+        : day;
+    },
     caption(near: string) {
       const phase = countedPhase(near);
       return phase && `Week of ${phase.name}`;

@@ -1,6 +1,7 @@
 import { sameName } from '@/rules/input/fields';
 import type { FertPlan } from '@/types/records';
 import type { Table } from './chart/layout';
+import { unfedPhasesOf } from './chart/unfedPhases';
 import type { DosesPer } from './doseUnits';
 import type { Bottle } from './ownFeed';
 import { doseRowOf, type RowDraft } from './planForm';
@@ -8,6 +9,7 @@ import { afterProductEdit, type ProductEdit } from './products';
 
 /** The part of a plan's draft that Undo steps back through. */
 export interface Doses extends Table {
+  sourceSpeciesKey: string | null;
   dosesPer: DosesPer;
   ownFeed: Bottle | null;
   productEdits: readonly ProductEdit[];
@@ -38,6 +40,7 @@ export const hasChanged = (doses: Doses, opening: Doses) =>
   doses.dosesPer !== opening.dosesPer ||
   doses.ownFeed !== opening.ownFeed ||
   doses.productEdits !== opening.productEdits ||
+  JSON.stringify(unfedPhasesOf(doses)) !== JSON.stringify(unfedPhasesOf(opening)) ||
   doses.lines.some((line) => line.typedIn) ||
   doses.rows.length !== opening.rows.length ||
   doses.rows.some((row, index) => !sameRow(row, opening.rows[index]!));

@@ -8,23 +8,38 @@ import {
 } from '@/rules/crops/phases';
 import { findByName, sameName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
+import type { UnfedPhase } from '@/types/planRecords';
 import type { Crop } from '@/types/records';
 import { count, nameList } from '@/utils/wording';
+import { amongFed } from './chart/unfedPhases';
 import { isPhaseRow, phaseNamesIn, weekSpan, type Period } from './dosing';
 import { missingPhases } from './rowDays';
 
 const daysOf = (weeks: number) => Math.min(weeks * 7, LIMITS.phaseDays);
 
-/** An untouched default phase grows to hold the plan, so that the crop is not finished before it. */
-function stretchedFor(rows: readonly Period[], phases: readonly PhaseLength[]) {
-  const durationDays = daysOf(weekSpan(rows)?.to ?? 0);
+const defaultDaysFor = (rows: readonly Period[]) =>
+  Math.max(daysOf(weekSpan(rows)?.to ?? 0), DEFAULT_PHASE.durationDays);
+
+/** An untouched default phase holds the plan, so that the crop is not finished before it. */
+function stretchedFor(
+  rows: readonly Period[],
+  phases: readonly PhaseLength[],
+  lastRows: readonly Period[],
+) {
+  const durationDays = defaultDaysFor(rows);
   const isUntouched =
     phases.length === 1 &&
     phases[0]!.name === DEFAULT_PHASE.name &&
-    phases[0]!.durationDays === DEFAULT_PHASE.durationDays;
-  return isUntouched && durationDays > DEFAULT_PHASE.durationDays
+    [DEFAULT_PHASE.durationDays, defaultDaysFor(lastRows)].includes(phases[0]!.durationDays);
+  return isUntouched && durationDays > phases[0]!.durationDays
     ? [{ ...DEFAULT_PHASE, durationDays }]
     : phases;
+}
+
+/** What a plan says about time. */
+export interface PlanPeriods {
+  rows: readonly Period[];
+  unfedPhases?: readonly UnfedPhase[];
 }
 
 export type Calendar = Pick<Season, 'growthStart'> & { phases: readonly PhaseLength[] };
@@ -34,9 +49,11 @@ export const calendarFor = (
   rows: readonly Period[],
   phases: readonly PhaseLength[],
   growthStart: string | null,
+  lastRows: readonly Period[],
 ): Calendar => ({
   growthStart,
-  phases: growthStart || phaseNamesIn(rows).length > 0 ? phases : stretchedFor(rows, phases),
+  phases:
+    growthStart || phaseNamesIn(rows).length > 0 ? phases : stretchedFor(rows, phases, lastRows),
 });
 
 /** As long as its part of the chart, whose last column is empty where every row has an end. */
@@ -70,8 +87,13 @@ export function phaseOffers(
   rows: readonly Period[],
   phases: readonly PhaseLength[],
   missing: string,
+  unfed: readonly UnfedPhase[] = [],
 ): PhaseOffer[] {
-  const planned = phaseNamesIn(rows).map((name) => phaseFor(rows, name));
+  const fed = phaseNamesIn(rows).map((name) => phaseFor(rows, name));
+  const planned = amongFed(fed, unfed, ({ name, weeks }) => ({
+    name,
+    durationDays: daysOf(weeks),
+  }));
   const spare = phases.filter((phase) => !planned.some(({ name }) => sameName(name, phase.name)));
   const offers = spare.map((match) => ({
     label: `Rename ${match.name} to ${missing}`,

@@ -2,7 +2,7 @@
 import { findByName, sameName } from '@/rules/input/fields';
 import type { DoseRow, Product } from '@/types/records';
 import { groupBy, sum } from '@/utils/lists';
-import { inOwnFeed, npkOfStandard, ownDose, type Bottle } from './ownFeed';
+import { bottleOf, inOwnFeed, npkOfStandard, ownDose, type Bottle } from './ownFeed';
 
 type Rows = readonly DoseRow[];
 
@@ -80,17 +80,23 @@ export function growersNames(
   return new Map(byProduct(standardPlan).map(([name]) => [name, nameFor(name)]));
 }
 
-export const standardRows = (standardPlan: Rows, names: GrowersNames, bottle: Bottle | null) =>
+/** A standard feed that was merged into a labelled one among `products` is converted to it. */
+export const standardRows = (
+  standardPlan: Rows,
+  names: GrowersNames,
+  ownFeed: Bottle | null,
+  products: readonly Product[] = [],
+) =>
   standardPlan.map((row) => {
     const npk = npkOfStandard(row.product);
-    return bottle && npk
-      ? inOwnFeed(row, npk, bottle)
-      : { ...row, product: names.get(row.product) ?? row.product };
+    const product = names.get(row.product) ?? row.product;
+    const bottle = ownFeed ?? bottleOf(findByName(products, product));
+    return bottle && npk ? inOwnFeed(row, npk, bottle) : { ...row, product };
   });
 
 /**
  * What a row of a copy is converted from, if it holds a standard feed or the grower's previous one.
- * Converting twice can only lose strength, so an unedited row goes back to the standard dose.
+ * Converting twice can only lose strength, so a row goes back to its share of the standard dose.
  */
 export function feedIn(
   row: DoseRow,
@@ -104,11 +110,14 @@ export function feedIn(
   });
   const { dosePerL } = row;
   if (previous && sameName(row.product, previous.name)) {
-    const origin = feeds.find(
-      (feed) =>
-        feed.weekFrom === row.weekFrom && ownDose(feed.dosePerL, feed.npk, previous) === dosePerL,
-    );
-    return origin ?? { dosePerL, npk: previous.npk };
+    const distance = (feed: DoseRow) => Math.abs(feed.weekFrom - row.weekFrom);
+    const [origin] = feeds
+      .filter((feed) => weeksIn(feed) === weeksIn(row))
+      .sort((a, b) => distance(a) - distance(b));
+    const share = origin ? dosePerL / ownDose(origin.dosePerL, origin.npk, previous) : Infinity;
+    return origin && share <= 1
+      ? { dosePerL: origin.dosePerL * share, npk: origin.npk }
+      : { dosePerL, npk: previous.npk };
   }
   const alike = feeds.filter(
     ({ product, unit }) =>

@@ -63,12 +63,13 @@ test('a label reopens as it was typed', () => {
   expect(bottleDraft(bottle, GERMAN)).toEqual({ name: 'Mine', n: '4,5', p: '3', k: '8', ...typed });
 });
 
-test('a second feed is worked out from the standard dose, unless the row was edited', () => {
+test('a second feed is worked out from the standard dose, unless the row was made stronger', () => {
   const first = label('4-3-8', { dose: '1' }).bottle;
   const [row] = standardRows([POTASH], NO_NAMES, first);
   const from = (one) => feedIn(one, [POTASH], NO_NAMES, first);
   expect(from(row)).toMatchObject({ dosePerL: 1, npk: [15, 15, 30] });
-  expect(from({ ...row, dosePerL: 0.5 })).toEqual({ dosePerL: 0.5, npk: [4, 3, 8] });
+  expect(from({ ...row, dosePerL: 0.5 })).toEqual({ dosePerL: 0.5, npk: [15, 15, 30] });
+  expect(from({ ...row, dosePerL: 2 })).toEqual({ dosePerL: 2, npk: [4, 3, 8] });
   expect(from(weekly('Seaweed', 1, 4))).toBeUndefined();
   expect(from({ ...POTASH, unit: 'ml' })).toBeUndefined();
 });
@@ -112,4 +113,10 @@ test('an own feed for an acid-loving plant gets a hint', () => {
   const hintFor = (key) => ownFeedHint(findSpecies(key).standardPlan, label('7-3-5').bottle);
   expect(hintFor('blueberry')).toContain('acid-loving');
   expect(hintFor('basil')).toBeUndefined();
+});
+
+test('a standard feed that was merged into a bottle is converted to it', () => {
+  const names = new Map([[BALANCED.product, 'Mine']]);
+  const [row] = standardRows([BALANCED], names, null, [label('4-3-8').bottle]);
+  expect([row.product, doseText(row, ENGLISH)]).toEqual(['Mine', '2 ml/L']);
 });

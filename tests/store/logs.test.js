@@ -170,3 +170,13 @@ describe('undo', () => {
     expect(productNames()).toContain('Kelp');
   });
 });
+
+test('a feeding in another unit leaves a bottle’s own unit alone', async () => {
+  await app.repository.put('products', {
+    ...app.get('products', 'grow'),
+    unit: 'g',
+    npk: [20, 20, 20],
+  });
+  await app.dispatch(saveFeeding(feeding(app, ['mint'], 'Grow', 2)));
+  expect(app.get('products', 'grow').unit).toBe('g');
+});

@@ -3,8 +3,9 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Tap } from '@/components/ui/Tap';
 import { colors, space } from '@/components/ui/theme';
+import { useLatest } from '@/hooks/useLatest';
 import { numberText } from '@/rules/input/numberText';
-import { cellIn, type Column } from '@/rules/plans/chart/columns';
+import { cellIn, type Cell, type Column } from '@/rules/plans/chart/columns';
 import { cellOf, type ChartLine } from '@/rules/plans/chart/layout';
 import type { DoseNotation } from '@/rules/plans/doseField';
 import { doseLabel, doseSize } from '@/rules/plans/doseUnits';
@@ -59,6 +60,8 @@ interface ChartBodyProps {
 export function ChartBody({ cursor, viewport, notation, onPressLine }: ChartBodyProps) {
   const { chart, open, moveTo } = cursor;
   const { sizes, lines, columns, acrossProps } = viewport;
+  // Leaving a mistyped cell would bring its old dose back unnoticed.
+  const tapCell = useLatest((cell: Cell) => void (open?.typing?.error || moveTo(cell)));
   const drawnLines = chart.lines.slice(lines.from, lines.to);
   const drawnColumns = cursor.columns.slice(columns.from, columns.to);
   const height = chart.lines.length * sizes.line;
@@ -94,7 +97,7 @@ export function ChartBody({ cursor, viewport, notation, onPressLine }: ChartBody
               lineIndex={lines.from + down}
               columnIndex={columns.from + along}
               sizes={sizes}
-              onPress={moveTo}
+              onPress={tapCell}
             />
           )),
         )}

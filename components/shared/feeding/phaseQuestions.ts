@@ -3,12 +3,12 @@ import { selectCrop, selectPhases, selectPlanRows } from '@/redux/selectors/reco
 import type { RootState } from '@/redux/store';
 import type { Attachment } from '@/redux/thunks/attachChanges';
 import type { PhaseLength } from '@/rules/crops/phases';
-import type { Period } from '@/rules/plans/dosing';
 import {
   phaseOffers,
   withPhaseRenamed,
   type PhaseOffer,
   type PhaseRename,
+  type PlanPeriods,
 } from '@/rules/plans/planFit';
 import { missingPhases } from '@/rules/plans/rowDays';
 import { ask } from '@/utils/dialog';
@@ -16,14 +16,14 @@ import { ask } from '@/utils/dialog';
 /** Offers to add or match each of the `wanted` phases, and gives what the grower chose. */
 export async function askForPhases(
   crop: { name: string; phases: readonly PhaseLength[] },
-  planRows: readonly Period[],
-  wanted = missingPhases(planRows, crop.phases),
+  plan: PlanPeriods,
+  wanted = missingPhases(plan.rows, crop.phases),
   renameOffers: readonly PhaseOffer[] = [],
 ) {
   let { phases } = crop;
   const renames: PhaseRename[] = [];
   for (const missing of wanted) {
-    const rows = renames.reduce(withPhaseRenamed, planRows);
+    const rows = renames.reduce(withPhaseRenamed, plan.rows);
     // One answer can bring several phases.
     if (!missingPhases(rows, phases).includes(missing)) continue;
     const offer = await ask({
@@ -31,7 +31,7 @@ export async function askForPhases(
       message: `The plan’s doses for ${missing} are given only in a phase of that name.`,
       choices: [
         ...renameOffers.filter(({ rename }) => rename?.from === missing),
-        ...phaseOffers(rows, phases, missing),
+        ...phaseOffers(rows, phases, missing, plan.unfedPhases),
       ],
       cancelLabel: 'Not now',
     });
@@ -44,16 +44,16 @@ export async function askForPhases(
 /** Asks about the phases that these crops lack, but not again about one they already go without. */
 export function useAttachQuestion() {
   const store = useStore<RootState>();
-  return async (cropIds: readonly string[], rows: readonly Period[]) => {
+  return async (cropIds: readonly string[], plan: PlanPeriods) => {
     const state = store.getState();
     const attachments: Attachment[] = [];
     for (const crop of cropIds.flatMap((id) => selectCrop(state, id) ?? [])) {
       const stored = selectPhases(state, crop.id);
       const declined = missingPhases(selectPlanRows(state, crop.planId), stored);
-      const wanted = missingPhases(rows, stored).filter((name) => !declined.includes(name));
+      const wanted = missingPhases(plan.rows, stored).filter((name) => !declined.includes(name));
       const { phases } = await askForPhases(
         { ...crop, phases: stored },
-        rows,
+        plan,
         crop.archived ? [] : wanted,
       );
       attachments.push({ cropId: crop.id, phases: phases === stored ? undefined : phases });

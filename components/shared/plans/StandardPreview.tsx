@@ -9,7 +9,7 @@ import { NamedValue } from '@/components/ui/NamedValue';
 import { Hint } from '@/components/ui/Notice';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectSettings } from '@/redux/selectors/records';
+import { selectProducts, selectSettings } from '@/redux/selectors/records';
 import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { growthStartFor } from '@/rules/crops/growthStart';
 import { bottleDraft, checkBottle, type BottleDraft } from '@/rules/plans/bottleForm';
@@ -39,6 +39,7 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
   const { standardPlan, growth } = species;
   const notation = useNotation();
   const garden = useAppSelector((state) => state.garden);
+  const products = useSelect(selectProducts);
   const remembered = useSelect(selectRememberedBottle);
   const spring = useSelect(selectSettings).growthStart;
   const usualStart = growth && growthStartFor(growth, spring);
@@ -64,7 +65,7 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
           <Button label="Change" aria-label="Change feed" onPress={() => setTyped(draft)} />
         </Row>
       )}
-      {standardRows(standardPlan, names, ownFeed).map((row, index) => (
+      {standardRows(standardPlan, names, ownFeed, products).map((row, index) => (
         <View key={index} style={layout.divided}>
           <Label kind="caption">{periodText(row)}</Label>
           <NamedValue name={row.product} value={doseText(row, notation, ownFeed?.dosesPer)} />

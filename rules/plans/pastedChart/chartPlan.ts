@@ -3,6 +3,7 @@ import type { Checked } from '@/rules/input/checked';
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import { measureSize, type DosesPer } from '@/rules/plans/doseUnits';
+import type { UnfedPhase } from '@/types/planRecords';
 import type { DoseRow } from '@/types/records';
 import { cellName } from './cells';
 import { dosesOf, type ChartProduct } from './chartProducts';
@@ -13,6 +14,7 @@ import type { Chart } from './readChart';
 export interface PastedPlan {
   /** Phase by phase, which is how a plan knows their order. */
   rows: DoseRow[];
+  unfedPhases: UnfedPhase[];
   dosesPer: DosesPer;
   title?: string;
 }
@@ -64,9 +66,14 @@ export function chartPlan({ products, periods, title }: Chart): Checked<PastedPl
   if (error) return { error };
   const doses = dosesOf(products);
   const perGallon = doses.filter(({ water }) => water!.per === 'gallon');
+  const rows = periods.map((period) => products.flatMap((product) => rowsOf(product, period)));
   return {
     value: {
-      rows: periods.flatMap((period) => products.flatMap((product) => rowsOf(product, period))),
+      rows: rows.flat(),
+      unfedPhases: periods.flatMap(({ phaseName: name, weeks }, place) => {
+        const { from, to } = weeks.at(-1)!;
+        return name && rows[place]!.length === 0 ? { name, weeks: to ?? from, place } : [];
+      }),
       dosesPer: 2 * perGallon.length > doses.length ? 'gallon' : 'litre',
       title,
     },
