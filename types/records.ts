@@ -85,8 +85,10 @@ export type Collection = keyof typeof shapes;
 export type RecordOf<C extends Collection> = Infer<(typeof shapes)[C]>;
 export type NewRecord<C extends Collection> = InferNew<(typeof shapes)[C]>;
 
+const defaults = new Map(Object.entries(shapes).map(([name, shape]) => [name, defaultsOf(shape)]));
+
 export const newRecord = <C extends Collection>(collection: C, fields: NewRecord<C>) =>
-  ({ ...defaultsOf(shapes[collection]), ...fields }) as RecordOf<C>;
+  ({ ...defaults.get(collection), ...fields }) as RecordOf<C>;
 
 export type Location = RecordOf<'locations'>;
 export type Crop = RecordOf<'crops'>;

@@ -15,6 +15,8 @@ import type { Chart } from '@/rules/plans/pastedChart/readChart';
 import { count } from '@/utils/wording';
 
 const MOST_LEFT_OUT = 20;
+// The editor shows them all.
+const MOST_PRODUCTS = 10;
 
 interface ChartPreviewProps {
   chart: Chart;
@@ -31,13 +33,14 @@ export const ChartPreview = memo(function ChartPreview({ chart, plan }: ChartPre
         <Hint key={remark} text={remark} />
       ))}
       <Heading kind="caption">{count(products.length, 'product')}</Heading>
-      {products.map((product) => (
+      {products.slice(0, MOST_PRODUCTS).map((product) => (
         <NamedValue
           key={product.name}
           name={product.name}
           value={doseSpanText(product, notation)}
         />
       ))}
+      {products.length > MOST_PRODUCTS && <Label kind="small">And {products.length - MOST_PRODUCTS} more.</Label>}
       <Stack style={layout.divided}>
         <Heading kind="caption">
           {periods[0]!.phaseName ? count(periods.length, 'phase') : 'No phases'}

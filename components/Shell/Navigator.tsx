@@ -4,6 +4,7 @@ import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 import { LeaveGuard } from './LeaveGuard';
+import { ScreenProvider } from './ScreenProvider';
 
 const screenOptions = {
   headerShown: false,
@@ -12,7 +13,11 @@ const screenOptions = {
   fullScreenGestureEnabled: false,
 } as const;
 
-const screenLayout = ({ children }: { children: ReactNode }) => <LeaveGuard>{children}</LeaveGuard>;
+const screenLayout = ({ children }: { children: ReactNode }) => (
+  <ScreenProvider>
+    <LeaveGuard>{children}</LeaveGuard>
+  </ScreenProvider>
+);
 
 export function Navigator() {
   usePhotoRecovery();

@@ -57,7 +57,8 @@ test('the timeline runs from past logs through today to phases and feedings', as
   await app.open(showcase, '/plant/Sungold');
   const top = async (locator) => (await locator.boundingBox()).y;
   await app.tap('Show all that is planned');
-  await app.text('Week 6 feeding').scrollIntoViewIfNeeded();
+  // The list may draw this row anew while it measures the others.
+  await expect(() => app.text('Week 6 feeding').scrollIntoViewIfNeeded()).toPass();
   const marks = [
     app.figure('Grow: 0.6 ml'),
     app.text('Today, 20 May'),

@@ -13,6 +13,8 @@ export interface Cell {
 const DELIMITERS = ['|', '\t', ';', ','];
 const MARKDOWN_RULE = /^[\s|:+=-]*$/;
 const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u00ad\u200b\u200e\u200f\u2060]/g;
+// Most cells are these, and need no cleaning.
+const BARE_NUMBER = /^[\d.,]*$/;
 const MOST_QUOTED = 40;
 // More than any chart within the limits has, so that a huge one is refused before it is read.
 const MOST_ROWS = 1000;
@@ -53,7 +55,7 @@ export function possibleSplits(text: string) {
     refuseTooLarge(parsed.data);
     const cells = parsed.data.flatMap((texts, row) =>
       texts.flatMap((typed, column): Cell[] => {
-        const plain = typed && plainText(typed);
+        const plain = BARE_NUMBER.test(typed) ? typed : plainText(typed);
         return plain ? [{ text: plain, row: row + 1, column: column + 1 }] : [];
       }),
     );

@@ -29,6 +29,7 @@ const wordsOf = (text: string) =>
 function phraseOf(needed: string, allowed: string) {
   const [isNeeded, isAllowed] = [new RegExp(`^(?:${needed})$`), new RegExp(`^(?:${allowed})$`)];
   return (text: string) => {
+    if (!/[a-z]/i.test(text)) return false;
     const words = wordsOf(readUnit(text).rest);
     return (
       words.some((word) => isNeeded.test(word)) &&
