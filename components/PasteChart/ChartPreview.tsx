@@ -40,7 +40,9 @@ export const ChartPreview = memo(function ChartPreview({ chart, plan }: ChartPre
           value={doseSpanText(product, notation)}
         />
       ))}
-      {products.length > MOST_PRODUCTS && <Label kind="small">And {products.length - MOST_PRODUCTS} more.</Label>}
+      {products.length > MOST_PRODUCTS && (
+        <Label kind="small">And {products.length - MOST_PRODUCTS} more.</Label>
+      )}
       <Stack style={layout.divided}>
         <Heading kind="caption">
           {periods[0]!.phaseName ? count(periods.length, 'phase') : 'No phases'}
