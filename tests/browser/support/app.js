@@ -61,6 +61,8 @@ export function createApp(page) {
     async goTo(path) {
       await page.goto(path);
       await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+      // Until an icon shows, a jump of the clock would time out the loading of its font.
+      await expect(page.locator('body')).toContainText(/[\udb80-\udbff]/);
     },
     async tap(target) {
       app.actions++;
