@@ -15,7 +15,7 @@ import { unitQuestion, withAnswer } from '@/rules/plans/pastedChart/unitQuestion
 import { ChartPreview } from './ChartPreview';
 import { UnitQuestion } from './UnitQuestion';
 
-export interface ChartFormProps {
+interface ChartFormProps {
   firstText: string;
   onType(text: string): void;
   onUse(plan: PastedPlan): void;

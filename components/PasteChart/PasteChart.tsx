@@ -3,13 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
-import type { ChartFormProps } from './ChartForm';
-
-function ChartForm(props: ChartFormProps) {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the editor opens without the reader
-  const { ChartForm: Loaded }: typeof import('./ChartForm') = require('./ChartForm');
-  return <Loaded {...props} />;
-}
+import { ChartForm } from './ChartForm';
 
 interface PasteChartProps {
   onUse(plan: PastedPlan): void;

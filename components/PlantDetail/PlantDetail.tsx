@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -30,8 +30,9 @@ const NEXT_EVENTS = 4;
 export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const today = useSelect(selectToday);
   const pastPots = useSelect(selectPastPots, plant.id);
-  const waterings = useSelect(selectWaterings, plant.id);
-  const feedings = useSelect(selectFeedings, plant.id);
+  // After a save the status comes first, and the timeline below it follows.
+  const waterings = useDeferredValue(useSelect(selectWaterings, plant.id));
+  const feedings = useDeferredValue(useSelect(selectFeedings, plant.id));
   const upcoming = useSelect(selectUpcoming, plant);
   const [showsAll, setShowsAll] = useState(false);
   const species = findSpecies(plant.speciesKey);

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { WeekFeed } from '@/components/shared/feeding/WeekFeed';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
@@ -111,7 +112,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
         )}
         ListHeaderComponent={<FillButtons plants={plants} edit={edit} />}
         ListFooterComponent={
-          <>
+          <BelowFold>
             <WeekFeed feed={feed} />
             <Card>
               <MomentFields
@@ -120,7 +121,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
                 onChange={(picked) => edit({ moment: picked })}
               />
             </Card>
-          </>
+          </BelowFold>
         }
       />
     </Screen>

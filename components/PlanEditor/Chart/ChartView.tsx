@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import type { Focusable } from '@/components/ui/Field';
 import { Card, layout, Stack, Wrap } from '@/components/ui/layout';
@@ -91,7 +92,7 @@ export function ChartView(props: ChartViewProps) {
             </Wrap>
           </Card>
         </View>
-        {children}
+        <BelowFold>{children}</BelowFold>
       </Page>
       {picker}
       {phaseSheet && (
