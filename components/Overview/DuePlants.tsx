@@ -71,7 +71,7 @@ export function DuePlants() {
     >
       <ListPage
         data={rows}
-        initialNumToRender={5}
+        initialNumToRender={4}
         renderItem={({ item: { plant, opens }, index }) => (
           <Stack>
             {typeof opens === 'string' && <Heading>{TITLES[opens]}</Heading>}

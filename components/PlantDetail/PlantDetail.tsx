@@ -67,7 +67,7 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
     >
       <ListPage
         data={timeline}
-        initialNumToRender={2}
+        initialNumToRender={1}
         renderItem={({ item }) => item}
         ListFooterComponent={
           upcoming.length > NEXT_EVENTS && !showsAll ? (

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 // As long as a list waits before it draws further rows.
 const DELAY_MS = 50;
 
-/** The end of a page, drawn just after the first screenful. */
+/** The lower part of a page, drawn just after the rest, while the screen still slides in. */
 export function BelowFold({ children }: { children: ReactNode }) {
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {

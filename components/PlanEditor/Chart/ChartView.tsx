@@ -78,18 +78,20 @@ export function ChartView(props: ChartViewProps) {
           />
           <Card style={styles.underBody}>
             <ChartNotes chart={chart} rows={draft.rows} crops={crops} />
-            <NewLine
-              ref={newLineRef}
-              present={chart.lines.map(({ key }) => key).join('\n')}
-              edits={draft.doses.productEdits}
-              per={draft.notation.per}
-              onAdd={add}
-              onFocus={closeCell}
-            />
-            <Wrap>
-              <Button label="Add phase" onPress={() => openPhase({})} style={layout.grow} />
-              {paste}
-            </Wrap>
+            <BelowFold>
+              <NewLine
+                ref={newLineRef}
+                present={chart.lines.map(({ key }) => key).join('\n')}
+                edits={draft.doses.productEdits}
+                per={draft.notation.per}
+                onAdd={add}
+                onFocus={closeCell}
+              />
+              <Wrap>
+                <Button label="Add phase" onPress={() => openPhase({})} style={layout.grow} />
+                {paste}
+              </Wrap>
+            </BelowFold>
           </Card>
         </View>
         <BelowFold>{children}</BelowFold>
