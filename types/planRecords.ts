@@ -22,16 +22,14 @@ const texts = (value: unknown): value is readonly string[] =>
 const threeNumbers = (value: unknown): value is readonly [number, number, number] =>
   Array.isArray(value) && value.length === 3 && value.every(amount);
 
-/** `place` is its index among all of the plan's phases. */
-export interface UnfedPhase {
+/** `weeks` is null where the chart gave no length. */
+export interface PlanPhase {
   name: string;
-  weeks: number;
-  place: number;
+  weeks: number | null;
 }
 
-const unfedPhases = (value: unknown): value is readonly UnfedPhase[] =>
-  Array.isArray(value) &&
-  value.every((phase) => text(phase?.name) && week(phase.weeks) && amount(phase.place));
+const phases = (value: unknown): value is readonly PlanPhase[] =>
+  Array.isArray(value) && value.every((phase) => text(phase?.name) && orNull(week)(phase.weeks));
 
 export const planShapes = {
   products: {
@@ -56,8 +54,8 @@ export const planShapes = {
     ownFeedId: optional(textOrNull, null),
     dosesPer,
     feeds: optional(oneOf('weekly', 'everyWatering'), 'weekly'),
-    // The chart's phases of plain water, which no row names.
-    unfedPhases: optional(unfedPhases, []),
+    // In order, those of plain water included.
+    phases: optional(phases, []),
   },
   planRows: {
     id: text,

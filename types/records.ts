@@ -37,7 +37,15 @@ export const shapes = {
     growthStart: optional(orNull(monthDay), null),
     createdAt: instant,
   },
-  phases: { id: text, cropId: text, order: number, name: text, durationDays: days },
+  phases: {
+    id: text,
+    cropId: text,
+    order: number,
+    name: text,
+    durationDays: days,
+    // Its length before it was cut short or drawn out, which it gets back if it starts again.
+    ownDays: optional(orNull(days), null),
+  },
   plants: {
     id: text,
     cropId: text,
@@ -77,7 +85,8 @@ export const shapes = {
     // Remembered for the next mix and the next standard plan.
     canMl: optional(amountOrNull, null),
     ownFeedId: optional(textOrNull, null),
-    growthStart: optional(monthDay, '03-01'),
+    // The grower's day for new growth. Null follows the device's region.
+    spring: optional(orNull(monthDay), null),
   },
 };
 

@@ -10,6 +10,8 @@ interface Question<Option extends Choice = Choice> {
   title: string;
   message?: string;
   choices: readonly Option[];
+  /** The choices are short, and stand side by side. */
+  isCompact?: boolean;
   cancelLabel?: string;
 }
 

@@ -7,11 +7,17 @@ export const count = (amount: number, noun: string, plural = `${noun}s`) =>
 export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "A, B and 3 more", for sentences that must stay short. */
-export function nameList(records: readonly { name: string }[], most = 6) {
-  const names = records.slice(0, most).map(({ name }) => name);
-  const last = records.length > most ? `${records.length - most} more` : names.pop();
-  return names.length > 0 ? `${names.join(', ')} and ${last}` : (last ?? '');
+export function textList(texts: readonly string[], most = 6) {
+  const shown = texts.slice(0, most);
+  const last = texts.length > most ? `${texts.length - most} more` : shown.pop();
+  return shown.length > 0 ? `${shown.join(', ')} and ${last}` : (last ?? '');
 }
+
+export const nameList = (records: readonly { name: string }[], most?: number) =>
+  textList(
+    records.map(({ name }) => name),
+    most,
+  );
 
 /** "14 Mar", with the year when it is not today's. */
 export const dayText = (day: string, today: string) =>

@@ -1,4 +1,5 @@
 import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
+import { StillGrowing } from '@/components/shared/feeding/StillGrowing';
 import { PlantRow } from '@/components/shared/plants/PlantRow';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -15,6 +16,7 @@ import { selectGrowingPlants, selectLastAmount } from '@/redux/selectors/status'
 import type { Crop } from '@/types/records';
 import { openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
 import { CropPlan } from './CropPlan';
+import { NewPhase } from './NewPhase';
 import { PhaseTimeline } from './PhaseTimeline';
 
 export function CropDetail({ crop }: { crop: Crop }) {
@@ -80,6 +82,12 @@ export function CropDetail({ crop }: { crop: Crop }) {
         data={items}
         initialNumToRender={6}
         renderItem={({ item }) => ('cropId' in item ? <PlantRow plant={item} /> : parts[item.id])}
+        ListHeaderComponent={
+          <>
+            <StillGrowing crop={crop} />
+            <NewPhase crop={crop} />
+          </>
+        }
         ListFooterComponent={
           <Button
             label={crop.archived ? 'Bring back' : 'Archive'}

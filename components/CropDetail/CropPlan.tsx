@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 import { DayDoses } from '@/components/shared/feeding/DoseList';
 import { MixButton } from '@/components/shared/feeding/MixButton';
-import { askForPhases } from '@/components/shared/feeding/phaseQuestions';
+import { useCalendarQuestion } from '@/components/shared/feeding/useCalendarQuestion';
 import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
@@ -24,6 +24,7 @@ import { UnusedRows } from './UnusedRows';
 export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[] }) {
   const run = useSingleRun();
   const undoable = useUndoable();
+  const askForCalendar = useCalendarQuestion();
   const store = useStore<RootState>();
   const { rows, season } = useCropPlan(crop);
   const day = useSelect(selectCropDay, crop);
@@ -31,10 +32,11 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
   async function attach(choice: PlanChoice) {
     if (!choice.standard && choice.planId === crop.planId) return;
     const chosen = chosenPlan(store.getState().garden, choice);
-    const { phases } = await askForPhases({ ...crop, ...season }, chosen);
+    const calendar = await askForCalendar({ ...crop, ...season }, chosen);
+    if (!calendar) return;
     const fate = choice.standard || choice.planId ? 'replaced' : 'taken off';
     const message = day ? `${day.plan.name} is ${fate}. It stays in your plans` : 'Plan attached';
-    await undoable(choosePlan({ cropId: crop.id, phases }, choice), message);
+    await undoable(choosePlan({ cropId: crop.id, ...calendar }, choice), message);
   }
 
   return (

@@ -5,16 +5,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, Fill, layout, Row, Stack, Wrap } from '@/components/ui/layout';
 import { colors, radius, space } from '@/components/ui/theme';
-import { useSingleRun } from '@/hooks/useSingleRun';
 import { useSelect } from '@/hooks/useStore';
-import { useUndoable } from '@/hooks/useUndoable';
 import { selectToday } from '@/redux/selectors/records';
 import { selectSeason } from '@/redux/selectors/seasons';
-import { setPhases } from '@/redux/thunks/cropPlans';
-import { withPhaseStarted, type DatedPhase } from '@/rules/crops/phases';
+import { isInFirstWeek, type DatedPhase } from '@/rules/crops/phases';
 import type { Crop } from '@/types/records';
-import { addDays } from '@/utils/days';
 import { count, daySpanText } from '@/utils/wording';
+import { usePhaseStart } from './usePhaseStart';
 
 function PhaseRow({
   phase,
@@ -57,23 +54,12 @@ function PhaseRow({
 export function PhaseTimeline({ crop }: { crop: Crop }) {
   const today = useSelect(selectToday);
   const season = useSelect(selectSeason, crop);
-  const run = useSingleRun();
-  const undoable = useUndoable();
+  const startProps = usePhaseStart(crop);
   const reached = season.phases.findLastIndex(({ startDate }) => startDate <= today);
 
-  function startButton(index: number, label: string, when: string, day: string) {
-    const phases = !crop.archived && withPhaseStarted(season, index, day);
-    if (!phases) return null;
-    const [before, started] = [phases[index - 1]!, phases[index]!];
-    const message = `${started.name} starts ${when}, after ${count(before.durationDays, 'day')} of ${before.name}`;
-    return (
-      <Button
-        label={label}
-        accessibilityHint={started.name}
-        onPress={() => run(() => undoable(setPhases(crop.id, phases), message))}
-        style={layout.grow}
-      />
-    );
+  function startButton(...start: Parameters<typeof startProps>) {
+    const props = startProps(...start);
+    return props && <Button {...props} style={layout.grow} />;
   }
 
   return (
@@ -84,10 +70,12 @@ export function PhaseTimeline({ crop }: { crop: Crop }) {
           {/* Plants are late for the phase that the calendar has reached, or early for the next. */}
           {index > 0 && (index === reached || index === reached + 1) && (
             <Wrap style={styles.start}>
-              {startButton(index, 'Start this phase today', 'today', today)}
+              {startButton(index, 'today')}
+              {/* In its first week, this stands at the top of the crop. */}
               {index === reached &&
                 today <= phase.endDate &&
-                startButton(index, 'Not yet', 'in a week', addDays(today, 7))}
+                !isInFirstWeek(phase, today) &&
+                startButton(index, 'later')}
             </Wrap>
           )}
         </PhaseRow>

@@ -1,9 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { useSelect } from '@/hooks/useStore';
+import { useSpring } from '@/hooks/useSpring';
 import { useUndoable } from '@/hooks/useUndoable';
 import { findSpecies } from '@/redux/selectors/guide';
-import { selectSettings } from '@/redux/selectors/records';
 import { repeatEachYear } from '@/redux/thunks/cropPlans';
 import { growthStartText, likelyGrowthStarts } from '@/rules/crops/growthStart';
 import type { Crop, FertPlan } from '@/types/records';
@@ -13,7 +12,7 @@ import { ask } from '@/utils/dialog';
 export function RepeatOffer({ crop, plan }: { crop: Crop; plan: FertPlan }) {
   const run = useSingleRun();
   const undoable = useUndoable();
-  const spring = useSelect(selectSettings).growthStart;
+  const spring = useSpring();
 
   async function offer() {
     const growth = findSpecies(plan.sourceSpeciesKey)?.growth ?? null;

@@ -13,13 +13,13 @@ import type { Crop } from '@/types/records';
 export function UnusedRows({ crop }: { crop: Crop }) {
   const run = useSingleRun();
   const undoable = useUndoable();
-  const { plan, rows, season } = useCropPlan(crop);
+  const { plan, rows, season, today } = useCropPlan(crop);
   const text = useMemo(() => unusedRowsText(rows, season), [rows, season]);
   if (!text) return null;
 
   const addOrMatch = () =>
     run(async () => {
-      const { phases } = await askForPhases({ ...crop, ...season }, { ...plan, rows });
+      const { phases } = await askForPhases({ ...crop, ...season }, { ...plan, rows }, today);
       if (phases !== season.phases) await undoable(setPhases(crop.id, phases), 'Phases changed');
     });
 

@@ -14,12 +14,13 @@ import {
   withPhaseAt,
   type PhaseDraft,
 } from '@/rules/crops/phaseForm';
-import { ADDED_PHASE_DAYS } from '@/rules/crops/phases';
 import { LIMITS } from '@/rules/input/limits';
 import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
 import { daySpanText } from '@/utils/wording';
 import { PhaseFields } from './PhaseFields';
+
+const ADDED_PHASE_DAYS = 30;
 
 type PhaseRowsProps = Pick<CropDraft, 'startDate' | 'phases'> & { edit: EditDraft<CropDraft> };
 

@@ -5,8 +5,7 @@ import { Heading } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { EditDraft } from '@/hooks/useDraft';
-import { useSelect } from '@/hooks/useStore';
-import { selectSettings } from '@/redux/selectors/records';
+import { useSpring } from '@/hooks/useSpring';
 import type { CropDraft } from '@/rules/crops/cropForm';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 
@@ -17,7 +16,7 @@ interface PlanFieldsProps extends Pick<CropDraft, 'plan' | 'plants' | 'growthSta
 
 export const PlanFields = memo(function PlanFields(props: PlanFieldsProps) {
   const { plan, plants, growthStart, edit, onChoose } = props;
-  const spring = useSelect(selectSettings).growthStart;
+  const spring = useSpring();
   const [lastDay, setLastDay] = useState<string | null>(null);
 
   function setPerennial(isOn: boolean) {

@@ -1,16 +1,17 @@
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
 import { askForPhases } from '@/components/shared/feeding/phaseQuestions';
+import { useCalendarQuestion } from '@/components/shared/feeding/useCalendarQuestion';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useLatest } from '@/hooks/useLatest';
 import { useNotation } from '@/hooks/useNotation';
-import { calendarWith, chosenPlan } from '@/redux/selectors/chosenPlan';
-import { selectCropsOnPlan } from '@/redux/selectors/records';
+import { chosenPlan } from '@/redux/selectors/chosenPlan';
+import { selectCropsOnPlan, selectToday } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
 import type { CropDraft } from '@/rules/crops/cropForm';
 import { phaseDrafts, phaseLengths } from '@/rules/crops/phaseForm';
 import type { PlanChoice } from '@/rules/plans/planChoice';
-import { lostPhases } from '@/rules/plans/planFit';
+import { lostPhases, phasesHolding } from '@/rules/plans/planFit';
 import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
 
@@ -18,6 +19,7 @@ import { newId } from '@/utils/newId';
 export function usePlanFit(draft: CropDraft, edit: EditDraft<CropDraft>) {
   const store = useStore<RootState>();
   const notation = useNotation();
+  const askForCalendar = useCalendarQuestion();
   // The phases that the grower last agreed to for this plan.
   const agreed = useRef(draft.phases);
   const crop = () => ({ ...draft, phases: phaseLengths(draft.phases, notation) });
@@ -26,18 +28,19 @@ export function usePlanFit(draft: CropDraft, edit: EditDraft<CropDraft>) {
     if (!choice.standard && !draft.plan.standard && choice.planId === draft.plan.planId) return;
     const { garden } = store.getState();
     const plan = chosenPlan(garden, choice);
-    const { growthStart, phases } = calendarWith(garden, crop(), plan, draft.plan);
-    const answer = await askForPhases({ ...draft, phases }, plan);
-    agreed.current = phaseDrafts(answer.phases, newId);
-    edit({ plan: choice, growthStart, phases: agreed.current });
+    const answer = await askForCalendar(crop(), plan);
+    if (!answer) return;
+    const phases = phasesHolding(plan.rows, answer, chosenPlan(garden, draft.plan).rows);
+    agreed.current = phaseDrafts(phases, newId);
+    edit({ plan: choice, growthStart: answer.growthStart, phases: agreed.current });
   });
 
   function askAboutLostPhases() {
     const state = store.getState();
     const plan = chosenPlan(state.garden, draft.plan);
     const others = withoutId(selectCropsOnPlan(state, draft.plan.planId ?? undefined), draft.id);
-    const { lost, offers } = lostPhases(plan.rows, agreed.current, draft.phases, others);
-    return askForPhases(crop(), plan, lost, offers);
+    const { lost, offers } = lostPhases(plan, agreed.current, draft.phases, others);
+    return askForPhases(crop(), plan, selectToday(state), lost, offers);
   }
 
   return { choosePlan, askAboutLostPhases };

@@ -4,14 +4,16 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { NumberField } from '@/components/ui/Field';
 import { ErrorText } from '@/components/ui/FieldFrame';
+import { Label } from '@/components/ui/Label';
 import { layout, Stack, Wrap } from '@/components/ui/layout';
 import type { Checked } from '@/rules/input/checked';
 import { readPercent, readWeek } from '@/rules/input/fields';
 import type { NumberDraft } from '@/rules/input/units';
-import { withRows } from '@/rules/plans/chart/unfedPhases';
-import { isPhaseRow } from '@/rules/plans/dosing';
+import { withRows } from '@/rules/plans/chart/storedPhases';
+import { isPhaseRow, phaseNamesIn } from '@/rules/plans/dosing';
 import { scaleDoses, shiftWeeks, type Adaptation } from '@/rules/plans/planAdapt';
 import type { RowDraft } from '@/rules/plans/planForm';
+import { textList } from '@/utils/wording';
 import type { PlanDraft } from './usePlanDraft';
 
 /** A number to adapt the plan by, and why the last try was refused. */
@@ -67,6 +69,7 @@ export function ShiftTool({ draft }: { draft: PlanDraft }) {
     />
   );
   if (doses.rows.every(isPhaseRow)) return null;
+  const phases = phaseNamesIn(draft.rows.filter(isPhaseRow));
   return (
     <Stack style={layout.divided}>
       <Wrap style={styles.tool}>
@@ -74,6 +77,11 @@ export function ShiftTool({ draft }: { draft: PlanDraft }) {
         {button('Earlier', -1)}
         {button('Later', 1)}
       </Wrap>
+      {phases.length > 0 && (
+        <Label kind="small">
+          Only crop weeks shift. The weeks of {textList(phases)} stay, and move with their phase.
+        </Label>
+      )}
       <ErrorText>{error ?? refusal}</ErrorText>
     </Stack>
   );

@@ -9,7 +9,7 @@ import { useSelect } from '@/hooks/useStore';
 import { findSpecies } from '@/redux/selectors/guide';
 import { selectPlans } from '@/redux/selectors/records';
 import { readUniqueName } from '@/rules/input/fields';
-import { tableWith } from '@/rules/plans/chart/unfedPhases';
+import { tableWith } from '@/rules/plans/chart/storedPhases';
 import type { DosesPer } from '@/rules/plans/doseUnits';
 import type { PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
 import { scaledRow } from '@/rules/plans/planAdapt';
@@ -32,7 +32,7 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const { fields, edit, doses, rows, lastStep } = draft;
   const cursor = useChartCursor(draft);
   const { closeCell } = cursor;
-  const crops = usePlanCrops(opening.plan.id, draft, cropId);
+  const crops = usePlanCrops(opening, draft, cropId);
   const [view, setView] = useState<PlanView>();
   const [isAdapting, setIsAdapting] = useState(false);
   // A pasted chart is drawn anew, from its first product and week.
@@ -53,14 +53,15 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
       rows: doses.rows.map((row) => scaledRow(row, factor)),
     }));
   });
-  const takeChart = useLatest(({ rows: pasted, unfedPhases, dosesPer, title }: PastedPlan) => {
+  const takeChart = useLatest(({ rows: pasted, phases, dosesPer, title }: PastedPlan) => {
     const label = rows.length > 0 ? 'replaced by the pasted chart' : 'chart pasted';
     draft.change(
       {
-        ...tableWith(withIds(pasted), unfedPhases),
+        ...tableWith(withIds(pasted), phases),
         dosesPer,
         sourceSpeciesKey: null,
         ownFeed: null,
+        isPasted: true,
       },
       { adaptation: { label, startsAnew: true } },
     );

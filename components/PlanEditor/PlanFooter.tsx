@@ -1,4 +1,3 @@
-import { useAttachQuestion } from '@/components/shared/feeding/phaseQuestions';
 import { Button } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { layout, Row } from '@/components/ui/layout';
@@ -6,13 +5,14 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useAppDispatch } from '@/hooks/useStore';
 import { savePlan } from '@/redux/thunks/plans';
-import { unfedPhasesOf } from '@/rules/plans/chart/unfedPhases';
+import { phasesOf } from '@/rules/plans/chart/storedPhases';
 import { hapticSaved } from '@/utils/haptics';
 import { showDone } from '@/utils/toast';
 import { nameList } from '@/utils/wording';
 import { CellBar } from './Chart/CellBar';
 import type { ChartCursor } from './Chart/useChartCursor';
 import type { OpeningPlan } from './openingPlan';
+import { useAttachQuestion } from './useAttachQuestion';
 import type { PlanDraft } from './usePlanDraft';
 
 interface PlanFooterProps {
@@ -38,26 +38,28 @@ export function PlanFooter({
   const finish = useFormExit(draft.isDirty);
   const askToAttach = useAttachQuestion();
 
-  const save = (checkedName: string) =>
-    finish(async () => {
-      const { id, source } = opening.plan;
-      const { sourceSpeciesKey, dosesPer, productEdits, ownFeed } = doses;
-      const plan = {
-        id,
-        source,
-        sourceSpeciesKey,
-        name: checkedName,
-        feeds: fields.feeds,
-        dosesPer,
-        unfedPhases: unfedPhasesOf(doses),
-      };
-      const extras = { productEdits, ownFeed: ownFeed?.name ?? null, spring: opening.spring };
-      await dispatch(
-        savePlan(plan, rows, await askToAttach(fields.cropIds, { ...plan, rows }), extras),
-      );
+  async function save(checkedName: string) {
+    const { id, source } = opening.plan;
+    const { sourceSpeciesKey, dosesPer, productEdits, ownFeed, isPasted } = doses;
+    const plan = {
+      id,
+      source,
+      sourceSpeciesKey,
+      name: checkedName,
+      feeds: fields.feeds,
+      dosesPer,
+      phases: phasesOf(cursor.chart),
+    };
+    const { growthStart, spring } = opening;
+    const attachments = await askToAttach(fields.cropIds, { ...plan, rows, growthStart, isPasted });
+    if (!attachments) return;
+    const extras = { productEdits, ownFeed: ownFeed?.name ?? null, spring };
+    await finish(async () => {
+      await dispatch(savePlan(plan, rows, attachments, extras));
       hapticSaved();
       showDone('Plan saved');
     });
+  }
 
   const faultyRow = doses.rows.findIndex((row) => row.errors) + 1;
   const onSave = name && !faultyRow ? () => save(name) : undefined;

@@ -4,7 +4,7 @@ import { layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { useListFocus } from '@/components/ui/useListFocus';
 import { useLatest } from '@/hooks/useLatest';
-import { withRows } from '@/rules/plans/chart/unfedPhases';
+import { withRowEdited, withRows } from '@/rules/plans/chart/storedPhases';
 import { measureOf } from '@/rules/plans/doseUnits';
 import { editRow, nextRow, type RowDraft } from '@/rules/plans/planForm';
 import { withoutId } from '@/utils/lists';
@@ -35,11 +35,10 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
   const changeRow = useCallback(
     (id: string, patch: Partial<RowDraft>) =>
       change(
-        (doses) =>
-          withRows(
-            doses,
-            doses.rows.map((row) => (row.id === id ? editRow(row, patch, notation) : row)),
-          ),
+        (doses) => {
+          const row = doses.rows.find((one) => one.id === id)!;
+          return withRowEdited(doses, row, editRow(row, patch, notation));
+        },
         { key: `${id} ${Object.keys(patch.typed ?? patch)}` },
       ),
     [change, notation],

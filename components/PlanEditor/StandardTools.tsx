@@ -11,7 +11,7 @@ import { useSelect } from '@/hooks/useStore';
 import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { bottleDraft, checkBottle } from '@/rules/plans/bottleForm';
 import { tableOf } from '@/rules/plans/chart/layout';
-import { withRows } from '@/rules/plans/chart/unfedPhases';
+import { withRows } from '@/rules/plans/chart/storedPhases';
 import { inOwnFeed, ownFeedHint, type Bottle } from '@/rules/plans/ownFeed';
 import { withIds } from '@/rules/plans/planForm';
 import { bottleEdit } from '@/rules/plans/products';

@@ -10,7 +10,7 @@ import {
 } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
 import { standardCopyOf } from '@/redux/thunks/planChanges';
-import { tableWith } from '@/rules/plans/chart/unfedPhases';
+import { tableWith } from '@/rules/plans/chart/storedPhases';
 import { bottleOf } from '@/rules/plans/ownFeed';
 import type { Doses, PlanFields } from '@/rules/plans/planDraft';
 import { copyName, withIds } from '@/rules/plans/planForm';
@@ -25,6 +25,8 @@ export interface OpeningPlan {
   plan: FertPlan;
   fields: PlanFields;
   doses: Doses;
+  /** From a standard plan's preview. */
+  growthStart?: string | null;
   spring?: string;
 }
 
@@ -43,11 +45,12 @@ export function openingPlan(state: RootState, link: PlanLink) {
       cropIds: selectCropsOnPlan(state, plan.id).map((crop) => crop.id),
     },
     doses: {
-      ...tableWith(doses.rows ?? [], plan.unfedPhases),
+      ...tableWith(doses.rows ?? [], plan.phases),
       sourceSpeciesKey: plan.sourceSpeciesKey,
       dosesPer: plan.dosesPer,
       ownFeed: bottleOf(selectProduct(state, plan.ownFeedId)),
       productEdits: [],
+      isPasted: false,
       ...doses,
     },
   });
@@ -56,10 +59,14 @@ export function openingPlan(state: RootState, link: PlanLink) {
     const species = findSpecies(link.species);
     if (!species) return undefined;
     const choice = choiceFor(species);
-    const { ownFeed } = choice;
+    const { ownFeed, growthStart, spring } = choice;
     const { plan, rows, extras } = standardCopyOf(state.garden, newId(), choice);
-    const { productEdits = [], spring } = extras;
-    return { ...opening('copy', plan, { rows: withIds(rows), ownFeed, productEdits }), spring };
+    const { productEdits = [] } = extras;
+    return {
+      ...opening('copy', plan, { rows: withIds(rows), ownFeed, productEdits }),
+      growthStart,
+      spring,
+    };
   }
 
   if (link.id || link.copy) {

@@ -1,30 +1,37 @@
 import { useMemo } from 'react';
 import { recordsIn } from '@/db/garden';
+import { useSpring } from '@/hooks/useSpring';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { calendarWith } from '@/redux/selectors/chosenPlan';
+import { findSpecies } from '@/redux/selectors/guide';
 import { selectToday } from '@/redux/selectors/records';
 import { positionOn, seasonOf } from '@/rules/crops/phases';
 import { distinctNames } from '@/rules/plans/dosing';
+import { weekOneChoices } from '@/rules/plans/weekOne';
+import type { OpeningPlan } from './openingPlan';
 import type { PlanDraft } from './usePlanDraft';
 
 export type PlanCrops = ReturnType<typeof usePlanCrops>;
 
 /** A plan's crops, with the one that the grower came from first, and where each stands today. */
-export function usePlanCrops(planId: string, draft: PlanDraft, firstCropId: string | undefined) {
+export function usePlanCrops(
+  opening: OpeningPlan,
+  draft: PlanDraft,
+  firstCropId: string | undefined,
+) {
   const { cropIds } = draft.fields;
-  const { sourceSpeciesKey } = draft.doses;
+  const growth = findSpecies(draft.doses.sourceSpeciesKey)?.growth;
+  const spring = useSpring();
   const today = useSelect(selectToday);
   const garden = useAppSelector((state) => state.garden);
   return useMemo(() => {
     const attached = recordsIn(garden, 'crops')
       .filter(({ id }) => cropIds.includes(id))
       .map((crop) => {
-        const phases = recordsIn(garden, 'phases', crop.id);
         // Saving may make a newly attached crop a perennial, which changes its week.
+        const plan = { hasRows: false, growth, growthStart: opening.growthStart };
         const { growthStart } =
-          crop.planId === planId
-            ? crop
-            : calendarWith(garden, { ...crop, phases }, { rows: [], sourceSpeciesKey }, crop);
+          crop.planId === opening.plan.id ? crop : weekOneChoices(crop, plan, spring, today)[0]!;
+        const phases = recordsIn(garden, 'phases', crop.id);
         return { ...crop, season: seasonOf(crop.startDate, phases, growthStart) };
       });
     const isFirst = ({ id }: { id: string }) => Number(id === firstCropId);
@@ -39,5 +46,5 @@ export function usePlanCrops(planId: string, draft: PlanDraft, firstCropId: stri
         .map(({ name, season }) => ({ name, ...positionOn(season, today) }))
         .filter(({ week }) => week >= 1),
     };
-  }, [garden, cropIds, planId, sourceSpeciesKey, firstCropId, today]);
+  }, [garden, cropIds, opening, growth, spring, firstCropId, today]);
 }

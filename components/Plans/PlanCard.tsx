@@ -13,12 +13,12 @@ import { findSpecies } from '@/redux/selectors/guide';
 import { selectCropsOnPlan, selectPlanRows } from '@/redux/selectors/records';
 import { deletePlan } from '@/redux/thunks/plans';
 import { cropList } from '@/rules/crops/cropNames';
-import { distinctNames, isPhaseRow, phaseNamesIn, weekSpan } from '@/rules/plans/dosing';
+import { distinctNames, weekSpan } from '@/rules/plans/dosing';
 import type { FertPlan } from '@/types/records';
 import { confirm, offerActions } from '@/utils/dialog';
 import { openPlanCopy, openPlanEditor } from '@/utils/planRoutes';
 import { showDone } from '@/utils/toast';
-import { nameList, weekSpanText } from '@/utils/wording';
+import { textList, weekSpanText } from '@/utils/wording';
 
 export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
   const dispatch = useAppDispatch();
@@ -26,11 +26,9 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
   const rows = useSelect(selectPlanRows, plan.id);
   const crops = useSelect(selectCropsOnPlan, plan.id);
   const span = weekSpan(rows);
-  const phases = phaseNamesIn(rows.filter(isPhaseRow));
+  const phases = plan.phases.map(({ name }) => name);
   const source = findSpecies(plan.sourceSpeciesKey);
-  const products = distinctNames([...new Set(rows.map((row) => row.product))]).map((name) => ({
-    name,
-  }));
+  const products = distinctNames([...new Set(rows.map((row) => row.product))]);
 
   async function askToDelete() {
     const inUse = crops.length > 0 ? `${cropList(crops)} will be left with no plan. ` : '';
@@ -66,7 +64,7 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: FertPlan }) {
             style={styles.body}
           >
             <Label kind="name">{plan.name}</Label>
-            <Label kind="small">{nameList(products) || 'No rows yet'}</Label>
+            <Label kind="small">{textList(products) || 'No rows yet'}</Label>
             <Wrap style={styles.figures}>
               {rows.length > 0 && (
                 <Figure

@@ -1,15 +1,17 @@
 import { put, recordsIn, withId, type Garden } from '@/db/garden';
 import type { PhaseLength } from '@/rules/crops/phases';
 import type { Period } from '@/rules/plans/dosing';
+import { phasesHolding } from '@/rules/plans/planFit';
 import type { Crop } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { calendarWith } from '../selectors/chosenPlan';
+import { chosenPlan } from '../selectors/chosenPlan';
 import { replaceAll } from './changes';
 
 export interface Attachment {
   cropId: string;
-  /** Given when the grower chose to change them for the plan. */
+  /** Each is given when it changes for the plan. */
   phases?: readonly PhaseLength[];
+  growthStart?: string | null;
 }
 
 export function cropChanges(garden: Garden, cropId: string, patch: Partial<Crop>) {
@@ -20,30 +22,38 @@ export function cropChanges(garden: Garden, cropId: string, patch: Partial<Crop>
 /** Nothing refers to a phase by its id, so each place in the list keeps the one it has. */
 export function phaseChanges(garden: Garden, cropId: string, phases: readonly PhaseLength[]) {
   const stored = recordsIn(garden, 'phases', cropId);
-  const records = phases.map(({ name, durationDays }, order) => ({
+  const records = phases.map(({ name, durationDays, ownDays = null }, order) => ({
     id: stored[order]?.id ?? newId(),
     cropId,
     order,
     name,
     durationDays,
+    ownDays,
   }));
   return phases === stored ? [] : replaceAll(garden, 'phases', cropId, records);
 }
 
-/** Puts a plan on a crop. One that already has it keeps its calendar. */
+/** Puts a plan on a crop. */
 export function attachChanges(
   garden: Garden,
-  { cropId, phases = recordsIn(garden, 'phases', cropId) }: Attachment,
-  plan: { id: string | null; sourceSpeciesKey?: string | null },
+  attachment: Attachment,
+  planId: string | null,
   rows: readonly Period[],
-  growthStart?: string | null,
 ) {
-  const crop = withId(recordsIn(garden, 'crops'), cropId);
+  const crop = withId(recordsIn(garden, 'crops'), attachment.cropId);
   if (!crop) return [];
-  if (crop.planId === plan.id) return phaseChanges(garden, cropId, phases);
-  const calendar = calendarWith(garden, { ...crop, phases }, { ...plan, rows, growthStart }, crop);
+  const { phases = recordsIn(garden, 'phases', crop.id), growthStart = crop.growthStart } =
+    attachment;
+  const isNew = crop.planId !== planId;
+  const lastRows = chosenPlan(garden, crop).rows;
   return [
-    put('crops', { ...crop, planId: plan.id, growthStart: calendar.growthStart }),
-    ...phaseChanges(garden, cropId, calendar.phases),
+    ...(isNew || growthStart !== crop.growthStart
+      ? [put('crops', { ...crop, planId, growthStart })]
+      : []),
+    ...phaseChanges(
+      garden,
+      crop.id,
+      isNew ? phasesHolding(rows, { phases, growthStart }, lastRows) : phases,
+    ),
   ];
 }

@@ -1,30 +1,34 @@
-import { add, put, recordsIn, remove, type Garden } from '@/db/garden';
+import { add, put, recordsIn, remove, withId, type Garden } from '@/db/garden';
 import type { CropInput } from '@/rules/crops/cropForm';
 import { cropList } from '@/rules/crops/cropNames';
 import { findByName, sameName } from '@/rules/input/fields';
-import type { PhaseRename } from '@/rules/plans/planFit';
+import { withPhaseRenamed, type PhaseRename } from '@/rules/plans/planFit';
 import type { Crop, Location } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';
 import { cropChanges, phaseChanges } from './attachChanges';
-import { refuseTakenName } from './changes';
+import { inSteps, refuseTakenName } from './changes';
 import { eraseLooseFiles } from './photos';
 import { standardCopyChanges } from './planChanges';
 import { plantChanges } from './plants';
 
 /** The plan's other crops take the new name too, so that none of them loses a dose. */
-function phaseRenameChanges(garden: Garden, planId: string, { from, to }: PhaseRename) {
-  const rows = recordsIn(garden, 'planRows', planId).filter((row) =>
-    sameName(row.phaseName ?? '', from),
-  );
-  const phases = recordsIn(garden, 'crops')
-    .flatMap((crop) => (crop.planId === planId ? recordsIn(garden, 'phases', crop.id) : []))
-    .filter((phase) => sameName(phase.name, from));
-  return [
-    ...rows.map((row) => put('planRows', { ...row, phaseName: to })),
-    ...phases.map((phase) => put('phases', { ...phase, name: to })),
-  ];
+function phaseRenameChanges(before: Garden, planId: string, renames: readonly PhaseRename[]) {
+  const steps = renames.map((rename) => (garden: Garden) => {
+    const plan = withId(recordsIn(garden, 'plans'), planId)!;
+    const stored = recordsIn(garden, 'planRows', planId);
+    const { rows, phases } = withPhaseRenamed({ ...plan, rows: stored }, rename);
+    const cropPhases = recordsIn(garden, 'crops')
+      .flatMap((crop) => (crop.planId === planId ? recordsIn(garden, 'phases', crop.id) : []))
+      .filter((phase) => sameName(phase.name, rename.from));
+    return [
+      put('plans', { ...plan, phases }),
+      ...rows.map((row) => put('planRows', row)),
+      ...cropPhases.map((phase) => put('phases', { ...phase, name: rename.to })),
+    ];
+  });
+  return inSteps(before, steps).changes;
 }
 
 export const saveCrop =
@@ -52,9 +56,7 @@ export const saveCrop =
           growthStart,
           planId,
         }),
-        ...phaseRenames.flatMap((rename) =>
-          planId ? phaseRenameChanges(garden, planId, rename) : [],
-        ),
+        ...(planId ? phaseRenameChanges(garden, planId, phaseRenames) : []),
         ...phaseChanges(garden, id, input.phases),
         ...plantChanges(garden, input),
       ];

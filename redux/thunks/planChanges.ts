@@ -1,5 +1,5 @@
 import { put, recordsIn, withId, type Garden } from '@/db/garden';
-import { movedSpring, type StandardChoice } from '@/rules/plans/planChoice';
+import type { StandardChoice } from '@/rules/plans/planChoice';
 import { copyName, doseRowOf } from '@/rules/plans/planForm';
 import { bottleEdit, type ProductEdit } from '@/rules/plans/products';
 import { standardRows } from '@/rules/plans/standardCopy';
@@ -43,7 +43,7 @@ export function planChanges(
     product: productFor(row.product).name,
   }));
   const isNewFeed = ownFeedId && productEdits?.some(({ to }) => to?.npk);
-  const remembered = { ...(isNewFeed && { ownFeedId }), ...(spring && { growthStart: spring }) };
+  const remembered = { ...(isNewFeed && { ownFeedId }), ...(spring && { spring }) };
   return [
     ...changes,
     put('plans', plan),
@@ -54,10 +54,10 @@ export function planChanges(
 
 /** A copy of a standard plan, in the grower's own product names and feed. It is not yet stored. */
 export function standardCopyOf(garden: Garden, id: string, choice: StandardChoice) {
-  const { standardPlan, ownFeed } = choice;
+  const { standardPlan, ownFeed, spring } = choice;
   const extras: PlanExtras = {
     ...(ownFeed && { ownFeed: ownFeed.name, productEdits: [bottleEdit(ownFeed)] }),
-    spring: movedSpring(choice, settingsIn(garden).growthStart),
+    spring,
   };
   const plan = newRecord('plans', {
     id,

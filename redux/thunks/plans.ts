@@ -3,9 +3,9 @@ import type { ProductEdit } from '@/rules/plans/products';
 import type { DoseRow, FertPlan, NewRecord } from '@/types/records';
 import type { AppThunk } from '../store';
 import { attachChanges, type Attachment } from './attachChanges';
-import { replaceAll } from './changes';
+import { inSteps, replaceAll } from './changes';
 import { planChanges, type PlanExtras } from './planChanges';
-import { inSteps, productChanges } from './productChanges';
+import { productChanges } from './productChanges';
 
 const detachments = (garden: Garden, planId: string, kept: readonly Attachment[] = []) =>
   recordsIn(garden, 'crops')
@@ -26,7 +26,7 @@ export const savePlan =
         inSteps(before, [
           (garden) => planChanges(garden, plan, rows, extras),
           (garden) => detachments(garden, plan.id, crops),
-          (garden) => crops.flatMap((crop) => attachChanges(garden, crop, plan, rows)),
+          (garden) => crops.flatMap((crop) => attachChanges(garden, crop, plan.id, rows)),
         ]).changes,
     );
 

@@ -1,32 +1,14 @@
-import {
-  add,
-  everyRecordIn,
-  put,
-  recordsIn,
-  remove,
-  withChanges,
-  type Change,
-  type Garden,
-} from '@/db/garden';
+import { add, everyRecordIn, put, recordsIn, remove, type Change, type Garden } from '@/db/garden';
 import { findByName, nameKey, sameName } from '@/rules/input/fields';
 import { measureLabel, measureOf } from '@/rules/plans/doseUnits';
 import { distinctNames } from '@/rules/plans/dosing';
 import type { ProductEdit, ProductLine } from '@/rules/plans/products';
 import { newRecord, type Product } from '@/types/records';
 import { newId } from '@/utils/newId';
+import { inSteps } from './changes';
 
 // The earliest are kept, as a standard product's own name is its first.
 const MOST_FORMER_NAMES = 20;
-
-/** One commit made of steps, each of which sees the garden as those before it leave it. */
-export function inSteps(garden: Garden, steps: ((garden: Garden) => Change[])[]) {
-  const changes = steps.flatMap((step) => {
-    const made = step(garden);
-    garden = withChanges(garden, made);
-    return made;
-  });
-  return { changes, garden };
-}
 
 export const newProduct = (name: string) =>
   newRecord('products', { id: newId(), name, kind: 'fertilizer' });

@@ -57,9 +57,10 @@ export function cropDraft(
     startDate: crop.startDate,
     plants,
     openingPlants: plants,
-    phases: parts.phases.map(({ id, name, durationDays }) => ({
+    phases: parts.phases.map(({ id, name, durationDays, ownDays }) => ({
       id,
       name,
+      ownDays,
       days: numberDraft(durationDays, notation),
     })),
     plan: { planId: crop.planId },

@@ -7,6 +7,14 @@ import { instantOf } from '@/utils/days';
 /** Spring in the north, and in the south. */
 export const USUAL_GROWTH_STARTS = ['03-01', '09-01'];
 
+// The regions in which most people live south of the equator.
+const SOUTH =
+  `AO AR AS AU BI BO BR BW CC CD CG CK CL CX EC FJ FK ID KE KM LS MG MU MW MZ NA NC NF NR
+  NU NZ PE PF PG PN PY RE RW SB SC SH SZ TK TL TO TV TZ UY VU WF WS YT ZA ZM ZW`.split(/\s+/);
+
+export const springIn = (regionCode: string | null) =>
+  USUAL_GROWTH_STARTS[SOUTH.includes(regionCode ?? '') ? 1 : 0]!;
+
 const inCommonYear = (growthStart: string) => instantOf(`2001-${growthStart}`);
 
 /** "1 March" */

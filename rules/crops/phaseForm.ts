@@ -7,6 +7,7 @@ export interface PhaseDraft {
   id: string;
   name: string;
   days: NumberDraft;
+  ownDays?: number | null;
 }
 
 /** The phases as a plan sees them. Each keeps its draft, and `phaseDrafts` gets that back. */
@@ -14,16 +15,19 @@ export const phaseLengths = (phases: readonly PhaseDraft[], notation: Notation) 
   phases.map((phase) => ({
     ...phase,
     durationDays: readPhaseDays(phase.days, notation).value ?? NaN,
+    // A length that is typed is the phase's own.
+    ownDays: phase.days.stored === undefined ? null : phase.ownDays,
   }));
 
 export const phaseDrafts = (
   phases: readonly (PhaseLength & Partial<PhaseDraft>)[],
   newId: () => string,
 ) =>
-  phases.map(({ id = newId(), name, durationDays, days = { text: String(durationDays) } }) => ({
+  phases.map(({ id = newId(), name, durationDays, ownDays, days }) => ({
     id,
     name,
-    days,
+    days: days ?? { text: String(durationDays) },
+    ownDays,
   }));
 
 export function withPhaseAt(phases: readonly PhaseDraft[], phase: PhaseDraft, index: number) {

@@ -1,10 +1,9 @@
-import { LIMITS } from '@/rules/input/limits';
 import type { Phase } from '@/types/records';
 import { addDays, daysBetween } from '@/utils/days';
 import { count } from '@/utils/wording';
 import { growthYearOn } from './growthStart';
 
-export type PhaseLength = Pick<Phase, 'name' | 'durationDays'>;
+export type PhaseLength = Pick<Phase, 'name' | 'durationDays'> & Partial<Pick<Phase, 'ownDays'>>;
 
 export interface DatedPhase extends PhaseLength {
   startDate: string;
@@ -20,7 +19,6 @@ export interface Season {
 }
 
 export const DEFAULT_PHASE: PhaseLength = { name: 'Growing', durationDays: 90 };
-export const ADDED_PHASE_DAYS = 30;
 
 export function seasonOf(
   startDate: string,
@@ -28,8 +26,9 @@ export function seasonOf(
   growthStart: string | null = null,
 ): Season {
   let next = startDate;
-  const dated = phases.map(({ name, durationDays }) => {
-    const phase = { name, durationDays, startDate: next, endDate: addDays(next, durationDays - 1) };
+  const dated = phases.map(({ name, durationDays, ownDays }) => {
+    const endDate = addDays(next, durationDays - 1);
+    const phase = { name, durationDays, ownDays, startDate: next, endDate };
     next = addDays(next, durationDays);
     return phase;
   });
@@ -41,6 +40,9 @@ export const phaseOn = ({ phases }: Season, day: string) =>
 
 export const weekOn = (startDate: string, day: string) =>
   Math.floor(daysBetween(startDate, day) / 7) + 1;
+
+export const isInFirstWeek = ({ startDate, endDate }: DatedPhase, day: string) =>
+  weekOn(startDate, day) === 1 && day <= endDate;
 
 export const firstDayOfWeek = (startDate: string, week: number) =>
   addDays(startDate, (week - 1) * 7);
@@ -73,19 +75,4 @@ export function progressText(season: Season, today: string) {
     return `${phase.name}, day ${daysBetween(phase.startDate, today) + 1} of ${phase.durationDays}`;
   }
   return season.growthStart ? `Week ${positionOn(season, today).week} of its year` : 'Finished';
-}
-
-/**
- * The phases if the one at `index` starts on `day`, which changes only the one before.
- * Null where it already does, or where that length is not allowed.
- */
-export function withPhaseStarted({ phases }: Season, index: number, day: string) {
-  const before = phases[index - 1];
-  if (!before) return null;
-  const durationDays = daysBetween(before.startDate, day);
-  const isAllowed = durationDays >= 1 && durationDays <= LIMITS.phaseDays;
-  if (!isAllowed || durationDays === before.durationDays) return null;
-  return phases.map((phase): PhaseLength =>
-    phase === before ? { ...phase, durationDays } : phase,
-  );
 }

@@ -69,6 +69,7 @@ const wholeNumber = (most: number, unit?: string) => (draft: NumberDraft, marks:
 
 export const readWeek = wholeNumber(LIMITS.weeks);
 export const readPhaseDays = wholeNumber(LIMITS.phaseDays, 'days');
+export const readPhaseWeeks = wholeNumber(Math.floor(LIMITS.phaseDays / 7), 'weeks');
 export const readRhythmDays = wholeNumber(LIMITS.rhythmDays, 'days');
 
 function readText(typed: string, most: number): Checked<string> {

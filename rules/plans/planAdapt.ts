@@ -5,7 +5,7 @@ import { sum } from '@/utils/lists';
 import { capitalise, count } from '@/utils/wording';
 import type { DoseNotation } from './doseField';
 import { doseText } from './doseUnits';
-import { isPhaseRow, weekSpan } from './dosing';
+import { isPhaseRow, weekSpan, type Period } from './dosing';
 import type { RowDraft } from './planForm';
 
 type Rows = readonly RowDraft[];
@@ -44,6 +44,13 @@ export function scaleDoses(rows: Rows, percent: number, notation: DoseNotation):
 }
 
 /** Weeks of a phase move with their phase, so they stay. */
+export const shiftedRows = <Row extends Period>(rows: readonly Row[], weeks: number) =>
+  rows.map((row) =>
+    isPhaseRow(row)
+      ? row
+      : { ...row, weekFrom: row.weekFrom + weeks, weekTo: row.weekTo && row.weekTo + weeks },
+  );
+
 export function shiftWeeks(rows: Rows, weeks: number, marks: NumberMarks): Checked<Rows> {
   if (rows.some((row) => row.errors)) return FIX_FIRST;
   const { from, to } = weekSpan(rows) ?? {};
@@ -51,13 +58,7 @@ export function shiftWeeks(rows: Rows, weeks: number, marks: NumberMarks): Check
   if (to && to + weeks > LIMITS.weeks) {
     return { error: `That would end a row after week ${numberText(LIMITS.weeks, marks)}.` };
   }
-  const shifted = (row: RowDraft) => ({
-    ...row,
-    weekFrom: row.weekFrom + weeks,
-    weekTo: row.weekTo && row.weekTo + weeks,
-    typed: undefined,
-  });
-  return { value: rows.map((row) => (isPhaseRow(row) ? row : shifted(row))) };
+  return { value: shiftedRows(rows, weeks).map((row) => ({ ...row, typed: undefined })) };
 }
 
 /** What the steps come to together: half strength twice is 25%. */

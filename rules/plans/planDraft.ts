@@ -1,7 +1,7 @@
 import { sameName } from '@/rules/input/fields';
 import type { FertPlan } from '@/types/records';
 import type { Table } from './chart/layout';
-import { unfedPhasesOf } from './chart/unfedPhases';
+import { phasesOf } from './chart/storedPhases';
 import type { DosesPer } from './doseUnits';
 import type { Bottle } from './ownFeed';
 import { doseRowOf, type RowDraft } from './planForm';
@@ -13,6 +13,8 @@ export interface Doses extends Table {
   dosesPer: DosesPer;
   ownFeed: Bottle | null;
   productEdits: readonly ProductEdit[];
+  /** A pasted chart has replaced the doses, so it is another plan to its crops. */
+  isPasted: boolean;
 }
 
 /** The rest of it. */
@@ -40,7 +42,7 @@ export const hasChanged = (doses: Doses, opening: Doses) =>
   doses.dosesPer !== opening.dosesPer ||
   doses.ownFeed !== opening.ownFeed ||
   doses.productEdits !== opening.productEdits ||
-  JSON.stringify(unfedPhasesOf(doses)) !== JSON.stringify(unfedPhasesOf(opening)) ||
+  JSON.stringify(phasesOf(doses)) !== JSON.stringify(phasesOf(opening)) ||
   doses.lines.some((line) => line.typedIn) ||
   doses.rows.length !== opening.rows.length ||
   doses.rows.some((row, index) => !sameRow(row, opening.rows[index]!));

@@ -1,21 +1,15 @@
-// How a crop's phases and year are brought in line with the plan that it takes.
+// How a crop's phases are brought in line with the plan that it takes.
 import { cropList } from '@/rules/crops/cropNames';
-import {
-  ADDED_PHASE_DAYS,
-  DEFAULT_PHASE,
-  type PhaseLength,
-  type Season,
-} from '@/rules/crops/phases';
+import { DEFAULT_PHASE, type PhaseLength } from '@/rules/crops/phases';
 import { findByName, sameName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
-import type { UnfedPhase } from '@/types/planRecords';
+import type { PlanPhase } from '@/types/planRecords';
 import type { Crop } from '@/types/records';
-import { count, nameList } from '@/utils/wording';
-import { amongFed } from './chart/unfedPhases';
+import { count, textList } from '@/utils/wording';
 import { isPhaseRow, phaseNamesIn, weekSpan, type Period } from './dosing';
 import { missingPhases } from './rowDays';
 
-const daysOf = (weeks: number) => Math.min(weeks * 7, LIMITS.phaseDays);
+export const daysOf = (weeks: number) => Math.min(weeks * 7, LIMITS.phaseDays);
 
 const defaultDaysFor = (rows: readonly Period[]) =>
   Math.max(daysOf(weekSpan(rows)?.to ?? 0), DEFAULT_PHASE.durationDays);
@@ -37,33 +31,39 @@ function stretchedFor(
 }
 
 /** What a plan says about time. */
-export interface PlanPeriods {
-  rows: readonly Period[];
-  unfedPhases?: readonly UnfedPhase[];
+export interface PlanPeriods<Row = Period> {
+  rows: readonly Row[];
+  phases?: readonly PlanPhase[];
 }
 
-export type Calendar = Pick<Season, 'growthStart'> & { phases: readonly PhaseLength[] };
-
-/** A plan counts either from the season's first growth, or from the crop's start. */
-export const calendarFor = (
+/** A crop's phases once it takes a plan that counts from its start. */
+export const phasesHolding = (
   rows: readonly Period[],
-  phases: readonly PhaseLength[],
-  growthStart: string | null,
+  { phases, growthStart }: { phases: readonly PhaseLength[]; growthStart: string | null },
   lastRows: readonly Period[],
-): Calendar => ({
-  growthStart,
-  phases:
-    growthStart || phaseNamesIn(rows).length > 0 ? phases : stretchedFor(rows, phases, lastRows),
-});
+) => (growthStart || phaseNamesIn(rows).length > 0 ? phases : stretchedFor(rows, phases, lastRows));
 
-/** As long as its part of the chart, whose last column is empty where every row has an end. */
-function phaseFor(rows: readonly Period[], name: string): PhaseLength {
-  const own = rows.filter((row) => isPhaseRow(row) && sameName(row.phaseName ?? '', name));
-  const weeks = Math.max(
-    ...own.map((row) => (row.weekTo === null ? row.weekFrom : row.weekTo + 1)),
+/** Where the plan gives it no length, the grower has to. */
+export type OfferedPhase = PhaseLength | { name: string; durationDays: null };
+
+function plannedPhases({ rows, phases = [] }: PlanPeriods): OfferedPhase[] {
+  const unlisted = missingPhases(rows, phases).map((name) => ({ name, weeks: null }));
+  return [...phases, ...unlisted].map(({ name, weeks }) =>
+    weeks ? { name, durationDays: daysOf(weeks) } : { name, durationDays: null },
   );
-  return { name, durationDays: weeks > 1 ? daysOf(weeks) : ADDED_PHASE_DAYS };
 }
+
+const withLength = ({ name, durationDays }: OfferedPhase) =>
+  durationDays ? `${name} (${count(durationDays, 'day')})` : name;
+
+/** So many days of one phase, which takes several in a row if that is over a year. */
+const filling = (name: string, days: number): PhaseLength[] =>
+  days > 0
+    ? [
+        { name, durationDays: Math.min(days, LIMITS.phaseDays) },
+        ...filling(name, days - LIMITS.phaseDays),
+      ]
+    : [];
 
 export interface PhaseRename {
   from: string;
@@ -73,49 +73,48 @@ export interface PhaseRename {
 /** It changes either the crop's phases, or a phase's name in the plan. */
 export interface PhaseOffer {
   label: string;
-  phases?: readonly PhaseLength[];
+  phases?: readonly OfferedPhase[];
   rename?: PhaseRename;
 }
 
 export const withPhaseRenamed = <Row extends Period>(
-  rows: readonly Row[],
+  { rows, phases = [] }: PlanPeriods<Row>,
   { from, to }: PhaseRename,
-) => rows.map((row) => (sameName(row.phaseName ?? '', from) ? { ...row, phaseName: to } : row));
+) => ({
+  rows: rows.map((row) => (sameName(row.phaseName ?? '', from) ? { ...row, phaseName: to } : row)),
+  phases: phases.map((phase) => (sameName(phase.name, from) ? { ...phase, name: to } : phase)),
+});
 
-/** The ways to give a crop the phase `missing`, each with all the phases that it then has. */
+/**
+ * The ways to give a crop the phase `missing`, each with all the phases that it then has.
+ * `daysBefore` lie between a perennial's start and the plan's.
+ */
 export function phaseOffers(
-  rows: readonly Period[],
+  plan: PlanPeriods,
   phases: readonly PhaseLength[],
   missing: string,
-  unfed: readonly UnfedPhase[] = [],
+  daysBefore = 0,
 ): PhaseOffer[] {
-  const fed = phaseNamesIn(rows).map((name) => phaseFor(rows, name));
-  const planned = amongFed(fed, unfed, ({ name, weeks }) => ({
-    name,
-    durationDays: daysOf(weeks),
-  }));
-  const spare = phases.filter((phase) => !planned.some(({ name }) => sameName(name, phase.name)));
-  const offers = spare.map((match) => ({
+  const planned = plannedPhases(plan);
+  const spare = phases.filter((phase) => !findByName(planned, phase.name));
+  const offers: PhaseOffer[] = spare.map((match) => ({
     label: `Rename ${match.name} to ${missing}`,
     phases: phases.map((phase) => (phase === match ? { ...phase, name: missing } : phase)),
   }));
 
   if (phases.length < LIMITS.phases) {
-    const [added, ...later] = planned.slice(planned.findIndex(({ name }) => name === missing));
-    const before = phases.findIndex((phase) =>
-      later.some(({ name }) => sameName(name, phase.name)),
-    );
-    const withAdded = [...phases];
+    const [added, ...later] = planned.slice(planned.indexOf(findByName(planned, missing)!));
+    const before = phases.findIndex((phase) => findByName(later, phase.name));
+    const withAdded: OfferedPhase[] = [...phases];
     withAdded.splice(before < 0 ? phases.length : before, 0, added!);
-    offers.unshift({ label: `Add phase ${missing}`, phases: withAdded });
+    offers.unshift({ label: `Add phase ${withLength(added!)}`, phases: withAdded });
   }
 
-  const canTakeAll = planned.length > 1 && planned.length <= LIMITS.phases;
-  if (canTakeAll && phases.length === 1 && spare.length === 1) {
-    const lengths = planned.map(({ name, durationDays }) => ({
-      name: `${name} (${count(durationDays, 'day')})`,
-    }));
-    offers.unshift({ label: `Use the plan’s phases: ${nameList(lengths)}`, phases: planned });
+  const all = [...filling(phases[0]!.name, daysBefore), ...planned];
+  const isWholeCalendar = planned.length > 1 || plan.rows.every(isPhaseRow);
+  if (isWholeCalendar && all.length <= LIMITS.phases && phases.length === 1 && spare.length === 1) {
+    const names = textList(all.map(withLength), LIMITS.phases);
+    offers.unshift({ label: `Use the plan’s phases: ${names}`, phases: all });
   }
   return offers;
 }
@@ -124,16 +123,16 @@ type NamedPhase = { id: string; name: string };
 
 /** The plan's phases that an edit took from a crop, and for each renamed one a way to follow it. */
 export function lostPhases(
-  rows: readonly Period[],
+  plan: PlanPeriods,
   before: readonly NamedPhase[],
   after: readonly NamedPhase[],
   otherCrops: readonly Crop[],
 ) {
-  const lost = missingPhases(rows, after).filter((name) => findByName(before, name));
+  const lost = missingPhases(plan.rows, after).filter((name) => findByName(before, name));
   const where = otherCrops.length > 0 ? `the plan and in ${cropList(otherCrops)}` : 'the plan';
   const offers = lost.flatMap((from): PhaseOffer[] => {
     const to = after.find(({ id }) => id === findByName(before, from)?.id)?.name.trim();
-    if (!to || phaseNamesIn(rows).some((name) => sameName(name, to))) return [];
+    if (!to || findByName(plannedPhases(plan), to)) return [];
     return [{ label: `Call it ${to} in ${where} too`, rename: { from, to } }];
   });
   return { lost, offers };

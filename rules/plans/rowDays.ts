@@ -5,7 +5,7 @@ import { findByName, nameKey } from '@/rules/input/fields';
 import type { DoseRow } from '@/types/records';
 import { addDays, daysBetween } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
-import { count, nameList, weekSpanText } from '@/utils/wording';
+import { count, textList, weekSpanText } from '@/utils/wording';
 import {
   distinctNames,
   isPhaseRow,
@@ -111,11 +111,7 @@ export function unusedRows<Row extends Period>(
 
 /** A line for each reason, with the doses that it costs. Empty if every row applies. */
 export function unusedRowsText(rows: readonly DoseRow[], season: Season) {
-  const listOf = (names: string[]) =>
-    nameList(
-      distinctNames(names).map((name) => ({ name })),
-      3,
-    );
+  const listOf = (names: string[]) => textList(distinctNames(names), 3);
   const lines = [...groupBy(unusedRows(rows, season), ({ reason }) => reason)].map(
     ([reason, unused]) => {
       const lost = unused.map(({ row }) => row);

@@ -95,7 +95,7 @@ test('the logs of a lost plant get a stand-in that can be renamed', async ({ app
 test('data from a newer version is not taken for an empty garden', async ({ app, page }) => {
   await app.open(basil());
   const head = await page.evaluate(() => localStorage.getItem('garden:schema'));
-  await page.evaluate(() => localStorage.setItem('garden:schema', '{"version":3}'));
+  await page.evaluate(() => localStorage.setItem('garden:schema', '{"version":4}'));
   await page.reload();
   await expect(page.getByText('saved by a newer version')).toBeVisible();
   await page.evaluate((text) => localStorage.setItem('garden:schema', text), head);

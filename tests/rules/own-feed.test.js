@@ -106,7 +106,7 @@ test.each([
   ['autumn', '03-01', '09-01'],
   [null, null, undefined],
 ])('growth in %s from %s moves a spring of 1 March to %s', (growth, growthStart, spring) => {
-  expect(movedSpring({ growth, growthStart }, '03-01')).toBe(spring);
+  expect(movedSpring(growth, growthStart, '03-01')).toBe(spring);
 });
 
 test('an own feed for an acid-loving plant gets a hint', () => {

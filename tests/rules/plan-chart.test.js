@@ -1,14 +1,16 @@
-import { setDose } from '@/rules/plans/chart/cellEdits';
+import { carryOnTo, setDose } from '@/rules/plans/chart/cellEdits';
 import { columnLabel, columnsOf, nextCell, sectionTitle } from '@/rules/plans/chart/columns';
 import { cellOf, layOutChart, tableOf } from '@/rules/plans/chart/layout';
 import { addLine, copyLine } from '@/rules/plans/chart/lineEdits';
 import {
   addPhase,
   moveEarlier,
-  namePhase,
+  lengthOf,
   removeSection,
+  setPhase,
   splitColumn,
 } from '@/rules/plans/chart/sectionEdits';
+import { phasesOf, tableWith, withRowEdited } from '@/rules/plans/chart/storedPhases';
 import { periodText } from '@/rules/plans/dosing';
 import { inPhase, weekly } from './fixtures';
 
@@ -32,7 +34,15 @@ const cell = (chart, product, week, phaseName = null) => ({
   week,
 });
 const line = (product) => (chart) => addLine(chart, { product, unit: 'ml', inTeaspoons: false });
-const phase = (name) => (chart) => addPhase(chart, name);
+const phase =
+  (name, weeks = null) =>
+  (chart) =>
+    addPhase(chart, { name, weeks });
+const goOnTo =
+  (...place) =>
+  (chart) =>
+    carryOnTo(chart, cell(chart, ...place));
+const lengths = (table) => phasesOf(table).map(({ name, weeks }) => `${name} ${weeks}`);
 const type =
   (dose, ...place) =>
   (chart) =>
@@ -68,7 +78,7 @@ describe('columns', () => {
 describe('a newly added line', () => {
   test('carries a dose on until another, or 0', () => {
     const chart = chartOf([], line('A'), type(2, 'A', 2), type(3, 'A', 5), type(0, 'A', 7));
-    expect(body(chart)).toEqual(['A 0 2 2 2 3 3 0']);
+    expect(body(chart)).toEqual(['A 0 2 2 2 3 3']);
     expect(rowTexts(chart)).toEqual(['A Weeks 2–4: 2', 'A Weeks 5–6: 3']);
   });
 
@@ -78,25 +88,44 @@ describe('a newly added line', () => {
     expect(body(chartOf([], ...typed, type(null, 'A', 3)))).toEqual(['A 1 1 1 1 3']);
   });
 
-  test('grows with the chart, while a stored line stays', () => {
-    const edits = [line('A'), type(2, 'A', 1), line('B'), type(3, 'B', 3)];
-    expect(body(chartOf([weekly('Old', 1, 1)], ...edits))).toEqual([
-      'Old 1 0 0',
-      'A 2 2 2',
-      'B 0 0 3',
+  test('goes on to the week that "Next" reaches', () => {
+    const chart = chartOf([], line('A'), type(2, 'A', 1), type(5, 'A', 4), goOnTo('A', 8));
+    expect(rowTexts(chart)).toEqual(['A Weeks 1–3: 2', 'A Weeks 4–8: 5']);
+  });
+
+  test('stays ended after its 0', () => {
+    const ended = [line('A'), type(2, 'A', 1), type(0, 'A', 2), goOnTo('A', 4)];
+    expect(body(chartOf([], ...ended, type(3, 'A', 4)))).toEqual(['A 2 0 0 3']);
+  });
+
+  test.each([0, 3])('gains no week when %i is typed further on in another line', (dose) => {
+    const edits = [line('A'), type(2, 'A', 1), type(4, 'A', 4), line('B'), type(1, 'B', 1)];
+    const chart = chartOf([], ...edits, type(dose, 'B', 5), type(9, 'A', 4));
+    expect(rowTexts(chart).slice(0, 3)).toEqual([
+      'A Weeks 1–3: 2',
+      'A Week 4: 9',
+      'B Weeks 1–4: 1',
     ]);
   });
 
-  test('carries into the next phase, but not from crop weeks into a phase', () => {
-    const rows = [weekly('Old', 1, 1), inPhase('Old', 'Grow'), inPhase('Old', 'Bloom')];
-    expect(body(chartOf(rows, line('A'), type(2, 'A', 1)))[1]).toBe('A 2 0 0');
-    expect(body(chartOf(rows, line('A'), type(2, 'A', 1, 'Grow')))[1]).toBe('A 0 2 2');
+  test('never carries into another phase', () => {
+    const grow = [1, 2, 3, 4].map((week) => type(week, 'A', week, 'Grow'));
+    const chart = chartOf(
+      [],
+      phase('Grow'),
+      line('A'),
+      ...grow,
+      phase('Bloom'),
+      type(9, 'A', 4, 'Grow'),
+    );
+    expect(body(chart)).toEqual(['A 1 2 3 9 0']);
   });
 });
 
 describe('phases', () => {
   const twoPhases = [phase('Grow'), phase('Bloom'), line('A'), line('B')];
-  const titles = ({ rows }) => chartOf(rows).sections.map(sectionTitle);
+  const titles = (chart) =>
+    layOutChart(tableWith(chart.rows, phasesOf(chart))).sections.map(sectionTitle);
 
   test('reopen in the chart’s order, whichever was typed first', () => {
     const typed = [...twoPhases, type(1, 'A', 1, 'Bloom'), type(2, 'B', 1, 'Grow')];
@@ -107,21 +136,42 @@ describe('phases', () => {
     expect(titles(chartOf([], ...typed, remove))).toEqual(['Bloom']);
   });
 
-  test('keep their last column, even with the dose of the week before', () => {
-    const chart = chartOf(
-      [],
-      phase('Grow'),
-      line('A'),
-      type(2, 'A', 1, 'Grow'),
-      type(2, 'A', 4, 'Grow'),
-    );
-    expect(rowTexts(chart)).toEqual(['A Grow, weeks 1–3: 2', 'A Grow, weeks 4+: 2']);
+  const grow = (dose, product, week) => type(dose, product, week, 'Grow');
+
+  test.each([
+    ['one dose throughout', [], null],
+    ['a dose in week 4', [grow(2, 'A', 4)], 4],
+    ['"Next" up to week 8', [grow(5, 'A', 4), goOnTo('A', 8, 'Grow')], 8],
+    ['two weeks of plain water', [grow(0, 'A', 3), grow(0, 'A', 4)], 4],
+    ['a 0 that ends only one line', [grow(3, 'A', 4), grow(1, 'B', 1), grow(0, 'B', 5)], 4],
+  ])('typed with %s get their length', (_, edits, weeks) => {
+    const chart = chartOf([], ...twoPhases, grow(2, 'A', 1), ...edits);
+    expect(lengths(chart)).toEqual([`Grow ${weeks}`, 'Bloom null']);
+  });
+
+  test.each([8, null])('that are stored with a length of %s keep it through an edit', (weeks) => {
+    const stored = () => tableWith([inPhase('A', 'Grow')], [{ name: 'Grow', weeks }]);
+    expect(lengths(chartOf([], stored, grow(5, 'A', 3)))).toEqual([`Grow ${weeks}`]);
+  });
+
+  test.each([
+    ['Veg', ['Veg 4', 'Bloom 8']],
+    ['bloom', ['Bloom 8']],
+  ])('follow their only row to the name %s', (phaseName, expected) => {
+    const rows = [inPhase('A', 'Grow'), inPhase('A', 'Bloom')];
+    const table = tableWith(rows, [
+      { name: 'Grow', weeks: 4 },
+      { name: 'Bloom', weeks: 8 },
+    ]);
+    expect(lengths(withRowEdited(table, rows[0], { ...rows[0], phaseName }))).toEqual(expected);
   });
 
   test('can be made of weeks that are already typed', () => {
-    const name = (chart) => namePhase(chart, chart.sections[0], 'Veg');
+    const name = (chart) =>
+      setPhase(chart, chart.sections[0], { name: 'Veg', weeks: lengthOf(chart.sections[0]) });
     const typed = [line('A'), type(1, 'A', 1), type(2, 'A', 3), name, type(5, 'A', 1, 'Veg')];
     expect(rowTexts(chartOf([], ...typed))).toEqual(['A Veg, weeks 1–2: 5', 'A Veg, weeks 3+: 2']);
+    expect(lengths(chartOf([], ...typed))).toEqual(['Veg 3']);
   });
 
   test('grow under "Next" in their first line, and are passed through in later ones', () => {

@@ -1,21 +1,24 @@
 import * as fc from 'fast-check';
 import { findSpecies } from '@/db/guide';
-import { growthStartFor, growthStartOn } from '@/rules/crops/growthStart';
-import { positionOn, progressText, seasonOf, withPhaseStarted } from '@/rules/crops/phases';
+import { growthStartFor, growthStartOn, springIn } from '@/rules/crops/growthStart';
+import { withLastPhaseLonger, withPhaseStarted } from '@/rules/crops/phaseMoves';
+import { positionOn, progressText, seasonOf } from '@/rules/crops/phases';
 import { upcomingEvents } from '@/rules/crops/timeline';
 import { doseText } from '@/rules/plans/doseUnits';
 import { dosesOn } from '@/rules/plans/dosing';
 import { lostPhases, phaseOffers } from '@/rules/plans/planFit';
 import { planOn, scheduleFeedings, stageText, weekText } from '@/rules/plans/planWeek';
 import { doseDays, unusedRows, unusedRowsText } from '@/rules/plans/rowDays';
+import { weekOneChoices } from '@/rules/plans/weekOne';
 import { addDays } from '@/utils/days';
-import { chartRows } from './chartRows';
 import { ENGLISH, inPhase, SEEDED, weekly } from './fixtures';
+import { samplePlan } from './samplePlan';
 
 const phases = (lengths) =>
   Object.entries(lengths).map(([name, durationDays]) => ({ name, durationDays }));
 const fromMarch = (lengths) => seasonOf('2026-03-01', phases(lengths));
-const GALLONS = chartRows('gallons.md');
+const CHART = samplePlan('gallons.md');
+const GALLONS = CHART.rows;
 
 describe('weeks of a phase', () => {
   test.each([
@@ -50,6 +53,26 @@ describe('weeks of a phase', () => {
   ])('starting Bloom on %s gives the lengths %j', (today, lengths) => {
     const moved = withPhaseStarted(fromMarch({ Grow: 28, Bloom: 63 }), 1, today);
     expect(moved?.map((phase) => phase.durationDays)).toEqual(lengths);
+  });
+
+  test('a phase that starts again has its own length, however often it was drawn out', () => {
+    const moves = [
+      [2, '2026-04-01'],
+      [2, '2026-04-08'],
+      [1, '2026-04-02'],
+    ];
+    const season = moves.reduce(
+      (last, move) => seasonOf('2026-03-01', withPhaseStarted(last, ...move)),
+      fromMarch({ Seedling: 14, Veg: 7, Bloom: 63 }),
+    );
+    expect(season.phases.map((phase) => phase.durationDays)).toEqual([32, 7, 63]);
+  });
+
+  test('a last phase goes on from where it is, for at most 365 days', () => {
+    const season = fromMarch({ Grow: 28, Bloom: 14 });
+    const longer = seasonOf('2026-03-01', withLastPhaseLonger(season, '2026-04-15', 1));
+    expect(longer.phases[1]).toMatchObject({ startDate: '2026-03-29', endDate: '2026-04-21' });
+    expect(withLastPhaseLonger(season, '2027-03-25', 1)).toBeNull();
   });
 });
 
@@ -94,6 +117,28 @@ describe('a perennial', () => {
     ]);
     expect(growthStartOn('2028-02-29')).toBe('03-01');
   });
+});
+
+test.each([
+  ['AU', '09-01'],
+  ['BR', '09-01'],
+  ['DE', '03-01'],
+  [null, '03-01'],
+])('in the region %s, growth is offered from %s', (region, spring) => {
+  expect(springIn(region)).toBe(spring);
+});
+
+test.each([
+  ['an annual on a chart', null, {}, [null]],
+  ['a perennial on a chart', '03-01', {}, ['06-10', '03-01', null]],
+  ['a perennial on no plan', '03-01', { hasRows: false }, ['03-01']],
+  ['an annual on a winter grower’s copy', null, { growth: 'autumn' }, ['09-01']],
+  ['a perennial on a copy with another day', '06-01', { growth: 'spring' }, ['03-01', '06-01']],
+  ['a day picked with the copy', '06-01', { growth: 'spring', growthStart: '04-01' }, ['04-01']],
+])('week 1 of %s', (_, growthStart, plan, days) => {
+  const crop = { startDate: '2026-01-05', growthStart };
+  const choices = weekOneChoices(crop, { hasRows: true, ...plan }, '03-01', '2026-06-10');
+  expect(choices.map((choice) => choice.growthStart)).toEqual(days);
 });
 
 describe('a day with no dose', () => {
@@ -182,15 +227,34 @@ describe('a row that can never apply', () => {
 
 describe('a crop that lacks a phase', () => {
   test('can take all of a chart’s phases if it has only one of its own', () => {
-    expect(phaseOffers(GALLONS, phases({ Growing: 90 }), 'Grow')[0]).toEqual({
+    expect(phaseOffers(CHART, phases({ Growing: 90 }), 'Grow')[0]).toEqual({
       label: 'Use the plan’s phases: Grow (28 days) and Bloom (63 days)',
       phases: phases({ Grow: 28, Bloom: 63 }),
     });
   });
 
+  test('gets no length that the plan does not give', () => {
+    const plan = {
+      ...CHART,
+      phases: [
+        { name: 'Grow', weeks: 1 },
+        { name: 'Bloom', weeks: null },
+      ],
+    };
+    expect(phaseOffers(plan, phases({ Growing: 90 }), 'Grow')[0]).toEqual({
+      label: 'Use the plan’s phases: Grow (7 days) and Bloom',
+      phases: phases({ Grow: 7, Bloom: null }),
+    });
+  });
+
+  test('as a perennial, takes them from the plan’s week 1', () => {
+    const [offer] = phaseOffers(CHART, phases({ Growing: 90 }), 'Grow', 400);
+    expect(offer.phases.map(({ durationDays }) => durationDays)).toEqual([365, 35, 28, 63]);
+  });
+
   test('can add it in the chart’s order, or rename one that the plan does not use', () => {
-    expect(phaseOffers(GALLONS, phases({ Seed: 7, bloom: 50 }), 'Grow')).toEqual([
-      { label: 'Add phase Grow', phases: phases({ Seed: 7, Grow: 28, bloom: 50 }) },
+    expect(phaseOffers(CHART, phases({ Seed: 7, bloom: 50 }), 'Grow')).toEqual([
+      { label: 'Add phase Grow (28 days)', phases: phases({ Seed: 7, Grow: 28, bloom: 50 }) },
       { label: 'Rename Seed to Grow', phases: phases({ Grow: 7, bloom: 50 }) },
     ]);
   });
@@ -198,7 +262,7 @@ describe('a crop that lacks a phase', () => {
   test('after a rename, can have the plan follow, but not merge two of its phases', () => {
     const named = (...names) => names.map((name, id) => ({ id, name }));
     const offers = (...after) =>
-      lostPhases(GALLONS, named('Grow', 'Bloom'), named(...after), []).offers;
+      lostPhases(CHART, named('Grow', 'Bloom'), named(...after), []).offers;
     expect(offers('Grow', 'Fruit ')).toMatchObject([{ rename: { from: 'Bloom', to: 'Fruit' } }]);
     expect(offers('Grow', 'grow')).toEqual([]);
     expect(offers('Grow', 'BLOOM')).toEqual([]);

@@ -91,7 +91,15 @@ const RECORDS = {
     { id: 'salt', name: 'Epsom salt', kind: 'additive', unit: 'g' },
     { id: 'grow', name: 'Grow "A" \\ B', kind: 'fertilizer' },
   ],
-  plans: [{ id: 'plan', name: 'Basil (copy)', source: 'custom', sourceSpeciesKey: 'basil' }],
+  plans: [
+    {
+      id: 'plan',
+      name: 'Basil (copy)',
+      source: 'custom',
+      sourceSpeciesKey: 'basil',
+      phases: [{ name: 'Blüte', weeks: null }],
+    },
+  ],
   planRows: [
     {
       id: 'r0',

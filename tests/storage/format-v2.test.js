@@ -2,16 +2,18 @@
 import stored from '../fixtures/garden-v2.json';
 import { OPEN, openApp, openWith, pageKeys, restartApp } from './support/app';
 import { createDevice, PLATFORMS } from './support/device';
+import { asMigrated } from './support/formatTwo';
 import { water } from './support/sample';
 
 const values = new Map(Object.entries(stored.values));
 const photos = ['photos/photo.jpg', 'photos/loose.jpg'];
 
 /** Fields that are added later may join these. */
-const GARDEN = {};
+const inFile = {};
 for (const key of pageKeys(values, '(?!looseFiles)\\w+')) {
-  (GARDEN[key.split(':')[1]] ??= []).push(...JSON.parse(values.get(key)));
+  (inFile[key.split(':')[1]] ??= []).push(...JSON.parse(values.get(key)));
 }
+const GARDEN = asMigrated(inFile);
 
 test.each(PLATFORMS)(
   'a garden in format version 2 opens whole on %s, and grows',

@@ -61,7 +61,7 @@ describe.each(PLATFORMS)('on %s with no byte to spare', (platform) => {
     device.mend();
     device.leaveRoom(Infinity);
     await app.dispatch(water(app, 'mint'));
-    expect(versionOn(app)).toBe(2);
+    expect(versionOn(app)).toBe(3);
     const later = await restartApp(app);
     expect([later.startup(), textOf(later)]).toEqual([OPEN, textOf(app)]);
   });
@@ -76,6 +76,6 @@ test('a crop can be deleted from a full browser that still holds format 1', asyn
   expect([app.startup(), versionOn(app)]).toEqual([openWith('full'), 1]);
   await app.dispatch(deleteCrop('old'));
   const later = await restartApp(app);
-  expect([later.startup(), textOf(later), versionOn(later)]).toEqual([OPEN, textOf(app), 2]);
+  expect([later.startup(), textOf(later), versionOn(later)]).toEqual([OPEN, textOf(app), 3]);
   expect([later.list('crops').length, later.list('planRows').length]).toEqual([1, 2]);
 });

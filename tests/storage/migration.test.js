@@ -123,7 +123,7 @@ test('pages of entries are not written again, so a nearly full browser migrates'
   device.leaveRoom(1000);
   expect((await openApp(device)).startup()).toEqual(OPEN);
   const after = device.onDisk().values;
-  expect(JSON.parse(after.get('garden:schema')).version).toBe(2);
+  expect(JSON.parse(after.get('garden:schema')).version).toBe(3);
   expect(pageKeys(after, 'waterings').map((key) => key in formatOne)).toEqual([true, true, true]);
 });
 
@@ -152,7 +152,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       expect([app.records(), later.records()]).toEqual([whole.records(), whole.records()]);
       return device;
     });
-    expect(versions).toContain(2);
+    expect(versions).toContain(3);
   });
 });
 

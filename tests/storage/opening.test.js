@@ -53,7 +53,7 @@ test('a page that iOS could not read, and no copy has, is not taken for lost on 
 });
 
 test('a newer version says so, writes nothing, and can be retried', async () => {
-  const values = new Map(disk.values).set('garden:schema', '{"version":3}');
+  const values = new Map(disk.values).set('garden:schema', '{"version":4}');
   const app = await openApp(createDevice('android', { values }));
   await expectClosed(app, 'newer version');
 

@@ -68,7 +68,7 @@ describe.each(['kill', 'full'])('when a tab is stopped at each write in turn (%s
 
 test('an old tab does not write over a newer version', async () => {
   const tab = await openSample('web');
-  await tab.device.storage.setItem('garden:schema', '{"version":3}');
+  await tab.device.storage.setItem('garden:schema', '{"version":4}');
   const before = tab.device.onDisk();
   await expect(tab.dispatch(water(tab, 'mint'))).rejects.toThrow('newer version');
   expect(tab.device.onDisk()).toEqual(before);

@@ -83,11 +83,11 @@ describe('copies', () => {
 
   test('remember a new bottle and spring, but saving an older plan does not', async () => {
     await copyStandard('old', { ownFeed: { ...BOTTLE, name: 'Old' } });
-    await copyStandard('new', { ownFeed: BOTTLE, growthStart: '09-01' });
+    await copyStandard('new', { ownFeed: BOTTLE, growthStart: '09-01', spring: '09-01' });
     await app.dispatch(savePlan(plan('old'), rowsOf('old'), [], { ownFeed: 'Old' }));
     expect(dosesOf('new')).toEqual(['Shop liquid 0.64', 'Shop liquid 1.28', 'Shop liquid 0.64']);
     expect(selectRememberedBottle(app.getState())).toEqual(BOTTLE);
-    expect(selectSettings(app.getState()).growthStart).toBe('09-01');
+    expect(selectSettings(app.getState()).spring).toBe('09-01');
   });
 });
 

@@ -9,13 +9,15 @@ import type { ChartViewport } from './useChartViewport';
 
 interface TitleProps {
   text: string;
+  /** A phase's length, which a long name must not push out. */
+  length: string | undefined;
   left: number;
   slide: number;
   scrollX: Animated.Value;
 }
 
 /** It slides along its section, so that it is read above whichever weeks are in view. */
-const Title = memo(function Title({ text, left, slide, scrollX }: TitleProps) {
+const Title = memo(function Title({ text, length, left, slide, scrollX }: TitleProps) {
   const translateX = scrollX.interpolate({
     inputRange: [left, left + slide],
     outputRange: [0, slide],
@@ -24,7 +26,10 @@ const Title = memo(function Title({ text, left, slide, scrollX }: TitleProps) {
   return (
     <Animated.View style={[styles.title, { transform: [{ translateX }] }]}>
       <Label kind="strong" color={colors.leafInk} numberOfLines={1}>
-        {text} ▾
+        {text}
+      </Label>
+      <Label kind="caption" color={colors.leafInk} style={styles.length}>
+        {length} ▾
       </Label>
     </Animated.View>
   );
@@ -59,6 +64,7 @@ export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: C
       >
         <Title
           text={sectionTitle(section)}
+          length={section.period === 'phaseWeeks' ? `${section.weeks ?? '?'} wk` : undefined}
           left={left}
           slide={Math.max(width - sizes.column, 1)}
           scrollX={scrollX}
@@ -129,7 +135,14 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderColor: colors.leaf,
   },
-  title: { paddingTop: space.xs, paddingLeft: space.s },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: space.xs,
+    paddingTop: space.xs,
+    paddingLeft: space.s,
+  },
+  length: { flexShrink: 0 },
   weeks: { flexDirection: 'row' },
   week: { flexShrink: 0, paddingVertical: 3, textAlign: 'center', fontWeight: '400' },
   planned: { color: colors.ink, fontWeight: '600' },

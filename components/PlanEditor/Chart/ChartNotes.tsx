@@ -2,9 +2,10 @@ import { Label } from '@/components/ui/Label';
 import { Hint } from '@/components/ui/Notice';
 import { colors } from '@/components/ui/theme';
 import type { Chart } from '@/rules/plans/chart/layout';
+import { phasesOf } from '@/rules/plans/chart/storedPhases';
 import { isActive, isPhaseRow } from '@/rules/plans/dosing';
 import type { RowDraft } from '@/rules/plans/planForm';
-import { nameList } from '@/utils/wording';
+import { count, nameList } from '@/utils/wording';
 import type { PlanCrops } from '../usePlanCrops';
 import { usePlanWarnings } from '../usePlanWarnings';
 
@@ -13,7 +14,7 @@ const MOST_NAMED = 3;
 function helpFor({ lines, sections }: Chart) {
   if (lines.length === 0) return 'Add each product on your bottle’s chart, and type its doses.';
   return lines.some((line) => line.typedIn)
-    ? 'In a new line, a dose carries on until you type another, or 0.'
+    ? 'In a new line, a dose carries on until you type another, or 0. Keep tapping Next to add weeks.'
     : `Tap a dose to change it. Swipe for more ${sections.length > 1 ? 'phases' : 'weeks'}.`;
 }
 
@@ -33,10 +34,14 @@ export function ChartNotes({ chart, rows, crops }: ChartNotesProps) {
       ? `${at.name} in ${at.phaseName} week ${at.phaseWeek}`
       : `${at.name} in week ${at.week}`,
   }));
+  const lengths = phasesOf(chart).map(
+    ({ name, weeks }) => `${name} ${weeks ? count(weeks, 'week') : 'has no length yet'}`,
+  );
   const more = summary.length > MOST_NAMED ? ['There are more under Rows.'] : [];
   return (
     <>
       <Label kind="caption">{helpFor(chart)}</Label>
+      {lengths.length > 0 && <Label kind="caption">Phases: {lengths.join(', ')}.</Label>}
       {places.length > 0 && (
         <Label kind="caption" color={colors.coralInk}>
           Now: {nameList(places, MOST_NAMED)}

@@ -1,14 +1,23 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { Field, NumberField } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
-import { Wrap } from '@/components/ui/layout';
+import { Fields, layout, Wrap } from '@/components/ui/layout';
 import { Sheet, SheetPage } from '@/components/ui/Sheet';
-import { findByName, readUniqueName } from '@/rules/input/fields';
+import { useNotation } from '@/hooks/useNotation';
+import { findByName, readPhaseWeeks, readUniqueName } from '@/rules/input/fields';
+import { BLANK, isBlank, numberDraft } from '@/rules/input/units';
 import { sectionTitle } from '@/rules/plans/chart/columns';
 import type { Chart, ChartSection, Table } from '@/rules/plans/chart/layout';
-import { addPhase, moveEarlier, namePhase, removeSection } from '@/rules/plans/chart/sectionEdits';
+import {
+  addPhase,
+  lengthOf,
+  moveEarlier,
+  removeSection,
+  setPhase,
+} from '@/rules/plans/chart/sectionEdits';
 import { distinctNames } from '@/rules/plans/dosing';
 import type { ChangeDoses } from '../usePlanDraft';
 
@@ -26,6 +35,10 @@ interface PhaseSheetProps {
 
 function PhaseForm({ chart, section, phaseNames, onChange, onClose }: PhaseSheetProps) {
   const [typed, setTyped] = useState(section?.phaseName ?? '');
+  const notation = useNotation();
+  const known = section && lengthOf(section);
+  const [length, setLength] = useState(known ? numberDraft(known, notation) : BLANK);
+  const weeks = isBlank(length) ? undefined : readPhaseWeeks(length, notation);
   const others = chart.sections
     .filter((one) => one !== section && one.period === 'phaseWeeks')
     .map((one) => ({ name: sectionTitle(one) }));
@@ -39,19 +52,35 @@ function PhaseForm({ chart, section, phaseNames, onChange, onClose }: PhaseSheet
     onClose();
     onChange(table, { label });
   }
-  const nameIt = (phase: string) =>
-    apply(section ? namePhase(chart, section, phase) : addPhase(chart, phase));
+  function nameIt(chosen: string) {
+    if (weeks?.error) return setTyped(chosen);
+    const phase = { name: chosen, weeks: weeks?.value ?? null };
+    apply(section ? setPhase(chart, section, phase) : addPhase(chart, phase));
+  }
 
   return (
     <SheetPage>
-      <Field
-        label="Phase name"
-        autoFocus={!section}
-        value={typed}
-        onChange={setTyped}
-        onSubmitEditing={() => name && nameIt(name)}
-        error={error}
-      />
+      <Fields>
+        <Field
+          label="Phase name"
+          autoFocus={!section}
+          value={typed}
+          onChange={setTyped}
+          onSubmitEditing={() => name && nameIt(name)}
+          error={error}
+          style={styles.name}
+        />
+        <NumberField
+          label="Length in weeks"
+          caption="Weeks"
+          placeholder="Not set"
+          inputMode="numeric"
+          value={length}
+          onChange={setLength}
+          error={weeks?.error}
+          style={layout.fill}
+        />
+      </Fields>
       {offered.length > 0 && (
         <Wrap>
           {offered.map((one) => (
@@ -61,12 +90,13 @@ function PhaseForm({ chart, section, phaseNames, onChange, onClose }: PhaseSheet
       )}
       <Label kind="small">
         {section && !isPhase && 'These weeks count from the crop’s start. '}A phase’s weeks count
-        from the day that a crop enters it, and its last week lasts until the phase ends.
+        from the day that a crop enters it, and its last week lasts until the phase ends. Its length
+        grows with the weeks that you type. With none, a crop asks for it.
       </Label>
       <Button
-        label={isPhase ? 'Rename phase' : section ? 'Make these weeks a phase' : 'Add this phase'}
+        label={isPhase ? 'Save phase' : section ? 'Make these weeks a phase' : 'Add this phase'}
         tone="primary"
-        disabled={!name}
+        disabled={!name || Boolean(weeks?.error)}
         onPress={() => name && nameIt(name)}
       />
       {section && section !== chart.sections[0] && (
@@ -93,3 +123,5 @@ export const PhaseSheet = (props: PhaseSheetProps) => (
     <PhaseForm {...props} />
   </Sheet>
 );
+
+const styles = StyleSheet.create({ name: { flex: 2.4, minWidth: 0 } });

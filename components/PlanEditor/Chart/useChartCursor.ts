@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { setDose } from '@/rules/plans/chart/cellEdits';
+import { carryOnTo, setDose } from '@/rules/plans/chart/cellEdits';
 import { columnKey, columnsOf, nextCell, type Cell } from '@/rules/plans/chart/columns';
 import { layOutChart, type Chart } from '@/rules/plans/chart/layout';
 import { readCellDose } from '@/rules/plans/doseField';
@@ -14,12 +14,17 @@ interface Typing {
   rows: Chart['rows'];
 }
 
+interface Cursor extends Cell {
+  /** "Next" has just brought its week into the plan. */
+  isAdded?: boolean;
+}
+
 export type ChartCursor = ReturnType<typeof useChartCursor>;
 export type OpenCell = NonNullable<ChartCursor['open']>;
 
 /** The draft as a chart, and the one cell of it that is open for typing. */
 export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft) {
-  const [cell, setCell] = useState<Cell>();
+  const [cell, setCell] = useState<Cursor>();
   // A step that has something to say closes the cell, whose bar would hide it.
   const [said, setSaid] = useState(lastStep?.label);
   if (said !== lastStep?.label) {
@@ -30,7 +35,7 @@ export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft)
   const chart = useMemo(() => layOutChart(doses), [doses]);
   const columns = useMemo(() => columnsOf(chart.sections, cell), [chart, cell]);
 
-  const moveTo = useCallback((target?: Cell) => {
+  const moveTo = useCallback((target?: Cursor) => {
     setCell(target);
     setTyping(undefined);
   }, []);
@@ -53,7 +58,13 @@ export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft)
     setTyping({ text, error, before, rows: after.rows });
   };
   const next = () => {
-    if (!typing?.error) moveTo(nextCell(chart, columns, cell));
+    if (typing?.error) return;
+    const target = nextCell(chart, columns, cell);
+    // The "Next" that ends a typed dose adds no week. From an untouched further week, each one does.
+    const goesOn = !typing && (column.isSpare || cell.isAdded) && target?.section === cell.section;
+    const longer = goesOn ? carryOnTo(chart, target) : chart;
+    if (longer !== chart) change(longer);
+    moveTo(target && { ...target, isAdded: longer !== chart });
   };
   const open = { cell, line, column, lineIndex, columnIndex, typing, type, next };
   return { ...always, open };

@@ -8,15 +8,16 @@ import { layout, Row } from '@/components/ui/layout';
 import { NamedValue } from '@/components/ui/NamedValue';
 import { Hint } from '@/components/ui/Notice';
 import { useNotation } from '@/hooks/useNotation';
+import { useSpring } from '@/hooks/useSpring';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectProducts, selectSettings } from '@/redux/selectors/records';
+import { selectProducts } from '@/redux/selectors/records';
 import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { growthStartFor } from '@/rules/crops/growthStart';
 import { bottleDraft, checkBottle, type BottleDraft } from '@/rules/plans/bottleForm';
 import { doseText } from '@/rules/plans/doseUnits';
 import { periodText } from '@/rules/plans/dosing';
 import { ownFeedHint } from '@/rules/plans/ownFeed';
-import type { StandardChoice } from '@/rules/plans/planChoice';
+import { movedSpring, type StandardChoice } from '@/rules/plans/planChoice';
 import { standardRows } from '@/rules/plans/standardCopy';
 import type { GuideSpecies } from '@/types/guide';
 import { BottleFields } from './BottleFields';
@@ -41,7 +42,7 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
   const garden = useAppSelector((state) => state.garden);
   const products = useSelect(selectProducts);
   const remembered = useSelect(selectRememberedBottle);
-  const spring = useSelect(selectSettings).growthStart;
+  const spring = useSpring();
   const usualStart = growth && growthStartFor(growth, spring);
   const [isOwn = remembered !== null, setIsOwn] = useState<boolean>();
   const [growthStart = usualStart, setGrowthStart] = useState<string>();
@@ -83,7 +84,14 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
         label={buttonLabel}
         tone="primary"
         disabled={isOwn && !bottle}
-        onPress={() => onUse({ ...species, ownFeed, growthStart })}
+        onPress={() =>
+          onUse({
+            ...species,
+            ownFeed,
+            growthStart,
+            spring: movedSpring(growth, growthStart, spring),
+          })
+        }
       />
       {isOwn && !bottle && (
         <Label kind="caption">Fill in your feed above, or choose the standard feed.</Label>

@@ -13,9 +13,13 @@ export interface Line extends Pick<DoseRow, 'product' | 'unit' | 'inTeaspoons'> 
   typedIn?: readonly string[];
 }
 
-interface Section extends Pick<DoseRow, 'period' | 'phaseName'> {
+type SectionName = Pick<DoseRow, 'period' | 'phaseName'>;
+
+interface Section extends SectionName {
   /** The weeks in which a column begins. */
   edges: readonly number[];
+  /** A phase's length, where it is known. */
+  weeks?: number | null;
 }
 
 /** Rows, with the lines and columns that must stay in place although no row needs them. */
@@ -50,7 +54,7 @@ const keyOf = (name: string) => knownKeys.get(name) ?? knownKeys.set(name, nameK
 
 export const lineKey = (line: Line) => `${measureLabel(line)} ${keyOf(line.product)}`;
 
-export const sectionKey = ({ period, phaseName }: Omit<Section, 'edges'>) =>
+export const sectionKey = ({ period, phaseName }: SectionName) =>
   phaseName === null ? period : `${period} ${keyOf(phaseName)}`;
 
 export function layOutChart(table: Table): Chart {
@@ -65,17 +69,17 @@ export function layOutChart(table: Table): Chart {
     return lines.get(key)!;
   }
 
-  function sectionFor({ period, phaseName }: Omit<Section, 'edges'>, edges: Section['edges'] = []) {
+  function sectionFor({ period, phaseName, weeks, edges = [] }: Partial<Section> & SectionName) {
     const key = sectionKey({ period, phaseName });
     if (!sections.has(key)) {
       const runsOn = period === 'phaseWeeks';
-      sections.set(key, { key, period, phaseName, runsOn, edges: new Set([1, ...edges]) });
+      sections.set(key, { key, period, phaseName, weeks, runsOn, edges: new Set([1, ...edges]) });
     }
     return sections.get(key)!;
   }
 
   for (const line of table.lines) lineFor(line);
-  for (const section of table.sections) sectionFor(section, section.edges);
+  for (const section of table.sections) sectionFor(section);
   for (const row of table.rows) {
     if (row.errors) continue;
     const section = sectionFor(row);

@@ -1,3 +1,4 @@
+import type { PlanPhase } from '@/types/planRecords';
 import { lastWeekOf } from '../dosing';
 import { doseRowOf, type RowDraft } from '../planForm';
 import { columnKey, weeksFrom, type Column } from './columns';
@@ -9,13 +10,17 @@ const isIn = (section: ChartSection) => (row: RowDraft) =>
 const asPhase = (phaseName: string) => ({ period: 'phaseWeeks', phaseName }) as const;
 
 /** Crop weeks with no dose make way for it. */
-export const addPhase = (chart: Chart, name: string): Table => ({
+export const addPhase = (chart: Chart, { name, weeks }: PlanPhase): Table => ({
   ...chart,
   sections: [
     ...chart.sections.filter((section) => section.runsOn || chart.rows.some(isIn(section))),
-    { ...asPhase(name), edges: [1] },
+    { ...asPhase(name), weeks, edges: [1] },
   ],
 });
+
+/** A phase's length, or the one that crop weeks would have as a phase. */
+export const lengthOf = ({ runsOn, weeks, edges }: ChartSection) =>
+  (runsOn ? weeks : edges.at(-1)! - 1) || null;
 
 export const removeSection = (chart: Chart, section: ChartSection): Table => ({
   ...chart,
@@ -38,11 +43,13 @@ function withStopsMoved({ lines }: Chart, { key, edges }: ChartSection, to: stri
   }));
 }
 
-/** Renames a phase, or makes crop weeks into one, whose last column then runs on. */
-export function namePhase(chart: Chart, section: ChartSection, name: string): Table {
+/** Changes a phase, or makes crop weeks into one, whose last column then runs on. */
+export function setPhase(chart: Chart, section: ChartSection, { name, weeks }: PlanPhase): Table {
   const phase = asPhase(name);
   const lastWeek = section.runsOn ? null : section.edges.at(-1)! - 1;
-  const edges = section.runsOn ? section.edges : section.edges.slice(0, -1);
+  const edges = section.edges.filter(
+    (week) => week <= Math.min(weeks ?? Infinity, lastWeek ?? Infinity),
+  );
   const moved = (row: RowDraft) => ({
     ...doseRowOf(row),
     ...phase,
@@ -52,7 +59,7 @@ export function namePhase(chart: Chart, section: ChartSection, name: string): Ta
   return {
     rows: chart.rows.map((row) => (isIn(section)(row) ? moved(row) : row)),
     lines: withStopsMoved(chart, section, sectionKey(phase)),
-    sections: chart.sections.map((one) => (one === section ? { ...phase, edges } : one)),
+    sections: chart.sections.map((one) => (one === section ? { ...phase, weeks, edges } : one)),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Checked } from '@/rules/input/checked';
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import { measureSize, type DosesPer } from '@/rules/plans/doseUnits';
-import type { UnfedPhase } from '@/types/planRecords';
+import type { PlanPhase } from '@/types/planRecords';
 import type { DoseRow } from '@/types/records';
 import { cellName } from './cells';
 import { dosesOf, type ChartProduct } from './chartProducts';
@@ -12,9 +12,8 @@ import type { ChartPeriod } from './periods';
 import type { Chart } from './readChart';
 
 export interface PastedPlan {
-  /** Phase by phase, which is how a plan knows their order. */
   rows: DoseRow[];
-  unfedPhases: UnfedPhase[];
+  phases: PlanPhase[];
   dosesPer: DosesPer;
   title?: string;
 }
@@ -32,8 +31,7 @@ function rowsOf(product: ChartProduct, { phaseName, weeks }: ChartPeriod) {
     // A phase that runs long stays on its last week. Crop weeks need an end.
     const weekTo = phaseName && week === weeks.at(-1) ? null : (week.to ?? LIMITS.chartWeeks);
     const previous = rows.at(-1);
-    // An open end keeps a row of its own, which tells how long its phase is meant to be.
-    if (weekTo && previous?.dosePerL === dosePerL && previous.weekTo === week.from - 1) {
+    if (previous?.dosePerL === dosePerL && previous.weekTo === week.from - 1) {
       rows[rows.length - 1] = { ...previous, weekTo };
     } else {
       rows.push({
@@ -66,14 +64,12 @@ export function chartPlan({ products, periods, title }: Chart): Checked<PastedPl
   if (error) return { error };
   const doses = dosesOf(products);
   const perGallon = doses.filter(({ water }) => water!.per === 'gallon');
-  const rows = periods.map((period) => products.flatMap((product) => rowsOf(product, period)));
   return {
     value: {
-      rows: rows.flat(),
-      unfedPhases: periods.flatMap(({ phaseName: name, weeks }, place) => {
-        const { from, to } = weeks.at(-1)!;
-        return name && rows[place]!.length === 0 ? { name, weeks: to ?? from, place } : [];
-      }),
+      rows: periods.flatMap((period) => products.flatMap((product) => rowsOf(product, period))),
+      phases: periods.flatMap(({ phaseName: name, weeks }) =>
+        name ? { name, weeks: weeks.at(-1)!.to } : [],
+      ),
       dosesPer: 2 * perGallon.length > doses.length ? 'gallon' : 'litre',
       title,
     },

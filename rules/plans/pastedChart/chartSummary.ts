@@ -3,18 +3,14 @@ import { LIMITS } from '@/rules/input/limits';
 import { numberText, type NumberMarks } from '@/rules/input/numberText';
 import { doseLabel } from '@/rules/plans/doseUnits';
 import { groupBy } from '@/utils/lists';
-import { nameList } from '@/utils/wording';
+import { textList } from '@/utils/wording';
 import type { PastedPlan } from './chartPlan';
 import { dosesOf, type ChartProduct } from './chartProducts';
 import { unitLabel } from './chartUnits';
 import type { ChartPeriod } from './periods';
 import type { Chart } from './readChart';
 
-const listText = (texts: readonly string[], most?: number) =>
-  nameList(
-    [...new Set(texts)].map((name) => ({ name })),
-    most,
-  );
+const listText = (texts: readonly string[], most?: number) => textList([...new Set(texts)], most);
 
 export const quotedList = (texts: readonly string[], most: number) =>
   listText(
@@ -22,11 +18,11 @@ export const quotedList = (texts: readonly string[], most: number) =>
     most,
   );
 
-export function weeksText({ phaseName, weeks }: ChartPeriod) {
+export function weeksText({ weeks }: ChartPeriod) {
   const [first, last] = [weeks[0]!, weeks.at(-1)!];
   const end = last.to ?? last.from;
   const span = first.from === end ? `Week ${end}` : `Weeks ${first.from}–${end}`;
-  return phaseName || last.to === null ? `${span}+` : span;
+  return last.to === null ? `${span}+` : span;
 }
 
 /** "2–7 ml/gal", in the chart's own units, so that it can be held against the chart. */

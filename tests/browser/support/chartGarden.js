@@ -1,9 +1,11 @@
-import { chartRows } from '../../rules/chartRows';
+import { samplePlan } from '../../rules/samplePlan';
+
+const { rows, phases } = samplePlan('gallons.md');
 
 const threePart = {
   name: 'Three-part',
-  fields: { dosesPer: 'gallon' },
-  rows: chartRows('gallons.md').map((row) => [row.product, 1, null, 1, 'ml', null, row]),
+  fields: { dosesPer: 'gallon', phases },
+  rows: rows.map((row) => [row.product, 1, null, 1, 'ml', null, row]),
 };
 
 /** On the chart in gallons, in week 3 of Grow. Bloom is due on 1 June. */

@@ -140,10 +140,16 @@ describe('phases', () => {
     expect(rows.map((row) => row.phaseName)).toEqual(['Indoors', 'Outside', 'Outside']);
   });
 
-  test('keep their last week apart, even at the dose of the week before', () => {
-    expect(brief(lines('ml/L,Veg 1,Veg 2,Veg 3,Bloom 1', 'A,2,2,2,'))).toEqual({
-      A: 'Veg 1-2: 2 ml/L, Veg 3+: 2 ml/L',
-    });
+  test.each([
+    ['Grow week 1,Grow weeks 2-4,Bloom weeks 1-2,Bloom weeks 3-8', '2,5,6,7', [4, 8]],
+    ['Grow week 1,Bloom week 1,Bloom week 2', '1,2,2', [1, 2]],
+    ['Grow week 1,Bloom week 1,Bloom week 2,Bloom week 3', '1,2,-,-', [1, 3]],
+    ['Grow weeks 1-2,Bloom week 1,Bloom weeks 2+', '-,2,3', [2, null]],
+  ])('of "%s" are as long as printed', (head, doses, [grow, bloom]) => {
+    expect(paste(lines(`ml/L,${head}`, `A,${doses}`)).phases).toEqual([
+      { name: 'Grow', weeks: grow },
+      { name: 'Bloom', weeks: bloom },
+    ]);
   });
 
   test('a closing flush ends the feeding', () => {

@@ -1,0 +1,52 @@
+import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Notice';
+import { useCropPlan } from '@/hooks/useCropPlan';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { useUndoable } from '@/hooks/useUndoable';
+import { setPhases } from '@/redux/thunks/cropPlans';
+import { withLastPhaseLonger } from '@/rules/crops/phaseMoves';
+import { sameName } from '@/rules/input/fields';
+import type { Crop } from '@/types/records';
+import { addDays } from '@/utils/days';
+import { ask } from '@/utils/dialog';
+import { count, dayText } from '@/utils/wording';
+
+const MORE_WEEKS = [1, 2, 4];
+
+interface StillGrowingProps {
+  crop: Crop;
+  /** Given in a log, which brings it up only if the feed ended with the phase. */
+  loggedDay?: string;
+}
+
+/** Past a crop's last phase, offers to lengthen it. */
+export function StillGrowing({ crop, loggedDay }: StillGrowingProps) {
+  const { rows, season, today } = useCropPlan(crop);
+  const run = useSingleRun();
+  const undoable = useUndoable();
+  const last = season.phases.at(-1);
+  if (!last || crop.archived || (loggedDay ?? today) <= last.endDate) return null;
+
+  const hadFeed = rows.some((row) => sameName(row.phaseName ?? '', last.name));
+  const choices = MORE_WEEKS.flatMap((weeks) => {
+    const phases = withLastPhaseLonger(season, today, weeks);
+    const until = dayText(addDays(today, 7 * weeks - 1), today);
+    return phases ? { label: count(weeks, 'more week'), until, phases } : [];
+  });
+  if (choices.length === 0 || (!hadFeed && (loggedDay || crop.growthStart))) return null;
+
+  const lengthen = async () => {
+    const message = `${last.name} goes on from where it is${hadFeed ? ', with its last doses' : ''}.`;
+    const answer = await ask({ title: 'For how long?', message, choices });
+    if (!answer) return;
+    await undoable(setPhases(crop.id, answer.phases), `${last.name} lasts until ${answer.until}`);
+  };
+  const ended = `${last.name} ended on ${dayText(last.endDate, today)}`;
+  return (
+    <Hint
+      text={`${loggedDay ? `${crop.name}: ` : ''}${ended}${hadFeed ? ', and its feed with it' : ''}.`}
+    >
+      <Button label="Still growing?" accessibilityHint={crop.name} onPress={() => run(lengthen)} />
+    </Hint>
+  );
+}
