@@ -31,6 +31,19 @@ export interface PlanPhase {
 const phases = (value: unknown): value is readonly PlanPhase[] =>
   Array.isArray(value) && value.every((phase) => text(phase?.name) && orNull(week)(phase.weeks));
 
+/** The feed that a copied row stands for, at `times` the row's dose, so an edit scales both. */
+export interface Origin {
+  product: string;
+  /** Null for what is no feed, such as Epsom salt. */
+  npk: readonly [number, number, number] | null;
+  times: number;
+}
+
+function origin(value: unknown): value is Origin {
+  const { product, npk, times } = Object(value);
+  return text(product) && orNull(threeNumbers)(npk) && number(times) && times > 0;
+}
+
 export const planShapes = {
   products: {
     id: text,
@@ -71,5 +84,7 @@ export const planShapes = {
     dosePerL: amount,
     unit: doseUnit,
     inTeaspoons,
+    // Null for a product that the grower added.
+    standsFor: optional(orNull(origin), null),
   },
 };

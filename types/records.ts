@@ -116,4 +116,5 @@ export type Units = Settings['units'];
 export type DoseUnit = PlanRow['unit'];
 
 /** What a plan row says, without its place in a stored plan. */
-export type DoseRow = Omit<PlanRow, 'id' | 'planId' | 'order'>;
+export type DoseRow = Omit<PlanRow, 'id' | 'planId' | 'order' | 'standsFor'> &
+  Partial<Pick<PlanRow, 'standsFor'>>;

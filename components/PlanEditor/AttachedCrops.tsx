@@ -7,8 +7,9 @@ import { Card, layout, Row } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
 import { useSelect } from '@/hooks/useStore';
 import { selectActiveCrops, selectPlans } from '@/redux/selectors/records';
-import type { PlanFields } from '@/rules/plans/planDraft';
+import type { Doses, PlanFields } from '@/rules/plans/planDraft';
 import type { Crop } from '@/types/records';
+import type { ChangeDoses } from './usePlanDraft';
 
 const FEEDS = [
   { label: 'Once a week', value: 'weekly' },
@@ -18,12 +19,13 @@ const FEEDS = [
 interface AttachedCropsProps {
   planId: string;
   attached: readonly Crop[];
-  feeds: PlanFields['feeds'];
+  feeds: Doses['feeds'];
+  onChange: ChangeDoses;
   onEdit(fields: Partial<PlanFields>): void;
 }
 
 export const AttachedCrops = memo(function AttachedCrops(props: AttachedCropsProps) {
-  const { planId, attached, feeds, onEdit } = props;
+  const { planId, attached, feeds, onChange, onEdit } = props;
   const plans = useSelect(selectPlans);
   const [isPicking, setIsPicking] = useState(false);
   const ids = attached.map((crop) => crop.id);
@@ -46,7 +48,7 @@ export const AttachedCrops = memo(function AttachedCrops(props: AttachedCropsPro
           label="Give these doses"
           options={FEEDS}
           value={feeds}
-          onChange={(chosen) => onEdit({ feeds: chosen })}
+          onChange={(chosen) => chosen !== feeds && onChange({ feeds: chosen })}
         />
       </FieldFrame>
       <Heading style={layout.divided}>Crops on this plan</Heading>

@@ -13,13 +13,14 @@ interface DraftProductsProps {
 
 /** The product picker, whose edits become part of the plan's draft. */
 export const DraftProducts = ({
-  draft: { doses, rows, change },
+  draft: { id, doses, rows, change },
   ...picker
 }: DraftProductsProps) => (
   <ProductPicker
     {...picker}
     lines={[...rows, ...doses.lines]}
     edits={doses.productEdits}
-    onEdit={(edit) => change((current) => withProductEdit(current, edit))}
+    plan={{ id, rows, dosesPer: doses.dosesPer }}
+    onEdit={(edit, label) => change((current) => withProductEdit(current, edit), { label })}
   />
 );

@@ -99,8 +99,9 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const use = (
     <AttachedCrops
       planId={opening.plan.id}
-      feeds={fields.feeds}
+      feeds={doses.feeds}
       attached={crops.all}
+      onChange={draft.change}
       onEdit={edit}
     />
   );

@@ -40,13 +40,13 @@ export function PlanFooter({
 
   async function save(checkedName: string) {
     const { id, source } = opening.plan;
-    const { sourceSpeciesKey, dosesPer, productEdits, ownFeed, isPasted } = doses;
+    const { sourceSpeciesKey, dosesPer, feeds, productEdits, ownFeed, isPasted } = doses;
     const plan = {
       id,
       source,
       sourceSpeciesKey,
       name: checkedName,
-      feeds: fields.feeds,
+      feeds,
       dosesPer,
       phases: phasesOf(cursor.chart),
     };

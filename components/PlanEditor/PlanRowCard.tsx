@@ -29,6 +29,7 @@ interface PlanRowCardProps {
   phaseNames: readonly string[];
   onChange(id: string, patch: Partial<RowDraft>): void;
   onPickProduct(id: string): void;
+  onAskUnit(id: string): void;
   onDuplicate(id: string): void;
   onRemove(id: string): void;
 }
@@ -105,7 +106,12 @@ export const PlanRowCard = memo(function PlanRowCard(props: PlanRowCardProps) {
         {numberField('weekFrom')}
         {numberField('weekTo', isPhaseRow(row) ? 'End' : undefined)}
         {numberField('dosePerL')}
-        <MeasureToggle measure={row} per={notation.per} onChange={change} />
+        <MeasureToggle
+          measure={row}
+          per={notation.per}
+          onChange={change}
+          onAsk={errors.dosePerL ? undefined : () => props.onAskUnit(id)}
+        />
       </Fields>
       {(Object.keys(CAPTIONS) as NumberKey[]).map((key) => (
         <ErrorText key={key}>{errors[key] && `${CAPTIONS[key]}: ${errors[key]}`}</ErrorText>

@@ -4,13 +4,17 @@ import { layout, Wrap } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { useListFocus } from '@/components/ui/useListFocus';
 import { useLatest } from '@/hooks/useLatest';
+import { sameName } from '@/rules/input/fields';
 import { withRowEdited, withRows } from '@/rules/plans/chart/storedPhases';
 import { measureOf } from '@/rules/plans/doseUnits';
-import { editRow, nextRow, type RowDraft } from '@/rules/plans/planForm';
+import { scaledRow } from '@/rules/plans/planAdapt';
+import { editRow, nextRow, productPatch, type RowDraft } from '@/rules/plans/planForm';
+import { offerActions } from '@/utils/dialog';
 import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
 import { DraftProducts } from './DraftProducts';
 import { PlanRowCard } from './PlanRowCard';
+import { unitActions } from './unitQuestion';
 import type { PlanCrops } from './usePlanCrops';
 import type { PlanDraft } from './usePlanDraft';
 import { usePlanWarnings } from './usePlanWarnings';
@@ -46,6 +50,13 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
   const removeRow = useLatest((id: string) =>
     change(withRows(draft.doses, withoutId(rows, id)), { label: 'Row removed' }),
   );
+  const askUnit = useLatest((id: string) => {
+    const row = rows.find((one) => one.id === id)!;
+    const actions = unitActions(draft, row, row, (measure, factor) =>
+      withRowEdited(draft.doses, row, scaledRow({ ...row, ...measure }, factor)),
+    );
+    void offerActions(row.product || 'Unit', actions);
+  });
   const duplicateRow = useLatest((id: string) => {
     const copyId = newId();
     change(
@@ -82,6 +93,7 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
             phaseNames={crops.phaseNames}
             onChange={changeRow}
             onPickProduct={setPickingFor}
+            onAskUnit={askUnit}
             onDuplicate={duplicateRow}
             onRemove={removeRow}
           />
@@ -104,7 +116,7 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
           // A dose that is already there keeps its unit.
           onPick={(product) =>
             changeRow(picked.id, {
-              product: product.name,
+              ...(!sameName(product.name, picked.product) && productPatch(rows, product.name)),
               ...(picked.errors?.dosePerL && measureOf(product)),
             })
           }

@@ -8,26 +8,31 @@ import { Hint } from '@/components/ui/Notice';
 import { Sheet, SheetPage } from '@/components/ui/Sheet';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
-import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
+import { selectRememberedBottle } from '@/redux/selectors/standardPlans';
+import { sameName } from '@/rules/input/fields';
 import { bottleDraft, checkBottle } from '@/rules/plans/bottleForm';
 import { tableOf } from '@/rules/plans/chart/layout';
 import { withRows } from '@/rules/plans/chart/storedPhases';
+import { distinctNames } from '@/rules/plans/dosing';
 import { inOwnFeed, ownFeedHint, type Bottle } from '@/rules/plans/ownFeed';
 import { withIds } from '@/rules/plans/planForm';
 import { bottleEdit } from '@/rules/plans/products';
-import { feedIn, namesIn, standardRows } from '@/rules/plans/standardCopy';
+import { standardRows } from '@/rules/plans/standardCopy';
 import type { DoseRow } from '@/types/records';
 import { NONE } from '@/utils/lists';
+import { textList } from '@/utils/wording';
 import type { PlanDraft } from './usePlanDraft';
 
 interface OwnFeedFormProps {
   standardPlan: readonly DoseRow[];
   present: Bottle | null;
+  /** The plan's products that stand for a standard feed. */
+  feeds: readonly string[];
   onUse(bottle: Bottle): void;
   onDrop(): void;
 }
 
-function OwnFeedForm({ standardPlan, present, onUse, onDrop }: OwnFeedFormProps) {
+function OwnFeedForm({ standardPlan, present, feeds, onUse, onDrop }: OwnFeedFormProps) {
   const notation = useNotation();
   const remembered = useSelect(selectRememberedBottle);
   const [typed, setTyped] = useState(() => bottleDraft(present ?? remembered, notation));
@@ -38,12 +43,14 @@ function OwnFeedForm({ standardPlan, present, onUse, onDrop }: OwnFeedFormProps)
       <BottleFields draft={typed} onChange={setTyped} />
       {hint && <Hint text={hint} />}
       <Label kind="small">
-        The plan’s feed is converted to this one, at a matching strength. Other products stay.
+        {feeds.length > 0
+          ? `This takes the place of ${textList(feeds)}, at a matching strength. Other products stay.`
+          : 'The plan has no standard feed left to convert. Reset to standard brings it back.'}
       </Label>
       <Button
         label="Use this feed"
         tone="primary"
-        disabled={!bottle}
+        disabled={!bottle || feeds.length === 0}
         onPress={() => bottle && onUse(bottle)}
       />
       {present && <Button label="Reset to the standard feeds" onPress={onDrop} />}
@@ -61,38 +68,28 @@ export function StandardTools({
   standardPlan,
 }: StandardToolsProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const { garden, products } = useProducts(NONE, doses.productEdits);
-  const growersNames = () =>
-    new Map([
-      ...growersNamesIn(garden, standardPlan),
-      ...namesIn({ rows, standardPlan }, products),
-    ]);
+  const { products } = useProducts(NONE, doses.productEdits);
 
-  function reset(ownFeed: Bottle | null, productEdits = doses.productEdits) {
+  function reset(ownFeed: Bottle | null) {
+    const standard = standardRows(standardPlan, ownFeed, products, rows);
+    const removed = distinctNames(rows.flatMap((row) => (row.standsFor ? [] : row.product))).filter(
+      (name) => !standard.some(({ product }) => sameName(product, name)),
+    );
+    const label = [
+      'reset to the standard plan',
+      doses.feeds !== 'weekly' && 'once a week',
+      removed.length > 0 && `without ${textList(removed, 3)}`,
+    ];
     setIsOpen(false);
     change(
-      {
-        ...tableOf(withIds(standardRows(standardPlan, growersNames(), ownFeed, products))),
-        dosesPer: (ownFeed && ownFeed !== doses.ownFeed ? ownFeed : doses).dosesPer,
-        ownFeed,
-        productEdits,
-      },
-      { adaptation: { label: 'reset to the standard plan', startsAnew: true } },
+      { ...tableOf(withIds(standard)), feeds: 'weekly', ownFeed },
+      { adaptation: { label: label.filter(Boolean).join(', '), startsAnew: true } },
     );
   }
 
   function convert(ownFeed: Bottle) {
-    const names = growersNames();
+    const converted = rows.map((row) => inOwnFeed({ ...row, typed: undefined }, ownFeed));
     const productEdits = [...doses.productEdits, bottleEdit(ownFeed)];
-    const converted = doses.rows.map((row) => {
-      const feed = !row.errors && feedIn(row, standardPlan, names, doses.ownFeed);
-      return feed
-        ? inOwnFeed({ ...row, dosePerL: feed.dosePerL, typed: undefined }, feed.npk, ownFeed)
-        : row;
-    });
-    // With no feed of known strength left in the plan, only the standard doses can be converted.
-    if (converted.every((row, index) => row === doses.rows[index]))
-      return reset(ownFeed, productEdits);
     setIsOpen(false);
     change(
       { ...withRows(doses, converted), dosesPer: ownFeed.dosesPer, ownFeed, productEdits },
@@ -120,6 +117,7 @@ export function StandardTools({
           <OwnFeedForm
             standardPlan={standardPlan}
             present={doses.ownFeed}
+            feeds={distinctNames(rows.flatMap((row) => (row.standsFor?.npk ? row.product : [])))}
             onUse={convert}
             onDrop={() => reset(null)}
           />

@@ -41,13 +41,13 @@ export function openingPlan(state: RootState, link: PlanLink) {
     plan,
     fields: {
       name: plan.name,
-      feeds: plan.feeds,
       cropIds: selectCropsOnPlan(state, plan.id).map((crop) => crop.id),
     },
     doses: {
       ...tableWith(doses.rows ?? [], plan.phases),
       sourceSpeciesKey: plan.sourceSpeciesKey,
       dosesPer: plan.dosesPer,
+      feeds: plan.feeds,
       ownFeed: bottleOf(selectProduct(state, plan.ownFeedId)),
       productEdits: [],
       isPasted: false,

@@ -1,6 +1,13 @@
 import { numberText } from '@/rules/input/numberText';
 import type { DoseNotation } from '@/rules/plans/doseField';
-import { doseLabel, doseSize, doseText, type Measure } from '@/rules/plans/doseUnits';
+import {
+  doseLabel,
+  doseSize,
+  doseText,
+  measureLabel,
+  MEASURES,
+  type Measure,
+} from '@/rules/plans/doseUnits';
 import { doseLimitError } from '@/rules/plans/planAdapt';
 import type { Doses } from '@/rules/plans/planDraft';
 import type { DoseRow } from '@/types/records';
@@ -23,26 +30,29 @@ export async function changeUnit(
   const { per = notation.per } = to;
   const converted = { ...example, ...to };
   const factor = doseSize(converted, per) / doseSize(example, notation.per);
-  if (factor === 1) return change(scaledBy(1));
-
-  const kept = { ...converted, dosePerL: example.dosePerL * factor };
+  const label = doseLabel(converted, per);
   const times = numberText(Math.max(factor, 1 / factor), notation, 1);
-  const effect = `${times} times ${factor > 1 ? 'stronger' : 'weaker'}`;
+  const canConvert = converted.unit === example.unit;
+  const effect = canConvert
+    ? `${times} times ${factor > 1 ? 'stronger' : 'weaker'}`
+    : `now in ${label}`;
+  const convert = {
+    label: `Convert: ${doseText(converted, notation, per)}`,
+    by: 1,
+    said: 'Converted: same strength',
+  };
+  const keep = {
+    label: `Keep the numbers: ${doseText({ ...converted, dosePerL: example.dosePerL * factor }, notation, per)}`,
+    by: factor,
+    said: `Numbers kept: ${effect}`,
+  };
+  const advice = canConvert
+    ? `Converting keeps the feed as strong as it is. Keep the numbers if they were meant as ${label}: the feed becomes ${effect}.`
+    : `Weight and volume do not convert, so the numbers stay. Go on only if they were meant as ${label}.`;
   const answer = await ask({
-    title: `Change to ${doseLabel(converted, per)}?`,
-    message: `${example.product} now has ${doseText(example, notation, notation.per)}. Converting keeps the feed as strong as it is. Keep the numbers if they were meant as ${doseLabel(converted, per)}: the feed becomes ${effect}.`,
-    choices: [
-      {
-        label: `Convert: ${doseText(converted, notation, per)}`,
-        by: 1,
-        said: 'Converted: same strength',
-      },
-      {
-        label: `Keep the numbers: ${doseText(kept, notation, per)}`,
-        by: factor,
-        said: `Numbers kept: ${effect}`,
-      },
-    ],
+    title: `Change to ${label}?`,
+    message: `${example.product || 'This row'} now has ${doseText(example, notation, notation.per)}. ${advice}`,
+    choices: canConvert ? [convert, keep] : [keep],
   });
   if (!answer) return;
   const changed = scaledBy(answer.by);
@@ -50,3 +60,15 @@ export async function changeUnit(
   if (error) showFailure(new Refusal(error));
   else change(changed, { label: answer.said });
 }
+
+/** An action for each unit but the present one. */
+export const unitActions = (
+  draft: PlanDraft,
+  present: Measure,
+  example: DoseRow | undefined,
+  changed: (measure: Required<Measure>, factor: number) => Pick<Doses, 'rows'>,
+) =>
+  MEASURES.filter((one) => measureLabel(one) !== measureLabel(present)).map((measure) => ({
+    label: `Change to ${doseLabel(measure, draft.notation.per)}`,
+    run: () => changeUnit(draft, example, measure, (factor) => changed(measure, factor)),
+  }));

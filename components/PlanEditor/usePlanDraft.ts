@@ -46,6 +46,7 @@ export function usePlanDraft(opening: OpeningPlan) {
   const adaptations = steps.flatMap((step) => step.adaptation ?? []);
 
   return {
+    id: opening.plan.id,
     fields,
     edit,
     doses,

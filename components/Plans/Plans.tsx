@@ -8,6 +8,7 @@ import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
+import { useUndoable } from '@/hooks/useUndoable';
 import { selectPlans, selectPlants, selectProducts } from '@/redux/selectors/records';
 import { editProduct } from '@/redux/thunks/plans';
 import { openPlanEditor } from '@/utils/planRoutes';
@@ -20,6 +21,7 @@ export function Plans() {
   const plants = useSelect(selectPlants);
   const hasProducts = useSelect(selectProducts).length > 0;
   const dispatch = useAppDispatch();
+  const undoable = useUndoable();
   const [showsProducts, setShowsProducts] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
   const standard = {
@@ -62,7 +64,11 @@ export function Plans() {
       />
       {showsProducts && (
         <ProductPicker
-          onEdit={(edit) => dispatch(editProduct(edit)).catch(showFailure)}
+          onEdit={(edit, merged) =>
+            (merged ? undoable(editProduct(edit), merged) : dispatch(editProduct(edit))).catch(
+              showFailure,
+            )
+          }
           onClose={() => setShowsProducts(false)}
         />
       )}

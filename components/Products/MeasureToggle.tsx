@@ -15,9 +15,11 @@ interface MeasureToggleProps {
   /** Given for a dose, and left out for an amount. */
   per?: DosesPer;
   onChange(measure: Required<Measure>): void;
+  /** Given where a change needs a question, so that a tap cannot step through the units. */
+  onAsk?(): void;
 }
 
-export function MeasureToggle({ measure, per, onChange }: MeasureToggleProps) {
+export function MeasureToggle({ measure, per, onChange, onAsk }: MeasureToggleProps) {
   const labelOf = (one: Measure) => (per ? doseLabel(one, per) : measureLabel(one));
   const label = labelOf(measure);
   const next = MEASURES[MEASURES.findIndex((one) => labelOf(one) === label) + 1] ?? MEASURES[0];
@@ -25,9 +27,9 @@ export function MeasureToggle({ measure, per, onChange }: MeasureToggleProps) {
     <FieldFrame label="Unit">
       <Button
         label={label}
-        aria-label={`Unit: ${label}. Change to ${labelOf(next)}`}
-        repeats
-        onPress={() => onChange(next)}
+        aria-label={`Unit: ${label}. Change${onAsk ? '' : ` to ${labelOf(next)}`}`}
+        repeats={!onAsk}
+        onPress={() => (onAsk ? onAsk() : onChange(next))}
         style={styles.toggle}
       />
     </FieldFrame>

@@ -27,12 +27,14 @@ interface ProductEditorProps {
   others: readonly Product[];
   /** What it is used in, or nothing. */
   uses: string;
-  onDone(to: ProductEdit['to']): void;
+  mergeText(into: Product): string;
+  /** A merge comes with the words for its Undo. */
+  onDone(to: ProductEdit['to'], merged?: string): void;
   onCancel(): void;
 }
 
 export function ProductEditor(props: ProductEditorProps) {
-  const { product, isNew, others, uses, onDone, onCancel } = props;
+  const { product, isNew, others, uses, mergeText, onDone, onCancel } = props;
   const [typed, setTyped] = useState(product.name);
   const [kind, setKind] = useState(product.kind);
   const [measure, setMeasure] = useState(
@@ -44,8 +46,8 @@ export function ProductEditor(props: ProductEditorProps) {
 
   async function mergeInto(other: Product) {
     const title = `Merge ${product.name} into ${other.name}?`;
-    const message = `Its plan rows and logged feedings become ${other.name}, with the same amounts.`;
-    if (await confirm('Merge', { title, message })) onDone({ name: other.name });
+    if (!(await confirm('Merge', { title, message: mergeText(other) }))) return;
+    onDone({ name: other.name }, `${product.name} merged into ${other.name}`);
   }
 
   async function askToDelete() {

@@ -11,20 +11,22 @@ import type { Product } from '@/types/records';
 import { NONE } from '@/utils/lists';
 import { capitalise } from '@/utils/wording';
 import { ProductEditor } from './ProductEditor';
-import { useProducts } from './useProducts';
+import { useProducts, type DraftPlan } from './useProducts';
 
 interface ProductsProps {
   selected?: string;
   /** The open form's lines, and the edits that wait for its Save. */
   lines?: readonly ProductLine[];
   edits?: readonly ProductEdit[];
-  onEdit(edit: ProductEdit): void;
+  plan?: DraftPlan;
+  /** A merge comes with the words for its Undo. */
+  onEdit(edit: ProductEdit, merged?: string): void;
   /** Without it, a tap on a product edits it. */
   onPick?(product: Product): void;
 }
 
-function Products({ selected, lines = NONE, edits = NONE, onEdit, onPick }: ProductsProps) {
-  const { products, usesText } = useProducts(lines, edits);
+function Products({ selected, lines = NONE, edits = NONE, plan, onEdit, onPick }: ProductsProps) {
+  const { products, usesText, mergeText } = useProducts(lines, edits);
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState<{ product: Product; isNew: boolean }>();
   const find = useMemo(() => createSearch(products, ({ name }) => [name]), [products]);
@@ -32,8 +34,8 @@ function Products({ selected, lines = NONE, edits = NONE, onEdit, onPick }: Prod
 
   if (editing) {
     const { product, isNew } = editing;
-    const finish = (to: ProductEdit['to']) => {
-      onEdit({ name: isNew ? to!.name : product.name, to });
+    const finish = (to: ProductEdit['to'], merged?: string) => {
+      onEdit({ name: isNew ? to!.name : product.name, to }, merged);
       setEditing(undefined);
       setQuery('');
       if (isNew) onPick?.({ ...product, ...to });
@@ -43,6 +45,7 @@ function Products({ selected, lines = NONE, edits = NONE, onEdit, onPick }: Prod
         {...editing}
         others={products.filter(({ name }) => name !== product.name)}
         uses={usesText(product)}
+        mergeText={(into) => mergeText(product, into, plan)}
         onDone={finish}
         onCancel={() => setEditing(undefined)}
       />

@@ -6,7 +6,6 @@ import { standardRows } from '@/rules/plans/standardCopy';
 import { newRecord, type DoseRow, type NewRecord } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { settingsIn } from '../selectors/records';
-import { growersNamesIn } from '../selectors/standardPlans';
 import { refuseTakenName, replaceAll } from './changes';
 import { productChanges } from './productChanges';
 
@@ -66,12 +65,7 @@ export function standardCopyOf(garden: Garden, id: string, choice: StandardChoic
     sourceSpeciesKey: choice.key,
     dosesPer: ownFeed?.dosesPer ?? 'litre',
   });
-  const rows = standardRows(
-    standardPlan,
-    growersNamesIn(garden, standardPlan),
-    ownFeed,
-    recordsIn(garden, 'products'),
-  );
+  const rows = standardRows(standardPlan, ownFeed, recordsIn(garden, 'products'));
   return { plan, rows, extras };
 }
 

@@ -6,6 +6,7 @@ import { attachChanges, type Attachment } from './attachChanges';
 import { inSteps, replaceAll } from './changes';
 import { planChanges, type PlanExtras } from './planChanges';
 import { productChanges } from './productChanges';
+import { commitWithUndo } from './undo';
 
 const detachments = (garden: Garden, planId: string, kept: readonly Attachment[] = []) =>
   recordsIn(garden, 'crops')
@@ -40,7 +41,5 @@ export const deletePlan =
     ]);
 
 /** For the list of products by itself. In a form, an edit waits for that form's Save. */
-export const editProduct =
-  (edit: ProductEdit): AppThunk =>
-  (_, __, { repository }) =>
-    repository.commit((garden) => productChanges(garden, [], [edit]).changes);
+export const editProduct = (edit: ProductEdit) =>
+  commitWithUndo((garden) => productChanges(garden, [], [edit]).changes);

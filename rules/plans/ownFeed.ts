@@ -26,19 +26,27 @@ export function npkOfStandard(name: string): Npk | undefined {
 }
 
 /** As much as gives the same nitrogen or the same total, whichever is less. */
-export function ownDose(dosePerL: number, from: Npk, { npk, labelDosePerL }: Bottle) {
+function ownDose(dosePerL: number, from: Npk, { npk, labelDosePerL }: Bottle) {
   const sameTotal = sum(from) / sum(npk);
   const sameNitrogen = npk[0] > 0 && from[0] > 0 ? from[0] / npk[0] : Infinity;
   const dose = withoutFloatNoise(dosePerL * Math.min(sameNitrogen, sameTotal));
   return Math.min(dose, labelDosePerL ?? LIMITS.dosePerL);
 }
 
-export const inOwnFeed = <Row extends DoseRow>(row: Row, from: Npk, bottle: Bottle): Row => ({
-  ...row,
-  ...measureOf(bottle),
-  product: bottle.name,
-  dosePerL: ownDose(row.dosePerL, from, bottle),
-});
+/** Converting twice can only lose strength, so it starts from the dose that the row stands for. */
+export function inOwnFeed<Row extends DoseRow>(row: Row, bottle: Bottle): Row {
+  const { standsFor } = row;
+  if (!standsFor?.npk) return row;
+  const standardDose = withoutFloatNoise(row.dosePerL * standsFor.times);
+  const dosePerL = ownDose(standardDose, standsFor.npk, bottle);
+  return {
+    ...row,
+    ...measureOf(bottle),
+    product: bottle.name,
+    dosePerL,
+    standsFor: { ...standsFor, times: standardDose / dosePerL },
+  };
+}
 
 function nitrogenHint(standardPlan: readonly DoseRow[], bottle: Bottle) {
   const isShort = standardPlan.flatMap(({ product, dosePerL }) => {

@@ -11,6 +11,7 @@ import { afterProductEdit, type ProductEdit } from './products';
 export interface Doses extends Table {
   sourceSpeciesKey: string | null;
   dosesPer: DosesPer;
+  feeds: FertPlan['feeds'];
   ownFeed: Bottle | null;
   productEdits: readonly ProductEdit[];
   /** A pasted chart has replaced the doses, so it is another plan to its crops. */
@@ -18,7 +19,7 @@ export interface Doses extends Table {
 }
 
 /** The rest of it. */
-export interface PlanFields extends Pick<FertPlan, 'name' | 'feeds'> {
+export interface PlanFields extends Pick<FertPlan, 'name'> {
   cropIds: readonly string[];
 }
 
@@ -40,6 +41,7 @@ const sameRow = (a: RowDraft, b: RowDraft) =>
 /** A dose that was typed and then put back counts as unchanged. */
 export const hasChanged = (doses: Doses, opening: Doses) =>
   doses.dosesPer !== opening.dosesPer ||
+  doses.feeds !== opening.feeds ||
   doses.ownFeed !== opening.ownFeed ||
   doses.productEdits !== opening.productEdits ||
   JSON.stringify(phasesOf(doses)) !== JSON.stringify(phasesOf(opening)) ||

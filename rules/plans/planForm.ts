@@ -1,5 +1,5 @@
 import type { Checked } from '@/rules/input/checked';
-import { findByName, readName, readWeek } from '@/rules/input/fields';
+import { findByName, readName, readWeek, sameName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
 import type { DoseRow } from '@/types/records';
 import { newId } from '@/utils/newId';
@@ -21,10 +21,10 @@ export const withIds = (rows: readonly DoseRow[]) => rows.map((row) => ({ ...row
 
 export const finishedRows = (rows: readonly RowDraft[]) => rows.filter((row) => !row.errors);
 
-export function doseRowOf(row: DoseRow): DoseRow {
-  const { product, period, phaseName, weekFrom, weekTo, dosePerL, unit, inTeaspoons } = row;
-  const phase = phaseName?.trim() ?? null;
-  return { product, period, phaseName: phase, weekFrom, weekTo, dosePerL, unit, inTeaspoons };
+export function doseRowOf(row: DoseRow): Required<DoseRow> {
+  const { product, period, weekFrom, weekTo, dosePerL, unit, inTeaspoons, standsFor = null } = row;
+  const phaseName = row.phaseName?.trim() ?? null;
+  return { product, period, phaseName, weekFrom, weekTo, dosePerL, unit, inTeaspoons, standsFor };
 }
 
 export const rowFieldText = (row: RowDraft, key: NumberKey, notation: DoseNotation) =>
@@ -59,15 +59,17 @@ function checkRow(row: RowDraft, notation: DoseNotation) {
   };
 }
 
-export function editRow(row: RowDraft, patch: Partial<RowDraft>, notation: DoseNotation): RowDraft {
-  // Another unit changes what the number in the field means, and not the number.
-  const isResized = (patch.inTeaspoons ?? row.inTeaspoons) !== row.inTeaspoons;
-  const shown = isResized && { dosePerL: rowFieldText(row, 'dosePerL', notation) };
-  return checkRow(
-    { ...row, ...patch, typed: { ...row.typed, ...shown, ...patch.typed } },
-    notation,
-  );
-}
+export const editRow = (
+  row: RowDraft,
+  patch: Partial<RowDraft>,
+  notation: DoseNotation,
+): RowDraft => checkRow({ ...row, ...patch, typed: { ...row.typed, ...patch.typed } }, notation);
+
+/** A row that is given another product stands for what that one does in the plan, if anything. */
+export const productPatch = (rows: readonly DoseRow[], product: string) => ({
+  product,
+  standsFor: rows.find((row) => sameName(row.product, product))?.standsFor ?? null,
+});
 
 /** Starts the week after the last row of its kind ends. A weekly row lasts as long as that one. */
 export function nextRow(
@@ -75,7 +77,7 @@ export function nextRow(
   { id, period }: Pick<RowDraft, 'id' | 'period'>,
   notation: DoseNotation,
 ): RowDraft {
-  const { product = '', unit = 'ml', inTeaspoons = false } = rows.at(-1) ?? {};
+  const { product = '', unit = 'ml', inTeaspoons = false, standsFor } = rows.at(-1) ?? {};
   const last = rows.findLast((row) => row.period === period);
   const weekFrom = Math.min((last?.weekTo ?? 0) + 1, LIMITS.weeks);
   const moreWeeks = last?.weekTo ? Math.max(last.weekTo - last.weekFrom, 0) : 3;
@@ -83,7 +85,7 @@ export function nextRow(
     period === 'phaseWeeks'
       ? { phaseName: last?.weekTo ? last.phaseName : '', weekTo: null }
       : { phaseName: null, weekTo: Math.min(weekFrom + moreWeeks, LIMITS.weeks) };
-  const dose = { dosePerL: 0, typed: { dosePerL: '' }, unit, inTeaspoons };
+  const dose = { dosePerL: 0, typed: { dosePerL: '' }, unit, inTeaspoons, standsFor };
   return checkRow({ id, product, period, weekFrom, ...end, ...dose }, notation);
 }
 

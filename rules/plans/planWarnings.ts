@@ -1,8 +1,10 @@
 import type { Season } from '@/rules/crops/phases';
 import { nameKey, sameName } from '@/rules/input/fields';
+import type { NumberMarks } from '@/rules/input/numberText';
 import { groupBy } from '@/utils/lists';
 import { sectionKey } from './chart/layout';
-import { lastWeekOf, periodText } from './dosing';
+import { doseText, type DosesPer } from './doseUnits';
+import { lastWeekOf, periodText, type Dose } from './dosing';
 import type { RowDraft } from './planForm';
 import { unusedRows } from './rowDays';
 
@@ -14,6 +16,27 @@ const sharePhase = (a: RowDraft, b: RowDraft) =>
 // Which crop weeks a phase's weeks fall in depends on the crop, so the two kinds always may.
 const mayShareWeeks = (a: RowDraft, b: RowDraft) =>
   a.period !== b.period || (a.weekFrom <= lastWeekOf(b) && b.weekFrom <= lastWeekOf(a));
+
+/** What making two products one would do to a plan's doses. Undefined if they never meet. */
+export function mergeWarning(
+  { name, rows, dosesPer }: { name: string; rows: Rows; dosesPer: DosesPer },
+  products: readonly [string, string],
+  marks: NumberMarks,
+) {
+  const [own, others] = products.map((product) =>
+    rows.filter((row) => sameName(row.product, product)),
+  );
+  for (const row of own!) {
+    const other = others!.find((one) => sharePhase(row, one) && mayShareWeeks(row, one));
+    if (!other) continue;
+    const text = (dose: Dose) => doseText(dose, marks, dosesPer);
+    const total = text({ ...other, dosePerL: row.dosePerL + other.dosePerL });
+    return row.unit === other.unit
+      ? `In ${name} their doses add up where their weeks overlap: ${text(row)} and ${text(other)} become ${total}.`
+      : `In ${name} both doses are still given where their weeks overlap: ${text(row)} and ${text(other)}.`;
+  }
+  return undefined;
+}
 
 /** Each of one product's rows that overlaps another, with that other. */
 function overlapsIn(rows: Rows) {

@@ -1,8 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useLatest } from '@/hooks/useLatest';
 import { carryOnTo, setDose } from '@/rules/plans/chart/cellEdits';
 import { columnKey, columnsOf, nextCell, type Cell } from '@/rules/plans/chart/columns';
 import { layOutChart, type Chart } from '@/rules/plans/chart/layout';
 import { readCellDose } from '@/rules/plans/doseField';
+import { Refusal } from '@/utils/refusal';
+import { showFailure } from '@/utils/toast';
 import type { PlanDraft } from '../usePlanDraft';
 
 interface Typing {
@@ -18,6 +21,11 @@ interface Cursor extends Cell {
   /** "Next" has just brought its week into the plan. */
   isAdded?: boolean;
 }
+
+const mistyped = ({ text, error }: Typing) =>
+  Object.assign(new Refusal(`“${text}” was not taken, so that dose is as it was.`), {
+    advice: error,
+  });
 
 export type ChartCursor = ReturnType<typeof useChartCursor>;
 export type OpenCell = NonNullable<ChartCursor['open']>;
@@ -35,12 +43,14 @@ export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft)
   const chart = useMemo(() => layOutChart(doses), [doses]);
   const columns = useMemo(() => columnsOf(chart.sections, cell), [chart, cell]);
 
-  const moveTo = useCallback((target?: Cursor) => {
+  const typing = lastTyping?.rows === doses.rows ? lastTyping : undefined;
+  const moveTo = useLatest((target: Cursor | undefined) => {
+    if (typing?.error) showFailure(mistyped(typing));
     setCell(target);
     setTyping(undefined);
-  }, []);
+  });
 
-  const closeCell = useCallback(() => moveTo(), [moveTo]);
+  const closeCell = useCallback(() => moveTo(undefined), [moveTo]);
   const always = { chart, columns, moveTo, closeCell };
 
   const wanted = cell && columnKey(cell);
@@ -49,7 +59,6 @@ export function useChartCursor({ doses, change, notation, lastStep }: PlanDraft)
   const [line, column] = [chart.lines[lineIndex], columns[columnIndex]];
   if (!cell || !line || !column) return { ...always, open: undefined };
 
-  const typing = lastTyping?.rows === doses.rows ? lastTyping : undefined;
   const type = (text: string) => {
     const before = typing?.before ?? chart;
     const { value, error } = readCellDose(text, line, notation);

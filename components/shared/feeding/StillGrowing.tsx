@@ -36,7 +36,7 @@ export function StillGrowing({ crop, loggedDay }: StillGrowingProps) {
   if (choices.length === 0 || (!hadFeed && (loggedDay || crop.growthStart))) return null;
 
   const lengthen = async () => {
-    const message = `${last.name} goes on from where it is${hadFeed ? ', with its last doses' : ''}.`;
+    const message = `${last.name} goes on from the week that it has reached.`;
     const answer = await ask({ title: 'For how long?', message, choices });
     if (!answer) return;
     await undoable(setPhases(crop.id, answer.phases), `${last.name} lasts until ${answer.until}`);
@@ -44,7 +44,7 @@ export function StillGrowing({ crop, loggedDay }: StillGrowingProps) {
   const ended = `${last.name} ended on ${dayText(last.endDate, today)}`;
   return (
     <Hint
-      text={`${loggedDay ? `${crop.name}: ` : ''}${ended}${hadFeed ? ', and its feed with it' : ''}.`}
+      text={`${loggedDay ? `${crop.name}: ` : ''}${ended}${hadFeed ? ', so its doses no longer apply' : ''}.`}
     >
       <Button label="Still growing?" accessibilityHint={crop.name} onPress={() => run(lengthen)} />
     </Hint>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GrowthStartField } from '@/components/shared/feeding/GrowthStartField';
 import { Button } from '@/components/ui/Button';
@@ -9,9 +9,9 @@ import { NamedValue } from '@/components/ui/NamedValue';
 import { Hint } from '@/components/ui/Notice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSpring } from '@/hooks/useSpring';
-import { useAppSelector, useSelect } from '@/hooks/useStore';
+import { useSelect } from '@/hooks/useStore';
 import { selectProducts } from '@/redux/selectors/records';
-import { growersNamesIn, selectRememberedBottle } from '@/redux/selectors/standardPlans';
+import { selectRememberedBottle } from '@/redux/selectors/standardPlans';
 import { growthStartFor } from '@/rules/crops/growthStart';
 import { bottleDraft, checkBottle, type BottleDraft } from '@/rules/plans/bottleForm';
 import { doseText } from '@/rules/plans/doseUnits';
@@ -39,7 +39,6 @@ interface StandardPreviewProps {
 export function StandardPreview({ species, buttonLabel, onUse, children }: StandardPreviewProps) {
   const { standardPlan, growth } = species;
   const notation = useNotation();
-  const garden = useAppSelector((state) => state.garden);
   const products = useSelect(selectProducts);
   const remembered = useSelect(selectRememberedBottle);
   const spring = useSpring();
@@ -48,7 +47,6 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
   const [growthStart = usualStart, setGrowthStart] = useState<string>();
   const [typed, setTyped] = useState<BottleDraft>();
 
-  const names = useMemo(() => growersNamesIn(garden, standardPlan), [garden, standardPlan]);
   const draft = typed ?? bottleDraft(remembered, notation);
   const bottle = typed ? checkBottle(typed, notation).bottle : remembered;
   const ownFeed = (isOwn && bottle) || null;
@@ -66,7 +64,7 @@ export function StandardPreview({ species, buttonLabel, onUse, children }: Stand
           <Button label="Change" aria-label="Change feed" onPress={() => setTyped(draft)} />
         </Row>
       )}
-      {standardRows(standardPlan, names, ownFeed, products).map((row, index) => (
+      {standardRows(standardPlan, ownFeed, products).map((row, index) => (
         <View key={index} style={layout.divided}>
           <Label kind="caption">{periodText(row)}</Label>
           <NamedValue name={row.product} value={doseText(row, notation, ownFeed?.dosesPer)} />

@@ -1,6 +1,7 @@
 // Version 2 worked these facts out from the shape of other records. Version 3 stores them.
 import { fieldsOf, type Migration } from '../migration';
 import { withPhases } from './planPhases';
+import { withOrigins } from './rowOrigins';
 
 /** Everyone had 1 March stored, so only another day is known to be the grower's. */
 function withSpring(record: unknown) {
@@ -12,5 +13,6 @@ function withSpring(record: unknown) {
 export const storedFacts: Migration = (records) => ({
   ...records,
   plans: withPhases(records),
+  planRows: withOrigins(records),
   settings: records.settings?.map(withSpring),
 });

@@ -31,12 +31,15 @@ function outside(row: RowDraft, taken: RowDraft) {
   ];
 }
 
+// A label's dose can cap two standard feeds to one number.
+const doseOf = ({ dosePerL, standsFor = null }: RowDraft) => JSON.stringify([dosePerL, standsFor]);
+
 /** Joins neighbours with one dose. */
 function joined(rows: RowDraft[]) {
   const result: RowDraft[] = [];
   for (const row of rows.sort((a, b) => a.weekFrom - b.weekFrom)) {
     const before = result.at(-1);
-    const follows = before?.dosePerL === row.dosePerL && before.weekTo === row.weekFrom - 1;
+    const follows = before?.weekTo === row.weekFrom - 1 && doseOf(before) === doseOf(row);
     result.push(follows ? over(row, result.pop()!.weekFrom, row.weekTo) : row);
   }
   return result;
@@ -46,7 +49,6 @@ function joined(rows: RowDraft[]) {
 function withDose(chart: Chart, line: ChartLine, columns: Column[], dosePerL: number): Chart {
   const { section, period, phaseName, weekFrom } = columns[0]!;
   const weeks = { period, phaseName, weekFrom, weekTo: columns.at(-1)!.weekTo };
-  const added = { id: newId(), product: line.product, ...measureOf(line), ...weeks, dosePerL };
 
   // Rows go section by section, as the Rows view lists them.
   const order = new Map([...chart.sections, ...chart.lines].map(({ key }, index) => [key, index]));
@@ -60,6 +62,16 @@ function withDose(chart: Chart, line: ChartLine, columns: Column[], dosePerL: nu
   const rows = chart.rows.filter((_, index) => places[index] !== 0);
   const at = places.findIndex((place) => (own.length > 0 ? place === 0 : place > 0));
 
+  // The dose stands for what its cell did, or else the one before it, or else its line.
+  const { standsFor } = own.findLast((row) => row.weekFrom <= weekFrom) ?? line;
+  const added = {
+    id: newId(),
+    product: line.product,
+    ...measureOf(line),
+    ...weeks,
+    dosePerL,
+    standsFor,
+  };
   const kept = own.flatMap((row) => outside(row, added));
   rows.splice(at < 0 ? rows.length : at, 0, ...joined(dosePerL ? [...kept, added] : kept));
   return { ...chart, rows };

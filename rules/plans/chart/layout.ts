@@ -8,7 +8,7 @@ import { measureLabel, measureOf } from '../doseUnits';
 import { lastWeekOf } from '../dosing';
 import type { RowDraft } from '../planForm';
 
-export interface Line extends Pick<DoseRow, 'product' | 'unit' | 'inTeaspoons'> {
+export interface Line extends Pick<DoseRow, 'product' | 'unit' | 'inTeaspoons' | 'standsFor'> {
   /** Only on a newly added line, whose doses carry on from each of these columns to the next. */
   typedIn?: readonly string[];
 }
@@ -63,9 +63,9 @@ export function layOutChart(table: Table): Chart {
 
   function lineFor(line: Line) {
     const key = lineKey(line);
-    const { product, typedIn } = line;
+    const { product, standsFor, typedIn } = line;
     if (!lines.has(key))
-      lines.set(key, { key, product, ...measureOf(line), typedIn, rows: new Map() });
+      lines.set(key, { key, product, ...measureOf(line), standsFor, typedIn, rows: new Map() });
     return lines.get(key)!;
   }
 

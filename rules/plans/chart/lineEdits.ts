@@ -1,6 +1,6 @@
 import { newId } from '@/utils/newId';
 import { scaledRow } from '../planAdapt';
-import type { RowDraft } from '../planForm';
+import { productPatch, type RowDraft } from '../planForm';
 import { lineKey, type Chart, type ChartLine, type Line, type Table } from './layout';
 
 const isIn = (line: ChartLine) => (row: RowDraft) => !row.errors && lineKey(row) === line.key;
@@ -16,10 +16,15 @@ export const removeLine = (chart: Chart, line: ChartLine): Chart => ({
   lines: chart.lines.filter((one) => one !== line),
 });
 
+/** The line that a product already has in this line's unit. */
+export const lineOfProduct = (chart: Chart, line: ChartLine, product: string) =>
+  chart.lines.find(({ key }) => key === lineKey({ ...line, product }));
+
 /** Gives another product the same doses, in place of any that it has in this unit. */
 export function copyLine(chart: Chart, line: ChartLine, product: string): Table {
-  const copy = { ...line, product, typedIn: undefined };
-  const present = chart.lines.find(({ key }) => key === lineKey(copy));
+  const patch = productPatch(chart.rows, product);
+  const copy = { ...line, ...patch, typedIn: undefined };
+  const present = lineOfProduct(chart, line, product);
   if (present === line) return chart;
   const { rows, lines } = present ? removeLine(chart, present) : chart;
   const copies = new Map([...line.rows.values()].map((own) => [own.at(-1), own]));
@@ -28,7 +33,7 @@ export function copyLine(chart: Chart, line: ChartLine, product: string): Table 
     lines: lines.flatMap((one) => (one === line ? [one, copy] : one)),
     rows: rows.flatMap((row) => [
       row,
-      ...(copies.get(row) ?? []).map((own) => ({ ...own, id: newId(), product })),
+      ...(copies.get(row) ?? []).map((own) => ({ ...own, id: newId(), ...patch })),
     ]),
   };
 }
