@@ -15,7 +15,7 @@ import {
   type Garden,
 } from './garden';
 import { migrate } from './migrations';
-import type { PlainRecords } from './migrations/migration';
+import { isMerged, type PlainRecords } from './migrations/migration';
 import { standInChanges } from './standIns';
 
 // Loose files are about this device's folder, and do not travel with a garden.
@@ -27,15 +27,16 @@ const TRAVELLING: Collection[] = collections.filter((collection) => collection !
  */
 export function gardenFrom(version: number, records: PlainRecords, now: number) {
   const migrated = migrate(version, records);
+  const listOf = (name: Collection) => (migrated[name] ?? []).filter((record) => !isMerged(record));
   const sound = TRAVELLING.flatMap((collection) =>
-    (keepWellFormed(shapes[collection], migrated[collection] ?? []) as AnyRecord[])
+    (keepWellFormed(shapes[collection], listOf(collection)) as AnyRecord[])
       // An object cannot hold a list under this name.
       .filter((record) => ownerOf(collection, record) !== '__proto__')
       .map((record) => put(collection, record)),
   );
   const garden = withChanges(emptyGarden, sound);
   const refused = sum(
-    TRAVELLING.map((name) => (migrated[name]?.length ?? 0) - everyRecordIn(garden, name).length),
+    TRAVELLING.map((name) => listOf(name).length - everyRecordIn(garden, name).length),
   );
   return { garden: withChanges(garden, standInChanges(garden, now)), refused };
 }

@@ -2,7 +2,7 @@ import { useStore } from 'react-redux';
 import { feedLoggedWith } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
 import { saveEntries, type EntryInput } from '@/redux/thunks/waterings';
-import type { PlantFeed } from '@/rules/plans/weekFeed';
+import type { Feed } from '@/rules/plans/feed';
 import { ask } from '@/utils/dialog';
 import { capitalise } from '@/utils/wording';
 import { usePotQuestion } from './usePotQuestion';
@@ -12,30 +12,24 @@ interface Saving {
   inputs: readonly EntryInput[];
   /** Null for now, or for the time of the entry that is corrected. */
   at?: number | null;
-  feedings?: readonly PlantFeed[];
+  /** By plant id. */
+  feeds?: ReadonlyMap<string, readonly Feed[]>;
   /** What the toast says of the entries, if there are any. */
   logged?: string;
 }
 
 /** Undefined means that the grower cancelled. */
-async function askAboutFeed(
-  { garden }: RootState,
-  { replaces, plant, amounts }: EntryInput,
-  at: Saving['at'],
-) {
-  const leavesFeed =
-    replaces &&
-    feedLoggedWith(garden, replaces).length > 0 &&
-    (replaces.waterMl !== amounts?.waterMl ||
-      replaces.plantId !== plant.id ||
-      replaces.at !== (at ?? replaces.at));
-  if (!leavesFeed) return { withFeed: false };
+async function askAboutFeed({ garden }: RootState, { replaces, amounts }: EntryInput) {
+  const hasFeed = replaces && feedLoggedWith(garden, replaces).length > 0;
+  if (!hasFeed || replaces.waterMl === amounts?.waterMl) return { hasFeed, withFeed: false };
   return ask({
     title: 'This water had feed in it',
-    message: 'The feed can follow your change, at the same strength.',
+    message: amounts?.waterMl
+      ? 'The feed can follow your change, at the same strength. Or its amounts stay as they are.'
+      : 'The feed can be deleted with the water, or stay by itself.',
     choices: [
-      { label: 'Change the feed too', withFeed: true },
-      { label: 'Only the water', withFeed: false },
+      { label: 'Change the feed too', hasFeed: Boolean(amounts?.waterMl), withFeed: true },
+      { label: 'Only the water', hasFeed: false, withFeed: false },
     ],
   });
 }
@@ -45,21 +39,25 @@ export function useEntrySaving(run: (write: () => Promise<unknown>) => unknown) 
   const store = useStore<RootState>();
   const askAboutPots = usePotQuestion();
   const undoable = useUndoable();
-  return async ({ inputs, at, feedings = [], logged }: Saving) => {
+  return async ({ inputs, at, feeds, logged }: Saving) => {
     const answered = await askAboutPots(
       inputs,
       (input) => ({ ...input, id: input.plant.id }),
       at ?? inputs[0]?.replaces?.at,
     );
-    const feed = answered && (await askAboutFeed(store.getState(), inputs[0]!, at));
+    const feed = answered && (await askAboutFeed(store.getState(), inputs[0]!));
     if (!answered || !feed) return;
-    const entries = answered.inputs.map((input) => ({ ...input, withFeed: feed.withFeed }));
+    const entries = answered.inputs.map((input) => ({
+      ...input,
+      feed: feeds?.get(input.plant.id),
+      withFeed: feed.withFeed,
+    }));
     const { changes, sentences } = answered;
     const isNamed = inputs.length === 1 && logged?.startsWith(`${inputs[0]!.plant.name}:`);
     const message = [
-      ...(logged ? [feedings.length > 0 ? `${logged} with feed` : logged] : []),
+      ...(logged ? [feeds?.size || feed.hasFeed ? `${logged} with feed` : logged] : []),
       ...(isNamed ? changes.map(({ text }) => capitalise(text)) : sentences),
     ].join('. ');
-    run(() => undoable(saveEntries(entries, at, feedings), message));
+    run(() => undoable(saveEntries(entries, at), message));
   };
 }

@@ -1,5 +1,5 @@
 import { useStore } from 'react-redux';
-import { feedLoggedWith, selectPlant } from '@/redux/selectors/records';
+import { feedLoggedWith, repotLoggedWith, selectPlant } from '@/redux/selectors/records';
 import { selectHistory } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { deleteFeeding } from '@/redux/thunks/feedings';
@@ -34,11 +34,18 @@ function questionFor(state: RootState, event: PastEvent, notation: Notation) {
     };
   }
   if (isFeeding(event)) return { choices: [choice(deleteFeeding(event))] };
-  if (feedLoggedWith(state.garden, event).length === 0)
-    return { choices: [choice(deleteEntry(event))] };
+  const hasFeed = feedLoggedWith(state.garden, event).length > 0;
+  const stays = [
+    hasFeed && 'The feed that was logged with it stays, unless you delete that too.',
+    repotLoggedWith(state.garden, event) &&
+      'The new pot stays. It has its own card in the timeline.',
+  ];
   return {
-    message: 'The feed that was logged with it stays, unless you delete that too.',
-    choices: [choice(deleteEntry(event)), choice(deleteEntry(event, true), 'Delete with its feed')],
+    message: stays.filter(Boolean).join(' '),
+    choices: [
+      choice(deleteEntry(event)),
+      ...(hasFeed ? [choice(deleteEntry(event, true), 'Delete with its feed')] : []),
+    ],
   };
 }
 

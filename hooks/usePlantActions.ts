@@ -25,10 +25,10 @@ export function usePlantActions(plant: Plant) {
   const { id, name, archived } = plant;
   return {
     water(waterMl: number) {
-      const { feedings, error } = selectUsualFeed(store.getState(), [{ plant, waterMl }]);
+      const { feeds, error } = selectUsualFeed(store.getState(), [{ plant, waterMl }]);
       if (error) return showFailure(new Refusal(error));
       const inputs = [{ plant, amounts: { weightBeforeG: null, waterMl } }];
-      return save({ inputs, feedings, logged: `${name}: ${waterText(waterMl, notation)} logged` });
+      return save({ inputs, feeds, logged: `${name}: ${waterText(waterMl, notation)} logged` });
     },
 
     markMoist() {

@@ -1,11 +1,12 @@
 import { useStore } from 'react-redux';
-import { selectPastPots, selectPlant } from '@/redux/selectors/records';
+import { repotLoggedWith, selectPastPots, selectPlant } from '@/redux/selectors/records';
 import { selectHistory } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { weightText } from '@/rules/input/units';
 import type { Amounts } from '@/rules/watering/entries';
 import { potChangeText, type PotChange } from '@/rules/watering/potForm';
-import { mayBeNewPot, potAt, readingJustBefore } from '@/rules/watering/pots';
+import { logWithout, mayBeNewPot, potAt, readingJustBefore } from '@/rules/watering/pots';
+import type { WateringEvent } from '@/types/records';
 import { ask } from '@/utils/dialog';
 import { useNotation } from './useNotation';
 
@@ -38,17 +39,20 @@ export function usePotQuestion() {
   const notation = useNotation();
   return async <Input extends object>(
     typed: readonly Input[],
-    changeOf: (input: Input) => Partial<PotChange> & { id: string; amounts?: Amounts },
+    changeOf: (
+      input: Input,
+    ) => Partial<PotChange> & { id: string; amounts?: Amounts; replaces?: WateringEvent },
     at = Date.now(),
   ) => {
     const state = store.getState();
     const inputs = [...typed];
     const changes = [];
     for (const [index, input] of typed.entries()) {
-      const { id, amounts, thresholdG, isNewPot = false } = changeOf(input);
+      const { id, amounts, replaces, thresholdG, isNewPot = false } = changeOf(input);
       const plant = selectPlant(state, id);
       if (!plant || thresholdG === undefined) continue;
-      const { log } = selectHistory(state, plant);
+      const log = logWithout(selectHistory(state, plant).log, replaces);
+      const hadRepot = replaces && repotLoggedWith(state.garden, replaces);
       const change: PotChange = { thresholdG, isNewPot };
       const wording = () => potChangeText(change, potAt(log.pots, at), notation);
       if (!isNewPot && mayBeNewPot(log, at, thresholdG)) {
@@ -58,6 +62,7 @@ export function usePotQuestion() {
       }
       const reading =
         change.isNewPot &&
+        !hadRepot &&
         !amounts?.weightBeforeG &&
         readingJustBefore(log, Math.min(at, Date.now()), thresholdG);
       if (reading) {
@@ -65,7 +70,7 @@ export function usePotQuestion() {
           `${plant.name} has just weighed ${weightText(reading.weightBeforeG!, notation)}.`,
         );
         if (!answer) return undefined;
-        if (answer.isInNewPot) change.newPotFrom = reading.at;
+        if (answer.isInNewPot) change.newPotFrom = reading;
       }
       if (change.isNewPot)
         inputs[index] = { ...input, isNewPot: true, newPotFrom: change.newPotFrom };

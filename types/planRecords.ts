@@ -13,7 +13,7 @@ import {
 
 export const doseUnit = oneOf('ml', 'g');
 // Teaspoons are stored as millilitres. This only says how the amount was typed, and is shown.
-export const inTeaspoons = optional(flag, false);
+const inTeaspoons = optional(flag, false);
 // How a dose is typed and shown. It is stored per litre.
 const dosesPer = optional(oneOf('litre', 'gallon'), 'litre');
 
@@ -21,6 +21,19 @@ const texts = (value: unknown): value is readonly string[] =>
   Array.isArray(value) && value.every(text);
 const threeNumbers = (value: unknown): value is readonly [number, number, number] =>
   Array.isArray(value) && value.length === 3 && value.every(amount);
+
+export interface FedProduct {
+  productId: string;
+  amount: number;
+  unit: 'ml' | 'g';
+  inTeaspoons: boolean;
+}
+
+const fedProduct = (fed?: Partial<FedProduct>) =>
+  text(fed?.productId) && amount(fed.amount) && doseUnit(fed.unit) && flag(fed.inTeaspoons);
+
+export const fedProducts = (value: unknown): value is readonly FedProduct[] =>
+  Array.isArray(value) && value.length > 0 && value.every(fedProduct);
 
 /** `weeks` is null where the chart gave no length. */
 export interface PlanPhase {

@@ -1,6 +1,5 @@
-import { doseUnit, inTeaspoons, planShapes } from './planRecords';
+import { fedProducts, planShapes } from './planRecords';
 import {
-  amount,
   amountOrNull,
   countUpTo,
   day,
@@ -60,16 +59,24 @@ export const shapes = {
     createdAt: instant,
   },
   // A pot that its plant has left. An entry at `until` is already in the next one.
-  pastPots: { id: text, plantId: text, until: instant, dryThresholdG: amountOrNull },
+  pastPots: {
+    id: text,
+    plantId: text,
+    until: instant,
+    dryThresholdG: amountOrNull,
+    // The entry that the repot was logged with.
+    entryId: optional(textOrNull, null),
+  },
   waterings: watering,
   feedings: {
     id: text,
     plantId: text,
     at: instant,
-    productId: text,
-    amount,
-    unit: doseUnit,
-    inTeaspoons,
+    products: fedProducts,
+    // The water that they went in, where it is known.
+    waterMl: optional(amountOrNull, null),
+    // The watering that it went in with, whose plant, time and water it then has.
+    wateringId: optional(textOrNull, null),
   },
   ...planShapes,
   photos: { id: text, plantId: text, uri: text, takenAt: instant },
@@ -105,7 +112,7 @@ export type Phase = RecordOf<'phases'>;
 export type Plant = RecordOf<'plants'>;
 export type PastPot = RecordOf<'pastPots'>;
 export type WateringEvent = RecordOf<'waterings'>;
-export type NutrientEvent = RecordOf<'feedings'>;
+export type Feeding = RecordOf<'feedings'>;
 export type Product = RecordOf<'products'>;
 export type FertPlan = RecordOf<'plans'>;
 export type PlanRow = RecordOf<'planRows'>;

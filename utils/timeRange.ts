@@ -13,3 +13,9 @@ export const within = <Timed extends { at: number }>(
     firstIndex(sorted, ({ at }) => at >= from),
     firstIndex(sorted, ({ at }) => at > to),
   );
+
+export function nearest<Timed extends { at: number }>(sorted: readonly Timed[], time: number) {
+  const index = firstIndex(sorted, ({ at }) => at >= time);
+  const [before, after] = [sorted[index - 1], sorted[index]];
+  return before && (!after || time - before.at < after.at - time) ? before : after;
+}

@@ -21,8 +21,8 @@ interface FeedLineFieldsProps {
 export function FeedLineFields({ line, waters = [], dosesPer, ...handlers }: FeedLineFieldsProps) {
   const notation = useNotation();
   const { onChange, onPickProduct, onReset, onRemove } = handlers;
-  const { product, dosePerL, typed } = line;
-  const field = amountField(line, waters, notation);
+  const { product, typed } = line;
+  const { dosePerL, ...field } = amountField(line, waters, notation);
   const dose = dosePerL && doseText({ ...line, dosePerL }, notation, dosesPer);
 
   return (

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { ProductPicker } from '@/components/Products/ProductPicker';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
-import { IconButton } from '@/components/ui/Button';
+import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Label } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
@@ -12,48 +14,39 @@ import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { useUndoable } from '@/hooks/useUndoable';
-import { selectNow, selectProduct } from '@/redux/selectors/records';
+import { selectDosesPer } from '@/redux/selectors/feeding';
+import { selectNow, selectProducts } from '@/redux/selectors/records';
 import { correctFeeding } from '@/redux/thunks/feedings';
-import { readMoment, type Moment } from '@/rules/input/fields';
-import { amountDraft, checkLine, withProduct, type FeedLine } from '@/rules/plans/feedLines';
-import { afterProductEdit, type ProductEdit } from '@/rules/plans/products';
-import type { NutrientEvent, Plant } from '@/types/records';
+import { checkCorrection, correctionOf } from '@/rules/plans/feedCorrection';
+import { addedLine, withProduct, type PickedProduct } from '@/rules/plans/feedLines';
+import { afterProductEdit } from '@/rules/plans/products';
+import type { Feeding, Plant } from '@/types/records';
+import { patchById, withoutId } from '@/utils/lists';
+import { newId } from '@/utils/newId';
 import { FeedLineFields } from './FeedLineFields';
 
-interface Correction {
-  line: FeedLine;
-  moment: Moment | null;
-  productEdits: readonly ProductEdit[];
-}
-
-export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: NutrientEvent }) {
+export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: Feeding }) {
   const notation = useNotation();
   const undoable = useUndoable();
-  const product = useSelect(selectProduct, feeding.productId);
-  const { draft, edit, isDirty } = useDraft<Correction>(() => ({
-    line: {
-      id: feeding.id,
-      product: product?.name ?? 'Unknown product',
-      unit: feeding.unit,
-      inTeaspoons: feeding.inTeaspoons,
-      typed: amountDraft(feeding.amount, feeding, notation),
-    },
-    moment: null,
-    productEdits: [],
-  }));
-  const { line, productEdits } = draft;
-  const [isPicking, setIsPicking] = useState(false);
+  const products = useSelect(selectProducts);
+  const dosesPer = useSelect(selectDosesPer, plant);
+  const { draft, edit, isDirty } = useDraft(() => correctionOf(feeding, products, notation));
+  const { lines, productEdits } = draft;
+  const [picking, setPicking] = useState<{ lineId?: string }>();
   const finish = useFormExit(isDirty);
   const askToDelete = useLogDeletion(finish);
-  const at = readMoment(draft.moment, useSelect(selectNow));
-  const { feed } = checkLine(line, null, notation);
-  const save =
-    feed && at.error === undefined
-      ? () =>
-          finish(() =>
-            undoable(correctFeeding(feeding, feed, at.value, productEdits), 'Feeding saved'),
+  const { fields, input } = checkCorrection(draft, feeding, notation, useSelect(selectNow));
+
+  function pick(product: PickedProduct) {
+    const added = addedLine(product, newId());
+    edit((latest) => ({
+      lines: picking?.lineId
+        ? latest.lines.map((line) =>
+            line.id === picking.lineId ? withProduct(line, product) : line,
           )
-      : undefined;
+        : [...latest.lines, added],
+    }));
+  }
 
   return (
     <Screen
@@ -67,36 +60,65 @@ export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: Nutri
           onPress={() => askToDelete(feeding)}
         />
       }
-      footer={<SaveBar onSave={save} />}
+      footer={
+        <SaveBar
+          onSave={
+            input && (() => finish(() => undoable(correctFeeding(feeding, input), 'Feeding saved')))
+          }
+          blocker="Enter each amount, and fix any marked field."
+        />
+      }
     >
       <Page>
+        {lines.map((line) => (
+          <Card key={line.id}>
+            <FeedLineFields
+              line={line}
+              waters={fields.waterMl.value ? [fields.waterMl.value] : []}
+              dosesPer={dosesPer}
+              onChange={(changed) => edit({ lines: patchById(lines, line.id, changed) })}
+              onPickProduct={() => setPicking({ lineId: line.id })}
+              onRemove={
+                lines.length > 1 ? () => edit({ lines: withoutId(lines, line.id) }) : undefined
+              }
+            />
+          </Card>
+        ))}
+        <Button label="Add product" icon="plus" onPress={() => setPicking({})} />
         <Card>
+          <QuantityField
+            label="Water that it went in"
+            quantity="water"
+            value={draft.water}
+            onChange={(water) => edit({ water })}
+            error={fields.waterMl.error}
+          />
           <MomentFields
             value={draft.moment}
             loggedAt={feeding.at}
-            error={at.error}
+            error={fields.at.error}
             onChange={(moment) => edit({ moment })}
           />
-          <FeedLineFields
-            line={line}
-            onChange={(changed) => edit({ line: changed })}
-            onPickProduct={() => setIsPicking(true)}
-          />
+          {feeding.wateringId && (
+            <Label kind="small">
+              The watering that it went in with gets this water and time too.
+            </Label>
+          )}
         </Card>
       </Page>
-      {isPicking && (
+      {picking && (
         <ProductPicker
-          selected={line.product}
-          lines={[line]}
+          selected={lines.find(({ id }) => id === picking.lineId)?.product}
+          lines={lines}
           edits={productEdits}
-          onPick={(picked) => edit((latest) => ({ line: withProduct(latest.line, picked) }))}
+          onPick={pick}
           onEdit={(change) =>
             edit({
               productEdits: [...productEdits, change],
-              line: afterProductEdit([line], change)[0],
+              lines: afterProductEdit(lines, change),
             })
           }
-          onClose={() => setIsPicking(false)}
+          onClose={() => setPicking(undefined)}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ProductPicker } from '@/components/Products/ProductPicker';
+import { StillGrowing } from '@/components/shared/feeding/StillGrowing';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Label';
@@ -34,8 +35,8 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
   );
   const [picking, setPicking] = useState<{ line?: FeedLine }>();
   const [wantsEach, setWantsEach] = useState(false);
-  const showsEach = plants.length > 1 && (wantsEach || water.rows.some((row) => row.own));
-  const waters = water.rows.flatMap((row) => row.waterMl ?? []);
+  const showsEach = plants.length > 1 && (wantsEach || water.some((row) => row.own));
+  const waters = water.flatMap((row) => row.waterMl ?? []);
 
   function pick(product: PickedProduct) {
     const line = picking?.line;
@@ -52,7 +53,7 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
   return (
     <Screen title="Nutrient log" context={crop.name} footer={<SaveBar {...form.saveBar} />}>
       <ListPage
-        data={[...(showsEach ? water.rows : []), ...(lines.length > 0 ? [HEADING] : []), ...lines]}
+        data={[...(showsEach ? water : []), ...(lines.length > 0 ? [HEADING] : []), ...lines]}
         initialNumToRender={showsEach ? 8 : 3}
         renderItem={({ item }) =>
           'heading' in item ? (
@@ -60,7 +61,8 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
           ) : 'plant' in item ? (
             <OwnWater
               plant={item.plant}
-              text={(item.own ?? water.shared)?.text ?? ''}
+              recent={item.recent}
+              text={item.wateringId ? undefined : (item.own ?? draft.water).text}
               error={item.own && item.error}
               edit={edit}
             />
@@ -90,9 +92,11 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
               plant={draft.plantId ? plants[0]?.plant : undefined}
               day={form.day}
             />
+            <StillGrowing crop={crop} loggedDay={form.day} />
             <WaterFields
               plants={plants}
-              water={water}
+              rows={water}
+              draft={draft}
               autoFocus={lines.length > 0}
               edit={edit}
               onShowEach={plants.length > 1 && !showsEach ? () => setWantsEach(true) : undefined}

@@ -37,16 +37,13 @@ export function useFeedingForm(crop: Crop, firstPlantId: string | null) {
   );
   const water = feedWater(draft, plants, at.value ?? now, notation);
   const lines = feedLines(cropDay?.doses ?? [], draft);
-  const { feedings, done, ...saveBar } = checkFeeding(lines, water, notation);
-  const { productEdits } = draft;
+  const { logsWater, productEdits } = draft;
+  const { feedings, done, ...saveBar } = checkFeeding(lines, water, logsWater, notation);
   const onSave =
     feedings && at.error === undefined
       ? () =>
           finish(() =>
-            undoable(
-              saveFeeding({ feedings, pours: water.pours, at: at.value, productEdits }),
-              done,
-            ),
+            undoable(saveFeeding({ feedings, logsWater, at: at.value, productEdits }), done),
           )
       : undefined;
 

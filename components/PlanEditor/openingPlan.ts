@@ -11,6 +11,7 @@ import {
 import type { RootState } from '@/redux/store';
 import { standardCopyOf } from '@/redux/thunks/planChanges';
 import { tableWith } from '@/rules/plans/chart/storedPhases';
+import { usualDosesPer } from '@/rules/plans/doseUnits';
 import { bottleOf } from '@/rules/plans/ownFeed';
 import type { Doses, PlanFields } from '@/rules/plans/planDraft';
 import { copyName, withIds } from '@/rules/plans/planForm';
@@ -78,7 +79,7 @@ export function openingPlan(state: RootState, link: PlanLink) {
     return opening('copy', { ...plan, id: newId(), name, source: 'custom' }, { rows });
   }
 
-  const dosesPer = selectSettings(state).units === 'imperial' ? 'gallon' : 'litre';
+  const dosesPer = usualDosesPer(selectSettings(state).units);
   const blank = { id: newId(), name: '', source: 'custom', sourceSpeciesKey: null } as const;
   return opening('new', newRecord('plans', { ...blank, dosesPer }), {});
 }

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
 import { Fill, layout } from '@/components/ui/layout';
@@ -10,26 +9,16 @@ import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectNow, selectProduct, selectToday } from '@/redux/selectors/records';
+import { selectNow, selectToday } from '@/redux/selectors/records';
 import { isFeeding } from '@/rules/crops/timeline';
 import { weightText } from '@/rules/input/units';
-import { amountText } from '@/rules/plans/doseUnits';
 import { isRepot, timeOfEvent, type PastEvent } from '@/rules/watering/pastEvents';
-import type { NutrientEvent, PastPot, Plant } from '@/types/records';
+import type { PastPot, Plant } from '@/types/records';
 import { offerActions } from '@/utils/dialog';
 import { openEntry, openFeeding } from '@/utils/routes';
 import { instantText } from '@/utils/timeText';
 import { EntryFigures } from './EntryFigures';
-
-function FeedingFigure({ feeding }: { feeding: NutrientEvent }) {
-  const product = useSelect(selectProduct, feeding.productId);
-  return (
-    <Figure
-      caption={product?.name ?? 'Unknown product'}
-      value={amountText(feeding.amount, feeding, useNotation())}
-    />
-  );
-}
+import { FeedingFigures } from './FeedingFigures';
 
 function RepotFigure({ pot: { dryThresholdG } }: { pot: PastPot }) {
   const notation = useNotation();
@@ -46,7 +35,7 @@ function RepotFigure({ pot: { dryThresholdG } }: { pot: PastPot }) {
 function partsOf(event: PastEvent, plant: Plant, isAhead: boolean) {
   if (isRepot(event)) return { icon: 'shovel', figures: <RepotFigure pot={event} /> } as const;
   if (isFeeding(event)) {
-    const figures = <FeedingFigure feeding={event} />;
+    const figures = <FeedingFigures plant={plant} feeding={event} />;
     return { icon: 'flask-outline', figures, edit: () => openFeeding(event) } as const;
   }
   return {

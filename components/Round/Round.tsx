@@ -73,7 +73,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
   const logged = filled > 0 ? `${count(filled, 'plant')} logged` : undefined;
   const save =
     inputs?.length && !moment.error && !feed.error
-      ? () => saveEntries({ inputs, at: moment.value, feedings: feed.feedings, logged })
+      ? () => saveEntries({ inputs, at: moment.value, feeds: feed.feeds, logged })
       : undefined;
 
   return (

@@ -18,10 +18,13 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
 import { useStandings } from '@/hooks/useStandings';
+import { useOpeningState } from '@/hooks/useStore';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
+import { selectHistory } from '@/redux/selectors/status';
 import { amountsText } from '@/rules/watering/entries';
 import { isWeighed, lastAmount } from '@/rules/watering/entryAdvice';
 import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
+import { potStartedBy } from '@/rules/watering/pots';
 import type { Plant, WateringEvent } from '@/types/records';
 import { EntryPreview } from './EntryPreview';
 import { WaterChips } from './WaterChips';
@@ -34,10 +37,12 @@ interface WateringLogProps {
 
 export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const notation = useNotation();
-  const { draft, edit, isDirty } = useDraft(() => ({
-    ...entryDraft(firstPlant, entry, notation),
-    isNewPot,
-  }));
+  const ownPot = useOpeningState((state) =>
+    potStartedBy(selectHistory(state, firstPlant).log.pots, entry),
+  );
+  const { draft, edit, isDirty } = useDraft(() =>
+    entryDraft(firstPlant, entry, notation, isNewPot ? { thresholdG: null } : ownPot),
+  );
   const finish = useFormExit(isDirty);
   const saveEntries = useEntrySaving(finish);
   const askToDelete = useLogDeletion(finish);
@@ -54,11 +59,11 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const feed = useWeekFeed(entry ? [] : [{ plant, waterMl }], fields.at.value);
   const wantsThreshold = pot.thresholdG === null && Boolean(fields.weightBeforeG.value);
 
-  const logged =
-    amounts && `${plant.name}: ${amountsText(amounts, notation)} ${entry ? 'saved' : 'logged'}`;
+  const done = entry ? `saved${ownPot && !draft.isNewPot ? ' in the same pot' : ''}` : 'logged';
+  const logged = amounts && `${plant.name}: ${amountsText(amounts, notation)} ${done}`;
   const save =
     input && !feed.error
-      ? () => saveEntries({ inputs: [input], at: input.at, feedings: feed.feedings, logged })
+      ? () => saveEntries({ inputs: [input], at: input.at, feeds: feed.feeds, logged })
       : undefined;
   const lacksAmounts = isEmpty && !fields.thresholdG.error && !fields.at.error;
 
@@ -136,7 +141,10 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
           />
           <PlantField
             plant={plant}
-            onChange={(other) => other.id !== plant.id && edit({ plant: other, threshold: null })}
+            onChange={(other) =>
+              other.id !== plant.id &&
+              edit({ plant: other, threshold: draft.isNewPot ? draft.threshold : null })
+            }
           />
           <Field
             label="Note"

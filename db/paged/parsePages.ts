@@ -1,8 +1,17 @@
 import { shapes, type Collection } from '@/types/records';
 import { keepWellFormed } from '@/types/shape';
 import { groupBy } from '@/utils/lists';
-import { collections, haveOneOwner, ownerOf, put, type AnyRecord, type Change } from '../garden';
+import {
+  collections,
+  haveOneOwner,
+  ownerOf,
+  put,
+  remove,
+  type AnyRecord,
+  type Change,
+} from '../garden';
 import { FORMAT_VERSION, migrate } from '../migrations';
+import { isMerged } from '../migrations/migration';
 import { pageKey, parseJson, type Page, type PageAddress } from './format';
 
 interface Parsed {
@@ -71,5 +80,8 @@ export function parsePages(
     if ((isDamaged || isMigrated) && records[0]) unsaved.push(put(collection, records[0]));
     return page;
   });
+  for (const { collection, records } of version < FORMAT_VERSION ? pages : []) {
+    for (const record of records) if (isMerged(record)) unsaved.push(remove(collection, record));
+  }
   return { pages, damaged, unsaved };
 }

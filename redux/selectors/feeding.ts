@@ -1,7 +1,14 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { progressText, type Season } from '@/rules/crops/phases';
 import { upcomingEvents } from '@/rules/crops/timeline';
-import { feedState, feedWindow } from '@/rules/plans/feedDue';
+import { usualDosesPer } from '@/rules/plans/doseUnits';
+import {
+  feedState,
+  plantFeed,
+  productIds,
+  type FeedDay,
+  type PlantFeed,
+} from '@/rules/plans/feedDue';
 import { planOn } from '@/rules/plans/planWeek';
 import { weekFeed, type Pour } from '@/rules/plans/weekFeed';
 import type { Crop, FertPlan, PlanRow, Plant } from '@/types/records';
@@ -13,16 +20,23 @@ import {
   selectPlan,
   selectPlanRows,
   selectPlantsOfCrop,
+  selectProducts,
+  selectSettings,
   selectToday,
 } from './records';
 import { selectSeason } from './seasons';
 
 const cropDayOf = weakMapMemoize(
-  (crop: Crop, plan: FertPlan, rows: readonly PlanRow[], season: Season, day: string) => {
-    const planDay = planOn(rows, season, day);
-    return { ...planDay, crop, plan, window: feedWindow(planDay, day) };
-  },
+  (crop: Crop, plan: FertPlan, rows: readonly PlanRow[], season: Season, day: string) => ({
+    ...planOn(rows, season, day),
+    crop,
+    plan,
+    rows,
+    day,
+  }),
 );
+
+type CropDay = ReturnType<typeof cropDayOf>;
 
 /** What a crop's plan asks on a day. Undefined with no plan. */
 export function selectCropDay(state: RootState, crop: Crop, day = selectToday(state)) {
@@ -38,19 +52,35 @@ export function selectProgress(state: RootState, crop: Crop) {
   return resting ?? progressText(selectSeason(state, crop), selectToday(state));
 }
 
-/** Whether these plants of a crop have had the week's feed. Null if they need none. */
+const hasDoses = (cropDay?: CropDay): cropDay is CropDay & FeedDay =>
+  Boolean(cropDay?.week && cropDay.doses.length > 0);
+
+const productIdsOf = weakMapMemoize(productIds);
+const plantFeedOf = weakMapMemoize(plantFeed);
+
+const cropFeedOf = weakMapMemoize(
+  (cropDay: CropDay & FeedDay, today: string, ...plants: PlantFeed[]) => ({
+    ...cropDay,
+    ...feedState(plants, cropDay, today),
+    plants,
+  }),
+);
+
+/** What these plants of a crop have yet to get of the week's feed. Null if they need none. */
 export function selectFeedState(
   state: RootState,
   crop: Crop,
   plants = selectPlantsOfCrop(state, crop.id),
   day?: string,
 ) {
-  const window = selectCropDay(state, crop, day)?.window;
-  if (!window || crop.archived) return null;
-  const feedings = plants.flatMap(({ id, archived }) =>
-    archived ? [] : [selectFeedings(state, id)],
+  const cropDay = selectCropDay(state, crop, day);
+  const growing = plants.filter(({ archived }) => !archived);
+  if (!hasDoses(cropDay) || crop.archived || growing.length === 0) return null;
+  const [ids, today] = [productIdsOf(cropDay, selectProducts(state)), selectToday(state)];
+  const feeds = growing.map((plant) =>
+    plantFeedOf(plant, cropDay, ids, selectFeedings(state, plant.id), today),
   );
-  return feedState(window, feedings, selectToday(state));
+  return cropFeedOf(cropDay, today, ...feeds);
 }
 
 /** The crops of these plants that have doses on the day. */
@@ -58,10 +88,14 @@ export function selectCropFeeds(state: RootState, pours: readonly Pour[], day?: 
   const plants = pours.map(({ plant }) => plant);
   return [...groupBy(plants, (plant) => plant.cropId)].flatMap(([cropId, own]) => {
     const crop = selectCrop(state, cropId);
-    const fed = crop && selectFeedState(state, crop, own, day);
-    return fed ? { ...selectCropDay(state, crop, day)!, ...fed } : [];
+    return (crop && selectFeedState(state, crop, own, day)) ?? [];
   });
 }
+
+/** How the strength of a plant's feed is shown: as its plan's doses are. */
+export const selectDosesPer = (state: RootState, plant: Plant) =>
+  selectPlan(state, selectCrop(state, plant.cropId)?.planId)?.dosesPer ??
+  usualDosesPer(selectSettings(state).units);
 
 /** The feed that goes in with this water today unless the grower says otherwise. */
 export const selectUsualFeed = (state: RootState, pours: readonly Pour[]) =>
@@ -73,8 +107,8 @@ const upcomingOf = weakMapMemoize(
     rows: readonly PlanRow[],
     plan: FertPlan | undefined,
     today: string,
-    isFed: boolean,
-  ) => upcomingEvents(season, rows, today, { dosesPer: plan?.dosesPer, isFed }),
+    fed: PlantFeed | undefined,
+  ) => upcomingEvents(season, rows, today, { dosesPer: plan?.dosesPer, fed }),
 );
 
 export function selectUpcoming(state: RootState, plant: Plant) {
@@ -85,6 +119,6 @@ export function selectUpcoming(state: RootState, plant: Plant) {
     selectPlanRows(state, crop.planId),
     selectPlan(state, crop.planId),
     selectToday(state),
-    selectFeedState(state, crop, [plant])?.isDue === false,
+    selectFeedState(state, crop, [plant])?.plants[0],
   );
 }

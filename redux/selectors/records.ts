@@ -1,8 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { recordsIn, type Garden } from '@/db/garden';
-import { newRecord, type Collection, type WateringEvent } from '@/types/records';
+import { newRecord, type Collection, type Feeding, type WateringEvent } from '@/types/records';
 import { groupBy, NONE } from '@/utils/lists';
-import { within } from '@/utils/timeRange';
 import type { RootState } from '../store';
 
 export const DEFAULT_SETTINGS = newRecord('settings', { id: 'settings' });
@@ -61,8 +60,16 @@ export const selectActiveCrops = createSelector(selectCrops, (crops) =>
   crops.filter((crop) => !crop.archived),
 );
 
-export const feedLoggedWith = (garden: Garden, { plantId, at, waterMl }: WateringEvent) =>
-  waterMl ? within(recordsIn(garden, 'feedings', plantId), { from: at, to: at }) : NONE;
+export const feedLoggedWith = (garden: Garden, { id, plantId }: WateringEvent) =>
+  recordsIn(garden, 'feedings', plantId).filter(({ wateringId }) => wateringId === id);
+
+export const repotLoggedWith = (garden: Garden, { id, plantId }: WateringEvent) =>
+  recordsIn(garden, 'pastPots', plantId).find(({ entryId }) => entryId === id);
+
+export const wateringOf = (
+  garden: Garden,
+  { plantId, wateringId }: Pick<Feeding, 'plantId' | 'wateringId'>,
+) => recordsIn(garden, 'waterings', plantId).findLast(({ id }) => id === wateringId);
 
 export const settingsIn = (garden: Garden) => recordsIn(garden, 'settings')[0] ?? DEFAULT_SETTINGS;
 

@@ -1,40 +1,56 @@
-import { add, put, remove, type Garden } from '@/db/garden';
+import { put, remove, type Garden } from '@/db/garden';
 import { withoutFloatNoise } from '@/rules/input/numberText';
+import { measureOf } from '@/rules/plans/doseUnits';
+import { tooMuchText, type Feed } from '@/rules/plans/feed';
 import type { ProductEdit } from '@/rules/plans/products';
-import type { PlantFeed } from '@/rules/plans/weekFeed';
+import type { FedProduct } from '@/types/planRecords';
 import type { WateringEvent } from '@/types/records';
-import { newId } from '@/utils/newId';
+import { Refusal } from '@/utils/refusal';
 import { feedLoggedWith } from '../selectors/records';
-import { storedPlant } from './changes';
 import { productChanges } from './productChanges';
 
-/** One event for each plant and product, and the products that are new. */
-export function feedingChanges(
+/** Stores the products of these feeds, and gives each feed as a feeding holds it. */
+export function feedProducts(
   garden: Garden,
-  feedings: readonly PlantFeed[],
-  at: number,
-  productEdits: readonly ProductEdit[] = [],
+  feeds: readonly Feed[],
+  edits?: readonly ProductEdit[],
 ) {
-  const { changes, productFor } = productChanges(garden, feedings, productEdits);
-  const events = feedings.map(({ product, plantId, ...measured }) =>
-    add('feedings', {
-      ...measured,
-      id: newId(),
-      plantId: storedPlant(garden, plantId).id,
-      at,
-      productId: productFor(product).id,
-    }),
-  );
-  return [...changes, ...events];
+  const { productFor, ...edited } = productChanges(garden, feeds, edits);
+  const asStored = (feed: Feed): FedProduct => ({
+    productId: productFor(feed.product).id,
+    amount: feed.amount,
+    ...measureOf(feed),
+  });
+  return { ...edited, asStored };
 }
 
-/** An entry's feed follows its correction, at the same strength. With no water left, it goes. */
-export const followingFeedChanges = (garden: Garden, old: WateringEvent, next?: WateringEvent) =>
+/** What a feeding shares with the watering that it went in with. */
+export const inWaterOf = ({ id, plantId, at, waterMl }: WateringEvent) => ({
+  plantId,
+  at,
+  waterMl,
+  wateringId: id,
+});
+
+/**
+ * An entry's feed follows it to another plant or time. `withFeed` keeps its strength in other water,
+ * and deletes it with the water. Without that, its amounts stay.
+ */
+export const followingFeedChanges = (
+  garden: Garden,
+  old: WateringEvent,
+  next: WateringEvent | undefined,
+  withFeed = false,
+) =>
   feedLoggedWith(garden, old).flatMap((feeding) => {
-    if (!next?.waterMl) return remove('feedings', feeding);
-    const amount = withoutFloatNoise((feeding.amount * next.waterMl) / old.waterMl!);
-    return [
-      remove('feedings', feeding),
-      put('feedings', { ...feeding, amount, plantId: next.plantId, at: next.at }),
-    ];
+    const removal = remove('feedings', feeding);
+    if (!next?.waterMl)
+      return withFeed ? removal : put('feedings', { ...feeding, wateringId: null });
+    const factor = withFeed ? next.waterMl / old.waterMl! : 1;
+    const products = feeding.products.map((fed) =>
+      factor === 1 ? fed : { ...fed, amount: withoutFloatNoise(fed.amount * factor) },
+    );
+    const tooMuch = tooMuchText(products);
+    if (tooMuch) throw new Refusal(tooMuch);
+    return [removal, put('feedings', { ...feeding, ...inWaterOf(next), products })];
   });

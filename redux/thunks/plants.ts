@@ -17,7 +17,7 @@ function editedPlant(
 ) {
   const newPot = { isNewPot, newPotFrom, thresholdG: fields.dryThresholdG };
   return [
-    ...(isNewPot ? potChanges(garden, stored, Date.now(), newPot) : []),
+    ...(isNewPot ? potChanges(garden, { plantId: stored.id, at: Date.now() }, newPot) : []),
     put('plants', { ...stored, ...fields }),
   ];
 }

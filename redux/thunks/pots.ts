@@ -1,48 +1,80 @@
 import { put, recordsIn, remove, withId, type Change, type Garden } from '@/db/garden';
 import type { PotChange } from '@/rules/watering/potForm';
-import type { PastPot, Plant, WateringEvent } from '@/types/records';
+import type { PastPot, Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
 import type { AppThunk } from '../store';
-import { storedPlant } from './changes';
+import { inSteps, storedPlant } from './changes';
 import { commitWithUndo } from './undo';
 
-/** Corrects the pot that the stored `plant` was in at `at`, or starts a new one then. */
-export function potChanges(garden: Garden, plant: Plant, at: number, change: PotChange): Change[] {
-  const pastPots = recordsIn(garden, 'pastPots', plant.id);
-  const past = pastPots.find(({ until }) => at < until);
-  const oldG = (past ?? plant).dryThresholdG;
-  const dryThresholdG = change.thresholdG;
-  const left = {
-    id: newId(),
-    plantId: plant.id,
-    until: change.newPotFrom ?? at,
-    dryThresholdG: oldG,
-  };
-  const leaves = change.isNewPot && !pastPots.some(({ until }) => until === left.until);
-  const corrected = past
+/** A plant, a time, and the entry that is logged then, if there is one. */
+interface Place {
+  plantId: string;
+  at: number;
+  entryId?: string;
+}
+
+/** With no past pot, it is the present one's. */
+const thresholdChange = (
+  garden: Garden,
+  plantId: string,
+  past: PastPot | undefined,
+  dryThresholdG: number | null,
+) =>
+  past
     ? put('pastPots', { ...past, dryThresholdG })
-    : put('plants', { ...plant, dryThresholdG });
+    : put('plants', { ...storedPlant(garden, plantId), dryThresholdG });
+
+/** Corrects the pot that the plant was in at that time, or starts a new one then. */
+export function potChanges(garden: Garden, place: Place, change: Partial<PotChange>): Change[] {
+  const { plantId, at } = place;
+  const { thresholdG, isNewPot, newPotFrom } = change;
+  if (thresholdG === undefined) return [];
+  const pastPots = recordsIn(garden, 'pastPots', plantId);
+  const past = pastPots.find(({ until }) => at < until);
+  const { dryThresholdG } = past ?? storedPlant(garden, plantId);
+  const [until, entryId] = [newPotFrom?.at ?? at, newPotFrom?.id ?? place.entryId ?? null];
+  const isKnown = pastPots.some((pot) => (entryId ? pot.entryId === entryId : pot.until === until));
+  // Repots of one instant fall in the order of their ids, and this one is the latest.
+  const twin = pastPots.findLast((pot) => pot.until === until);
+  const id = twin ? `${twin.id}+` : newId();
   return [
-    ...(leaves ? [put('pastPots', left)] : []),
-    ...(dryThresholdG === oldG ? [] : [corrected]),
+    ...(isNewPot && !isKnown
+      ? [put('pastPots', { id, plantId, until, dryThresholdG, entryId })]
+      : []),
+    ...(thresholdG === dryThresholdG ? [] : [thresholdChange(garden, plantId, past, thresholdG)]),
   ];
 }
 
-/** A repot goes with the entry that it was logged with, unless that would pass another. */
-export function movedRepotChanges(garden: Garden, entry: WateringEvent, to: number) {
-  const pots = recordsIn(garden, 'pastPots', entry.plantId);
-  const place = pots.findIndex(({ until }) => until === entry.at);
-  const [before, repot, after] = [pots[place - 1], pots[place], pots[place + 1]];
-  const isBetween = to > (before?.until ?? -Infinity) && to < (after?.until ?? Infinity);
-  return repot && isBetween && to !== entry.at ? [put('pastPots', { ...repot, until: to })] : [];
+/** The pot that a repot started, unless that is the present one. */
+function pastPotAfter(garden: Garden, { id, plantId }: PastPot) {
+  const pots = recordsIn(garden, 'pastPots', plantId);
+  return pots[pots.findIndex((pot) => pot.id === id) + 1];
+}
+
+const joinChanges = (garden: Garden, repot: PastPot, thresholdG: number | null) => [
+  remove('pastPots', repot),
+  thresholdChange(garden, repot.plantId, pastPotAfter(garden, repot), thresholdG),
+];
+
+/** Takes a repot back, and logs it anew with its corrected entry. */
+export function movedRepotChanges(
+  before: Garden,
+  repot: PastPot,
+  place: Place,
+  { isNewPot = true, thresholdG }: Partial<PotChange>,
+) {
+  const started = pastPotAfter(before, repot) ?? storedPlant(before, repot.plantId);
+  const keptG = isNewPot ? started.dryThresholdG : undefined;
+  const change = { isNewPot, thresholdG: thresholdG === undefined ? keptG : thresholdG };
+  return inSteps(before, [
+    (garden) => joinChanges(garden, repot, repot.dryThresholdG),
+    (garden) => potChanges(garden, place, change),
+  ]).changes;
 }
 
 /** Joins a past pot to the one after it, under one threshold. */
-export const deleteRepot = (pot: PastPot, thresholdG: number | null) =>
-  commitWithUndo((garden) => {
-    const plant = storedPlant(garden, pot.plantId);
-    return [remove('pastPots', pot), ...potChanges(garden, plant, pot.until, { thresholdG })];
-  });
+export const deleteRepot = (repot: PastPot, thresholdG: number | null) =>
+  commitWithUndo((garden) => joinChanges(garden, repot, thresholdG));
 
 /** Puts back thresholds and pots that were saved with other edits, and leaves those edits. */
 export const restorePots =

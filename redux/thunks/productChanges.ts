@@ -3,6 +3,7 @@ import { findByName, nameKey, sameName } from '@/rules/input/fields';
 import { measureLabel, measureOf } from '@/rules/plans/doseUnits';
 import { distinctNames } from '@/rules/plans/dosing';
 import type { ProductEdit, ProductLine } from '@/rules/plans/products';
+import type { FedProduct } from '@/types/planRecords';
 import { newRecord, type Product } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { inSteps } from './changes';
@@ -15,7 +16,9 @@ export const newProduct = (name: string) =>
 
 export const usesOf = (garden: Garden, { id, name }: Product) => ({
   rows: everyRecordIn(garden, 'planRows').filter((row) => sameName(row.product, name)),
-  feedings: everyRecordIn(garden, 'feedings').filter((feeding) => feeding.productId === id),
+  feedings: everyRecordIn(garden, 'feedings').filter((feeding) =>
+    feeding.products.some(({ productId }) => productId === id),
+  ),
 });
 
 function editChanges(garden: Garden, { name, to }: ProductEdit): Change[] {
@@ -35,12 +38,16 @@ function editChanges(garden: Garden, { name, to }: ProductEdit): Change[] {
   ];
   if (kept === old) return renaming;
 
+  const merged = (fed: FedProduct) =>
+    fed.productId === old.id ? { ...fed, productId: kept.id } : fed;
   const { npk, labelDosePerL, dosesPer } = kept.npk ? kept : old;
   return [
     ...renaming,
     remove('products', old),
     put('products', { ...kept, npk, labelDosePerL, dosesPer, ...to, formerNames }),
-    ...feedings.map((feeding) => put('feedings', { ...feeding, productId: kept.id })),
+    ...feedings.map((feeding) =>
+      put('feedings', { ...feeding, products: feeding.products.map(merged) }),
+    ),
     ...(['plans', 'settings'] as const).flatMap((collection) =>
       recordsIn(garden, collection)
         .filter(({ ownFeedId }) => ownFeedId === old.id)

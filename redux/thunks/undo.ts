@@ -1,5 +1,4 @@
 import {
-  everyRecordIn,
   put,
   recordsIn,
   remove,
@@ -11,21 +10,36 @@ import {
   type Garden,
 } from '@/db/garden';
 import { standInChanges } from '@/db/standIns';
-import { sameName } from '@/rules/input/fields';
 import type { Product } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import type { AppThunk } from '../store';
 import type { Undo } from './changes';
+import { usesOf } from './productChanges';
 
 // By value, as every record is read anew after another browser tab has saved.
 const isSame = (a?: AnyRecord | null, b?: AnyRecord | null) =>
   JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
-const isInUse = (garden: Garden, product: Product, exceptBy: Set<string>) =>
-  everyRecordIn(garden, 'planRows').some((row) => sameName(row.product, product.name)) ||
-  everyRecordIn(garden, 'feedings').some(
-    (feeding) => feeding.productId === product.id && !exceptBy.has(feeding.id),
-  );
+function isInUse(garden: Garden, product: Product, exceptBy: Set<string>) {
+  const { rows, feedings } = usesOf(garden, product);
+  return [...rows, ...feedings].some(({ id }) => !exceptBy.has(id));
+}
+
+/** How many of these plants' feedings and repots are not where their entry is. */
+function countAdrift(garden: Garden, plantIds: readonly string[]) {
+  return plantIds.flatMap((plantId) => {
+    const entries = new Map(recordsIn(garden, 'waterings', plantId).map((one) => [one.id, one]));
+    return [
+      ...recordsIn(garden, 'feedings', plantId).filter(({ wateringId, at, waterMl }) => {
+        const entry = entries.get(wateringId ?? '');
+        return wateringId && (entry?.at !== at || entry.waterMl !== waterMl);
+      }),
+      ...recordsIn(garden, 'pastPots', plantId).filter(
+        ({ entryId, until }) => entryId && entries.get(entryId)?.at !== until,
+      ),
+    ];
+  }).length;
+}
 
 /** What brings the records that `changes` touched back to how they were `before`. */
 function reversal(garden: Garden, before: Garden, changes: readonly Change[]) {
@@ -43,8 +57,15 @@ function reversal(garden: Garden, before: Garden, changes: readonly Change[]) {
       return isNeeded ? [] : [remove(collection, left!)];
     }),
   );
-  if (standInChanges(withChanges(garden, reversed), Date.now()).length > 0) {
+  const after = withChanges(garden, reversed);
+  if (standInChanges(after, Date.now()).length > 0) {
     throw new Refusal('Too late to undo: its plant, crop, plan or product has been deleted.');
+  }
+  const plantIds = [
+    ...new Set(reversed.flatMap(({ record }) => ('plantId' in record ? record.plantId : []))),
+  ];
+  if (countAdrift(after, plantIds) > countAdrift(garden, plantIds)) {
+    throw new Refusal('Too late to undo: its watering or its feed has changed since.');
   }
   return reversed;
 }

@@ -1,11 +1,13 @@
-import { put, remove, withChanges, type Garden } from '@/db/garden';
-import type { PlantFeed } from '@/rules/plans/weekFeed';
+import { add, put, remove, type Garden } from '@/db/garden';
+import type { Feed } from '@/rules/plans/feed';
 import { buildEntry, type Amounts } from '@/rules/watering/entries';
 import type { PotChange } from '@/rules/watering/potForm';
+import type { FedProduct } from '@/types/planRecords';
 import type { Plant, WateringEvent } from '@/types/records';
 import { newId } from '@/utils/newId';
+import { repotLoggedWith } from '../selectors/records';
 import { storedPlant } from './changes';
-import { feedingChanges, followingFeedChanges } from './feedingChanges';
+import { feedProducts, followingFeedChanges, inWaterOf } from './feedingChanges';
 import { movedRepotChanges, potChanges } from './pots';
 import { commitWithUndo } from './undo';
 
@@ -14,44 +16,57 @@ export interface EntryInput extends Partial<PotChange> {
   plant: Plant;
   amounts?: Amounts;
   note?: string;
-  /** The entry that this one corrects. */
+  /** What goes in with its water. */
+  feed?: readonly Feed[];
+  /** The entry that this one corrects. Its feed follows, and so does its repot unless `isNewPot` is false. */
   replaces?: WateringEvent;
-  /** Whether the feed that was logged with that entry is corrected too. */
+  /** Whether that feed keeps its strength, and not its amounts. */
   withFeed?: boolean;
 }
 
-export function entryChanges(garden: Garden, input: EntryInput, at: number) {
-  const { amounts, note, replaces, withFeed, thresholdG } = input;
+export function entryChanges(
+  garden: Garden,
+  input: EntryInput,
+  at: number,
+  products: readonly FedProduct[] = [],
+) {
+  const { amounts, note, replaces, withFeed } = input;
   const plant = storedPlant(garden, input.plant.id);
   const entry = amounts && buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
-  const moved = replaces?.plantId === plant.id ? movedRepotChanges(garden, replaces, at) : [];
+  const place = { plantId: plant.id, at, entryId: entry?.id };
+  const repot = replaces && repotLoggedWith(garden, replaces);
   return [
-    ...moved,
-    ...(thresholdG === undefined
-      ? []
-      : potChanges(withChanges(garden, moved), plant, at, { ...input, thresholdG })),
-    ...(replaces && withFeed ? followingFeedChanges(garden, replaces, entry) : []),
+    ...(repot ? movedRepotChanges(garden, repot, place, input) : potChanges(garden, place, input)),
+    ...(replaces ? followingFeedChanges(garden, replaces, entry, withFeed) : []),
     ...(replaces ? [remove('waterings', replaces)] : []),
     ...(entry ? [put('waterings', { ...replaces, ...entry })] : []),
+    ...(entry && products[0]
+      ? [add('feedings', { id: newId(), products, ...inWaterOf(entry) })]
+      : []),
   ];
 }
 
 /** Stores all of the entries and their feed, or nothing. With no `at`, a new entry is logged now. */
-export const saveEntries = (
-  inputs: readonly EntryInput[],
-  at: number | null = null,
-  feedings: readonly PlantFeed[] = [],
-) =>
+export const saveEntries = (inputs: readonly EntryInput[], at: number | null = null) =>
   commitWithUndo((garden) => {
     const now = Date.now();
+    const feeds = inputs.flatMap(({ feed = [] }) => feed);
+    const { changes, asStored } = feedProducts(garden, feeds);
     return [
-      ...inputs.flatMap((input) => entryChanges(garden, input, at ?? input.replaces?.at ?? now)),
-      ...feedingChanges(garden, feedings, at ?? now),
+      ...changes,
+      ...inputs.flatMap((input) =>
+        entryChanges(garden, input, at ?? input.replaces?.at ?? now, input.feed?.map(asStored)),
+      ),
     ];
   });
 
+/** Its repot stays, as later entries are in that pot. */
 export const deleteEntry = (entry: WateringEvent, withFeed = false) =>
-  commitWithUndo((garden) => [
-    remove('waterings', entry),
-    ...(withFeed ? followingFeedChanges(garden, entry) : []),
-  ]);
+  commitWithUndo((garden) => {
+    const repot = repotLoggedWith(garden, entry);
+    return [
+      remove('waterings', entry),
+      ...followingFeedChanges(garden, entry, undefined, withFeed),
+      ...(repot ? [put('pastPots', { ...repot, entryId: null })] : []),
+    ];
+  });

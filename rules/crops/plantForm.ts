@@ -6,6 +6,7 @@ import {
   type Notation,
   type NumberDraft,
 } from '@/rules/input/units';
+import type { PotChange } from '@/rules/watering/potForm';
 import type { GuideSpecies } from '@/types/guide';
 import type { Plant } from '@/types/records';
 
@@ -45,11 +46,8 @@ export const checkPlant = (plant: PlantDraft, notation: Notation) => ({
 });
 
 /** A checked plant. With `isNewPot`, its threshold is that of a pot that starts now. */
-export type PlantInput = Pick<Plant, 'id' | 'name' | 'speciesKey' | 'dryThresholdG'> & {
-  isNewPot?: boolean;
-  newPotFrom?: number;
-  archived?: boolean;
-};
+export type PlantInput = Pick<Plant, 'id' | 'name' | 'speciesKey' | 'dryThresholdG'> &
+  Omit<PotChange, 'thresholdG'> & { archived?: boolean };
 
 /** For the toast after a plant is archived or brought back. */
 export const archivingText = (before: Plant) =>

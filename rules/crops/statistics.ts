@@ -1,7 +1,7 @@
 import type { Checked } from '@/rules/input/checked';
 import { readDay } from '@/rules/input/fields';
 import { withoutFloatNoise } from '@/rules/input/numberText';
-import type { DoseUnit, NutrientEvent, WateringEvent } from '@/types/records';
+import type { DoseUnit, Feeding, WateringEvent } from '@/types/records';
 import { addDays, instantOf } from '@/utils/days';
 import { groupBy, sum } from '@/utils/lists';
 import { within, type TimeRange } from '@/utils/timeRange';
@@ -29,16 +29,15 @@ export const hasWeighing = (entries: readonly WateringEvent[], range: TimeRange)
   within(entries, range).some((entry) => entry.weightBeforeG !== null);
 
 /** One total for each product and unit. */
-export function productTotals(
-  feedingsByPlant: readonly (readonly NutrientEvent[])[],
-  range: TimeRange,
-) {
-  const inRange = feedingsByPlant.flatMap((feedings) => within(feedings, range));
+export function productTotals(feedingsByPlant: readonly (readonly Feeding[])[], range: TimeRange) {
+  const inRange = feedingsByPlant.flatMap((feedings) =>
+    within(feedings, range).flatMap(({ products }) => products),
+  );
   return [...groupBy(inRange, ({ productId, unit }) => unit + productId).values()].map(
     (same): { productId: string; unit: DoseUnit; amount: number } => ({
       productId: same[0]!.productId,
       unit: same[0]!.unit,
-      amount: withoutFloatNoise(sum(same.map((feeding) => feeding.amount))),
+      amount: withoutFloatNoise(sum(same.map((fed) => fed.amount))),
     }),
   );
 }

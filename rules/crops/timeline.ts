@@ -1,20 +1,21 @@
 import type { DosesPer } from '@/rules/plans/doseUnits';
 import type { Dose } from '@/rules/plans/dosing';
+import type { PlantFeed } from '@/rules/plans/feedDue';
 import { scheduleFeedings, weekText } from '@/rules/plans/planWeek';
-import type { DoseRow, NutrientEvent, WateringEvent } from '@/types/records';
+import type { DoseRow, Feeding, WateringEvent } from '@/types/records';
 import { addDays } from '@/utils/days';
 import { compareText } from '@/utils/order';
 import { capitalise } from '@/utils/wording';
 import type { Season } from './phases';
 
-export type Logged = WateringEvent | NutrientEvent;
+export type Logged = WateringEvent | Feeding;
 
-export const isFeeding = (logged: Logged) => 'productId' in logged;
+export const isFeeding = (logged: Logged) => 'products' in logged;
 
 /** The latest `most` logs of both kinds, oldest first. */
 export const latestLogs = (
   waterings: readonly WateringEvent[],
-  feedings: readonly NutrientEvent[],
+  feedings: readonly Feeding[],
   most = Infinity,
 ): Logged[] =>
   [...waterings.slice(-most), ...feedings.slice(-most)].sort((a, b) => a.at - b.at).slice(-most);
@@ -23,14 +24,14 @@ export interface Upcoming {
   day: string;
   title: string;
   /** Set on a scheduled feeding. */
-  feeding?: { doses: Dose[]; dosesPer: DosesPer; isGiven: boolean };
+  feeding?: { doses: readonly Dose[]; dosesPer: DosesPer; isGiven: boolean };
 }
 
 export function upcomingEvents(
   season: Season,
   rows: readonly DoseRow[],
   today: string,
-  { dosesPer = 'litre', isFed = false }: { dosesPer?: DosesPer; isFed?: boolean } = {},
+  { dosesPer = 'litre', fed }: { dosesPer?: DosesPer; fed?: PlantFeed } = {},
 ): Upcoming[] {
   const last = season.growthStart ? undefined : season.phases.at(-1);
   const changes = [
@@ -40,11 +41,15 @@ export function upcomingEvents(
     })),
     ...(last ? [{ day: addDays(last.endDate, 1), title: 'Crop is finished' }] : []),
   ];
-  const feedings = scheduleFeedings(rows, season, today).map(({ day, week, doses }) => ({
-    day,
-    title: `${capitalise(weekText(week))} feeding`,
-    feeding: { doses, dosesPer, isGiven: isFed && day === today },
-  }));
+  const feedings = scheduleFeedings(rows, season, today).map(({ day, week, doses }) => {
+    const { owed = doses, nextDay = day } = (day === today && fed) || {};
+    const isGiven = owed.length === 0;
+    return {
+      day: nextDay,
+      title: `${capitalise(weekText(week))} feeding`,
+      feeding: { doses: isGiven ? doses : owed, dosesPer, isGiven },
+    };
+  });
   return [...changes.filter(({ day }) => day >= today), ...feedings].sort((a, b) =>
     compareText(a.day, b.day),
   );

@@ -1,7 +1,7 @@
 // Fertilizer is stored in ml or g, and a dose per litre. These turn it into what a label prints.
 import { numberText, type NumberMarks } from '@/rules/input/numberText';
 import { GALLON_ML, TEASPOON_ML } from '@/rules/input/units';
-import type { FertPlan, PlanRow } from '@/types/records';
+import type { FertPlan, PlanRow, Units } from '@/types/records';
 
 export type Measure = Pick<PlanRow, 'unit'> & Partial<Pick<PlanRow, 'inTeaspoons'>>;
 export type DosesPer = FertPlan['dosesPer'];
@@ -11,6 +11,9 @@ export const MEASURES = [
   { unit: 'g', inTeaspoons: false },
   { unit: 'ml', inTeaspoons: true },
 ] as const;
+
+export const usualDosesPer = (units: Units): DosesPer =>
+  units === 'imperial' ? 'gallon' : 'litre';
 
 export const measureOf = ({ unit, inTeaspoons = false }: Measure) => ({ unit, inTeaspoons });
 

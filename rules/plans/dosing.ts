@@ -52,8 +52,12 @@ export function isActive(row: Period, { week, phaseName, phaseWeek = 0 }: CropPo
 export const doseKey = ({ unit, product }: Pick<Dose, 'unit' | 'product'>) =>
   `${unit} ${nameKey(product)}`;
 
+/** In the order in which the plan first names each product. */
 export function dosesIn(rows: readonly DoseRow[], position: CropPosition): Dose[] {
-  const active = rows.filter((row) => isActive(row, position));
+  const order = [...new Set(rows.map((row) => row.product))];
+  const active = rows
+    .filter((row) => isActive(row, position))
+    .sort((a, b) => order.indexOf(a.product) - order.indexOf(b.product));
   return [...groupBy(active, doseKey).values()].map((same) => ({
     product: same[0]!.product,
     unit: same[0]!.unit,

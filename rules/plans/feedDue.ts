@@ -1,37 +1,97 @@
+// Which of the week's products a plant has yet to get.
 import { format } from 'date-fns/format';
-import { addDays, dayOf, instantOf } from '@/utils/days';
-import { within, type TimeRange } from '@/utils/timeRange';
-import { dayText } from '@/utils/wording';
-import type { PlanDay } from './planWeek';
+import { nameKey } from '@/rules/input/fields';
+import type { DoseRow, Feeding, FertPlan, Plant, Product } from '@/types/records';
+import { addDays, dayOf, daysBetween, instantOf } from '@/utils/days';
+import { NONE } from '@/utils/lists';
+import { within } from '@/utils/timeRange';
+import { dayText, nameList, textList } from '@/utils/wording';
+import { distinctNames, type Dose } from './dosing';
+import type { PlanWeek } from './planWeek';
 
 // A new week, or a new phase, asks for nothing this soon after the last feed.
 const DAYS_OF_REST = 2;
 
-/** The time in which a feeding settles what the plan asks on `day`. Null if it asks nothing. */
-export function feedWindow({ week, doses }: PlanDay, day: string) {
-  if (!week || doses.length === 0) return null;
+/** A day on which a plan has doses. */
+export interface FeedDay {
+  day: string;
+  week: PlanWeek;
+  doses: readonly Dose[];
+  plan: Pick<FertPlan, 'feeds'>;
+  rows: readonly DoseRow[];
+}
+
+/** A plan knows its products by name, and a feeding by id. */
+export function productIds({ doses, rows }: FeedDay, products: readonly Product[]) {
+  const ids = new Map(products.map(({ id, name }) => [nameKey(name), id]));
+  const idOf = (name: string) => ids.get(nameKey(name));
   return {
-    from: Math.min(instantOf(week.start), instantOf(addDays(day, -DAYS_OF_REST))),
-    to: instantOf(addDays(day, 1)) - 1,
+    ofDoses: doses.map(({ product }) => idOf(product)),
+    ofPlan: new Set([...new Set(rows.map(({ product }) => product))].map(idOf)),
   };
 }
 
-function fedText(at: number, today: string) {
-  const day = dayOf(at);
-  if (day === today) return 'Fed today';
-  return `Fed on ${day > addDays(today, -7) ? format(at, 'EEEE') : dayText(day, today)}`;
+export interface PlantFeed {
+  plant: Plant;
+  /** The week's doses that it has not had, and of those the ones to give on this day. */
+  owed: readonly Dose[];
+  due: readonly Dose[];
+  /** Its last feeding from the plan, in this week or in the days of rest before it. */
+  fedAt: number | undefined;
+  /** Set while it rests: the day from which it is fed again. */
+  nextDay?: string;
 }
 
-/** `feedings` holds each plant's own. */
-export function feedState(
-  window: TimeRange,
-  feedings: readonly (readonly { at: number }[])[],
+export function plantFeed(
+  plant: Plant,
+  { day, week, doses, plan }: FeedDay,
+  { ofDoses, ofPlan }: ReturnType<typeof productIds>,
+  feedings: readonly Feeding[],
   today: string,
-) {
-  if (feedings.length === 0) return null;
-  const fedAt = feedings.flatMap((own) => within(own, window).at(-1)?.at ?? []);
-  const due = feedings.length - fedAt.length;
-  if (due === 0) return { isDue: false, text: fedText(Math.max(...fedAt), today) };
-  const text = fedAt.length === 0 ? 'Feed due' : `Feed due for ${due} of ${feedings.length}`;
-  return { isDue: true, text };
+): PlantFeed {
+  const between = (first: string, next: string) =>
+    within(feedings, { from: instantOf(first), to: instantOf(next) - 1 });
+  const isPlanned = ({ products }: Feeding) => products.some((fed) => ofPlan.has(fed.productId));
+
+  // The whole week counts, also for a log that is dated earlier in it.
+  const inWeek = between(week.start, today < week.next ? addDays(today, 1) : week.next);
+  const had = new Set(inWeek.flatMap(({ products }) => products.map((fed) => fed.productId)));
+  const owed = doses.filter((_, index) => !had.has(ofDoses[index] ?? ''));
+  const restsAfter =
+    owed.length > 0 && plan.feeds === 'weekly'
+      ? between(addDays(day, -DAYS_OF_REST), week.start).findLast(isPlanned)
+      : undefined;
+  return {
+    plant,
+    owed,
+    due: restsAfter ? NONE : owed,
+    fedAt: (inWeek.findLast(isPlanned) ?? restsAfter)?.at,
+    nextDay: restsAfter && addDays(dayOf(restsAfter.at), DAYS_OF_REST + 1),
+  };
+}
+
+const nearDayText = (day: string, today: string) =>
+  Math.abs(daysBetween(today, day)) < 7 ? format(instantOf(day), 'EEEE') : dayText(day, today);
+
+function fedText(plants: readonly PlantFeed[], today: string) {
+  const day = dayOf(Math.max(...plants.map(({ fedAt }) => fedAt!)));
+  const fed = day === today ? 'Fed today' : `Fed on ${nearDayText(day, today)}`;
+  const [next] = plants.flatMap(({ nextDay }) => nextDay ?? []).sort();
+  return next ? `${fed}. Next from ${nearDayText(next, today)}` : fed;
+}
+
+/** It names the products and the plants that are due, unless all are. */
+export function feedState(plants: readonly PlantFeed[], { doses }: FeedDay, today: string) {
+  const wanting = plants.filter(({ due }) => due.length > 0);
+  if (wanting.length === 0) return { isDue: false, text: fedText(plants, today) };
+  const due = doses.filter((dose) => wanting.some((one) => one.due.includes(dose)));
+  const what =
+    due.length < doses.length
+      ? textList(distinctNames(due.map(({ product }) => product)), 3)
+      : 'Feed';
+  const whose = wanting.map(({ plant }) => plant);
+  return {
+    isDue: true,
+    text: `${what} due${whose.length < plants.length ? ` for ${nameList(whose, 3)}` : ''}`,
+  };
 }

@@ -3,31 +3,34 @@ import { readWater, type Moment } from '@/rules/input/fields';
 import { BLANK, quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
 import { HOUR_MS } from '@/utils/days';
-import { groupBy, sum } from '@/utils/lists';
-import { within } from '@/utils/timeRange';
+import { groupBy } from '@/utils/lists';
+import { nearest, within } from '@/utils/timeRange';
 import { count } from '@/utils/wording';
-import { checkLine, followsWater, type FeedLine, type LineEdits } from './feedLines';
+import type { Feed } from './feed';
+import { checkLine, type FeedLine, type LineEdits } from './feedLines';
 
 export interface FeedingDraft extends LineEdits {
   /** Null for the whole crop. */
   plantId: string | null;
   moment: Moment | null;
-  /** For every plant that has none of its own. Null until it is touched. */
-  water: NumberDraft | null;
+  /** For every plant that has none of its own. */
+  water: NumberDraft;
   /** By plant id. */
   ownWater: Readonly<Record<string, NumberDraft>>;
   usesLastAmounts: boolean;
-  /** Null until the switch is touched. */
-  logsWater: boolean | null;
+  /** Plants that were just watered, but whose feed did not go in that water. */
+  apartIds: readonly string[];
+  logsWater: boolean;
 }
 
 export const blankFeeding = (plantId: string | null): FeedingDraft => ({
   plantId,
   moment: null,
-  water: null,
+  water: BLANK,
   ownWater: {},
   usesLastAmounts: false,
-  logsWater: null,
+  apartIds: [],
+  logsWater: true,
   ownLines: [],
   removedIds: [],
   productEdits: [],
@@ -39,67 +42,69 @@ export interface FedPlant {
   lastMl: number | null;
 }
 
-/** Feed given within an hour of a watering was most likely in that same water. */
+/** The watering within an hour that the form offers as the feed's water. */
 const justPoured = ({ entries }: FedPlant, at: number) =>
-  sum(
-    within(entries, { from: at - HOUR_MS, to: at + HOUR_MS }).map(({ waterMl }) => waterMl ?? 0),
-  ) || null;
+  nearest(
+    within(entries, { from: at - HOUR_MS, to: at + HOUR_MS }).filter(({ waterMl }) => waterMl),
+    at,
+  );
 
-/** Each plant's water: typed for it, just poured, its last amount, or else the shared field's. */
+/** Each plant's water: just poured, typed for it, its last amount, or else the shared field's. */
 export function feedWater(
   draft: FeedingDraft,
   plants: readonly FedPlant[],
   at: number,
   notation: Notation,
 ) {
-  const toDraft = (ml: number | null = null) => quantityDraft(ml, 'water', notation);
-  const poured = plants.map((plant) => justPoured(plant, at));
-  const isPouredAlike = poured.every((ml) => ml === poured[0]);
-  const shared = draft.water ?? (isPouredAlike ? toDraft(poured[0]) : BLANK);
-  const rows = plants.map(({ plant, lastMl }, index) => {
-    const knownMl =
-      (isPouredAlike ? null : poured[index]) ?? (draft.usesLastAmounts ? lastMl : null);
-    const known = knownMl ? toDraft(knownMl) : undefined;
-    const own = plants.length > 1 ? (draft.ownWater[plant.id] ?? known) : undefined;
-    const { value = null, error } = readWater(own ?? shared, notation);
-    const wasWatered = poured[index] !== null;
-    return { id: plant.id, plant, own, waterMl: value, error, wasWatered };
+  return plants.map((fed) => {
+    const { plant, lastMl } = fed;
+    const recent = justPoured(fed, at);
+    const watering = draft.apartIds.includes(plant.id) ? undefined : recent;
+    const last =
+      draft.usesLastAmounts && lastMl ? quantityDraft(lastMl, 'water', notation) : undefined;
+    // One that was just watered gets no more water unless that is typed for it.
+    const own =
+      plants.length > 1 && !watering
+        ? (draft.ownWater[plant.id] ?? (recent ? BLANK : last))
+        : undefined;
+    const { value = null, error } = watering
+      ? { value: watering.waterMl, error: undefined }
+      : readWater(own ?? draft.water, notation);
+    return { id: plant.id, plant, recent, wateringId: watering?.id, own, waterMl: value, error };
   });
-  const unwatered = rows.filter((row) => !row.wasWatered);
-  const logsWater = draft.logsWater ?? unwatered.length > 0;
-  return {
-    rows,
-    /** Absent where every plant was just given water of its own. */
-    shared: isPouredAlike || unwatered.length > 0 ? shared : undefined,
-    logsWater,
-    pours: (logsWater ? (unwatered.length > 0 ? unwatered : rows) : []).filter(
-      (row) => row.waterMl,
-    ),
-  };
 }
 
-export type FeedWater = ReturnType<typeof feedWater>;
+export type PlantWater = ReturnType<typeof feedWater>[number];
 
-/** The feedings, or why there are none yet. A dose needs water, so a plant with none is skipped. */
+export interface PlantFeeding {
+  plant: Plant;
+  feed: readonly Feed[];
+  waterMl: number | null;
+  /** Given when that water is already logged. */
+  wateringId?: string;
+}
+
+/** The feedings, or why there are none yet. Once any plant has water, those with none are skipped. */
 export function checkFeeding(
   lines: readonly FeedLine[],
-  { rows, logsWater, pours }: FeedWater,
+  rows: readonly PlantWater[],
+  logsWater: boolean,
   notation: Notation,
 ) {
   if (lines.length === 0) return { blocker: 'Add a product to save.' };
-  const fed = lines.some(followsWater) ? rows.filter((row) => row.waterMl) : rows;
+  const watered = rows.filter((row) => row.waterMl);
+  const fed = watered.length > 0 ? watered : rows;
   // Plants with the same water get the same amounts, which are worked out once.
-  const feedings = allPresent(
-    [...groupBy(fed, (row) => row.waterMl)].map(([waterMl, alike]) =>
-      allPresent(lines.map((line) => checkLine(line, waterMl, notation).feed))?.flatMap((feed) =>
-        alike.map(({ id }) => ({ ...feed, plantId: id })),
-      ),
-    ),
+  const feedings: PlantFeeding[] | undefined = allPresent(
+    [...groupBy(fed, (row) => row.waterMl)].map(([waterMl, alike]) => {
+      const feed = allPresent(lines.map((line) => checkLine(line, waterMl, notation).feed));
+      return feed && alike.map(({ plant, wateringId }) => ({ plant, feed, waterMl, wateringId }));
+    }),
   )?.flat();
   if (!feedings?.length || rows.some((row) => row.error)) {
     return { blocker: 'Enter the water or each amount, and fix any marked field.' };
   }
-  const lacksWater = logsWater && pours.length === 0 && fed.length === rows.length;
+  const lacksWater = logsWater && watered.length === 0;
   const skipped =
     fed.length < rows.length
       ? `${fed.length} of ${count(rows.length, 'plant')}. Those with no water are skipped.`

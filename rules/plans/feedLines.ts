@@ -6,8 +6,8 @@ import type { Product } from '@/types/records';
 import { patchById, withoutId } from '@/utils/lists';
 import { measureLabel, measureSize, type Measure } from './doseUnits';
 import { amountFor, doseKey, type Dose } from './dosing';
+import { strengthOf, type Feed } from './feed';
 import { afterProductEdit, type ProductEdit } from './products';
-import type { Feed } from './weekFeed';
 
 export type PickedProduct = Pick<Product, 'name' | 'unit' | 'inTeaspoons'>;
 
@@ -77,19 +77,25 @@ export function withProduct(line: FeedLine, { name, unit, inTeaspoons }: PickedP
   return { id: line.id, product: name, unit, inTeaspoons, typed };
 }
 
+export const addedLine = ({ name, unit, inTeaspoons }: PickedProduct, id: string): FeedLine => ({
+  id,
+  product: name,
+  unit,
+  inTeaspoons,
+  typed: null,
+});
+
 /** A product of the plan that was removed comes back with its dose. */
 export function withProductAdded(
   edits: LineEdits,
   doses: readonly Dose[],
-  { name, unit, inTeaspoons }: PickedProduct,
+  product: PickedProduct,
   id: string,
 ) {
   const removed = doses.find(
-    (dose) => sameName(dose.product, name) && edits.removedIds.includes(doseKey(dose)),
+    (dose) => sameName(dose.product, product.name) && edits.removedIds.includes(doseKey(dose)),
   );
-  return removed
-    ? withLineReset(edits, doseKey(removed))
-    : withLine(edits, { id, product: name, unit, inTeaspoons, typed: null });
+  return removed ? withLineReset(edits, doseKey(removed)) : withLine(edits, addedLine(product, id));
 }
 
 export const amountDraft = (stored: number, measure: Measure, marks: NumberMarks) => ({
@@ -121,6 +127,12 @@ export function amountField(line: FeedLine, waters: readonly number[], marks: Nu
   return {
     value: line.typed ?? (isAlike ? most.draft : BLANK),
     placeholder: isAlike ? most.draft.text : `${least.draft.text} to ${most.draft.text}`,
+    // A typed amount has one strength only where the plants have the same water.
+    dosePerL: followsWater(line)
+      ? line.dosePerL
+      : most.feed && new Set(waters).size === 1
+        ? strengthOf(most.feed, waters[0]!).dosePerL
+        : undefined,
     error: followsWater(line) && waters.length === 0 ? undefined : most.error,
   };
 }

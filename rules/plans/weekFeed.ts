@@ -1,22 +1,22 @@
 // Feed that goes in with a watering: each plant gets its crop's doses in its own water.
-import { LIMITS } from '@/rules/input/limits';
-import type { Crop, FertPlan, NutrientEvent, Plant } from '@/types/records';
+import type { Crop, FertPlan, Plant } from '@/types/records';
 import { groupBy, sum } from '@/utils/lists';
-import { count, nameList } from '@/utils/wording';
-import { amountFor, type Dose } from './dosing';
+import { count, textList } from '@/utils/wording';
+import type { Dose } from './dosing';
+import { feedFor, tooMuchText } from './feed';
+import type { PlantFeed } from './feedDue';
 
 export interface Pour {
   plant: Plant;
   waterMl: number | null;
 }
 
-export type Feed = Pick<NutrientEvent, 'amount' | 'unit' | 'inTeaspoons'> & { product: string };
-export type PlantFeed = Feed & { plantId: string };
-
 export interface CropFeed {
   crop: Crop;
   plan: FertPlan;
   doses: readonly Dose[];
+  /** Those of its plants that the form holds. */
+  plants: readonly PlantFeed[];
   isDue: boolean;
 }
 
@@ -34,22 +34,55 @@ export function switchedAll(crops: readonly CropFeed[], isOn: boolean): FeedSwit
   );
 }
 
-type SwitchedCrop = CropFeed & { isOn: boolean; waterMl: number };
+/** A weekly plan gives each plant only what is due. If none is due anything, all get all of it. */
+function switchedCrop<Fed extends CropFeed>(
+  cropFeed: Fed,
+  waters: ReadonlyMap<string, number | null>,
+  isOn = feedsAlways(cropFeed),
+) {
+  const givesAll = feedsAlways(cropFeed) || !cropFeed.isDue;
+  const pours = cropFeed.plants.flatMap(({ plant, due }) => {
+    const waterMl = waters.get(plant.id);
+    return waterMl ? { plant, waterMl, doses: givesAll ? cropFeed.doses : due } : [];
+  });
+  const isAsked = (dose: Dose) => givesAll || cropFeed.plants.some(({ due }) => due.includes(dose));
+  return {
+    ...cropFeed,
+    isOn,
+    isWatered: pours.length > 0,
+    isSecondFeed: isOn && givesAll && !feedsAlways(cropFeed),
+    asked: cropFeed.doses.filter(isAsked),
+    fed: isOn ? pours.filter(({ doses }) => doses.length > 0) : [],
+    leftOut: isOn ? pours.flatMap(({ plant, doses }) => (doses.length > 0 ? [] : plant)) : [],
+  };
+}
 
-function whyUnfed(crops: readonly SwitchedCrop[]) {
-  if (crops.some(({ isDue, waterMl }) => isDue && waterMl > 0))
+type SwitchedCrop = ReturnType<typeof switchedCrop<CropFeed>>;
+
+function noteOn(crops: readonly SwitchedCrop[]) {
+  const fed = crops.filter((crop) => crop.fed.length > 0);
+  if (fed.length > 0) {
+    const feed = fed.every((crop) => crop.isSecondFeed) ? 'a second feed' : 'feed';
+    return `With ${feed} for ${count(sum(fed.map((crop) => crop.fed.length)), 'plant')}.`;
+  }
+  if (crops.some(({ leftOut }) => leftOut.length > 0)) return 'No feed is due for these plants.';
+  if (crops.some(({ isDue, isWatered }) => isDue && isWatered))
     return 'Feed is due, but switched off.';
   return crops.some(({ isOn }) => isOn) ? 'Feed is logged only with water.' : undefined;
 }
 
-/** Crops with the same doses share a can. */
-export function cansFor<Fed extends SwitchedCrop>(crops: readonly Fed[]) {
-  const fed = crops.filter(({ isOn, waterMl }) => isOn && waterMl > 0);
-  return [...groupBy(fed, ({ doses }) => JSON.stringify(doses)).values()].map((sharing) => ({
-    ...sharing[0]!,
-    names: nameList(sharing.map(({ crop }) => crop)),
-    waterMl: sum(sharing.map(({ waterMl }) => waterMl)),
-  }));
+/** Plants with the same doses share a can. It names a crop for all of its watered plants. */
+export function cansFor(crops: readonly SwitchedCrop[]) {
+  const pours = crops.flatMap((crop) => crop.fed.map((pour) => ({ ...pour, crop })));
+  return [...groupBy(pours, ({ doses }) => JSON.stringify(doses))].map(([key, sharing]) => {
+    const names = [...groupBy(sharing, ({ crop }) => crop)].flatMap(
+      ([{ crop, fed, leftOut }, own]) =>
+        own.length === fed.length + leftOut.length ? crop.name : own.map(({ plant }) => plant.name),
+    );
+    const { crop, doses } = sharing[0]!;
+    const waterMl = sum(sharing.map((pour) => pour.waterMl));
+    return { key, names: textList(names), plan: crop.plan, doses, waterMl };
+  });
 }
 
 export function weekFeed<Fed extends CropFeed>(
@@ -57,31 +90,12 @@ export function weekFeed<Fed extends CropFeed>(
   pours: readonly Pour[],
   switches: FeedSwitches,
 ) {
-  const watered = groupBy(
-    pours.flatMap(({ plant, waterMl }) => (waterMl && !plant.archived ? { plant, waterMl } : [])),
-    ({ plant }) => plant.cropId,
+  const waters = new Map(pours.map(({ plant, waterMl }) => [plant.id, waterMl]));
+  const crops = cropFeeds.map((one) => switchedCrop(one, waters, switches[one.crop.id]));
+  const feeds = new Map(
+    crops.flatMap(({ fed }) =>
+      fed.map(({ plant, doses, waterMl }) => [plant.id, feedFor(doses, waterMl)] as const),
+    ),
   );
-  const crops = cropFeeds.map((cropFeed) => {
-    const own = watered.get(cropFeed.crop.id) ?? [];
-    const isOn = switches[cropFeed.crop.id] ?? feedsAlways(cropFeed);
-    return { ...cropFeed, isOn, pours: own, waterMl: sum(own.map((pour) => pour.waterMl)) };
-  });
-  const fed = crops.flatMap(({ isOn, pours: own, doses }) =>
-    isOn ? own.map((pour) => ({ ...pour, doses })) : [],
-  );
-  const feedings: PlantFeed[] = fed.flatMap(({ plant, waterMl, doses }) =>
-    doses.map(({ dosePerL, ...dose }) => ({
-      ...dose,
-      plantId: plant.id,
-      amount: amountFor(dosePerL, waterMl),
-    })),
-  );
-  const tooMuch = feedings.find(({ amount }) => amount > LIMITS.nutrientAmount);
-  return {
-    crops,
-    feedings,
-    note: fed.length > 0 ? `With feed for ${count(fed.length, 'plant')}.` : whyUnfed(crops),
-    error:
-      tooMuch && `That is too much ${tooMuch.product} for one plant. Check its dose and the water.`,
-  };
+  return { crops, feeds, note: noteOn(crops), error: tooMuchText([...feeds.values()].flat()) };
 }

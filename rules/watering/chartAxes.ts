@@ -1,6 +1,5 @@
 import { addDays, DAY_MS, dayOf, instantOf } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
-import { firstIndex } from '@/utils/order';
 import type { TimeRange } from '@/utils/timeRange';
 import type { WeightPoint } from './dailyLoss';
 
@@ -48,10 +47,4 @@ export function dayTicks({ from, to }: TimeRange, most: number) {
   const first = addDays(dayOf(from - 1), 1);
   const days = Array.from({ length: most }, (_, index) => addDays(first, index * step));
   return days.filter((day) => instantOf(day) <= to);
-}
-
-export function nearest<Timed extends { at: number }>(sorted: readonly Timed[], time: number) {
-  const index = firstIndex(sorted, ({ at }) => at >= time);
-  const [before, after] = [sorted[index - 1], sorted[index]];
-  return before && (!after || time - before.at < after.at - time) ? before : after;
 }

@@ -2,11 +2,10 @@
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { WateringEvent } from '@/types/records';
-import { withoutId } from '@/utils/lists';
 import { fullWeight } from './fullWeight';
 import { readHistory, tallyWith, wateringBefore, type History } from './history';
 import { withPotChange, type PotChange } from './potForm';
-import { countUntil, type PlantLog } from './pots';
+import { countUntil, logWithout, type PlantLog } from './pots';
 import { statusOfWeight } from './status';
 import { VISIT_MS } from './visits';
 
@@ -38,11 +37,8 @@ export function historyBefore(
   potChange?: PotChange,
   replaces?: WateringEvent,
 ) {
-  const { entries, pots } = present.log;
-  const log = {
-    entries: replaces ? withoutId(entries, replaces.id) : entries,
-    pots: potChange ? withPotChange(pots, at, potChange) : pots,
-  };
+  const { entries, pots } = logWithout(present.log, replaces);
+  const log = { entries, pots: potChange ? withPotChange(pots, at, potChange) : pots };
   return readHistory(log, at, undefined, present);
 }
 

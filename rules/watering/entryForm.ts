@@ -4,7 +4,7 @@ import { quantityDraft, type Notation } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
 import { checkAmounts, type AmountsDraft } from './entries';
 import { changesPot, SAME_POT, thresholdDraft, type PotDraft } from './potForm';
-import { potAt, type Pot } from './pots';
+import { potAt, potsWithout, type Pot } from './pots';
 
 /** What the log, or one row of a round, holds for a plant. */
 export interface PlantEntryDraft extends AmountsDraft, PotDraft {
@@ -16,13 +16,17 @@ interface EntryDraft extends PlantEntryDraft {
   note: string;
 }
 
+/** `newPot` is the one that the entry starts. */
 export const entryDraft = (
   plant: Plant,
   entry: WateringEvent | undefined,
   notation: Notation,
+  newPot?: Pick<Pot, 'thresholdG'>,
 ): EntryDraft => ({
   plant,
-  ...SAME_POT,
+  ...(newPot
+    ? { isNewPot: true, threshold: quantityDraft(newPot.thresholdG, 'weight', notation) }
+    : SAME_POT),
   weight: quantityDraft(entry?.weightBeforeG ?? null, 'weight', notation),
   water: quantityDraft(entry?.waterMl ?? null, 'water', notation),
   moment: null,
@@ -58,7 +62,7 @@ export function checkEntry(
 ) {
   const details = { at: readMoment(draft.moment, now), note: readNote(draft.note) };
   const at = details.at.value ?? replaces?.at ?? now;
-  const checked = checkPlantEntry(draft, potAt(pots, at), notation);
+  const checked = checkPlantEntry(draft, potAt(potsWithout(pots, replaces), at), notation);
   const values = valuesOf(details);
   // With no amounts there would be no entry to hold a note, or to correct one.
   const losesInput = checked.isEmpty && Boolean(replaces || values?.note);
@@ -68,7 +72,7 @@ export function checkEntry(
     fields: { ...checked.fields, ...details },
     input:
       checked.input && values && !losesInput
-        ? { ...checked.input, ...values, replaces }
+        ? { ...checked.input, ...values, replaces, isNewPot: draft.isNewPot }
         : undefined,
   };
 }

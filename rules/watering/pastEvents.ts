@@ -1,5 +1,5 @@
 import { latestLogs, type Logged } from '@/rules/crops/timeline';
-import type { NutrientEvent, PastPot, WateringEvent } from '@/types/records';
+import type { Feeding, PastPot, WateringEvent } from '@/types/records';
 
 export type PastEvent = Logged | PastPot;
 
@@ -11,7 +11,7 @@ export const timeOfEvent = (event: PastEvent) => (isRepot(event) ? event.until :
 export function pastEvents(
   pastPots: readonly PastPot[],
   waterings: readonly WateringEvent[],
-  feedings: readonly NutrientEvent[],
+  feedings: readonly Feeding[],
   most = Infinity,
 ): PastEvent[] {
   const logs = latestLogs(waterings, feedings, most);

@@ -1,5 +1,6 @@
 // A threshold, and whether it is a new pot's, as every form holds them.
 import { quantityDraft, weightText, type Notation, type NumberDraft } from '@/rules/input/units';
+import type { WateringEvent } from '@/types/records';
 import { potAt, type Pot } from './pots';
 
 export interface PotDraft {
@@ -15,7 +16,7 @@ export interface PotChange {
   thresholdG: number | null;
   isNewPot?: boolean;
   /** Given when the new pot starts with an earlier reading. */
-  newPotFrom?: number;
+  newPotFrom?: Pick<WateringEvent, 'id' | 'at'>;
 }
 
 /** A new pot starts with no threshold: the old one would call a heavier pot wet for ever. */

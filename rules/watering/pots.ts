@@ -1,4 +1,5 @@
 import type { PastPot, Plant, WateringEvent } from '@/types/records';
+import { withoutId } from '@/utils/lists';
 import { firstIndex } from '@/utils/order';
 import { GRAM_TOLERANCE } from './entries';
 import { VISIT_MS } from './visits';
@@ -11,6 +12,8 @@ export interface Pot {
   from: number;
   until: number;
   thresholdG: number | null;
+  /** The entry that it was logged with. */
+  entryId?: string | null;
 }
 
 /** A plant's entries and pots, each in order of time. The pots cover all of time. */
@@ -21,14 +24,29 @@ export interface PlantLog {
 
 export function potsOf(plant: Pick<Plant, 'dryThresholdG'>, pastPots: readonly PastPot[]) {
   const pots: Pot[] = [];
-  let from = -Infinity;
-  for (const { until, dryThresholdG } of pastPots) {
-    pots.push({ from, until, thresholdG: dryThresholdG });
-    from = until;
+  let start: Pick<Pot, 'from' | 'entryId'> = { from: -Infinity };
+  for (const { until, dryThresholdG, entryId } of pastPots) {
+    pots.push({ ...start, until, thresholdG: dryThresholdG });
+    start = { from: until, entryId };
   }
-  pots.push({ from, until: Infinity, thresholdG: plant.dryThresholdG });
+  pots.push({ ...start, until: Infinity, thresholdG: plant.dryThresholdG });
   return pots;
 }
+
+export const potStartedBy = (pots: readonly Pot[], entry: WateringEvent | undefined) =>
+  entry && pots.find(({ entryId }) => entryId === entry.id);
+
+/** A form corrects an entry together with its repot, so it starts from the pots without that. */
+export function potsWithout(pots: readonly Pot[], entry: WateringEvent | undefined) {
+  const started = potStartedBy(pots, entry);
+  if (!started) return pots;
+  return pots.flatMap((pot, index) =>
+    pot === started ? [] : pots[index + 1] === started ? { ...pot, until: started.until } : pot,
+  );
+}
+
+export const logWithout = (log: PlantLog, entry: WateringEvent | undefined): PlantLog =>
+  entry ? { entries: withoutId(log.entries, entry.id), pots: potsWithout(log.pots, entry) } : log;
 
 export const potAt = (pots: readonly Pot[], at: number) => pots.find((pot) => at < pot.until)!;
 

@@ -91,9 +91,7 @@ test.describe('on a plan that feeds at every watering', () => {
     crops: [{ ...crop, plan: 'Coco' }],
   };
   const fedByPlant = async (app) =>
-    Object.fromEntries(
-      (await app.stored('feedings')).map(({ plantId, amount }) => [plantId, amount]),
-    );
+    Object.fromEntries((await app.fed()).map(({ plantId, amount }) => [plantId, amount]));
 
   test('six pots are weighed, given their last amounts and fed in 9 actions', async ({ app }) => {
     await app.open(garden);

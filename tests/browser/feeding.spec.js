@@ -21,7 +21,7 @@ const garden = (entries = []) => ({
 });
 
 const amountsOf = async (app) =>
-  (await app.stored('feedings')).map(({ plantId, amount }) => plantId + amount).sort();
+  (await app.fed()).map(({ plantId, amount }) => plantId + amount).sort();
 
 test('acceptance 7: in week 3 the dashboard lists the row for weeks 2–4', async ({ app }) => {
   await app.open(garden());
@@ -42,13 +42,13 @@ test('feeding three plants 5 ml and correcting one to 2 leaves 2, 5 and 5', asyn
   await app.tap('Save');
   await app.tap(app.card('A'));
   await expect(app.figure('Water: 2,000 ml')).toBeVisible();
-  await app.tap(app.card('5 ml'));
+  await app.tap(app.card('5 ml · 2.5 ml/L'));
   await app.type('Amount of Grow', '2');
   await app.tap('Save');
-  await expect(app.figure('Grow: 2 ml')).toBeVisible();
+  await expect(app.figure('Grow: 2 ml · 1 ml/L')).toBeVisible();
   expect(await amountsOf(app)).toEqual(['A2', 'B5', 'C5']);
 
-  await app.tap(app.card('2 ml'));
+  await app.tap(app.card('2 ml · 1 ml/L'));
   await app.tap('Delete entry');
   await app.answer('Delete');
   await expect(app.toast()).toContainText('Entry deleted');
@@ -57,7 +57,7 @@ test('feeding three plants 5 ml and correcting one to 2 leaves 2, 5 and 5', asyn
 
 test('a plant that was just watered is not watered twice', async ({ app, page }) => {
   await app.open(garden([[0.01, null, 300]]), '/log/feed?plant=A');
-  await expect(page.getByRole('switch')).not.toBeChecked();
+  await expect(page.getByRole('switch')).toHaveAccessibleName('In the 300 ml logged at 11:45');
   await app.tap('Feed: A');
   await app.tap(app.card('Whole crop (3 plants)'));
   await expect(page.getByRole('switch')).toBeChecked();
@@ -87,7 +87,7 @@ test('a back-dated feeding follows the plan of its day, and takes other products
   await expect(app.text('No water is typed, so no watering is logged.')).toBeVisible();
   await app.tap('Save');
   await expect(app.toast()).toContainText('1 plant fed');
-  expect(await app.stored('feedings')).toMatchObject([
+  expect(await app.fed()).toMatchObject([
     { plantId: 'B', productId: 'Bloom', amount: 0.5, unit: 'g' },
   ]);
   expect(await app.stored('waterings')).toEqual([]);
@@ -108,7 +108,7 @@ test('with a line removed, the others still follow the date', async ({ app, page
   await expect(app.text('From week 2 of Feed.')).toBeVisible();
   await app.tap('Save');
   await expect(app.toast()).toContainText('1 plant fed');
-  expect(await app.stored('feedings')).toMatchObject([{ productId: 'Grow', amount: 1 }]);
+  expect(await app.fed()).toMatchObject([{ productId: 'Grow', amount: 1 }]);
 });
 
 test('clearing a typed amount brings the plan’s back', async ({ app }) => {
@@ -161,7 +161,7 @@ test('teaspoons a gallon stay so on the dashboard and in the log', async ({ app 
   await expect(app.field('Amount of Grow')).toHaveValue('0.5');
   await app.tap('Save');
   await expect(app.toast()).toContainText('3 plants fed');
-  const [{ id, plantId, amount }] = await app.stored('feedings');
+  const [{ id, plantId, amount }] = await app.fed();
   expect(amount).toBeCloseTo(2.4645, 4);
   await app.goTo(`/log/feed?plant=${plantId}&id=${id}`);
   await expect(app.field('Amount of Grow')).toHaveValue('0.5');

@@ -48,7 +48,7 @@ test('the preview shows products, units and phases, and what is left out', async
   await page.setViewportSize({ width: 320, height: 360 });
   await app.open({}, '/plans/edit');
   await pasteInto(app, sampleChart('gallons.md'));
-  for (const figure of ['Base: 2–7 ml/gal', 'Grow: Weeks 1–4+', 'Bloom: Weeks 1–9+']) {
+  for (const figure of ['Base: 2–7 ml/gal', 'Grow: Weeks 1–4', 'Bloom: Weeks 1–9']) {
     await expect(app.figure(figure)).toBeVisible();
   }
   await expect(page.getByText(/^Left out: .*“Stage” and “EC \(mS\/cm\)”\.$/)).toBeVisible();

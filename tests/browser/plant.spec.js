@@ -63,7 +63,7 @@ test('the timeline runs from past logs through today to phases and feedings', as
     await expect(app.text('Fruiting phase starts')).toBeInViewport({ timeout: 500 });
   }).toPass();
   const marks = [
-    app.figure('Grow: 0.6 ml'),
+    app.figure('Grow: 0.6 ml · 1.974 ml/L'),
     app.text('Today, 20 May'),
     app.text('Fed this week'),
     app.text('Week 6 feeding'),

@@ -21,7 +21,7 @@ test('a product is renamed everywhere as its plan is saved', async ({ app }) => 
   await app.tap('Save');
   await expect(app.toast()).toHaveText('Plan saved');
   await app.goTo('/plant/Sungold');
-  await expect(app.figure('Leafy: 0.6 ml')).toBeVisible();
+  await expect(app.figure('Leafy: 0.6 ml · 1.974 ml/L')).toBeVisible();
 });
 
 test('Discard drops a rename and a new product', async ({ app }) => {
@@ -51,5 +51,5 @@ test('from Plans, products are merged, and an unused one is deleted', async ({ a
   await app.answer('Delete');
   await expect.poll(() => namesIn(app)).toEqual(['Bloom', 'Epsom salt', 'Seaweed']);
   await app.goTo('/plant/Sungold');
-  await expect(app.figure('Seaweed: 0.6 ml')).toBeVisible();
+  await expect(app.figure('Seaweed: 0.6 ml · 1.974 ml/L')).toBeVisible();
 });

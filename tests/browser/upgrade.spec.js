@@ -1,6 +1,7 @@
-// The fixture is what release 1.0 stored after a walk through its screens, and the figures below are
-// those that it then showed. Never generate it again.
+// The fixtures are what releases 1.0 and 1.1 stored after a walk through their screens, and the
+// figures below are those that they then showed. Never generate them again.
 import stored from '../fixtures/garden-v1-browser.json';
+import storedByNext from '../fixtures/garden-v2-browser.json';
 import { expect, test } from './support/app';
 import { fillStorage } from './support/fillStorage';
 
@@ -48,6 +49,36 @@ test('a garden made in 1.0 has the same entries, totals, doses and photo', async
 
   await app.goTo(`/plant/${plant.id}/gallery`);
   await expect(app.heading('Week 3')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 48);
+});
+
+test('a garden made in 1.1 has the same totals and doses', async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(storeAll, storedByNext);
+  const figures = {
+    '/statistics': [
+      'All water: 2,050 ml',
+      'Bottle: 2 ml',
+      'Epsom salt 0-0-0: 0.42 g',
+      'Flower: 1.374 ml',
+      'Iron chelate: 0.026 g',
+      'Micro: 1.03 ml',
+    ],
+    '/dashboard': [
+      'Micro: 6 ml/gal',
+      'Flower: 8 ml/gal',
+      'Kelp: 2 ml/L',
+      'Iron chelate: 0.02 g/L',
+      'Bottle: 1.28 ml/L',
+    ],
+  };
+  for (const [path, names] of Object.entries(figures)) {
+    await app.goTo(path);
+    for (const name of names) await expect(app.figure(name)).toBeVisible();
+  }
+  await expect(app.card('Chillies')).toContainText('Fed on Saturday');
+  const [{ plantId }] = await app.stored('photos');
+  await app.goTo(`/plant/${plantId}/gallery`);
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 48);
 });
 

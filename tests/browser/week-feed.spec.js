@@ -25,7 +25,7 @@ const room = {
   ],
 };
 
-const amountsOf = async (app) => (await app.stored('feedings')).map(({ amount }) => amount).sort();
+const amountsOf = async (app) => (await app.fed()).map(({ amount }) => amount).sort();
 const feedSwitch = (page, name = "With this week's feed") => page.getByRole('switch', { name });
 
 test('a round across crops feeds only those whose switch is on, with one Undo', async ({

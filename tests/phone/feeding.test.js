@@ -19,7 +19,9 @@ test('a phase started today changes the doses, but not those of a back-dated fee
   await press('Remove Flower');
   await pick('Date', new Date(2026, 4, 12, 12, 0));
   await press('Save');
-  expect(await stored('feedings')).toMatchObject([{ amount: expect.closeTo(4, 3) }]);
+  expect(await stored('feedings')).toMatchObject([
+    { products: [{ amount: expect.closeTo(4, 3) }] },
+  ]);
 });
 
 test('a perennial’s day is picked with the date picker', async () => {

@@ -58,6 +58,11 @@ describe('active rows', () => {
     ]);
   });
 
+  test('come in the plan’s order, whichever row is active', () => {
+    const ordered = [weekly('A', 1, 1), weekly('B', 1, 2), weekly('A', 2, 2)];
+    expect(dosesIn(ordered, { week: 2 }).map(({ product }) => product)).toEqual(['A', 'B']);
+  });
+
   test('a phase row lasts to the end of the longest possible crop', () => {
     const longest = seasonOf('2026-03-01', Array(20).fill({ name: 'Year', durationDays: 365 }));
     expect(dosesOn([inPhase('Grow', 'Year')], longest, longest.phases[19].endDate)).toHaveLength(1);
@@ -121,7 +126,7 @@ describe('the timeline', () => {
 
   test('merges the latest logs of both kinds', () => {
     const waterings = [entry(0, 850), entry(2, 850), entry(3, 850)];
-    const feeding = { at: onDay(1), productId: 'grow' };
+    const feeding = { at: onDay(1), products: [] };
     expect(latestLogs(waterings, [feeding])).toEqual([
       waterings[0],
       feeding,

@@ -28,9 +28,7 @@ test('a range must be two real days in order', () => {
 test('each product has one total for each unit, over all plants', () => {
   const fed = (day, productId, amount, unit = 'ml') => ({
     at: onDay(day),
-    productId,
-    amount,
-    unit,
+    products: [{ productId, amount, unit }],
   });
   const byPlant = [
     [fed(0, 'grow', 0.1), fed(1, 'grow', 2, 'g'), fed(9, 'grow', 50)],

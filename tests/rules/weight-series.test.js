@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
-import { axisTicks, dayTicks, nearest, recentRange, thin } from '@/rules/watering/chartAxes';
+import { axisTicks, dayTicks, recentRange, thin } from '@/rules/watering/chartAxes';
 import { weightSeries } from '@/rules/watering/weightSeries';
 import { DAY_MS } from '@/utils/days';
+import { nearest } from '@/utils/timeRange';
 import { entry, onDay, SEEDED, STEADY } from './fixtures';
 import { historyOn, MINUTE, seen } from './plantLogs';
 

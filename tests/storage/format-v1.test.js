@@ -86,7 +86,16 @@ const RECORDS = {
       note: '',
     },
   ],
-  feedings: [{ id: 'f0', plantId: 'basil', at: T, productId: 'grow', amount: 0.045, unit: 'ml' }],
+  feedings: [
+    {
+      id: 'f0',
+      plantId: 'basil',
+      at: T,
+      waterMl: 300,
+      wateringId: 'w0',
+      products: [{ productId: 'grow', amount: 0.045, unit: 'ml', inTeaspoons: false }],
+    },
+  ],
   products: [
     { id: 'salt', name: 'Epsom salt', kind: 'additive', unit: 'g' },
     { id: 'grow', name: 'Grow "A" \\ B', kind: 'fertilizer' },

@@ -96,6 +96,19 @@ describe('pots', () => {
     const found = migrated({ waterings: entries.map(entry) }, 'pastPots');
     expect(found.map((pot) => [pot.until, pot.dryThresholdG])).toEqual(pots);
   });
+
+  // prettier-ignore
+  test.each([
+    ['raised threefold', [[1, 800], [2, 800]], { dryThresholdG: 2500 }, [[3, 800]]],
+    ['raised, with water before and after', [[1, 800], [5, 800, null], [9, 2500, null]], { dryThresholdG: 2500 }, [[6, 800]]],
+    ['lowered by over a quarter', [[1, 800]], { dryThresholdG: 599 }, [[2, 800]]],
+    ['raised by a quarter', [[1, 800]], { dryThresholdG: 1000 }, []],
+    ['removed', [[1, 800]], { dryThresholdG: null }, []],
+    ['corrected in a later release', [[1, 800]], { dryThresholdG: 2500, rhythm: null }, []],
+  ])('a threshold that was %s since the last weighing', (_, entries, plant, pots) => {
+    const records = { plants: [{ id: 'fig', ...plant }], waterings: entries.map(entry) };
+    expect(migrated(records, 'pastPots').map((pot) => [pot.until, pot.dryThresholdG])).toEqual(pots);
+  });
 });
 
 test('a migration leaves newer records as they are', async () => {

@@ -8,7 +8,15 @@ import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
 import { sortByLastWatering } from '@/rules/crops/cropOrder';
 import { DAY_MS } from '@/utils/days';
 import { CHANGES } from '../storage/support/changes';
-import { cropInput, doseRow, feeding, NOW, openSample, water } from '../storage/support/sample';
+import {
+  correction,
+  cropInput,
+  doseRow,
+  feeding,
+  NOW,
+  openSample,
+  water,
+} from '../storage/support/sample';
 
 jest.useFakeTimers({ now: NOW });
 
@@ -102,26 +110,42 @@ describe('feedings', () => {
 
   test('feeding three plants 5 ml and correcting one to 2 leaves 2, 5 and 5', async () => {
     await app.dispatch(saveFeeding(feeding(app, HERBS, 'grow', 5)));
-    await app.dispatch(
-      correctFeeding(fedNow('basil')[0], { product: 'Grow', amount: 2, unit: 'ml' }, null),
-    );
-    expect(HERBS.flatMap(fedNow).map(({ amount }) => amount)).toEqual([2, 5, 5]);
+    await app.dispatch(correctFeeding(fedNow('basil')[0], correction('Grow', 2)));
+    expect(HERBS.flatMap(fedNow).map(({ products }) => products[0].amount)).toEqual([2, 5, 5]);
     expect([productNames(), app.list('waterings').length]).toEqual([['Bloom', 'Grow'], 15]);
   });
 
-  test('its water is logged for the chosen plants only', async () => {
-    const pours = [{ plant: plant('sage'), waterMl: 500 }];
-    await app.dispatch(saveFeeding({ ...feeding(app, HERBS, 'Grow', 5), pours }));
-    expect(app.list('waterings').filter(({ at }) => at === NOW)).toMatchObject([
-      { plantId: 'sage', waterMl: 500, weightBeforeG: null },
-    ]);
+  test.each([true, false])(
+    'it knows its water, which is a watering too if %s',
+    async (logsWater) => {
+      await app.dispatch(saveFeeding({ ...feeding(app, ['sage'], 'Grow', 5, 500), logsWater }));
+      const [watering] = entriesOf('sage');
+      expect(watering?.waterMl).toBe(logsWater ? 500 : undefined);
+      expect(fedNow('sage')).toMatchObject([{ waterMl: 500, wateringId: watering?.id ?? null }]);
+    },
+  );
+
+  test('a correction of its water cannot scale it past the limit', async () => {
+    await app.dispatch(saveFeeding(feeding(app, ['sage'], 'Grow', 600, 1000)));
+    const before = app.records();
+    const scaled = water(app, 'sage', 9000, { replaces: entriesOf('sage')[0], withFeed: true });
+    await expect(app.dispatch(scaled)).rejects.toThrow('too much feed');
+    expect(app.records()).toEqual(before);
+  });
+
+  test('a watering is not undone from under feed that has gone into it since', async () => {
+    const undo = await app.dispatch(water(app, 'sage', 500));
+    const input = feeding(app, ['sage'], 'Grow', 5, 500);
+    const feedings = [{ ...input.feedings[0], wateringId: entriesOf('sage')[0].id }];
+    await app.dispatch(saveFeeding({ ...input, feedings }));
+    await expect(app.dispatch(undo)).rejects.toThrow('Too late to undo');
+    expect([entriesOf('sage'), fedNow('sage')]).toMatchObject([[{}], [{}]]);
   });
 
   test('a deleted plant cannot be fed', async () => {
-    const feed = { product: 'Grow', amount: 2, unit: 'ml' };
     const saves = [
       saveFeeding(feeding(app, HERBS, 'Grow', 5)),
-      correctFeeding(app.get('feedings', 'basil-feeding'), feed, null),
+      correctFeeding(app.get('feedings', 'basil-feeding'), correction('Grow', 2)),
     ];
     await app.dispatch(deleteCrop('herbs'));
     for (const save of saves) await expect(app.dispatch(save)).rejects.toThrow('has been deleted');

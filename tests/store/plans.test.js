@@ -174,7 +174,9 @@ describe('a product', () => {
     await rename('Grow', 'Bloom');
     expect(productNames()).toEqual(['Bloom']);
     expect(dosesOf('summer')).toEqual(['Bloom 2', 'Bloom 1']);
-    expect(app.list('feedings')).toEqual(feedings.map((one) => ({ ...one, productId: 'bloom' })));
+    expect(app.list('feedings')).toEqual(
+      feedings.map((one) => ({ ...one, products: [{ ...one.products[0], productId: 'bloom' }] })),
+    );
     expect(plan('mine').ownFeedId).toBe('bloom');
     expect(selectRememberedBottle(app.getState())).toEqual({ ...BOTTLE, name: 'Bloom' });
   });

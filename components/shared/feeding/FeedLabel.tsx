@@ -1,7 +1,6 @@
-import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/ui/Label';
 import { colors } from '@/components/ui/theme';
-import { useAppSelector } from '@/hooks/useStore';
+import { useSelect } from '@/hooks/useStore';
 import { selectFeedState } from '@/redux/selectors/feeding';
 import type { Crop, Plant } from '@/types/records';
 
@@ -13,9 +12,6 @@ export const FeedText = ({ isDue, text }: { isDue: boolean; text: string }) => (
 
 /** "Feed due" or "Fed on Tuesday", for a crop or one of its plants. Nothing if no feed is asked. */
 export function FeedLabel({ crop, plant, day }: { crop: Crop; plant?: Plant; day?: string }) {
-  const fed = useAppSelector(
-    (state) => selectFeedState(state, crop, plant && [plant], day),
-    shallowEqual,
-  );
-  return fed && <FeedText {...fed} />;
+  const fed = useSelect(selectFeedState, crop, plant && [plant], day);
+  return fed && <FeedText isDue={fed.isDue} text={fed.text} />;
 }

@@ -2,9 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Card, layout, Stack } from '@/components/ui/layout';
+import { Hint } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useNotation } from '@/hooks/useNotation';
+import { useSelect } from '@/hooks/useStore';
 import type { WeekFeedState } from '@/hooks/useWeekFeed';
+import { selectCrop } from '@/redux/selectors/records';
+import type { Dose } from '@/rules/plans/dosing';
 import { mixWaterText } from '@/rules/plans/mix';
 import { weekText } from '@/rules/plans/planWeek';
 import { cansFor } from '@/rules/plans/weekFeed';
@@ -12,9 +16,10 @@ import { capitalise, nameList } from '@/utils/wording';
 import { DoseList } from './DoseList';
 import { FeedText } from './FeedLabel';
 import { MixAmounts } from './MixAmounts';
+import { StillGrowing } from './StillGrowing';
 
 type CropFeed = WeekFeedState['crops'][number];
-type CanProps = Pick<CropFeed, 'plan' | 'doses' | 'waterMl'> & { title: string };
+type CanProps = Pick<CropFeed, 'plan'> & { title: string; doses: readonly Dose[]; waterMl: number };
 type CropSwitchProps = Pick<CropFeed, 'crop' | 'isOn' | 'isDue' | 'text'> &
   Pick<WeekFeedState, 'setSwitches'>;
 
@@ -47,16 +52,41 @@ const CropSwitch = memo(function CropSwitch({ crop, isOn, setSwitches, ...fed }:
   );
 });
 
-const OneCrop = ({ isOn, isDue, text, week, plan, doses, waterMl }: CropFeed) => (
-  <>
-    <FeedText isDue={isDue} text={text} />
-    {isOn && week && <Can title={capitalise(weekText(week))} {...{ plan, doses, waterMl }} />}
-  </>
-);
+/** Who gets less than the week's feed, and who gets it twice. */
+function Exceptions({ crops }: { crops: readonly CropFeed[] }) {
+  const leftOut = crops.flatMap((crop) => crop.leftOut);
+  const twice = crops.flatMap(({ isSecondFeed, crop }) => (isSecondFeed ? crop : []));
+  const whose = crops.length > 1 ? ` for ${nameList(twice)}` : '';
+  return (
+    <>
+      {leftOut.length > 0 && (
+        <Label kind="small">Left out, as no feed is due: {nameList(leftOut)}.</Label>
+      )}
+      {twice.length > 0 && <Hint text={`Nothing is due${whose}, so this is a second feed.`} />}
+    </>
+  );
+}
+
+function OneCrop({ cropFeed }: { cropFeed: CropFeed }) {
+  const { isOn, isDue, isWatered, text, week, plan, asked, leftOut } = cropFeed;
+  const title = capitalise(weekText(week));
+  const cans = cansFor([cropFeed]);
+  const isForAll = cans.length === 1 && leftOut.length === 0;
+  return (
+    <>
+      <FeedText isDue={isDue} text={text} />
+      <Exceptions crops={[cropFeed]} />
+      {isOn && !isWatered && <Can title={title} plan={plan} doses={asked} waterMl={0} />}
+      {cans.map(({ key, names, ...can }) => (
+        <Can key={key} title={isForAll ? title : `${title}, for ${names}`} {...can} />
+      ))}
+    </>
+  );
+}
 
 /** Each crop that gets water has a switch of its own, as their plans differ. */
 function SeveralCrops({ crops, setSwitches, isOn: isAnyOn }: WeekFeedState & { isOn: boolean }) {
-  const shown = crops.filter(({ waterMl }) => isAnyOn && waterMl > 0);
+  const shown = crops.filter(({ isWatered }) => isAnyOn && isWatered);
   const due = crops.flatMap(({ isDue, crop }) => (isDue ? crop : []));
   return (
     <>
@@ -66,21 +96,37 @@ function SeveralCrops({ crops, setSwitches, isOn: isAnyOn }: WeekFeedState & { i
       {shown.map(({ crop, isOn, isDue, text }) => (
         <CropSwitch key={crop.id} {...{ crop, isOn, isDue, text, setSwitches }} />
       ))}
-      {cansFor(shown).map(({ crop, names, plan, doses, waterMl }) => (
-        <Can key={crop.id} title={names} {...{ plan, doses, waterMl }} />
+      <Exceptions crops={shown} />
+      {cansFor(shown).map(({ key, names, ...can }) => (
+        <Can key={key} title={names} {...can} />
       ))}
     </>
   );
 }
 
+const EndedFeed = memo(function EndedFeed({ cropId, day }: { cropId: string; day: string }) {
+  const crop = useSelect(selectCrop, cropId);
+  return crop?.planId ? <StillGrowing crop={crop} loggedDay={day} /> : null;
+});
+
 export function WeekFeed({ feed }: { feed: WeekFeedState }) {
-  const [first] = feed.crops;
-  if (!first) return null;
-  const isOn = feed.crops.some((cropFeed) => cropFeed.isOn);
+  const { crops, cropIds, day } = feed;
+  const isOn = crops.some((cropFeed) => cropFeed.isOn);
   return (
-    <Card>
-      <SwitchRow label="With this week's feed" isOn={isOn} onChange={feed.switchAll} />
-      {feed.spansCrops ? <SeveralCrops {...feed} isOn={isOn} /> : <OneCrop {...first} />}
-    </Card>
+    <>
+      {cropIds.map((id) => (
+        <EndedFeed key={id} cropId={id} day={day} />
+      ))}
+      {crops[0] && (
+        <Card>
+          <SwitchRow label="With this week's feed" isOn={isOn} onChange={feed.switchAll} />
+          {cropIds.length > 1 ? (
+            <SeveralCrops {...feed} isOn={isOn} />
+          ) : (
+            <OneCrop cropFeed={crops[0]} />
+          )}
+        </Card>
+      )}
+    </>
   );
 }

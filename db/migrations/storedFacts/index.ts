@@ -1,5 +1,6 @@
 // Version 2 worked these facts out from the shape of other records. Version 3 stores them.
 import { fieldsOf, type Migration } from '../migration';
+import { asWholeFeedings, withEntryIds } from './entryLinks';
 import { withPhases } from './planPhases';
 import { withOrigins } from './rowOrigins';
 
@@ -14,5 +15,7 @@ export const storedFacts: Migration = (records) => ({
   ...records,
   plans: withPhases(records),
   planRows: withOrigins(records),
+  feedings: asWholeFeedings(records),
+  pastPots: withEntryIds(records),
   settings: records.settings?.map(withSpring),
 });

@@ -1,11 +1,11 @@
 import { text } from '@/types/shape';
-import { fieldsOf, keyOfName, rowsByPlan, type PlainRecords } from '../migration';
+import { fieldsOf, keyOfName, rowsByPlan, type Fields, type PlainRecords } from '../migration';
 
 /**
  * Only a phase of plain water had its length stored. Any other may have lost weeks from its end,
  * and its crops with it, so it gets none.
  */
-function phasesOf(rows: Record<string, unknown>[], unfedPhases: unknown) {
+function phasesOf(rows: Fields[], unfedPhases: unknown) {
   const phases: { name: unknown; weeks: unknown }[] = [];
   const isNew = (name: unknown) =>
     text(name) && !phases.some((phase) => keyOfName(phase.name) === keyOfName(name));

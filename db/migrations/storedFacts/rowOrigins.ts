@@ -1,4 +1,4 @@
-import { fieldsOf, keyOfName, type PlainRecords } from '../migration';
+import { fieldsOf, keyOfName, type Fields, type PlainRecords } from '../migration';
 
 // The guide's products, as versions 1 and 2 copied them.
 const STANDARD = [
@@ -9,8 +9,6 @@ const STANDARD = [
   { product: 'Citrus feed 20-10-20', npk: [20, 10, 20] },
   { product: 'Epsom salt 0-0-0', npk: null },
 ];
-
-type Fields = Record<string, unknown>;
 
 function originOf(row: Fields, plan: Fields, { id, npk, unit, formerNames }: Fields) {
   const named = (names: unknown[]) =>

@@ -94,6 +94,11 @@ export function createApp(page) {
             .flatMap(([, text]) => JSON.parse(text)),
         `garden:${collection}:`,
       ),
+    /** Each product of each stored feeding. */
+    fed: async () =>
+      (await app.stored('feedings')).flatMap(({ products, ...feeding }) =>
+        products.map((fed) => ({ ...feeding, ...fed })),
+      ),
   };
   return app;
 }

@@ -1,6 +1,7 @@
 // Describes a garden briefly. A record's id is its name, and times are days before NOW.
 import { add } from '@/db/garden';
 import { DEFAULT_SETTINGS } from '@/redux/selectors/records';
+import { isPhaseRow, phaseNamesIn } from '@/rules/plans/dosing';
 import { buildEntry } from '@/rules/watering/entries';
 import { DAY_MS } from '@/utils/days';
 
@@ -15,10 +16,19 @@ export const steady = (days) => [9, 6, 3, 0].map((earlier) => [days + earlier, 8
 function plantChanges(cropId, plant, createdAt) {
   const { name, id = name, threshold = null, species = null, entries = [], feedings = [] } = plant;
   const record = { id, cropId, name, speciesKey: species, dryThresholdG: threshold, createdAt };
+  // A feeding or a repot belongs to the entry that is given the same time.
+  const entryOn = (days) => entries.findIndex(([earlier]) => earlier === days);
+  const entryIdOn = (days) => (entryOn(days) < 0 ? null : `${id}-${entryOn(days)}`);
   return [
     add('plants', { ...record, ...plant.fields }),
     ...(plant.pastPots ?? []).map(([days, dryThresholdG], index) =>
-      add('pastPots', { id: `${id}-p${index}`, plantId: id, until: ago(days), dryThresholdG }),
+      add('pastPots', {
+        id: `${id}-p${index}`,
+        plantId: id,
+        until: ago(days),
+        dryThresholdG,
+        entryId: entryIdOn(days),
+      }),
     ),
     ...entries.map(([days, weightBeforeG, waterMl], index) =>
       add('waterings', buildEntry(`${id}-${index}`, record, ago(days), { weightBeforeG, waterMl })),
@@ -29,9 +39,9 @@ function plantChanges(cropId, plant, createdAt) {
         id: `${id}-f${index}`,
         plantId: id,
         at: ago(days),
-        productId: product,
-        amount,
-        unit,
+        products: [{ productId: product, amount, unit, inTeaspoons: false }],
+        waterMl: entries[entryOn(days)]?.[2] ?? null,
+        wateringId: entryIdOn(days),
       }),
     ]),
   ];
@@ -74,8 +84,18 @@ function rowRecord([product, weekFrom, weekTo, dosePerL, unit = 'ml', phaseName 
   return { product, period, phaseName, weekFrom, weekTo, dosePerL, unit, ...fields };
 }
 
+const phasesIn = (rows) =>
+  phaseNamesIn(rows.map(rowRecord).filter(isPhaseRow)).map((name) => ({ name, weeks: null }));
+
 const planChanges = ({ name, id = name, species = null, rows, fields }) => [
-  add('plans', { id, name, source: 'custom', sourceSpeciesKey: species, ...fields }),
+  add('plans', {
+    id,
+    name,
+    source: 'custom',
+    sourceSpeciesKey: species,
+    phases: phasesIn(rows),
+    ...fields,
+  }),
   ...rows.flatMap((row, order) => [
     productChange(row[0]),
     add('planRows', { id: `${id}-${order}`, planId: id, order, ...rowRecord(row) }),

@@ -54,9 +54,7 @@ const logsOf = (plantId) => [
     id: `${plantId}-feeding`,
     plantId,
     at: NOW - DAY_MS,
-    productId: 'grow',
-    amount: 4,
-    unit: 'ml',
+    products: [{ productId: 'grow', amount: 4, unit: 'ml', inTeaspoons: false }],
   }),
   add('photos', { id: `${plantId}-photo`, plantId, uri: `photos/${plantId}.jpg`, takenAt: NOW }),
 ];
@@ -99,11 +97,22 @@ export const water = (app, plantId, waterMl = 100, more = {}) =>
     { plant: app.get('plants', plantId), amounts: { weightBeforeG: null, waterMl }, ...more },
   ]);
 
+export const feedOf = (product, amount, unit = 'ml') => [
+  { product, amount, unit, inTeaspoons: false },
+];
+
+/** What the Nutrient Log hands over. */
 export const feeding = (app, plantIds, product, amount, waterMl) => ({
-  feedings: plantIds.map((plantId) => ({ plantId, product, amount, unit: 'ml' })),
-  pours: waterMl ? plantIds.map((id) => ({ plant: app.get('plants', id), waterMl })) : [],
+  feedings: plantIds.map((id) => ({
+    plant: app.get('plants', id),
+    feed: feedOf(product, amount),
+    waterMl: waterMl || null,
+  })),
+  logsWater: true,
   at: null,
 });
+
+export const correction = (...feed) => ({ feed: feedOf(...feed), waterMl: null, at: null });
 
 const plantInput = (id) => ({ id, name: id, speciesKey: null, dryThresholdG: 800 });
 

@@ -8,18 +8,14 @@ import {
 } from '@/redux/thunks/crops';
 import { correctFeeding, deleteFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import guide from '../../../fixtures/three-species.json';
-import { cropInput, feeding } from '../sample';
+import { correction, cropInput, feeding } from '../sample';
 import { withUndo } from './withUndo';
 
 export const CROP_CHANGES = {
   ...withUndo({
     saveFeeding: (app) => saveFeeding(feeding(app, ['basil', 'mint'], 'Kelp', 5, 500)),
     correctFeeding: (app) =>
-      correctFeeding(
-        app.get('feedings', 'roma-feeding'),
-        { product: 'Kelp', amount: 2, unit: 'g' },
-        null,
-      ),
+      correctFeeding(app.get('feedings', 'roma-feeding'), correction('Kelp', 2, 'g')),
     deleteFeeding: (app) => deleteFeeding(app.get('feedings', 'roma-feeding')),
     choosePlan: () => choosePlan({ cropId: 'herbs' }, { planId: null, standard: guide[2] }),
     setPhases: () =>
@@ -27,6 +23,8 @@ export const CROP_CHANGES = {
         { name: 'Grow', durationDays: 28 },
         { name: 'Bloom', durationDays: 63 },
       ]),
+    'setPhases that delays a shared plan': () =>
+      setPhases('herbs', [{ name: 'Grow', durationDays: 28 }], 1),
     repeatEachYear: () => repeatEachYear('herbs', '03-01'),
   }),
   'saveCrop with a new location and a standard plan': () =>

@@ -1,5 +1,6 @@
 import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
 import { doseRow } from '../sample';
+import { withUndo } from './withUndo';
 
 const OWN_FEED = {
   productEdits: [
@@ -20,5 +21,7 @@ export const PLAN_CHANGES = {
     ),
   deletePlan: (app) => deletePlan(app.get('plans', 'summer')),
   'editProduct renaming': () => editProduct({ name: 'Grow', to: { name: 'Leaf' } }),
-  'editProduct merging': () => editProduct({ name: 'Grow', to: { name: 'Bloom' } }),
+  ...withUndo({
+    'editProduct merging': () => editProduct({ name: 'Grow', to: { name: 'Bloom' } }),
+  }),
 };

@@ -1,11 +1,11 @@
 import { changePlant, deletePlant, savePlant } from '@/redux/thunks/plants';
 import { deleteRepot, restorePots } from '@/redux/thunks/pots';
 import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
-import { LONG_NOTE, water } from '../sample';
+import { feedOf, LONG_NOTE, water } from '../sample';
 import { withUndo } from './withUndo';
 
 const amounts = { weightBeforeG: 820, waterMl: 300 };
-const feeding = { plantId: 'mint', product: 'Kelp', amount: 1, unit: 'ml', inTeaspoons: false };
+const feed = feedOf('Kelp', 1);
 
 const repotMint = (app) =>
   app.dispatch(water(app, 'mint', 100, { thresholdG: null, isNewPot: true }));
@@ -15,9 +15,9 @@ export const PLANT_CHANGES = {
     'saveEntries that starts a page': (app) => water(app, 'basil', 100, { note: LONG_NOTE }),
     'saveEntries for a round with new pots and feed': (app) =>
       saveEntries(
-        app.list('plants').map((plant) => ({ plant, amounts, thresholdG: 700, isNewPot: true })),
-        null,
-        [feeding],
+        app
+          .list('plants')
+          .map((plant) => ({ plant, amounts, feed, thresholdG: 700, isNewPot: true })),
       ),
     'saveEntries that moves an entry': (app) =>
       water(app, 'roma', 100, { replaces: app.get('waterings', 'mint-0') }),

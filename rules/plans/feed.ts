@@ -1,0 +1,23 @@
+import { LIMITS } from '@/rules/input/limits';
+import type { FedProduct } from '@/types/planRecords';
+import { amountFor, type Dose } from './dosing';
+
+/** An amount of a product for one plant, as a form knows it: by name. */
+export type Feed = Omit<FedProduct, 'productId'> & { product: string };
+
+export const feedFor = (doses: readonly Dose[], waterMl: number): Feed[] =>
+  doses.map(({ dosePerL, ...dose }) => ({ ...dose, amount: amountFor(dosePerL, waterMl) }));
+
+/** The dose that an amount made in its water. */
+export const strengthOf = <Fed extends { amount: number }>(fed: Fed, waterMl: number) => ({
+  ...fed,
+  dosePerL: (1000 * fed.amount) / waterMl,
+});
+
+export function tooMuchText(feeds: readonly { amount: number; product?: string }[]) {
+  const most = feeds.find(({ amount }) => amount > LIMITS.nutrientAmount);
+  return (
+    most &&
+    `That is too much ${most.product ?? 'feed'} for one plant. Check its dose and the water.`
+  );
+}
