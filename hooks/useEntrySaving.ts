@@ -22,13 +22,18 @@ interface Saving {
 async function askAboutFeed({ garden }: RootState, { replaces, amounts }: EntryInput) {
   const hasFeed = replaces && feedLoggedWith(garden, replaces).length > 0;
   if (!hasFeed || replaces.waterMl === amounts?.waterMl) return { hasFeed, withFeed: false };
+  const hasWater = Boolean(amounts?.waterMl);
   return ask({
     title: 'This water had feed in it',
-    message: amounts?.waterMl
+    message: hasWater
       ? 'The feed can follow your change, at the same strength. Or its amounts stay as they are.'
       : 'The feed can be deleted with the water, or stay by itself.',
     choices: [
-      { label: 'Change the feed too', hasFeed: Boolean(amounts?.waterMl), withFeed: true },
+      {
+        label: `${hasWater ? 'Change' : 'Delete'} the feed too`,
+        hasFeed: hasWater,
+        withFeed: true,
+      },
       { label: 'Only the water', hasFeed: false, withFeed: false },
     ],
   });
@@ -54,8 +59,10 @@ export function useEntrySaving(run: (write: () => Promise<unknown>) => unknown) 
     }));
     const { changes, sentences } = answered;
     const isNamed = inputs.length === 1 && logged?.startsWith(`${inputs[0]!.plant.name}:`);
+    const fed = feeds?.size || Number(feed.hasFeed ?? 0);
+    const some = fed < inputs.filter(({ amounts }) => amounts).length ? `, ${fed}` : '';
     const message = [
-      ...(logged ? [feeds?.size || feed.hasFeed ? `${logged} with feed` : logged] : []),
+      ...(logged ? [fed ? `${logged}${some} with feed` : logged] : []),
       ...(isNamed ? changes.map(({ text }) => capitalise(text)) : sentences),
     ].join('. ');
     run(() => undoable(saveEntries(entries, at), message));

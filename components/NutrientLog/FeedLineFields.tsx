@@ -1,16 +1,20 @@
 import { MeasureToggle } from '@/components/Products/MeasureToggle';
 import { NumberField } from '@/components/ui/Field';
+import { Label } from '@/components/ui/Label';
 import { Fields, layout, Stack } from '@/components/ui/layout';
 import { RemoveButton } from '@/components/ui/RemoveButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { useNotation } from '@/hooks/useNotation';
 import { doseText, type DosesPer } from '@/rules/plans/doseUnits';
 import { amountField, followsWater, type FeedLine } from '@/rules/plans/feedLines';
+import type { Plant } from '@/types/records';
+import { nameList } from '@/utils/wording';
 
 interface FeedLineFieldsProps {
   line: FeedLine;
   /** Of each plant that has any. */
   waters?: readonly number[];
+  notFor?: readonly Plant[];
   dosesPer?: DosesPer;
   onChange(line: FeedLine): void;
   onPickProduct(line: FeedLine): void;
@@ -18,12 +22,19 @@ interface FeedLineFieldsProps {
   onRemove?(line: FeedLine): void;
 }
 
-export function FeedLineFields({ line, waters = [], dosesPer, ...handlers }: FeedLineFieldsProps) {
+export function FeedLineFields({
+  line,
+  waters = [],
+  notFor,
+  dosesPer,
+  ...handlers
+}: FeedLineFieldsProps) {
   const notation = useNotation();
   const { onChange, onPickProduct, onReset, onRemove } = handlers;
   const { product, typed } = line;
-  const { dosePerL, ...field } = amountField(line, waters, notation);
-  const dose = dosePerL && doseText({ ...line, dosePerL }, notation, dosesPer);
+  const { dosesPerL, ...field } = amountField(line, waters, notation);
+  const texts = dosesPerL.map((dosePerL) => doseText({ ...line, dosePerL }, notation, dosesPer));
+  const dose = [...new Set(texts)].join(' to ');
 
   return (
     <Stack>
@@ -54,6 +65,7 @@ export function FeedLineFields({ line, waters = [], dosesPer, ...handlers }: Fee
           }
         />
       </Fields>
+      {notFor?.[0] && <Label kind="small">Not for {nameList(notFor)}.</Label>}
     </Stack>
   );
 }

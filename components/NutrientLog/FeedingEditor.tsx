@@ -15,7 +15,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { useUndoable } from '@/hooks/useUndoable';
 import { selectDosesPer } from '@/redux/selectors/feeding';
-import { selectNow, selectProducts } from '@/redux/selectors/records';
+import { selectNow, selectPastPots, selectProducts } from '@/redux/selectors/records';
 import { correctFeeding } from '@/redux/thunks/feedings';
 import { checkCorrection, correctionOf } from '@/rules/plans/feedCorrection';
 import { addedLine, withProduct, type PickedProduct } from '@/rules/plans/feedLines';
@@ -30,6 +30,9 @@ export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: Feedi
   const undoable = useUndoable();
   const products = useSelect(selectProducts);
   const dosesPer = useSelect(selectDosesPer, plant);
+  const hasRepot = useSelect(selectPastPots, plant.id).some(
+    ({ entryId }) => entryId === feeding.wateringId,
+  );
   const { draft, edit, isDirty } = useDraft(() => correctionOf(feeding, products, notation));
   const { lines, productEdits } = draft;
   const [picking, setPicking] = useState<{ lineId?: string }>();
@@ -101,7 +104,8 @@ export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: Feedi
           />
           {feeding.wateringId && (
             <Label kind="small">
-              The watering that it went in with gets this water and time too.
+              The watering that it went in with gets this water and time too
+              {hasRepot && ', and its repot moves with it'}. The amounts above stay as they are.
             </Label>
           )}
         </Card>

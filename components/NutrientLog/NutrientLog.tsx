@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ProductPicker } from '@/components/Products/ProductPicker';
+import { FeedExceptions } from '@/components/shared/feeding/FeedExceptions';
 import { StillGrowing } from '@/components/shared/feeding/StillGrowing';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { Card } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
+import { getsLine } from '@/rules/plans/feedForm';
 import {
   withLine,
   withLineReset,
@@ -29,14 +31,14 @@ import { OwnWater, WaterFields } from './WaterFields';
 const HEADING = { id: 'heading', heading: 'For each plant' };
 
 export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: string | null }) {
-  const { draft, edit, cropDay, plants, water, lines, ...form } = useFeedingForm(
+  const { draft, edit, cropDay, plants, water, fedWater, lines, ...form } = useFeedingForm(
     crop,
     firstPlantId,
   );
   const [picking, setPicking] = useState<{ line?: FeedLine }>();
   const [wantsEach, setWantsEach] = useState(false);
   const showsEach = plants.length > 1 && (wantsEach || water.some((row) => row.own));
-  const waters = water.flatMap((row) => row.waterMl ?? []);
+  const leftOut = water.flatMap((row) => (fedWater.includes(row) ? [] : row.plant));
 
   function pick(product: PickedProduct) {
     const line = picking?.line;
@@ -70,7 +72,10 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
             <Card>
               <FeedLineFields
                 line={item}
-                waters={waters}
+                waters={fedWater.flatMap(({ plant, waterMl }) =>
+                  waterMl && getsLine(plant, item, form.leftOut) ? waterMl : [],
+                )}
+                notFor={form.leftOut?.get(item.id)?.filter((plant) => !leftOut.includes(plant))}
                 dosesPer={cropDay?.plan.dosesPer}
                 onChange={(line) => edit((edits) => withLine(edits, line))}
                 onPickProduct={(line) => setPicking({ line })}
@@ -93,6 +98,7 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
               day={form.day}
             />
             <StillGrowing crop={crop} loggedDay={form.day} />
+            <FeedExceptions leftOut={leftOut} secondFeedFor={form.isSecondFeed ? [] : undefined} />
             <WaterFields
               plants={plants}
               rows={water}

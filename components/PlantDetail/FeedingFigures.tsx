@@ -1,8 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
-import { Wrap } from '@/components/ui/layout';
-import { space } from '@/components/ui/theme';
+import { NamedValue } from '@/components/ui/NamedValue';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectDosesPer } from '@/redux/selectors/feeding';
@@ -20,21 +17,17 @@ export function FeedingFigures({ plant, feeding }: { plant: Plant; feeding: Feed
   const { waterMl } = feeding;
   return (
     <>
-      <Wrap style={styles.figures}>
-        {feeding.products.map((fed, index) => (
-          <Figure
-            key={index}
-            caption={products.find(({ id }) => id === fed.productId)?.name ?? 'Unknown product'}
-            value={dotted(
-              amountText(fed.amount, fed, notation),
-              waterMl ? doseText(strengthOf(fed, waterMl), notation, dosesPer) : null,
-            )}
-          />
-        ))}
-      </Wrap>
+      {feeding.products.map((fed, index) => (
+        <NamedValue
+          key={index}
+          name={products.find(({ id }) => id === fed.productId)?.name ?? 'Unknown product'}
+          value={dotted(
+            amountText(fed.amount, fed, notation),
+            waterMl ? doseText(strengthOf(fed, waterMl), notation, dosesPer) : null,
+          )}
+        />
+      ))}
       {waterMl ? <Label kind="small">In {waterText(waterMl, notation)} of water</Label> : null}
     </>
   );
 }
-
-const styles = StyleSheet.create({ figures: { columnGap: space.l, rowGap: 2 } });

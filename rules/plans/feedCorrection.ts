@@ -42,6 +42,8 @@ export function checkCorrection(
       : readWater(water, notation);
   const fields = { waterMl, at: readMoment(moment, now) };
   const values = valuesOf(fields);
-  const feed = allPresent(lines.map((line) => checkLine(line, null, notation).feed));
+  const feed = allPresent(
+    lines.map((line) => checkLine(line, waterMl.value ?? null, notation).feed),
+  );
   return { fields, input: values && feed && { ...values, feed, productEdits } };
 }

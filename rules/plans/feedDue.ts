@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { nameKey } from '@/rules/input/fields';
 import type { DoseRow, Feeding, FertPlan, Plant, Product } from '@/types/records';
 import { addDays, dayOf, daysBetween, instantOf } from '@/utils/days';
-import { NONE } from '@/utils/lists';
+import { groupBy, NONE } from '@/utils/lists';
 import { within } from '@/utils/timeRange';
 import { dayText, nameList, textList } from '@/utils/wording';
 import { distinctNames, type Dose } from './dosing';
@@ -36,6 +36,8 @@ export interface PlantFeed {
   /** The week's doses that it has not had, and of those the ones to give on this day. */
   owed: readonly Dose[];
   due: readonly Dose[];
+  /** By watering id: the doses that went in with it. */
+  dosesIn: ReadonlyMap<string | null, readonly Dose[]>;
   /** Its last feeding from the plan, in this week or in the days of rest before it. */
   fedAt: number | undefined;
   /** Set while it rests: the day from which it is fed again. */
@@ -52,11 +54,16 @@ export function plantFeed(
   const between = (first: string, next: string) =>
     within(feedings, { from: instantOf(first), to: instantOf(next) - 1 });
   const isPlanned = ({ products }: Feeding) => products.some((fed) => ofPlan.has(fed.productId));
+  function givenBy(some: readonly Feeding[]) {
+    const ids = new Set(some.flatMap(({ products }) => products.map((fed) => fed.productId)));
+    return doses.filter((_, index) => ids.has(ofDoses[index] ?? ''));
+  }
 
   // The whole week counts, also for a log that is dated earlier in it.
   const inWeek = between(week.start, today < week.next ? addDays(today, 1) : week.next);
-  const had = new Set(inWeek.flatMap(({ products }) => products.map((fed) => fed.productId)));
-  const owed = doses.filter((_, index) => !had.has(ofDoses[index] ?? ''));
+  const given = givenBy(inWeek);
+  const owed = doses.filter((dose) => !given.includes(dose));
+  const byWatering = [...groupBy(inWeek, ({ wateringId }) => wateringId)];
   const restsAfter =
     owed.length > 0 && plan.feeds === 'weekly'
       ? between(addDays(day, -DAYS_OF_REST), week.start).findLast(isPlanned)
@@ -65,6 +72,7 @@ export function plantFeed(
     plant,
     owed,
     due: restsAfter ? NONE : owed,
+    dosesIn: new Map(byWatering.map(([id, own]) => [id, givenBy(own)])),
     fedAt: (inWeek.findLast(isPlanned) ?? restsAfter)?.at,
     nextDay: restsAfter && addDays(dayOf(restsAfter.at), DAYS_OF_REST + 1),
   };
@@ -73,11 +81,16 @@ export function plantFeed(
 const nearDayText = (day: string, today: string) =>
   Math.abs(daysBetween(today, day)) < 7 ? format(instantOf(day), 'EEEE') : dayText(day, today);
 
+const forWhom = (some: readonly Plant[], all: readonly PlantFeed[]) =>
+  some.length < all.length ? ` for ${nameList(some, 3)}` : '';
+
 function fedText(plants: readonly PlantFeed[], today: string) {
   const day = dayOf(Math.max(...plants.map(({ fedAt }) => fedAt!)));
   const fed = day === today ? 'Fed today' : `Fed on ${nearDayText(day, today)}`;
   const [next] = plants.flatMap(({ nextDay }) => nextDay ?? []).sort();
-  return next ? `${fed}. Next from ${nearDayText(next, today)}` : fed;
+  if (!next) return fed;
+  const resting = plants.flatMap(({ plant, nextDay }) => (nextDay ? plant : []));
+  return `${fed}. Next from ${nearDayText(next, today)}${forWhom(resting, plants)}`;
 }
 
 /** It names the products and the plants that are due, unless all are. */
@@ -90,8 +103,5 @@ export function feedState(plants: readonly PlantFeed[], { doses }: FeedDay, toda
       ? textList(distinctNames(due.map(({ product }) => product)), 3)
       : 'Feed';
   const whose = wanting.map(({ plant }) => plant);
-  return {
-    isDue: true,
-    text: `${what} due${whose.length < plants.length ? ` for ${nameList(whose, 3)}` : ''}`,
-  };
+  return { isDue: true, text: `${what} due${forWhom(whose, plants)}` };
 }

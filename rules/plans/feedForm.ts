@@ -6,8 +6,11 @@ import { HOUR_MS } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
 import { nearest, within } from '@/utils/timeRange';
 import { count } from '@/utils/wording';
+import { doseKey, type Dose } from './dosing';
 import type { Feed } from './feed';
+import type { PlantFeed } from './feedDue';
 import { checkLine, type FeedLine, type LineEdits } from './feedLines';
+import { dosesFor, type CropFeed } from './weekFeed';
 
 export interface FeedingDraft extends LineEdits {
   /** Null for the whole crop. */
@@ -76,6 +79,28 @@ export function feedWater(
 
 export type PlantWater = ReturnType<typeof feedWater>[number];
 
+export const wateredAt = (rows: readonly PlantWater[]) =>
+  rows.every(({ wateringId }) => wateringId) ? rows[0]?.recent?.at : undefined;
+
+/** By the id of a plan's line: the plants that are not due it, or whose water has it already. */
+export type LeftOut = ReadonlyMap<string, readonly Plant[]>;
+
+export function leftOutOf(cropFeed: CropFeed, rows: readonly PlantWater[]): LeftOut {
+  const wateringIds = new Map(rows.map(({ id, wateringId }) => [id, wateringId]));
+  const skips = (fed: PlantFeed, dose: Dose) =>
+    !dosesFor(cropFeed, fed).includes(dose) ||
+    fed.dosesIn.get(wateringIds.get(fed.plant.id) ?? '')?.includes(dose);
+  return new Map(
+    cropFeed.doses.map((dose) => [
+      doseKey(dose),
+      cropFeed.plants.flatMap((fed) => (skips(fed, dose) ? fed.plant : [])),
+    ]),
+  );
+}
+
+export const getsLine = (plant: Plant, { id }: FeedLine, leftOut?: LeftOut) =>
+  !leftOut?.get(id)?.includes(plant);
+
 export interface PlantFeeding {
   plant: Plant;
   feed: readonly Feed[];
@@ -90,17 +115,23 @@ export function checkFeeding(
   rows: readonly PlantWater[],
   logsWater: boolean,
   notation: Notation,
+  leftOut?: LeftOut,
 ) {
   if (lines.length === 0) return { blocker: 'Add a product to save.' };
   const watered = rows.filter((row) => row.waterMl);
   const fed = watered.length > 0 ? watered : rows;
   // Plants with the same water get the same amounts, which are worked out once.
   const feedings: PlantFeeding[] | undefined = allPresent(
-    [...groupBy(fed, (row) => row.waterMl)].map(([waterMl, alike]) => {
-      const feed = allPresent(lines.map((line) => checkLine(line, waterMl, notation).feed));
-      return feed && alike.map(({ plant, wateringId }) => ({ plant, feed, waterMl, wateringId }));
+    [...groupBy(fed, (row) => row.waterMl)].flatMap(([waterMl, alike]) => {
+      const feeds = lines.map((line) => checkLine(line, waterMl, notation).feed);
+      return alike.map(({ plant, wateringId }) => {
+        const feed = allPresent(
+          feeds.filter((_, index) => getsLine(plant, lines[index]!, leftOut)),
+        );
+        return feed && { plant, feed, waterMl, wateringId };
+      });
     }),
-  )?.flat();
+  );
   if (!feedings?.length || rows.some((row) => row.error)) {
     return { blocker: 'Enter the water or each amount, and fix any marked field.' };
   }

@@ -1,5 +1,6 @@
 // The Nutrient Log's products. Only what the grower did is kept: the rest follows the chosen day.
 import { readNutrientAmount, sameName } from '@/rules/input/fields';
+import { LIMITS } from '@/rules/input/limits';
 import { fieldText, type NumberMarks } from '@/rules/input/numberText';
 import { BLANK, isBlank, type NumberDraft } from '@/rules/input/units';
 import type { Product } from '@/types/records';
@@ -114,25 +115,27 @@ export function checkLine(line: FeedLine, waterMl: number | null, marks: NumberM
       ? amountDraft(amountFor(dosePerL, waterMl), line, marks)
       : (typed ?? BLANK);
   const { value, error } = readNutrientAmount(draft, marks, measureLabel(line), measureSize(line));
+  if (value && waterMl && strengthOf({ amount: value }, waterMl).dosePerL > LIMITS.dosePerL) {
+    return { draft, error: 'That is more feed than water.' };
+  }
   const feed: Feed | undefined = value ? { product, unit, inTeaspoons, amount: value } : undefined;
   return { draft, error, feed };
 }
 
 /** The line's field. Plants with different water get different amounts, which only a hint can show. */
 export function amountField(line: FeedLine, waters: readonly number[], marks: NumberMarks) {
-  const check = (pick: typeof Math.min) =>
-    checkLine(line, waters.length > 0 ? pick(...waters) : null, marks);
-  const [least, most] = [check(Math.min), check(Math.max)];
+  const extremes = waters.length > 0 ? [Math.max(...waters), Math.min(...waters)] : [];
+  const most = checkLine(line, extremes[0] ?? null, marks);
+  const least = checkLine(line, extremes[1] ?? null, marks);
+  const { feed } = most;
   const isAlike = least.draft.text === most.draft.text;
   return {
     value: line.typed ?? (isAlike ? most.draft : BLANK),
     placeholder: isAlike ? most.draft.text : `${least.draft.text} to ${most.draft.text}`,
-    // A typed amount has one strength only where the plants have the same water.
-    dosePerL: followsWater(line)
-      ? line.dosePerL
-      : most.feed && new Set(waters).size === 1
-        ? strengthOf(most.feed, waters[0]!).dosePerL
-        : undefined,
-    error: followsWater(line) && waters.length === 0 ? undefined : most.error,
+    /** The weakest and the strongest that it makes. */
+    dosesPerL: followsWater(line)
+      ? [line.dosePerL!]
+      : extremes.flatMap((waterMl) => (feed ? strengthOf(feed, waterMl).dosePerL : [])),
+    error: followsWater(line) && waters.length === 0 ? undefined : (most.error ?? least.error),
   };
 }

@@ -35,22 +35,27 @@ export function switchedAll(crops: readonly CropFeed[], isOn: boolean): FeedSwit
 }
 
 /** A weekly plan gives each plant only what is due. If none is due anything, all get all of it. */
+export const dosesFor = (cropFeed: CropFeed, { due }: PlantFeed) =>
+  feedsAlways(cropFeed) || !cropFeed.isDue ? cropFeed.doses : due;
+
+export const isSecondFeed = (cropFeed: CropFeed) => !cropFeed.isDue && !feedsAlways(cropFeed);
+
 function switchedCrop<Fed extends CropFeed>(
   cropFeed: Fed,
   waters: ReadonlyMap<string, number | null>,
   isOn = feedsAlways(cropFeed),
 ) {
-  const givesAll = feedsAlways(cropFeed) || !cropFeed.isDue;
-  const pours = cropFeed.plants.flatMap(({ plant, due }) => {
-    const waterMl = waters.get(plant.id);
-    return waterMl ? { plant, waterMl, doses: givesAll ? cropFeed.doses : due } : [];
+  const pours = cropFeed.plants.flatMap((fed) => {
+    const waterMl = waters.get(fed.plant.id);
+    return waterMl ? { plant: fed.plant, waterMl, doses: dosesFor(cropFeed, fed) } : [];
   });
-  const isAsked = (dose: Dose) => givesAll || cropFeed.plants.some(({ due }) => due.includes(dose));
+  const isAsked = (dose: Dose) =>
+    cropFeed.plants.some((fed) => dosesFor(cropFeed, fed).includes(dose));
   return {
     ...cropFeed,
     isOn,
     isWatered: pours.length > 0,
-    isSecondFeed: isOn && givesAll && !feedsAlways(cropFeed),
+    isSecondFeed: isOn && isSecondFeed(cropFeed),
     asked: cropFeed.doses.filter(isAsked),
     fed: isOn ? pours.filter(({ doses }) => doses.length > 0) : [],
     leftOut: isOn ? pours.flatMap(({ plant, doses }) => (doses.length > 0 ? [] : plant)) : [],

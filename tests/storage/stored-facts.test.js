@@ -140,6 +140,18 @@ test('a feeding whose products lay on several pages leaves none of them behind',
   expect([later.startup(), later.records()]).toEqual([OPEN, (await openStored()).records()]);
 });
 
+test.each([
+  [[600, 300], null],
+  [[300, 300], 300],
+])('one feed beside waterings of %j in its minute was in %s ml', (amounts, waterMl) => {
+  const moment = { plantId: 'fig', at: NOW };
+  const { feedings } = migrate(2, {
+    waterings: amounts.map((ml, index) => ({ ...moment, id: `w${index}`, waterMl: ml })),
+    feedings: [{ ...moment, id: 'f', productId: 'kelp', amount: 0.6, unit: 'ml' }],
+  });
+  expect(feedings).toMatchObject([{ waterMl }]);
+});
+
 test('a damaged feeding costs only itself', () => {
   const fed = { plantId: 'fig', at: NOW, productId: 'kelp', amount: 1, unit: 'ml' };
   const feedings = [null, { ...fed, id: 'a' }, { ...fed, id: 'b', productId: 'iron', amount: -1 }];

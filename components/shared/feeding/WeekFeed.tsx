@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Card, layout, Stack } from '@/components/ui/layout';
-import { Hint } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
@@ -14,6 +13,7 @@ import { weekText } from '@/rules/plans/planWeek';
 import { cansFor } from '@/rules/plans/weekFeed';
 import { capitalise, nameList } from '@/utils/wording';
 import { DoseList } from './DoseList';
+import { FeedExceptions } from './FeedExceptions';
 import { FeedText } from './FeedLabel';
 import { MixAmounts } from './MixAmounts';
 import { StillGrowing } from './StillGrowing';
@@ -52,21 +52,6 @@ const CropSwitch = memo(function CropSwitch({ crop, isOn, setSwitches, ...fed }:
   );
 });
 
-/** Who gets less than the week's feed, and who gets it twice. */
-function Exceptions({ crops }: { crops: readonly CropFeed[] }) {
-  const leftOut = crops.flatMap((crop) => crop.leftOut);
-  const twice = crops.flatMap(({ isSecondFeed, crop }) => (isSecondFeed ? crop : []));
-  const whose = crops.length > 1 ? ` for ${nameList(twice)}` : '';
-  return (
-    <>
-      {leftOut.length > 0 && (
-        <Label kind="small">Left out, as no feed is due: {nameList(leftOut)}.</Label>
-      )}
-      {twice.length > 0 && <Hint text={`Nothing is due${whose}, so this is a second feed.`} />}
-    </>
-  );
-}
-
 function OneCrop({ cropFeed }: { cropFeed: CropFeed }) {
   const { isOn, isDue, isWatered, text, week, plan, asked, leftOut } = cropFeed;
   const title = capitalise(weekText(week));
@@ -75,7 +60,7 @@ function OneCrop({ cropFeed }: { cropFeed: CropFeed }) {
   return (
     <>
       <FeedText isDue={isDue} text={text} />
-      <Exceptions crops={[cropFeed]} />
+      <FeedExceptions leftOut={leftOut} secondFeedFor={cropFeed.isSecondFeed ? [] : undefined} />
       {isOn && !isWatered && <Can title={title} plan={plan} doses={asked} waterMl={0} />}
       {cans.map(({ key, names, ...can }) => (
         <Can key={key} title={isForAll ? title : `${title}, for ${names}`} {...can} />
@@ -88,6 +73,7 @@ function OneCrop({ cropFeed }: { cropFeed: CropFeed }) {
 function SeveralCrops({ crops, setSwitches, isOn: isAnyOn }: WeekFeedState & { isOn: boolean }) {
   const shown = crops.filter(({ isWatered }) => isAnyOn && isWatered);
   const due = crops.flatMap(({ isDue, crop }) => (isDue ? crop : []));
+  const twice = shown.flatMap(({ isSecondFeed, crop }) => (isSecondFeed ? crop : []));
   return (
     <>
       {shown.length === 0 && due.length > 0 && (
@@ -96,7 +82,10 @@ function SeveralCrops({ crops, setSwitches, isOn: isAnyOn }: WeekFeedState & { i
       {shown.map(({ crop, isOn, isDue, text }) => (
         <CropSwitch key={crop.id} {...{ crop, isOn, isDue, text, setSwitches }} />
       ))}
-      <Exceptions crops={shown} />
+      <FeedExceptions
+        leftOut={shown.flatMap(({ leftOut }) => leftOut)}
+        secondFeedFor={twice[0] && twice}
+      />
       {cansFor(shown).map(({ key, names, ...can }) => (
         <Can key={key} title={names} {...can} />
       ))}

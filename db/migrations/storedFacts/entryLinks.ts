@@ -38,9 +38,11 @@ function placeFinder(records: PlainRecords) {
   const orders = new Map(
     [...rowsByPlan(records)].map(([id, rows]) => [id, rows.map((row) => keyOfName(row.product))]),
   );
-  return ({ plantId, productId }: Fields) =>
-    (orders.get(plans.get(crops.get(plantId)))?.indexOf(keyOfName(names.get(productId))) ?? -1) +
-      1 || Number.MAX_SAFE_INTEGER;
+  return ({ plantId, productId }: Fields) => {
+    const order = orders.get(plans.get(crops.get(plantId))) ?? [];
+    const place = order.indexOf(keyOfName(names.get(productId)));
+    return place < 0 ? order.length : place;
+  };
 }
 
 /** A product that was given twice at one time was in two feedings. The larger amounts go together. */
@@ -71,8 +73,12 @@ export function asWholeFeedings(records: PlainRecords) {
     const poured = (entries.get(moment) ?? []).filter(
       ({ id, waterMl }) => text(id) && amount(waterMl),
     );
-    const waterings = largestFirst(poured, 'waterMl');
-    setsIn(fed).forEach((set, index) => {
+    const sets = setsIn(fed);
+    // Of unlike waterings, nothing tells which went without feed.
+    const isKnown =
+      sets.length >= poured.length || new Set(poured.map(({ waterMl }) => waterMl)).size === 1;
+    const waterings = isKnown ? largestFirst(poured, 'waterMl') : [];
+    sets.forEach((set, index) => {
       const { id: wateringId = null, waterMl = null } = waterings[index] ?? {};
       const products = set
         .sort((a, b) => placeOf(a) - placeOf(b))
