@@ -18,6 +18,7 @@ import type { PlanChoice } from '@/rules/plans/planChoice';
 import { routineText, weekText } from '@/rules/plans/planWeek';
 import type { Crop, Plant } from '@/types/records';
 import { openPlanEditor } from '@/utils/planRoutes';
+import { PlanLengths } from './PlanLengths';
 import { RepeatOffer } from './RepeatOffer';
 import { UnusedRows } from './UnusedRows';
 
@@ -49,9 +50,12 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
             {day.week ? `This week (${weekText(day.week)})` : 'This week'}
           </Label>
           <DayDoses day={day} />
-          {day.doses.length > 0 && <Label kind="small">{routineText(day.plan, season)}</Label>}
+          {day.doses.length > 0 && (
+            <Label kind="small">{routineText(day.plan, rows, season)}</Label>
+          )}
           {day.canRepeat && !crop.archived && <RepeatOffer crop={crop} plan={day.plan} />}
           {!crop.archived && <UnusedRows crop={crop} />}
+          {!crop.archived && <PlanLengths crop={crop} />}
           <Wrap>
             <MixButton rows={rows} dosesPer={day.plan.dosesPer} crops={[{ ...crop, season }]} />
             <Button

@@ -31,9 +31,10 @@ export function usePhaseStart(crop: Crop) {
   /** Undefined if the grower cancels. A perennial's weeks follow the year, and not its phases. */
   function askAboutPlan(phaseName: string, days: number) {
     const weeks = Math.round(days / 7);
-    const canFollow =
-      weekSpan(rows) && !crop.growthStart && shiftWeeks(rows, weeks, notation).value;
-    if (!plan || !weeks || !canFollow) return { weeks: 0, said: '' };
+    if (!plan || !weeks || !weekSpan(rows) || crop.growthStart) return { weeks: 0, said: '' };
+    if (shiftWeeks(rows, weeks, notation).error) {
+      return { weeks: 0, said: '. The plan keeps its weeks' };
+    }
     const by = count(Math.abs(weeks), 'week');
     const way = weeks > 0 ? 'later' : 'earlier';
     const inCopy = others.length > 0;

@@ -14,13 +14,14 @@ import { bottleDraft, checkBottle } from '@/rules/plans/bottleForm';
 import { tableOf } from '@/rules/plans/chart/layout';
 import { withRows } from '@/rules/plans/chart/storedPhases';
 import { distinctNames } from '@/rules/plans/dosing';
-import { inOwnFeed, ownFeedHint, type Bottle } from '@/rules/plans/ownFeed';
+import { asDosedFor, inOwnFeed, ownFeedHint, type Bottle } from '@/rules/plans/ownFeed';
 import { withIds } from '@/rules/plans/planForm';
 import { bottleEdit } from '@/rules/plans/products';
 import { standardRows } from '@/rules/plans/standardCopy';
 import type { DoseRow } from '@/types/records';
 import { NONE } from '@/utils/lists';
 import { textList } from '@/utils/wording';
+import { askAboutDoses } from './ownFeedQuestion';
 import type { PlanDraft } from './usePlanDraft';
 
 interface OwnFeedFormProps {
@@ -64,7 +65,7 @@ interface StandardToolsProps {
 }
 
 export function StandardTools({
-  draft: { doses, rows, change },
+  draft: { doses, rows, change, notation },
   standardPlan,
 }: StandardToolsProps) {
   const [isOpen, setIsOpen] = useState(false);
@@ -87,8 +88,16 @@ export function StandardTools({
     );
   }
 
-  function convert(ownFeed: Bottle) {
-    const converted = rows.map((row) => inOwnFeed({ ...row, typed: undefined }, ownFeed));
+  async function convert(ownFeed: Bottle) {
+    const isInIt = (row: DoseRow) =>
+      sameName(row.product, ownFeed.name) && row.unit === ownFeed.unit;
+    const answer = await askAboutDoses(rows.filter(isInIt), ownFeed, notation);
+    if (!answer) return;
+    const converted = rows.map((row) =>
+      answer.keeps && isInIt(row)
+        ? asDosedFor(row, ownFeed)
+        : inOwnFeed({ ...row, typed: undefined }, ownFeed),
+    );
     const productEdits = [...doses.productEdits, bottleEdit(ownFeed)];
     setIsOpen(false);
     change(

@@ -40,6 +40,11 @@ export function useProducts(lines: readonly ProductLine[], edits: readonly Produ
       (plan) => mergeWarning(plan, [from.name, into.name], notation) ?? [],
     );
     const renamed = `Its plan rows and logged feedings become ${into.name}`;
+    if (from.unit !== into.unit) {
+      warnings.push(
+        `Its doses stay in ${from.unit}, though ${into.name} is in ${into.unit}. Check them.`,
+      );
+    }
     return warnings.length > 0
       ? [`${renamed}.`, ...warnings].join('\n\n')
       : `${renamed}, with the same amounts.`;

@@ -28,7 +28,7 @@ import { selectSeason } from './seasons';
 
 const cropDayOf = weakMapMemoize(
   (crop: Crop, plan: FertPlan, rows: readonly PlanRow[], season: Season, day: string) => ({
-    ...planOn(rows, season, day),
+    ...planOn(rows, season, day, plan.phases),
     crop,
     plan,
     rows,

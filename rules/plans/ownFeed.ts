@@ -48,6 +48,10 @@ export function inOwnFeed<Row extends DoseRow>(row: Row, bottle: Bottle): Row {
   };
 }
 
+/** A row that the grower has dosed for this bottle: later conversions start from its own numbers. */
+export const asDosedFor = <Row extends DoseRow>(row: Row, { npk }: Bottle): Row =>
+  row.standsFor?.npk ? { ...row, standsFor: { ...row.standsFor, npk, times: 1 } } : row;
+
 function nitrogenHint(standardPlan: readonly DoseRow[], bottle: Bottle) {
   const isShort = standardPlan.flatMap(({ product, dosePerL }) => {
     const from = npkOfStandard(product);

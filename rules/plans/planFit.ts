@@ -112,11 +112,26 @@ export function phaseOffers(
 
   const all = [...filling(phases[0]!.name, daysBefore), ...planned];
   const isWholeCalendar = planned.length > 1 || plan.rows.every(isPhaseRow);
-  if (isWholeCalendar && all.length <= LIMITS.phases && phases.length === 1 && spare.length === 1) {
+  if (isWholeCalendar && all.length <= LIMITS.phases && spare.length === phases.length) {
     const names = textList(all.map(withLength), LIMITS.phases);
     offers.unshift({ label: `Use the plan’s phases: ${names}`, phases: all });
   }
   return offers;
+}
+
+/** The crop's phases at the plan's lengths, if any has another of its own. */
+export function atPlanLengths(plan: PlanPeriods, phases: readonly PhaseLength[]) {
+  const planned = plannedPhases(plan);
+  const differences: string[] = [];
+  const matched = phases.map((phase) => {
+    const days = findByName(planned, phase.name)?.durationDays;
+    if (!days || [phase.durationDays, phase.ownDays].includes(days)) return phase;
+    differences.push(
+      `${phase.name} has ${count(phase.durationDays, 'day')} here, and ${days} in the plan.`,
+    );
+    return { name: phase.name, durationDays: days };
+  });
+  return differences.length > 0 ? { phases: matched, text: differences.join(' ') } : undefined;
 }
 
 type NamedPhase = { id: string; name: string };

@@ -7,7 +7,8 @@ import {
   positionOn,
   type Season,
 } from '@/rules/crops/phases';
-import { sameName } from '@/rules/input/fields';
+import { findByName, sameName } from '@/rules/input/fields';
+import type { PlanPhase } from '@/types/planRecords';
 import type { DoseRow, FertPlan } from '@/types/records';
 import { addDays } from '@/utils/days';
 import { dayText } from '@/utils/wording';
@@ -47,9 +48,11 @@ export function stageText(season: Season, day: string, planWeek?: PlanWeek) {
   return phase || !season.growthStart ? `Week ${week} · ${phase ?? 'Finished'}` : `Week ${week}`;
 }
 
-export function routineText({ feeds }: FertPlan, { growthStart }: Season) {
+export function routineText({ feeds }: FertPlan, rows: readonly Period[], { growthStart }: Season) {
   const often = feeds === 'weekly' ? 'Once a week.' : 'At every watering.';
-  return growthStart ? `${often} Week 1 starts each ${growthStartText(growthStart)}.` : often;
+  return growthStart && weekSpan(rows)
+    ? `${often} Week 1 starts each ${growthStartText(growthStart)}.`
+    : often;
 }
 
 export interface PlanDay {
@@ -65,7 +68,13 @@ export interface PlanDay {
   canRepeat?: boolean;
 }
 
-function pauseOn(rows: readonly DoseRow[], season: Season, day: string, week: PlanWeek) {
+function pauseOn(
+  rows: readonly DoseRow[],
+  season: Season,
+  day: string,
+  week: PlanWeek,
+  planPhases: readonly PlanPhase[],
+) {
   const { growthStart } = season;
   const days = doseDays(rows, season, day);
   const [last, next] = [days.lastUpTo(day), days.firstFrom(day)];
@@ -79,16 +88,25 @@ function pauseOn(rows: readonly DoseRow[], season: Season, day: string, week: Pl
   if (missing) return { note: `This crop has no phase ${missing}` };
   if (next) return { note: `Plain water only. The next feed is on ${dayText(next, day)}.` };
   if (!last) return { note: unusedRows(rows, season)[0]?.reason ?? 'The plan has no doses yet' };
+  const { phaseName: current = '', phaseWeek = 0 } = positionOn(season, day);
+  if (phaseWeek <= (findByName(planPhases, current)?.weeks ?? -1)) {
+    return { note: 'Plain water only' };
+  }
   const { number, phaseName } = planWeekOn(rows, season, last);
   const note = `The plan ended in week ${number}${phaseName ? ` of ${phaseName}` : ''}`;
   return { note, canRepeat: !growthStart && rows.some((row) => row.phaseName === null) };
 }
 
-export function planOn(rows: readonly DoseRow[], season: Season, day: string): PlanDay {
+export function planOn(
+  rows: readonly DoseRow[],
+  season: Season,
+  day: string,
+  planPhases: readonly PlanPhase[] = [],
+): PlanDay {
   if (day < season.startDate) return { doses: [], note: 'Not started' };
   const week = planWeekOn(rows, season, day);
   const doses = dosesOn(rows, season, day);
-  return { week, doses, ...(doses.length === 0 && pauseOn(rows, season, day, week)) };
+  return { week, doses, ...(doses.length === 0 && pauseOn(rows, season, day, week, planPhases)) };
 }
 
 /** One feeding for each week with doses, on its first such day from today on. */

@@ -3,13 +3,24 @@ import { findByName, sameName } from '@/rules/input/fields';
 import type { DoseRow, Product } from '@/types/records';
 import { bottleOf, inOwnFeed, npkOfStandard, type Bottle } from './ownFeed';
 
-function growersName(name: string, products: readonly Product[], copied: readonly DoseRow[]) {
+/** A name that is measured in another unit, with no label to convert by, is another product. */
+function growersName(
+  { product: name, unit }: DoseRow,
+  products: readonly Product[],
+  copied: readonly DoseRow[],
+) {
   const inCopy = copied.find(
-    (row) => row.standsFor?.product === name && !findByName(products, row.product)?.npk,
+    (row) =>
+      row.standsFor?.product === name &&
+      row.unit === unit &&
+      !findByName(products, row.product)?.npk,
   );
   const stored =
     findByName(products, name) ??
-    products.find(({ formerNames }) => formerNames.some((former) => sameName(former, name)));
+    products.find(
+      (one) =>
+        (one.npk || one.unit === unit) && one.formerNames.some((former) => sameName(former, name)),
+    );
   return inCopy?.product ?? stored?.name ?? name;
 }
 
@@ -24,7 +35,7 @@ export const standardRows = (
   copied: readonly DoseRow[] = [],
 ) =>
   standardPlan.map((row): DoseRow => {
-    const product = growersName(row.product, products, copied);
+    const product = growersName(row, products, copied);
     const standsFor = { product: row.product, npk: npkOfStandard(row.product) ?? null, times: 1 };
     const bottle = ownFeed ?? bottleOf(findByName(products, product));
     const copy = { ...row, product, standsFor };

@@ -1,5 +1,5 @@
 import { openingPlan } from '@/components/PlanEditor/openingPlan';
-import { put } from '@/db/garden';
+import { add, put } from '@/db/garden';
 import { findSpecies } from '@/db/guide';
 import { selectPlanRows, selectSettings } from '@/redux/selectors/records';
 import { selectRememberedBottle } from '@/redux/selectors/standardPlans';
@@ -98,8 +98,13 @@ describe('a later standard copy takes the product that was', () => {
     ['renamed twice', 'Green', () => rename(LEAF_FEED, 'Mine').then(() => rename('mine', 'Green'))],
     [
       'merged',
-      'Grow',
-      () => rename(LEAF_FEED, 'Grow').then(() => app.dispatch(deletePlan(plan('first')))),
+      'Powder',
+      async () => {
+        const powder = { id: 'powder', name: 'Powder', kind: 'fertilizer', unit: 'g' };
+        await app.repository.commit(() => [add('products', powder)]);
+        await rename(LEAF_FEED, 'Powder');
+        await app.dispatch(deletePlan(plan('first')));
+      },
     ],
   ])('%s', async (_, name, change) => {
     await change();

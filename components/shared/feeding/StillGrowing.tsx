@@ -6,6 +6,7 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { setPhases } from '@/redux/thunks/cropPlans';
 import { withLastPhaseLonger } from '@/rules/crops/phaseMoves';
 import { sameName } from '@/rules/input/fields';
+import { weekSpan } from '@/rules/plans/dosing';
 import type { Crop } from '@/types/records';
 import { addDays } from '@/utils/days';
 import { ask } from '@/utils/dialog';
@@ -36,7 +37,8 @@ export function StillGrowing({ crop, loggedDay }: StillGrowingProps) {
   if (choices.length === 0 || (!hadFeed && (loggedDay || crop.growthStart))) return null;
 
   const lengthen = async () => {
-    const message = `${last.name} goes on from the week that it has reached.`;
+    const stays = weekSpan(rows) && !hadFeed ? ' The plan’s own weeks stay as they are.' : '';
+    const message = `${last.name} goes on from the week that it has reached.${stays}`;
     const answer = await ask({ title: 'For how long?', message, choices });
     if (!answer) return;
     await undoable(setPhases(crop.id, answer.phases), `${last.name} lasts until ${answer.until}`);

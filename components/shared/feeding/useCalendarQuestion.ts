@@ -23,9 +23,16 @@ export function useCalendarQuestion() {
     const growth = findSpecies(plan.sourceSpeciesKey)?.growth;
     const taken = { ...plan, growth, hasRows: plan.rows.length > 0 };
     const choices = weekOneChoices(crop, taken, spring, today);
+    const once = plan.rows.some(({ phaseName }) => phaseName)
+      ? ' Phases do not repeat, so their doses are given only once.'
+      : '';
     const answer =
       choices.length > 1
-        ? await ask({ title: 'When does week 1 start?', message: yearText(crop, today), choices })
+        ? await ask({
+            title: 'When does week 1 start?',
+            message: yearText(crop, today) + once,
+            choices,
+          })
         : choices[0];
     if (!answer) return undefined;
     const { growthStart } = answer;
