@@ -22,7 +22,7 @@ export interface ListEdit {
   records: Map<string, AnyRecord | null>;
 }
 
-interface Filing<Item> {
+interface ListOrder<Item> {
   /** The field that holds the owner's id. */
   owner?: keyof Item;
   /** Lists rise by this number, then by `compare`, then by id. */
@@ -33,7 +33,7 @@ interface Filing<Item> {
 const NO_OWNER = 'all';
 const byName = (a: { name: string }, b: { name: string }) => compareNames(a.name, b.name);
 
-const filings: { [C in Collection]: Filing<RecordOf<C>> } = {
+const listOrders: { [C in Collection]: ListOrder<RecordOf<C>> } = {
   locations: { compare: byName },
   crops: { rank: 'createdAt' },
   phases: { owner: 'cropId', rank: 'order' },
@@ -49,17 +49,17 @@ const filings: { [C in Collection]: Filing<RecordOf<C>> } = {
   settings: {},
 };
 
-const filingOf = (collection: Collection) => filings[collection] as Filing<AnyRecord>;
+const listOrderOf = (collection: Collection) => listOrders[collection] as ListOrder<AnyRecord>;
 
 export const collections = Object.keys(shapes) as Collection[];
 
 export function ownerOf(collection: Collection, record: AnyRecord) {
-  const { owner } = filingOf(collection);
+  const { owner } = listOrderOf(collection);
   return owner ? record[owner] : NO_OWNER;
 }
 
 function orderOf(collection: Collection) {
-  const { rank, compare } = filingOf(collection);
+  const { rank, compare } = listOrderOf(collection);
   return (a: AnyRecord, b: AnyRecord) =>
     (rank && +a[rank] - +b[rank]) || compare?.(a, b) || compareText(a.id, b.id);
 }
@@ -67,7 +67,7 @@ function orderOf(collection: Collection) {
 // The next two see every stored record at each start, where a call for each would take most of the time.
 
 export function haveOneOwner(collection: Collection, records: readonly AnyRecord[]) {
-  const { owner } = filingOf(collection);
+  const { owner } = listOrderOf(collection);
   if (!owner) return true;
   const first = records[0]?.[owner];
   for (let index = records.length; --index > 0;) if (records[index]![owner] !== first) return false;
@@ -75,7 +75,7 @@ export function haveOneOwner(collection: Collection, records: readonly AnyRecord
 }
 
 export function sortInPlace(collection: Collection, records: AnyRecord[]) {
-  const { rank } = filingOf(collection);
+  const { rank } = listOrderOf(collection);
   for (let index = records.length, later = Infinity; --index >= 0;) {
     const value = rank ? +records[index]![rank] : later;
     if (value >= later) return records.sort(orderOf(collection));

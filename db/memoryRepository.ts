@@ -4,8 +4,7 @@ import { createRepository } from './repository';
 export function createMemoryRepository(garden = emptyGarden) {
   return createRepository(async () => ({
     garden,
-    finding: null,
-    isOvertaken: async () => false,
+    notice: null,
     async write(changes) {
       garden = withChanges(garden, changes);
     },

@@ -17,19 +17,14 @@ import {
 } from './garden';
 
 /** What the grower should hear of after a start. */
-export type Finding = 'restored' | 'damaged' | 'ownersLost' | 'full';
+export type StartupNotice = 'restored' | 'damaged' | 'ownersLost' | 'full';
 
 export interface Opened {
   garden: Garden;
-  finding: Finding | null;
-  /** Whether another browser tab, which shares the storage but not this memory, has written. */
-  isOvertaken(): Promise<boolean>;
+  notice: StartupNotice | null;
   /** Stores all of the changes or none. */
   write(changes: readonly Change[], isDeletion: boolean): Promise<void>;
 }
-
-/** Runs a task while nothing else that shares the storage runs one. */
-export type Lock = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export type Repository = ReturnType<typeof createRepository>;
 
@@ -49,17 +44,14 @@ function isDeletion(edits: readonly ListEdit[], before: Garden, after: Garden) {
   return removes && count(after) <= count(before);
 }
 
-export function createRepository(
-  openStorage: () => Promise<Opened>,
-  lock: Lock = (task) => task(),
-) {
+export function createRepository(openStorage: () => Promise<Opened>) {
   let garden = emptyGarden;
   let storage: Opened | undefined;
   let queue: Promise<unknown> = Promise.resolve();
   let listener: ((garden: Garden) => void) | undefined;
 
   function inTurn<Result>(task: () => Promise<Result>) {
-    const result = queue.then(() => lock(task));
+    const result = queue.then(task);
     queue = result.catch(() => {});
     return result;
   }
@@ -70,16 +62,16 @@ export function createRepository(
   }
 
   async function load() {
+    storage = undefined;
     storage = await openStorage();
     publish(storage.garden);
-    return storage.finding;
+    return storage.notice;
   }
 
-  /** `describe` runs when its turn comes, so it sees every earlier commit, of any tab. */
+  /** `describe` runs when its turn comes, so it sees every earlier commit. */
   const commit = (describe: (garden: Garden) => readonly Change[]) =>
     inTurn(async () => {
       if (!storage) throw new Error('The repository is not open.');
-      if (await storage.isOvertaken()) await load();
       const changes = describe(garden);
       if (changes.length === 0) return;
       const edits = toEdits(changes);
@@ -99,13 +91,7 @@ export function createRepository(
   }
 
   return {
-    open: () =>
-      inTurn(() => {
-        storage = undefined;
-        return load();
-      }),
-    /** Takes in what another browser tab has saved. */
-    refresh: () => commit(() => []),
+    open: () => inTurn(load),
     onChange(next: (garden: Garden) => void) {
       listener = next;
     },

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { Folder } from './paged/secondCopy';
+import type { Folder } from './paged/replica';
 
 // plugins/withoutBackups.js keeps this folder out of the systems' backups.
 const folder = () => new Directory(Paths.document, 'second-copy');
@@ -9,7 +9,7 @@ function erase(file: File) {
   if (file.exists) file.delete();
 }
 
-const copyFolder: Folder = {
+const replicaFolder: Folder = {
   async list() {
     // `info` gives bare names, where `list` would make a native object for each file.
     return (folder().info().files ?? []).map((name) => name.replaceAll('-', ':'));
@@ -30,4 +30,4 @@ const copyFolder: Folder = {
   erase: async (name) => erase(fileOf(name)),
 };
 
-export const safeguards = { copyFolder };
+export const safeguards = { replicaFolder };

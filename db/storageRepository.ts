@@ -1,35 +1,29 @@
 import type { KeyValueStore } from './paged/format';
+import { listStore } from './paged/listing';
 import { openPages } from './paged/open';
 import { openOverflow, type OverflowPlace } from './paged/overflow';
 import { readStored } from './paged/read';
-import { openSecondCopy, type Folder } from './paged/secondCopy';
-import { createRepository, type Lock } from './repository';
+import type { Folder } from './paged/replica';
+import { createReplicaWriter } from './paged/replicaWriter';
+import { createRepository } from './repository';
 
-/** A phone has the first, and a browser the other two. */
+/** A phone has the first, and a browser the second. */
 interface Safeguards {
-  copyFolder?: Folder;
+  replicaFolder?: Folder;
   overflowPlace?: OverflowPlace;
-  lock?: Lock;
 }
 
 export function createStorageRepository(
   store: KeyValueStore,
-  { copyFolder, overflowPlace, lock }: Safeguards = {},
+  { replicaFolder, overflowPlace }: Safeguards = {},
 ) {
   const unread = new Set<string>();
-
-  async function openInBrowser(place: OverflowPlace) {
-    const disk = await openOverflow(store, place);
-    return openPages(disk, await readStored(disk.store, unread));
-  }
-
-  async function openOnPhone() {
-    const copy = copyFolder && (await openSecondCopy(copyFolder).catch(() => undefined));
-    const stored = await readStored(store, unread, copy);
-    const needsCopy = stored.indexTexts.size === 0 || stored.damage.length > 0;
-    if (copyFolder && !copy && needsCopy) throw new Error('The second copy could not be read.');
-    return openPages({ store, copy, withReserve: copy?.withReserve }, stored);
-  }
-
-  return createRepository(overflowPlace ? () => openInBrowser(overflowPlace) : openOnPhone, lock);
+  return createRepository(async () => {
+    const replica = replicaFolder && createReplicaWriter(replicaFolder);
+    const disk = overflowPlace
+      ? await openOverflow(store, overflowPlace)
+      : { store, replica, withReserve: replica?.withReserve };
+    const listing = await listStore(disk.store, unread, replicaFolder);
+    return openPages(disk, await readStored(listing, replicaFolder));
+  });
 }

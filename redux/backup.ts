@@ -16,10 +16,9 @@ type BackupThunk = (job: BackupJob) => AppThunk<string | undefined>;
 
 export const saveBackup: BackupThunk =
   (job) =>
-  async (dispatch, getState, { repository, photoFiles }) => {
+  async (dispatch, getState, { photoFiles }) => {
     const folder = await backupFiles.pickFolder();
     if (!folder) return;
-    await repository.refresh();
     const savedAt = Date.now();
     // The copy knows its own date, so that a restored garden does too.
     const settings = { ...selectSettings(getState()), lastCopyAt: savedAt };
@@ -51,20 +50,17 @@ function countsOf(garden: Garden): GardenCounts {
   return Object.fromEntries(pairs);
 }
 
-export const restoreBackup: BackupThunk =
-  (job) =>
-  async (dispatch, getState, { repository }) => {
-    const picked = await backupFiles.pickFile();
-    if (!picked) return;
-    const checking = job.stage('Checking the copy');
-    await checking(0, 1);
-    return picked.open(async (file) => {
-      const backup = await readBackup(file, checking);
-      const { savedAt, damage, garden } = backup;
-      await repository.refresh();
-      const counts = { inBackup: countsOf(garden), present: countsOf(getState().garden) };
-      if (!(await job.offer({ savedAt, damage, ...counts }))) return;
-      await dispatch(restoreGarden(backup, job.stage('Restoring your garden')));
-      return 'Garden restored';
-    });
-  };
+export const restoreBackup: BackupThunk = (job) => async (dispatch, getState) => {
+  const picked = await backupFiles.pickFile();
+  if (!picked) return;
+  const checking = job.stage('Checking the copy');
+  await checking(0, 1);
+  return picked.open(async (file) => {
+    const backup = await readBackup(file, checking);
+    const { savedAt, damage, garden } = backup;
+    const counts = { inBackup: countsOf(garden), present: countsOf(getState().garden) };
+    if (!(await job.offer({ savedAt, damage, ...counts }))) return;
+    await dispatch(restoreGarden(backup, job.stage('Restoring your garden')));
+    return 'Garden restored';
+  });
+};

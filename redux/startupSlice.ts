@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Finding } from '@/db/repository';
+import type { StartupNotice } from '@/db/repository';
 import { gardenChanged } from './gardenSlice';
 
 type Startup =
   | { stage: 'opening' }
-  | { stage: 'open'; finding: Finding | null }
+  | { stage: 'open'; notice: StartupNotice | null }
   | { stage: 'failed'; reason: string };
 
 export const startupSlice = createSlice({
@@ -12,17 +12,17 @@ export const startupSlice = createSlice({
   initialState: { stage: 'opening' } as Startup,
   reducers: {
     // Opening repairs what it finds, so a second opening must not take the notice away.
-    opened: (state, { payload }: PayloadAction<Finding | null>) => ({
+    opened: (state, { payload }: PayloadAction<StartupNotice | null>) => ({
       stage: 'open',
-      finding: payload ?? (state.stage === 'open' ? state.finding : null),
+      notice: payload ?? (state.stage === 'open' ? state.notice : null),
     }),
     openFailed: (_, { payload }: PayloadAction<string>) => ({ stage: 'failed', reason: payload }),
-    findingNoted: () => ({ stage: 'open' as const, finding: null }),
+    noticeDismissed: () => ({ stage: 'open' as const, notice: null }),
   },
   extraReducers: (builder) =>
     builder.addCase(gardenChanged, (state) => {
-      if (state.stage === 'open' && state.finding === 'full') state.finding = null;
+      if (state.stage === 'open' && state.notice === 'full') state.notice = null;
     }),
 });
 
-export const { opened, openFailed, findingNoted } = startupSlice.actions;
+export const { opened, openFailed, noticeDismissed } = startupSlice.actions;

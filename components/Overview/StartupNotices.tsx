@@ -4,15 +4,15 @@ import { UnitsChoice } from '@/components/shared/UnitsChoice';
 import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
-import type { Finding } from '@/db/repository';
+import type { StartupNotice } from '@/db/repository';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/redux/selectors/records';
-import { findingNoted } from '@/redux/startupSlice';
+import { noticeDismissed } from '@/redux/startupSlice';
 import { changeSettings } from '@/redux/thunks/settings';
 import { HOW_TO_MAKE_ROOM } from '@/utils/refusal';
 
-const NOTICES: Record<Finding, { title: string; text: string }> = {
+const NOTICES: Record<StartupNotice, { title: string; text: string }> = {
   restored: {
     title: 'Your garden was put back',
     text: 'Saved data was damaged or lost, so the app used its second copy on this phone. Check your latest changes.',
@@ -35,12 +35,12 @@ export function StartupNotices() {
   const dispatch = useAppDispatch();
   const run = useSingleRun();
   const noticeSeen = useAppSelector((state) => selectSettings(state).noticeSeen);
-  const finding = useAppSelector(({ startup }) => startup.stage === 'open' && startup.finding);
+  const notice = useAppSelector(({ startup }) => startup.stage === 'open' && startup.notice);
 
-  if (finding) {
+  if (notice) {
     return (
-      <MessageCard icon="database-alert" {...NOTICES[finding]}>
-        <Button label="Got it" onPress={() => dispatch(findingNoted())} />
+      <MessageCard icon="database-alert" {...NOTICES[notice]}>
+        <Button label="Got it" onPress={() => dispatch(noticeDismissed())} />
       </MessageCard>
     );
   }

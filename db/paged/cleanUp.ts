@@ -1,19 +1,9 @@
-import { indexKey, indexText, pageAddresses, pageKey } from './format';
-import { writeHead, type Ledger } from './ledger';
+import { indexKey, indexText } from './format';
+import { writeHead, type StoreState } from './state';
 
-/** Also tells other tabs that this one may leave pages behind. */
-async function claimHead(ledger: Ledger) {
-  // Listed anew, as another tab may have left some since. The next commit would adopt them.
-  const unfinished = pageAddresses(await ledger.store.getAllKeys()).filter(
-    (page) => page.commit > ledger.head.commit,
-  );
-  ledger.leftoverKeys = [...new Set([...ledger.leftoverKeys, ...unfinished.map(pageKey)])];
-  await writeHead(ledger, ledger.head);
-}
-
-async function updateIndexes({ store, shelves, indexTexts, staleIndexes }: Ledger) {
+async function updateIndexes({ store, byOwner, indexTexts, staleIndexes }: StoreState) {
   for (const collection of staleIndexes) {
-    const text = indexText(shelves.pagesIn(collection).map((page) => page.number));
+    const text = indexText(byOwner.pagesIn(collection).map((page) => page.number));
     if (text !== (indexTexts.get(collection) ?? '[]')) {
       indexTexts.set(collection, '');
       await store.setItem(indexKey(collection), text);
@@ -24,12 +14,12 @@ async function updateIndexes({ store, shelves, indexTexts, staleIndexes }: Ledge
 }
 
 /** Leaves only the pages that count. Stopped at any write, it goes on from there the next time. */
-export async function cleanUp(ledger: Ledger) {
-  if (!ledger.isHeadSure) await claimHead(ledger);
-  if (ledger.leftoverKeys.length > 0) await ledger.store.multiRemove(ledger.leftoverKeys);
-  ledger.leftoverKeys = [];
-  await updateIndexes(ledger);
+export async function cleanUp(state: StoreState) {
+  if (!state.isHeadSure) await writeHead(state, state.head);
+  if (state.leftoverKeys.length > 0) await state.store.multiRemove(state.leftoverKeys);
+  state.leftoverKeys = [];
+  await updateIndexes(state);
   // Last, since an empty page is all that hides its older versions and explains its absence.
-  if (ledger.emptyPageKeys.length > 0) await ledger.store.multiRemove(ledger.emptyPageKeys);
-  ledger.emptyPageKeys = [];
+  if (state.emptyPageKeys.length > 0) await state.store.multiRemove(state.emptyPageKeys);
+  state.emptyPageKeys = [];
 }

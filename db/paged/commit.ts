@@ -3,60 +3,63 @@ import { toEdits, type Change } from '../garden';
 import { FORMAT_VERSION } from '../migrations';
 import { cleanUp } from './cleanUp';
 import { pageKey } from './format';
-import { writeHead, type Ledger } from './ledger';
+import { writeHead, type StoreState } from './state';
 import { repage } from './repage';
 import { repair } from './repair';
 
 const ignore = () => {};
 
-async function settle(ledger: Ledger) {
-  await repair(ledger);
-  await cleanUp(ledger);
+async function settle(state: StoreState) {
+  await repair(state);
+  await cleanUp(state);
 }
 
 /**
  * Writes the changed pages under new keys and then moves the head, one small write that makes them
  * all count at once. Any later commit can finish what comes after that.
  */
-async function writePages(ledger: Ledger, changes: readonly Change[]) {
-  const { store, shelves, copy } = ledger;
-  const next = { version: FORMAT_VERSION, commit: ledger.head.commit + 1 };
-  const results = toEdits(ledger.unsaved.concat(changes)).map((edit) => ({
+async function writePages(state: StoreState, changes: readonly Change[]) {
+  const { store, byOwner } = state;
+  const next = { version: FORMAT_VERSION, commit: state.head.commit + 1 };
+  const results = toEdits(state.unsaved.concat(changes)).map((edit) => ({
     edit,
-    ...repage(shelves.get(edit.collection, edit.owner), edit, next.commit, shelves.newNumber),
+    ...repage(byOwner.get(edit.collection, edit.owner), edit, next.commit, byOwner.newNumber),
   }));
   const written = results.flatMap((result) => result.written);
   const pairs = written.map(({ page, text }): [string, string] => [pageKey(page), text]);
 
   try {
-    await settle(ledger);
-    ledger.leftoverKeys = pairs.map(([key]) => key);
+    await settle(state);
+    state.leftoverKeys = pairs.map(([key]) => key);
     if (pairs.length > 0) await store.multiSet(pairs);
-    await writeHead(ledger, next);
+    await writeHead(state, next);
   } catch (cause) {
-    await settle(ledger).catch(ignore);
+    await settle(state).catch(ignore);
     throw notEnoughSpace(cause);
   }
 
-  ledger.unsaved = [];
-  ledger.leftoverKeys = results.flatMap(({ replaced }) => replaced.map(pageKey));
-  ledger.emptyPageKeys = written.flatMap(({ page }) => (page.records[0] ? [] : pageKey(page)));
+  state.unsaved = [];
+  state.leftoverKeys = results.flatMap(({ replaced }) => replaced.map(pageKey));
+  state.emptyPageKeys = written.flatMap(({ page }) => (page.records[0] ? [] : pageKey(page)));
   for (const { edit, after, written: pages, replaced } of results) {
-    shelves.set(edit.collection, edit.owner, after);
-    const keptItsNumbers = pages.length === replaced.length && ledger.emptyPageKeys.length === 0;
-    if (!keptItsNumbers) ledger.staleIndexes.add(edit.collection);
+    byOwner.set(edit.collection, edit.owner, after);
+    const keptItsNumbers = pages.length === replaced.length && state.emptyPageKeys.length === 0;
+    if (!keptItsNumbers) state.staleIndexes.add(edit.collection);
   }
-  copy?.expectCommit(pairs, ledger.leftoverKeys);
-  await settle(ledger).catch(ignore);
+  const files = { written: pairs.filter(([, text]) => text !== '[]'), ended: state.leftoverKeys };
+  await settle(state).catch(ignore);
+  return files;
 }
 
-export async function commit(ledger: Ledger, changes: readonly Change[], isDeletion = false) {
-  const attempt = (task: () => Promise<void>) =>
+export async function commit(state: StoreState, changes: readonly Change[], isDeletion = false) {
+  const attempt = <Result>(task: () => Promise<Result>) =>
     task().catch((cause) =>
-      isDeletion && ledger.withReserve ? ledger.withReserve(task) : Promise.reject(cause),
+      isDeletion && state.withReserve ? state.withReserve(task) : Promise.reject(cause),
     );
 
-  await attempt(() => writePages(ledger, changes));
-  // The change is stored. A copy that cannot follow now does so with the next commit or start.
-  await attempt(async () => ledger.copy?.catchUp(ledger.head)).catch(ignore);
+  const files = await attempt(() => writePages(state, changes));
+  // The change is stored. A replica that cannot follow now does so with the next commit or start.
+  await attempt(async () => state.replica?.follow(state.head, state.byOwner.all, files)).catch(
+    ignore,
+  );
 }

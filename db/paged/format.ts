@@ -25,8 +25,9 @@ export interface Page extends PageAddress {
 
 export const HEAD_KEY = 'garden:schema';
 export const indexKey = (collection: Collection) => `garden:${collection}`;
-export const pageKey = (page: PageAddress) =>
-  `garden:${page.collection}:${page.number}:${page.commit}`;
+/** The same for all versions of a page. */
+export const pageName = (page: PageAddress) => `${page.collection}:${page.number}`;
+export const pageKey = (page: PageAddress) => `garden:${pageName(page)}:${page.commit}`;
 export const setAsideKey = (key: string, now: number) => `damaged:${now}:${key}`;
 
 /** The pages among these keys. Other keys are not ours to touch. */
@@ -62,18 +63,24 @@ export function indexText(pageNumbers: number[]) {
   return JSON.stringify(runs.slice(-MOST_RUNS));
 }
 
-/** Whether the index is readable and every page that it lists is there. */
-export function indexHolds(text: string, hasPage: (number: number) => boolean) {
-  const runHolds = (run: unknown) => {
-    if (!Array.isArray(run) || run.length !== 2) return false;
-    let number = run[0];
-    while (number < run[1] && hasPage(number)) number++;
-    return number === run[1] && hasPage(number);
-  };
+const isRun = (run: unknown): run is Run =>
+  Array.isArray(run) && run.length === 2 && run.every(Number.isInteger) && run[0] <= run[1];
+
+/** Undefined for an index that is lost or damaged. */
+export function parseIndex(text: string | undefined) {
   const runs = parseJson(text);
-  return Array.isArray(runs) && runs.every(runHolds);
+  return Array.isArray(runs) && runs.every(isRun) ? runs : undefined;
 }
 
-/** The highest page number that an index lists. A damaged or lost one may have listed any. */
-export const lastListed = (text = '') =>
-  text === '[]' ? 0 : Number(/(\d+)\]\]$/.exec(text)?.[1] ?? Infinity);
+/** Whether the index is readable, and every page that it lists is among these. */
+export function listsOnly(text: string, pages: readonly PageAddress[] = []) {
+  const numbers = new Set(pages.map((page) => page.number));
+  return parseIndex(text)?.every(([first, last]) => {
+    while (first <= last && numbers.has(first)) first++;
+    return first > last;
+  });
+}
+
+/** An index that is lost or damaged may have listed any page. */
+export const mayList = (text: string | undefined, { number }: PageAddress) =>
+  parseIndex(text)?.some(([first, last]) => first <= number && number <= last) ?? true;

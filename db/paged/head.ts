@@ -4,21 +4,21 @@ import { countUpTo } from '@/types/shape';
 import { groupBy } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
 import { FORMAT_VERSION } from '../migrations';
-import { lastListed, parseJson, type PageAddress } from './format';
+import { mayList, pageName, parseJson, type PageAddress } from './format';
 
 export interface Head {
   version: number;
   commit: number;
 }
 
-export const WRITER_LENGTH = 6;
+export type FoundHead = Head & { isSound: boolean };
 
 /** Always as long as the shortest head of version 1, so that a full browser can still replace it. */
-export const headText = ({ version, commit }: Head, writer: string) =>
-  JSON.stringify({ version, commit, writer }).padEnd(48);
+export const headText = ({ version, commit }: Head) =>
+  JSON.stringify({ version, commit }).padEnd(48);
 
-export function parseHead(text: string | null) {
-  const { version, commit, writer } = Object(parseJson(text)) as Record<string, unknown>;
+function parseHead(text: string | null) {
+  const { version, commit } = Object(parseJson(text)) as Record<string, unknown>;
   if (typeof version === 'number' && version > FORMAT_VERSION) {
     throw new Refusal(
       'Your data was saved by a newer version of the app. Update the app to open it.',
@@ -26,20 +26,19 @@ export function parseHead(text: string | null) {
   }
   const isSound =
     countUpTo(FORMAT_VERSION)(version) && Number.isSafeInteger(commit) && Number(commit) >= 0;
-  return isSound ? { version, commit: Number(commit), writer } : undefined;
+  return isSound ? { version, commit: Number(commit) } : undefined;
 }
 
 /**
  * Only a finished commit loses the pages that it replaced, or gets its new ones into an index.
- * Until then, each of its pages has an older version or a number above all others.
+ * Until then, each of its pages has an older version or a number that no index lists.
  */
 function wasFinished(commit: number, pages: PageAddress[], indexTexts: Map<Collection, string>) {
   return [...groupBy(pages, (page) => page.collection)].some(([collection, own]) => {
     const older = new Set(own.filter((page) => page.commit < commit).map((page) => page.number));
     // A collection gets its index only after its first page.
     if (older.size === 0 && !indexTexts.has(collection)) return false;
-    const last = lastListed(indexTexts.get(collection));
-    return own.some(({ number }) => number <= last && !older.has(number));
+    return own.some((page) => !older.has(page.number) && mayList(indexTexts.get(collection), page));
   });
 }
 
@@ -48,7 +47,7 @@ export function findHead(
   text: string | null,
   pages: PageAddress[],
   indexTexts: Map<Collection, string>,
-): Head & { isSound: boolean } {
+): FoundHead {
   const head = parseHead(text);
   const newest = pages.reduce((most, { commit }) => Math.max(most, commit), 0);
   if (!head) {
@@ -68,7 +67,7 @@ export function findHead(
 export function currentVersions(pages: PageAddress[], { commit }: Head) {
   const current = new Map<string, PageAddress>();
   for (const page of pages) {
-    const name = `${page.collection}:${page.number}`;
+    const name = pageName(page);
     if (page.commit <= commit && page.commit > (current.get(name)?.commit ?? -1)) {
       current.set(name, page);
     }

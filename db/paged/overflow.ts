@@ -1,7 +1,7 @@
 // A full browser has no room for the pages that a deletion writes before it frees the old ones.
 // They wait in a place with a quota of its own, and move in as soon as they fit.
 import { HEAD_KEY, type KeyValueStore } from './format';
-import type { Disk } from './ledger';
+import type { Disk } from './state';
 
 export interface OverflowPlace {
   read(): Promise<Map<string, string> | undefined>;
@@ -42,7 +42,7 @@ export async function openOverflow(store: KeyValueStore, place: OverflowPlace): 
       getItem: async (key) => waiting.get(key) ?? store.getItem(key),
       multiGet: async (keys) =>
         (await store.multiGet(keys)).map(([key, text]) => [key, waiting.get(key) ?? text] as const),
-      // Other tabs look for the head in the store itself. It never grows, so it always fits.
+      // The head never grows, so it always fits.
       setItem: (key, text) =>
         key === HEAD_KEY ? store.setItem(key, text) : multiSet([[key, text]]),
       multiSet,

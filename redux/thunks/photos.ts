@@ -42,14 +42,10 @@ export const commitWithFiles =
       await writeFiles().catch((cause) => {
         throw cause instanceof Refusal ? cause : notEnoughSpace(cause);
       });
-      await repository.commit((garden) => {
-        // Another browser tab erases all loose files as it starts.
-        const marked = new Set(recordsIn(garden, 'looseFiles').map(({ id }) => id));
-        if (!uris.every((uri) => marked.has(uri))) {
-          throw new Refusal('The app was opened in another window meanwhile. Try again.');
-        }
-        return [...describe(garden), ...uris.map((id) => remove('looseFiles', { id }))];
-      });
+      await repository.commit((garden) => [
+        ...describe(garden),
+        ...uris.map((id) => remove('looseFiles', { id })),
+      ]);
     } finally {
       uris.forEach((uri) => beingAdded.delete(uri));
       await dispatch(eraseLooseFiles());

@@ -7,9 +7,9 @@ export const openGarden =
   (): AppThunk =>
   async (dispatch, _, { repository }) => {
     try {
-      const finding = await repository.open();
+      const notice = await repository.open();
       await dispatch(eraseLooseFiles());
-      dispatch(opened(finding));
+      dispatch(opened(notice));
     } catch (error) {
       dispatch(
         openFailed(error instanceof Refusal ? error.message : 'Your data could not be read.'),

@@ -16,7 +16,7 @@ import type { AppThunk } from '../store';
 import type { Undo } from './changes';
 import { usesOf } from './productChanges';
 
-// By value, as every record is read anew after another browser tab has saved.
+// By value, as a later save may have put the same record again.
 const isSame = (a?: AnyRecord | null, b?: AnyRecord | null) =>
   JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 

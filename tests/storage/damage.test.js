@@ -7,7 +7,7 @@ import { createDevice, FAULTS, PLATFORMS } from './support/device';
 import { cropInput, openSample, water } from './support/sample';
 
 const DAMAGE = {
-  'cut short': (text) => text.slice(0, text.length >> 1),
+  'cut short': (text) => text.slice(0, text.trim().length >> 1),
   emptied: () => '',
   'of the wrong shape': () => '{"a":[1]}',
   'a list of other things': () => '[null,7,"x",{}]',

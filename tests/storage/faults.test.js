@@ -4,11 +4,12 @@ import { saveCrop } from '@/redux/thunks/crops';
 import { Refusal } from '@/utils/refusal';
 import { OPEN, openApp, pageKeys, restartApp, seedIds } from './support/app';
 import { CHANGES } from './support/changes';
-import { createDevice, FAULTS, PLATFORMS } from './support/device';
+import { createDevice, FAULTS, PHONES, PLATFORMS, TEARS } from './support/device';
 import { cropInput, LONG_NOTE, NOW, openSample, water } from './support/sample';
 
 jest.useFakeTimers({ now: NOW });
 
+const tears = Object.keys(TEARS);
 const textOf = (app) => JSON.stringify(app.records());
 
 let sample;
@@ -91,6 +92,31 @@ describe.each(PLATFORMS)('on %s, with a fault at each write in turn', (platform)
       const { list } = await expectCleanStart(platform, app.device);
       const counts = ['locations', 'crops', 'phases', 'plants'].map((name) => list(name).length);
       expect(counts).toEqual(Array(4).fill(status === 'fulfilled' ? 1 : 0));
+    }
+  });
+});
+
+describe.each(PHONES)('on %s, after a power cut that tears each new file in turn', (platform) => {
+  test.each(Object.keys(CHANGES))('%s is as the store has it', async (name) => {
+    const { app, run } = await prepare(platform, name);
+    const before = { ...app.device.onDisk(), text: textOf(app) };
+    await run();
+    const after = { ...app.device.onDisk(), text: textOf(app) };
+    const written = [...after.files.keys()].filter((file) => !before.files.has(file));
+    expect(written).not.toEqual([]);
+
+    // The store has the commit or lacks it, and the copy's old files are erased or still there.
+    for (const store of [before, after]) {
+      for (const files of [after.files, [...before.files, ...after.files]]) {
+        for (const [file, how] of written.flatMap((one) => tears.map((tear) => [one, tear]))) {
+          const device = createDevice(platform, { ...store, files });
+          device.tearFile(file, how);
+          const later = await openApp(device);
+          expect([later.startup(), textOf(later)]).toEqual([OPEN, store.text]);
+          device.wipeStorage();
+          expect(textOf(await restartApp(later))).toBe(store.text);
+        }
+      }
     }
   });
 });

@@ -120,7 +120,7 @@ test('damage in a garden of format 1 costs only the damaged record', async () =>
   const key = 'garden:planRows:1:1';
   const text = formatOne[key].replace('[', '[null,7,');
   const app = await openApp(createDevice('web', { values: new Map(values).set(key, text) }));
-  expect(app.startup().finding).toBe('damaged');
+  expect(app.startup().notice).toBe('damaged');
   const later = await restartApp(app);
   expect([later.startup(), later.list('planRows').length]).toEqual([OPEN, 2]);
 });

@@ -1,14 +1,17 @@
+import { remove } from '@/db/garden';
 import { deleteCrop } from '@/redux/thunks/crops';
+import { changePlant } from '@/redux/thunks/plants';
 import { openGarden } from '@/redux/thunks/startup';
 import { deleteEntry } from '@/redux/thunks/waterings';
 import formatOne from '../fixtures/garden-v1.json';
 import { atEachWrite, OPEN, openApp, openWith, pageKeys, restartApp } from './support/app';
-import { createDevice, FAULTS, PHONES } from './support/device';
+import { createDevice, FAULTS, PHONES, TEARS } from './support/device';
 import { NOW, openSample, water } from './support/sample';
 
 jest.useFakeTimers({ now: NOW });
 
 const RESTORED = openWith('restored');
+const isHead = (name) => name.startsWith('head:');
 const textOf = (app) => JSON.stringify(app.records());
 const everythingOn = ({ device }) => [...device.onDisk().values, ...device.files].join();
 
@@ -54,10 +57,78 @@ describe.each(PHONES)('on %s', (platform) => {
     }
   });
 
-  test('a store that fell back to an older commit catches up, deletions included', async () => {
-    const { values } = device.onDisk();
-    await app.dispatch(deleteCrop('herbs'));
-    await expectPutBack({ values });
+  /** Starts twice on what is on the disk, and once more with the store emptied. */
+  async function expectKept(disk, startup, text) {
+    const opened = await openApp(createDevice(platform, disk));
+    expect([opened.startup(), textOf(opened)]).toEqual([startup, text]);
+    expect(textOf(await restartApp(opened))).toBe(text);
+    expect(textOf(await openWiped(platform, opened.device))).toBe(text);
+  }
+
+  test.each(Object.keys(TEARS))('a page that is %s overrules no sound store', async (how) => {
+    const [{ values }, before] = [device.onDisk(), textOf(app)];
+    await app.dispatch(changePlant('mint', { stillMoistAt: NOW }));
+    device.tearFile(pageKeys(device.files, 'plants')[0], how);
+    await expectKept({ ...device.onDisk(), values }, OPEN, before);
+  });
+
+  test('nor does a copy that is whole, and several commits ahead', async () => {
+    const [{ values }, before] = [device.onDisk(), textOf(app)];
+    await app.dispatch(water(app, 'sage'));
+    await app.dispatch(deleteCrop('tomatoes'));
+    await expectKept({ ...device.onDisk(), values }, OPEN, before);
+  });
+
+  test.each(Object.keys(TEARS))('a head that is %s brings back no deleted pot', async (how) => {
+    // In format 1, a threshold raised this far stands for a new pot.
+    const values = Object.entries(formatOne).map(([key, text]) => [
+      key,
+      text.replace('"dryThresholdG":800', '"dryThresholdG":2500'),
+    ]);
+    const updated = await openApp(createDevice(platform, { values }));
+    const pots = updated.list('pastPots');
+    await updated.repository.commit(() => pots.map((pot) => remove('pastPots', pot)));
+    expect(pots).not.toEqual([]);
+    updated.device.tearFile([...updated.device.files.keys()].find(isHead), how);
+    const disk = updated.device.onDisk();
+    await expectKept(disk, OPEN, textOf(updated));
+    await expectKept({ ...disk, values: [] }, RESTORED, textOf(updated));
+  });
+
+  test('a copy that is a commit behind puts back an older page that the store lost', async () => {
+    failCalls(device, 'writeFile');
+    await app.dispatch(water(app, 'sage'));
+    const disk = device.onDisk();
+    disk.values.delete(pageKeys(disk.values, 'plants')[0]);
+    await expectKept(disk, RESTORED, textOf(app));
+  });
+
+  test('it then brings back no page that was deleted in that commit', async () => {
+    failCalls(device, 'writeFile');
+    await app.dispatch(deleteEntry(app.get('waterings', 'mint-0')));
+    const disk = device.onDisk();
+    disk.values.delete(pageKeys(disk.values, 'plants')[0]);
+    await expectKept(disk, RESTORED, textOf(app));
+  });
+
+  test('a page that both have lost is reported, and the rest is put back', async () => {
+    const key = pageKeys(device.files).find((name) => device.files.get(name).includes('mint-0'));
+    device.tearFile(key, 'cut short');
+    const opened = await openWiped(platform, device);
+    expect([opened.startup(), opened.list('waterings').length]).toEqual([openWith('damaged'), 15]);
+  });
+
+  test('a copy that could not be listed at the start follows all the same', async () => {
+    failCalls(device, 'getFileNames');
+    const later = await restartApp(app);
+    await later.dispatch(deleteCrop('herbs'));
+    device.wipeStorage();
+    await later.dispatch(water(later, 'roma'));
+    expect([later.list('crops').length, later.list('waterings').length]).toEqual([1, 6]);
+    failCalls(device, null);
+    await later.dispatch(water(later, 'roma'));
+    expect(textOf(await openWiped(platform, device))).toBe(textOf(later));
+    await expectKept(device.onDisk(), OPEN, textOf(later));
   });
 
   test.each(FAULTS)('a fault while putting back loses nothing (%s)', (kind) =>

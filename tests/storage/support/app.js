@@ -5,7 +5,7 @@ import { openGarden } from '@/redux/thunks/startup';
 
 export const repositoryOn = (device) => createStorageRepository(device.storage, device.safeguards);
 
-/** The real store, opened on a device as it is now. A second call is a second browser tab. */
+/** The real store, opened on a device as it is now. */
 export async function openApp(device, repository = repositoryOn(device)) {
   const { dispatch, getState } = createAppStore({ repository, photoFiles: device.photoFiles });
   await dispatch(openGarden());
@@ -40,7 +40,7 @@ export const recordsOf = (garden) =>
       ]),
   );
 
-export const openWith = (finding) => ({ stage: 'open', finding });
+export const openWith = (notice) => ({ stage: 'open', notice });
 export const OPEN = openWith(null);
 
 export const pageKeys = (values, collection = '\\w+') =>

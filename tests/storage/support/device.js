@@ -1,5 +1,5 @@
 // A stand-in for a device: AsyncStorage 2.2.0 as its native sources behave, and what lies beside
-// it: the photo folder, a phone's second copy, and a browser's lock and IndexedDB.
+// it: the photo folder, a phone's second copy, and a browser's IndexedDB.
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 const ANDROID_DEFAULT_SIZE = 6 * 1024 * 1024;
 const IOS_INLINE_LENGTH = 1024;
@@ -9,6 +9,11 @@ export const PLATFORMS = [...PHONES, 'web'];
 
 /** `kill` stops everything, `full` stops whatever needs room, and `once` fails a single write. */
 export const FAULTS = ['kill', 'full', 'once'];
+
+export const TEARS = {
+  empty: () => '',
+  'cut short': (text) => text.slice(0, text.length >> 1),
+};
 
 export const bytesOf = (pairs) =>
   [...pairs].reduce((total, [key, text]) => total + Buffer.byteLength(key + text), 0);
@@ -130,15 +135,6 @@ function web(values, { write }) {
   };
 }
 
-function createLock() {
-  let last = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
-  };
-}
-
 export function createDevice(platform = 'android', contents = {}) {
   const { values = [], photos = [], files = [], overflow = [], capacity } = contents;
   let fault = null;
@@ -173,7 +169,7 @@ export function createDevice(platform = 'android', contents = {}) {
     engine.set(pairs);
   }
 
-  const copyFolder = {
+  const replicaFolder = {
     list: call('getFileNames', () => [...device.files.keys()]),
     read: call('getFile', (name) => device.files.get(name)),
     write: call('writeFile', (name, text) => {
@@ -200,7 +196,7 @@ export function createDevice(platform = 'android', contents = {}) {
     photos: new Set(photos),
     files: new Map(files),
     overflow: new Map(overflow),
-    safeguards: platform === 'web' ? { overflowPlace, lock: createLock() } : { copyFolder },
+    safeguards: platform === 'web' ? { overflowPlace } : { replicaFolder },
     calls: [],
     bytesWritten: 0,
     bytesCopied: 0,
@@ -244,6 +240,10 @@ export function createDevice(platform = 'android', contents = {}) {
     },
     /** Android does this to a database that fails to open, and iOS to a manifest it cannot parse. */
     wipeStorage: () => engine.wipe(),
+    /** Files are not synced, so a power cut can leave those of the last writes empty or short. */
+    tearFile(name, how) {
+      device.files.set(name, TEARS[how](device.files.get(name)));
+    },
     restart() {
       device.mend();
       engine.restart?.();

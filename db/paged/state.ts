@@ -1,28 +1,25 @@
 import type { Collection } from '@/types/records';
-import { newId } from '@/utils/newId';
 import { collections, type Change } from '../garden';
 import { HEAD_KEY, pageKey, type KeyValueStore } from './format';
-import { headText, WRITER_LENGTH, type Head } from './head';
+import { headText, type Head } from './head';
 import type { Stored } from './read';
-import type { SecondCopy } from './secondCopy';
-import { createShelves, type Shelves } from './shelves';
+import type { ReplicaWriter } from './replicaWriter';
+import { sortByOwner, type PagesByOwner } from './pagesByOwner';
 
 /** Where the pages are kept. */
 export interface Disk {
   store: KeyValueStore;
-  copy?: SecondCopy;
+  replica?: ReplicaWriter;
   /** Runs a task with room that is held back for deletions, which write before they free any. */
-  withReserve?(task: () => Promise<void>): Promise<void>;
+  withReserve?<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
 /** What this run knows of the disk, and what it still has to do there. */
-export interface Ledger extends Disk {
-  /** Tells this run's head from another tab's. */
-  writer: string;
+export interface StoreState extends Disk {
   head: Head;
   /** False when the stored head may differ from `head`: on iOS even a failed write can show. */
   isHeadSure: boolean;
-  shelves: Shelves;
+  byOwner: PagesByOwner;
   /** Migrated, mended and stand-in records. The next commit takes them along. */
   unsaved: readonly Change[];
   damage: Stored['damage'];
@@ -35,12 +32,11 @@ export interface Ledger extends Disk {
   staleIndexes: Set<Collection>;
 }
 
-export const createLedger = (disk: Disk, stored: Stored): Ledger => ({
+export const createState = (disk: Disk, stored: Stored): StoreState => ({
   ...disk,
-  writer: newId().slice(0, WRITER_LENGTH),
   head: stored.head,
-  isHeadSure: false,
-  shelves: createShelves(stored.pages),
+  isHeadSure: stored.isHeadSure,
+  byOwner: sortByOwner(stored.pages),
   unsaved: stored.unsaved,
   damage: [...stored.damage],
   putBack: stored.putBack,
@@ -50,9 +46,9 @@ export const createLedger = (disk: Disk, stored: Stored): Ledger => ({
   staleIndexes: new Set(collections),
 });
 
-export async function writeHead(ledger: Ledger, head: Head) {
-  ledger.isHeadSure = false;
-  await ledger.store.setItem(HEAD_KEY, headText(head, ledger.writer));
-  ledger.head = head;
-  ledger.isHeadSure = true;
+export async function writeHead(state: StoreState, head: Head) {
+  state.isHeadSure = false;
+  await state.store.setItem(HEAD_KEY, headText(head));
+  state.head = head;
+  state.isHeadSure = true;
 }
