@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
-import type { Standing } from '@/redux/selectors/status';
+import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { doubtsAbout } from '@/rules/watering/doubts';
 import { buildEntry } from '@/rules/watering/entries';
-import { historyBefore, refillAmount, statusOfReading } from '@/rules/watering/entryAdvice';
+import { summaryBefore, refillAmount, drynessOfReading } from '@/rules/watering/entryAdvice';
 import type { CheckedEntry, PlantEntryDraft } from '@/rules/watering/entryForm';
-import { tallyWith } from '@/rules/watering/history';
-import { weightOutlook } from '@/rules/watering/status';
+import { summaryWith } from '@/rules/watering/logSummary';
+import { estimateAt } from '@/rules/watering/estimate';
 import type { WateringEvent } from '@/types/records';
 import { hapticWaterNow } from '@/utils/haptics';
 import { useNotation } from './useNotation';
@@ -15,24 +15,24 @@ import { useTypingPause } from './useTypingPause';
 export function useEntryAdvice(
   { plant, weight, water, threshold, isNewPot }: PlantEntryDraft,
   { fields }: CheckedEntry,
-  { history, outlook }: Standing,
+  { summary, need }: PlantStatus,
   at: number,
   replaces?: WateringEvent,
 ) {
   const notation = useNotation();
-  const isArchived = outlook.need === 'archived';
+  const isArchived = need === 'archived';
   const thresholdG = fields.thresholdG.value ?? null;
   const earlier = useMemo(
-    () => historyBefore(history, at, { thresholdG, isNewPot }, replaces),
-    [history, at, thresholdG, isNewPot, replaces],
+    () => summaryBefore(summary, at, { thresholdG, isNewPot }, replaces),
+    [summary, at, thresholdG, isNewPot, replaces],
   );
 
   const weightG = fields.weightBeforeG.value ?? null;
   const waterMl = fields.waterMl.value ?? null;
   const entry =
     weightG || waterMl ? buildEntry('', plant, at, { weightBeforeG: weightG, waterMl }) : null;
-  const readStatus = entry && !isArchived ? statusOfReading(earlier, entry) : 'unknown';
-  const after = entry && weightOutlook(tallyWith(earlier, entry), at);
+  const readDryness = entry && !isArchived ? drynessOfReading(earlier, entry) : 'unknown';
+  const after = entry && estimateAt(summaryWith(earlier, entry), at);
   // A threshold that is being typed has its hint under its own field.
   const doubts = (entry ? doubtsAbout(earlier, entry, notation) : []).filter(
     ({ kind }) => kind !== 'threshold' || !threshold,
@@ -40,7 +40,7 @@ export function useEntryAdvice(
 
   const typed = `${weight.text} ${water.text}`;
   const hint = useTypingPause(doubts.map(({ text }) => text).join(' ') || null, typed);
-  const dryReadingG = useTypingPause(readStatus === 'now' ? weightG : null, weight.text);
+  const dryReadingG = useTypingPause(readDryness === 'now' ? weightG : null, weight.text);
   useEffect(() => {
     if (dryReadingG) hapticWaterNow();
   }, [dryReadingG]);
@@ -48,10 +48,10 @@ export function useEntryAdvice(
   return {
     earlier,
     entry,
-    readStatus,
-    after: after && isArchived ? { ...after, status: 'unknown' as const } : after,
+    readDryness,
+    after: after && isArchived ? { ...after, dryness: 'unknown' as const } : after,
     refillMl: weightG && refillAmount(earlier, weightG),
-    readingG: weightG ?? earlier.tally.weighing?.weightBeforeG,
+    readingG: weightG ?? earlier.weighing?.weightBeforeG,
     hint,
     looksRepotted: hint !== null && doubts[0]?.kind === 'heavy',
   };

@@ -7,8 +7,6 @@ import {
   type Dispatch,
   type SetStateAction,
 } from 'react';
-import { useStore } from 'react-redux';
-import type { ScreenStore } from '@/redux/screenStore';
 import { goBack } from '@/utils/routes';
 import { hideToast } from '@/utils/toast';
 import { useSingleRun } from './useSingleRun';
@@ -36,14 +34,13 @@ export function useLeaveGuard(isDirty: boolean) {
 /** Guards a form. Returns `finish`, which writes once and leaves; if the write fails, it stays. */
 export function useFormExit(isDirty: boolean) {
   const navigation = useNavigation();
-  const store = useStore() as ScreenStore;
   const allowLeaving = useLeaveGuard(isDirty);
   const run = useSingleRun();
   const isFinished = useRef(false);
   return (write: () => Promise<unknown>, leave = goBack) =>
     run(async () => {
       if (isFinished.current) return;
-      await store.whileLeaving(write);
+      await write();
       isFinished.current = true;
       allowLeaving();
       // The grower may have gone back while a slow write ran.

@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 import { feedLoggedWith, repotLoggedWith, selectPlant } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
+import { selectLogSummary } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { deleteFeeding } from '@/redux/thunks/feedings';
 import { deleteRepot } from '@/redux/thunks/pots';
@@ -22,7 +22,7 @@ const choice = (deletion: ReturnType<typeof deleteEntry>, label = 'Delete') => (
 function questionFor(state: RootState, event: PastEvent, notation: Notation) {
   if (isRepot(event)) {
     const grams = joinedThreshold(
-      selectHistory(state, selectPlant(state, event.plantId)!).log,
+      selectLogSummary(state, selectPlant(state, event.plantId)!).log,
       event,
     );
     const threshold = grams

@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 import { selectUsualFeed } from '@/redux/selectors/feeding';
-import { selectOutlook } from '@/redux/selectors/status';
+import { selectStatus } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { changePlant } from '@/redux/thunks/plants';
 import { archivingText } from '@/rules/crops/plantForm';
@@ -32,7 +32,7 @@ export function usePlantActions(plant: Plant) {
     },
 
     markMoist() {
-      const { rhythmDays, checkInDays } = selectOutlook(store.getState(), plant);
+      const { rhythmDays, checkInDays } = selectStatus(store.getState(), plant);
       const next = inDaysText(Math.max(respiteDays(rhythmDays!), checkInDays!));
       const change = changePlant(id, { stillMoistAt: Date.now() });
       return run(() => undoable(change, `${name}: still moist. Next check ${next}`));

@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 import { repotLoggedWith, selectPastPots, selectPlant } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
+import { selectLogSummary } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { weightText } from '@/rules/input/units';
 import type { Amounts } from '@/rules/watering/entries';
@@ -51,7 +51,7 @@ export function usePotQuestion() {
       const { id, amounts, replaces, thresholdG, isNewPot = false } = changeOf(input);
       const plant = selectPlant(state, id);
       if (!plant || thresholdG === undefined) continue;
-      const log = logWithout(selectHistory(state, plant).log, replaces);
+      const log = logWithout(selectLogSummary(state, plant).log, replaces);
       const hadRepot = replaces && repotLoggedWith(state.garden, replaces);
       const change: PotChange = { thresholdG, isNewPot };
       const wording = () => potChangeText(change, potAt(log.pots, at), notation);

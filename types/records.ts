@@ -1,3 +1,4 @@
+import { PHASE_DAYS } from './calendarLimits';
 import { fedProducts, planShapes } from './planRecords';
 import {
   amountOrNull,
@@ -16,9 +17,8 @@ import {
   type Infer,
   type InferNew,
 } from './shape';
-import { watering } from './wateringRecord';
 
-const days = countUpTo(365);
+const days = countUpTo(PHASE_DAYS);
 const rhythm = (value: unknown): value is number | 'never' | null =>
   value === null || value === 'never' || days(value);
 
@@ -67,7 +67,15 @@ export const shapes = {
     // The entry that the repot was logged with.
     entryId: optional(textOrNull, null),
   },
-  waterings: watering,
+  waterings: {
+    id: text,
+    plantId: text,
+    at: instant,
+    weightBeforeG: amountOrNull,
+    waterMl: amountOrNull,
+    weightAfterG: amountOrNull,
+    note: text,
+  },
   feedings: {
     id: text,
     plantId: text,

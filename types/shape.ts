@@ -1,15 +1,13 @@
+import { WEEKS } from './calendarLimits';
+
 type Guard<Value> = (value: unknown) => value is Value;
 
-/**
- * A record's fields, each with its check, or one function that hands back a record that fits.
- * Either is the one source of the record's type too.
- */
-export type Shape =
-  Record<string, Guard<unknown>> | ((record: Record<string, unknown>) => object | false);
+/** A record's fields, each with its check. It is the one source of the record's type too. */
+export type Shape = Record<string, Guard<unknown>>;
 
-export type Infer<S extends Shape> = S extends (record: never) => infer Checked
-  ? Readonly<Exclude<Checked, false>>
-  : { readonly [Field in keyof S]: S[Field] extends Guard<infer Value> ? Value : never };
+export type Infer<S extends Shape> = {
+  readonly [Field in keyof S]: S[Field] extends Guard<infer Value> ? Value : never;
+};
 
 type Defaulted<S extends Shape> = {
   [Field in keyof S]: S[Field] extends { byDefault: unknown } ? Field : never;
@@ -40,8 +38,7 @@ export const countUpTo =
   (value: unknown): value is number =>
     typeof value === 'number' && value >= 1 && value <= most && value % 1 === 0;
 
-/** Up to the last week of the longest possible crop. */
-export const week = countUpTo(1043);
+export const week = countUpTo(WEEKS);
 
 const upTo =
   (most: number) =>
@@ -49,12 +46,11 @@ const upTo =
     typeof value === 'number' && value >= 0 && value <= most;
 
 /** More grams or millilitres than any form takes. */
-export const MOST_AMOUNT = 1e7;
+const MOST_AMOUNT = 1e7;
 export const amount = upTo(MOST_AMOUNT);
 export const amountOrNull = orNull(amount);
 
-export const LAST_INSTANT = Date.UTC(2201, 0);
-export const instant = upTo(LAST_INSTANT);
+export const instant = upTo(Date.UTC(2201, 0));
 
 /** YYYY-MM-DD. `Date.parse` is no judge: Hermes takes a 13th month, and V8 31 February. */
 export function day(value: unknown): value is string {
@@ -85,7 +81,6 @@ export const defaultsOf = (shape: Shape) =>
 export function keepWellFormed(shape: Shape, candidates: readonly unknown[]): readonly unknown[] {
   if (candidates.includes(null)) candidates = candidates.filter((record) => record !== null);
   let records = candidates as Record<string, unknown>[];
-  if (typeof shape === 'function') return records.every(shape) ? records : records.filter(shape);
   for (const field in shape) {
     const check = shape[field]!;
     let index = records.length;

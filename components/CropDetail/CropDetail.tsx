@@ -80,7 +80,6 @@ export function CropDetail({ crop }: { crop: Crop }) {
     >
       <ListPage
         data={items}
-        initialNumToRender={6}
         renderItem={({ item }) => ('cropId' in item ? <PlantRow plant={item} /> : parts[item.id])}
         ListHeaderComponent={
           <>

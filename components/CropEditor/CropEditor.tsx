@@ -108,7 +108,6 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
     >
       <ListPage
         data={[...draft.plants, ...parts]}
-        initialNumToRender={7}
         // The whole of a usual form stays drawn.
         windowSize={7}
         renderItem={({ item }) => ('part' in item ? item.part : renderPlant({ item }))}

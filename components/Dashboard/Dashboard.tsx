@@ -6,8 +6,7 @@ import { ListPage } from '@/components/ui/Page';
 import { Picker } from '@/components/ui/Picker';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
-import { useOpeningState, useSelect } from '@/hooks/useStore';
-import { selectCropDay } from '@/redux/selectors/feeding';
+import { useSelect } from '@/hooks/useStore';
 import { selectActiveCrops, selectToday } from '@/redux/selectors/records';
 import { addDays } from '@/utils/days';
 import { openCropEditor } from '@/utils/routes';
@@ -17,9 +16,6 @@ import { CropDoses } from './CropDoses';
 // The picker lists a month back and a year ahead; the arrows go further.
 const NEARBY = Array.from({ length: 57 }, (_, index) => index - 4);
 
-const LINES_ON_SCREEN = 24;
-const LINES_AROUND_DOSES = 3;
-
 function weekName(offset: number) {
   const near = ['Last week', 'This week', 'Next week'][offset + 1];
   return near ?? (offset > 0 ? `In ${offset} weeks` : `${-offset} weeks ago`);
@@ -28,9 +24,6 @@ function weekName(offset: number) {
 export function Dashboard() {
   const today = useSelect(selectToday);
   const crops = useSelect(selectActiveCrops);
-  const firstDoses = useOpeningState(
-    (state) => (crops[0] && selectCropDay(state, crops[0])?.doses.length) ?? 0,
-  );
   const [offset, setOffset] = useState(0);
   const [isPicking, setIsPicking] = useState(false);
   const dayIn = (weeks: number) => addDays(today, 7 * weeks);
@@ -73,7 +66,6 @@ export function Dashboard() {
     >
       <ListPage
         data={crops}
-        initialNumToRender={Math.ceil(LINES_ON_SCREEN / (firstDoses + LINES_AROUND_DOSES))}
         renderItem={({ item }) => <CropDoses crop={item} day={dayIn(offset)} />}
         ListEmptyComponent={
           <MessageCard

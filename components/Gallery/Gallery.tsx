@@ -57,7 +57,6 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
     >
       <ListPage
         data={lines}
-        initialNumToRender={4}
         keyExtractor={(line) => line.photos[0]!.id}
         renderItem={({ item }) => <GalleryLine {...item} />}
         ListEmptyComponent={

@@ -39,7 +39,6 @@ export function Guide() {
         ref={list}
         data={found}
         keyExtractor={({ species }) => species.key}
-        initialNumToRender={10}
         renderItem={({ item }) => (
           <SpeciesRow species={item.species} matchedName={item.matchedName} />
         )}

@@ -1,5 +1,4 @@
 import { StandardPlanOffer } from '@/components/shared/plans/StandardPlanOffer';
-import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, Fields, Fill, layout, Stack } from '@/components/ui/layout';
@@ -41,24 +40,23 @@ export function GuideEntry({ species }: { species: GuideSpecies }) {
           <Heading>Soil</Heading>
           <Label>{species.soilText}</Label>
         </Card>
-        <BelowFold>
-          <Card>
-            <Heading>Deficiencies</Heading>
-            {species.deficiencies.map(({ nutrient, symptom, remedy }) => (
-              <Stack key={nutrient + symptom} style={layout.divided}>
-                <Label kind="strong">{nutrient}</Label>
-                <Fields>
-                  <Cell caption="Symptom" text={symptom} />
-                  <Cell caption="Remedy" text={remedy} />
-                </Fields>
-              </Stack>
-            ))}
-          </Card>
-          <Card>
-            <Heading>Other names and close kinds</Heading>
-            <Label kind="small">{species.otherNames.join(' · ')}</Label>
-          </Card>
-        </BelowFold>
+
+        <Card>
+          <Heading>Deficiencies</Heading>
+          {species.deficiencies.map(({ nutrient, symptom, remedy }) => (
+            <Stack key={nutrient + symptom} style={layout.divided}>
+              <Label kind="strong">{nutrient}</Label>
+              <Fields>
+                <Cell caption="Symptom" text={symptom} />
+                <Cell caption="Remedy" text={remedy} />
+              </Fields>
+            </Stack>
+          ))}
+        </Card>
+        <Card>
+          <Heading>Other names and close kinds</Heading>
+          <Label kind="small">{species.otherNames.join(' · ')}</Label>
+        </Card>
       </Page>
     </Screen>
   );

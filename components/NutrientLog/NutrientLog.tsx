@@ -56,7 +56,6 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
     <Screen title="Nutrient log" context={crop.name} footer={<SaveBar {...form.saveBar} />}>
       <ListPage
         data={[...(showsEach ? water : []), ...(lines.length > 0 ? [HEADING] : []), ...lines]}
-        initialNumToRender={showsEach ? 8 : 3}
         renderItem={({ item }) =>
           'heading' in item ? (
             <Heading>{item.heading}</Heading>

@@ -38,7 +38,7 @@ export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: 
 
   return (
     <StatusCard
-      outlook={worst}
+      status={worst}
       onPress={() => openCrop(crop.id)}
       onLongPress={offerMore}
       button={
@@ -52,11 +52,7 @@ export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: 
         <Label kind="name">{crop.name}</Label>
         {worst && (
           // The day of an OK plant would speak for unknown ones too.
-          <NeedLine
-            outlook={worst}
-            word={counted}
-            when={counted && !due ? null : nextText(worst)}
-          />
+          <NeedLine status={worst} word={counted} when={counted && !due ? null : nextText(worst)} />
         )}
       </Wrap>
       {due && (

@@ -12,7 +12,7 @@ import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { selectCropSummaries, selectDuePlants } from '@/redux/selectors/status';
 import { agendaOf } from '@/rules/watering/agenda';
-import type { Need } from '@/rules/watering/outlook';
+import type { Need } from '@/rules/watering/plantStatus';
 import { inDaysText } from '@/rules/watering/statusText';
 import { addDays, instantOf } from '@/utils/days';
 import { goHome, openRound, openWatering } from '@/utils/routes';
@@ -71,7 +71,6 @@ export function DuePlants() {
     >
       <ListPage
         data={rows}
-        initialNumToRender={4}
         renderItem={({ item: { plant, opens }, index }) => (
           <Stack>
             {typeof opens === 'string' && <Heading>{TITLES[opens]}</Heading>}

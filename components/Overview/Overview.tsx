@@ -34,7 +34,7 @@ export function Overview() {
   const shown =
     filter === ALL ? active : summaries.filter(({ crop }) => filterKeyOf(crop) === filter);
   const growing = shown.flatMap(({ plants }) =>
-    plants.filter(({ outlook }) => outlook.need !== 'archived'),
+    plants.filter((status) => status.need !== 'archived'),
   );
   const locationId = filter === ALL || filter === ARCHIVED ? undefined : filter;
   const createCrop = {
@@ -59,7 +59,6 @@ export function Overview() {
     >
       <ListPage
         data={sortByLastWatering(shown, order)}
-        initialNumToRender={5}
         keyExtractor={({ crop }) => crop.id}
         renderItem={({ item }) => <CropCard {...item} />}
         ListHeaderComponent={

@@ -83,7 +83,6 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
       <ListPage
         {...listProps}
         data={rows}
-        initialNumToRender={3}
         renderItem={({ item, index }) => (
           <PlanRowCard
             row={item}

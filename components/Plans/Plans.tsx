@@ -50,7 +50,6 @@ export function Plans() {
     >
       <ListPage
         data={plans}
-        initialNumToRender={4}
         renderItem={({ item }) => <PlanCard plan={item} />}
         ListEmptyComponent={
           <MessageCard

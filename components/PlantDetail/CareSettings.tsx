@@ -7,7 +7,7 @@ import { Tap, type TapProps } from '@/components/ui/Tap';
 import { colors, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { weightText } from '@/rules/input/units';
-import type { History } from '@/rules/watering/history';
+import type { LogSummary } from '@/rules/watering/logSummary';
 import { MISSING_ACTIONS, rhythmText } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { capitalise } from '@/utils/wording';
@@ -28,19 +28,19 @@ const Setting = ({ caption, value, ...tap }: TapProps & { caption: string; value
 
 interface CareSettingsProps {
   plant: Plant;
-  history: History;
+  summary: LogSummary;
   rhythmDays: number | null;
 }
 
 /** What a plant's status goes by, each edited in place. */
-export function CareSettings({ plant, history, rhythmDays }: CareSettingsProps) {
+export function CareSettings({ plant, summary, rhythmDays }: CareSettingsProps) {
   const notation = useNotation();
   const [editing, setEditing] = useState<'threshold' | 'rhythm'>();
-  const editor = { plant, history, onDone: () => setEditing(undefined) };
+  const editor = { plant, summary, onDone: () => setEditing(undefined) };
   if (editing === 'threshold') return <ThresholdEditor {...editor} />;
   if (editing === 'rhythm') return <RhythmEditor {...editor} />;
 
-  const { thresholdG } = history.tally.pot;
+  const { thresholdG } = summary.pot;
   const offer = MISSING_ACTIONS.threshold;
   const threshold =
     thresholdG === null

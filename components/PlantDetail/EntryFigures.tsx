@@ -6,7 +6,7 @@ import { Wrap } from '@/components/ui/layout';
 import { colors, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
-import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { selectLogSummary, selectStatus } from '@/redux/selectors/status';
 import { waterText, weightText } from '@/rules/input/units';
 import { judgeEntry } from '@/rules/watering/entryAdvice';
 import { NEED_WORDS } from '@/rules/watering/statusText';
@@ -20,11 +20,11 @@ interface EntryFiguresProps {
 
 export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
   const notation = useNotation();
-  const { log } = useSelect(selectHistory, plant);
-  const isArchived = useAppSelector((state) => selectOutlook(state, plant).need === 'archived');
-  const { status, flood } = useMemo(() => judgeEntry(log, entry), [log, entry]);
+  const { log } = useSelect(selectLogSummary, plant);
+  const isArchived = useAppSelector((state) => selectStatus(state, plant).need === 'archived');
+  const { dryness, flood } = useMemo(() => judgeEntry(log, entry), [log, entry]);
   const { weightBeforeG, waterMl, weightAfterG, note } = entry;
-  const word = status === 'unknown' || isArchived || isAhead ? '' : ` · ${NEED_WORDS[status]}`;
+  const word = dryness === 'unknown' || isArchived || isAhead ? '' : ` · ${NEED_WORDS[dryness]}`;
   return (
     <>
       <Wrap style={styles.figures}>
@@ -41,7 +41,7 @@ export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
       </Wrap>
       {flood && !isAhead && (
         <Label kind="small" color={colors.amberInk}>
-          Far more than usual: the status counts {waterText(flood.countedMl, notation)}.
+          Far more than usual: the dryness counts {waterText(flood.countedMl, notation)}.
         </Label>
       )}
       {note ? <Label kind="small">{note}</Label> : null}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { layout, Stack, Wrap } from '@/components/ui/layout';
 import { useLeaveGuard } from '@/hooks/useFormExit';
-import type { History } from '@/rules/watering/history';
+import type { LogSummary } from '@/rules/watering/logSummary';
 import type { Plant } from '@/types/records';
 
 export interface CareEditorProps {
   plant: Plant;
-  history: History;
+  summary: LogSummary;
   onDone(): void;
 }
 

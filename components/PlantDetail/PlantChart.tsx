@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/layout';
 import { WeightChart } from '@/components/WeightChart/WeightChart';
 import { useSelect } from '@/hooks/useStore';
 import { selectNow } from '@/redux/selectors/records';
-import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { selectLogSummary, selectStatus } from '@/redux/selectors/status';
 import { recentRange } from '@/rules/watering/chartAxes';
 import type { Plant } from '@/types/records';
 
@@ -17,8 +17,8 @@ const RANGES = [
 
 export const PlantChart = memo(function PlantChart({ plant }: { plant: Plant }) {
   const now = useSelect(selectNow);
-  const { entries } = useSelect(selectHistory, plant).log;
-  const { dueAt } = useSelect(selectOutlook, plant);
+  const { entries } = useSelect(selectLogSummary, plant).log;
+  const { dueAt } = useSelect(selectStatus, plant);
   const firstAt = useMemo(() => entries.find((entry) => entry.weightBeforeG)?.at, [entries]);
   const [days, setDays] = useState(14);
   const range = useMemo(

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -20,7 +20,7 @@ import { openHistory, openNutrientLog, openPlantEditor, openWateringLog } from '
 import { LogRow } from './LogRow';
 import { PlantActions } from './PlantActions';
 import { PlantChart } from './PlantChart';
-import { PlantStatus } from './PlantStatus';
+import { StatusPanel } from './StatusPanel';
 import { TodayMark, UpcomingRow } from './UpcomingRow';
 
 // Enough to see the last days, and few enough that today stays near.
@@ -30,15 +30,13 @@ const NEXT_EVENTS = 4;
 export function PlantDetail({ plant, crop }: PlantScreenProps) {
   const today = useSelect(selectToday);
   const pastPots = useSelect(selectPastPots, plant.id);
-  // After a save the status comes first, and the timeline below it follows.
-  const waterings = useDeferredValue(useSelect(selectWaterings, plant.id));
-  const feedings = useDeferredValue(useSelect(selectFeedings, plant.id));
+  const waterings = useSelect(selectWaterings, plant.id);
+  const feedings = useSelect(selectFeedings, plant.id);
   const upcoming = useSelect(selectUpcoming, plant);
   const [showsAll, setShowsAll] = useState(false);
   const species = findSpecies(plant.speciesKey);
   const logCount = waterings.length + feedings.length;
   const isGrowing = !plant.archived && !crop.archived;
-  // Rows of the list, so that those below the first screenful are drawn after it.
   const timeline = [
     ...pastEvents(pastPots, waterings, feedings, RECENT_LOGS).map((event) => (
       <LogRow key={event.id} plant={plant} event={event} />
@@ -67,7 +65,6 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
     >
       <ListPage
         data={timeline}
-        initialNumToRender={1}
         renderItem={({ item }) => item}
         ListFooterComponent={
           upcoming.length > NEXT_EVENTS && !showsAll ? (
@@ -80,7 +77,7 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
         }
         ListHeaderComponent={
           <>
-            <PlantStatus plant={plant} crop={crop} />
+            <StatusPanel plant={plant} crop={crop} />
             <PlantChart plant={plant} />
             <PlantActions plant={plant} isGrowing={isGrowing} />
             <Heading>Timeline</Heading>

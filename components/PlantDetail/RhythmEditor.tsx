@@ -18,7 +18,7 @@ const WITHOUT_DAYS = [
   { label: 'Never', value: 'never' },
 ] as const;
 
-export function RhythmEditor({ plant, history, onDone }: CareEditorProps) {
+export function RhythmEditor({ plant, summary, onDone }: CareEditorProps) {
   const notation = useNotation();
   const run = useSingleRun();
   const undoable = useUndoable();
@@ -32,7 +32,7 @@ export function RhythmEditor({ plant, history, onDone }: CareEditorProps) {
 
   const save = (rhythm: Plant['rhythm']) =>
     run(async () => {
-      const message = `${plant.name}: check ${rhythmText(rhythmOf({ rhythm }, history))}`;
+      const message = `${plant.name}: check ${rhythmText(rhythmOf({ rhythm }, summary))}`;
       await undoable(
         changePlant(plant.id, { rhythm }),
         rhythm === 'never' ? `${plant.name}: no more checks` : message,
@@ -66,7 +66,7 @@ export function RhythmEditor({ plant, history, onDone }: CareEditorProps) {
         }}
       />
       <Label kind="small">
-        Following your waterings gives a check {rhythmText(learnedRhythm(history))} at present.
+        Following your waterings gives a check {rhythmText(learnedRhythm(summary))} at present.
       </Label>
     </InPlaceEditor>
   );

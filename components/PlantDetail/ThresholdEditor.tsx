@@ -7,17 +7,17 @@ import { readWeight } from '@/rules/input/fields';
 import { quantityDraft } from '@/rules/input/units';
 import { InPlaceEditor, type CareEditorProps } from './InPlaceEditor';
 
-export function ThresholdEditor({ plant, history: { tally }, onDone }: CareEditorProps) {
+export function ThresholdEditor({ plant, summary: summary, onDone }: CareEditorProps) {
   const notation = useNotation();
   const run = useSingleRun();
   const saveEntries = useEntrySaving((write) => run(() => write().then(onDone)));
-  const [draft, setDraft] = useState(quantityDraft(tally.pot.thresholdG, 'weight', notation));
+  const [draft, setDraft] = useState(quantityDraft(summary.pot.thresholdG, 'weight', notation));
   const { value: thresholdG, error } = readWeight(draft, notation);
 
   return (
     <InPlaceEditor
       name="threshold"
-      isDirty={thresholdG !== tally.pot.thresholdG}
+      isDirty={thresholdG !== summary.pot.thresholdG}
       onSave={error ? undefined : () => saveEntries({ inputs: [{ plant, thresholdG }] })}
       onCancel={onDone}
     >
@@ -25,7 +25,7 @@ export function ThresholdEditor({ plant, history: { tally }, onDone }: CareEdito
         autoFocus
         value={draft}
         speciesKey={plant.speciesKey}
-        readingG={tally.weighing?.weightBeforeG}
+        readingG={summary.weighing?.weightBeforeG}
         onChange={setDraft}
       />
     </InPlaceEditor>

@@ -4,8 +4,8 @@ import { layout, Wrap } from '@/components/ui/layout';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useOpeningState } from '@/hooks/useStore';
-import { selectLastAmount, selectOutlook } from '@/redux/selectors/status';
-import { isDue } from '@/rules/watering/outlook';
+import { selectLastAmount, selectStatus } from '@/redux/selectors/status';
+import { isDue } from '@/rules/watering/plantStatus';
 import { withLastAmounts, type RoundDraft } from '@/rules/watering/roundForm';
 import type { Plant } from '@/types/records';
 
@@ -18,7 +18,7 @@ export const FillButtons = memo(function FillButtons({ plants, edit }: FillButto
   const notation = useNotation();
   const ofAll = useOpeningState((state) => plants.map((plant) => selectLastAmount(state, plant)));
   const ofDue = useOpeningState((state) =>
-    ofAll.map((ml, index) => (isDue(selectOutlook(state, plants[index]!).need) ? ml : null)),
+    ofAll.map((ml, index) => (isDue(selectStatus(state, plants[index]!).need) ? ml : null)),
   );
   const [all, due] = [ofAll.filter(Boolean).length, ofDue.filter(Boolean).length];
   const fill = (amounts: (number | null)[]) => () =>

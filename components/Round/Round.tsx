@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 import { WeekFeed } from '@/components/shared/feeding/WeekFeed';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
-import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
@@ -11,7 +10,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
-import { useStandings } from '@/hooks/useStandings';
+import { useFormStatuses } from '@/hooks/useFormStatuses';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
 import { readMoment } from '@/rules/input/fields';
 import { isWeighed } from '@/rules/watering/entryAdvice';
@@ -40,8 +39,8 @@ interface RoundProps {
 
 export function Round({ name, plants, showsCrops }: RoundProps) {
   const notation = useNotation();
-  const { now, standings } = useStandings(plants);
-  const [weighed] = useState(() => standings.map(({ history }) => isWeighed(history)));
+  const { now, statuses } = useFormStatuses(plants);
+  const [weighed] = useState(() => statuses.map(({ summary }) => isWeighed(summary)));
   const [namesakes] = useState(() => groupBy(plants, (plant) => plant.name));
   const { draft, edit, isDirty } = useDraft(() => blankRound(plants));
   const saveEntries = useEntrySaving(useFormExit(isDirty));
@@ -51,7 +50,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
   const at = moment.value ?? now;
   const inputs = checkRound(
     draft.rows,
-    (index) => potAt(standings[index]!.history.log.pots, at),
+    (index) => potAt(statuses[index]!.summary.log.pots, at),
     notation,
   );
   const feed = useWeekFeed(poursOf(draft.rows, notation), moment.value);
@@ -93,12 +92,10 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
       <ListPage
         {...listProps}
         data={draft.rows}
-        initialNumToRender={4}
-        windowSize={2}
         renderItem={({ item, index }) => (
           <RoundCard
             row={item}
-            standing={standings[index]!}
+            status={statuses[index]!}
             index={index}
             at={at}
             startsCrop={showsCrops && item.plant.cropId !== plants[index - 1]?.cropId}
@@ -112,7 +109,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
         )}
         ListHeaderComponent={<FillButtons plants={plants} edit={edit} />}
         ListFooterComponent={
-          <BelowFold>
+          <>
             <WeekFeed feed={feed} />
             <Card>
               <MomentFields
@@ -121,7 +118,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
                 onChange={(picked) => edit({ moment: picked })}
               />
             </Card>
-          </BelowFold>
+          </>
         }
       />
     </Screen>

@@ -10,7 +10,7 @@ import { useEntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop } from '@/redux/selectors/records';
-import type { Standing } from '@/redux/selectors/status';
+import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { quantityDraft } from '@/rules/input/units';
 import { checkPlantEntry } from '@/rules/watering/entryForm';
 import { potAt } from '@/rules/watering/pots';
@@ -20,7 +20,7 @@ import { RoundTitle } from './RoundTitle';
 
 interface RoundCardProps extends RoundHandlers {
   row: RoundRow;
-  standing: Standing;
+  status: PlantStatus;
   index: number;
   at: number;
   startsCrop: boolean;
@@ -31,14 +31,13 @@ interface RoundCardProps extends RoundHandlers {
 }
 
 export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
-  const { row, standing, index, at, startsCrop, hasNamesake, autoFocus, isLast, ...handlers } =
-    props;
+  const { row, status, index, at, startsCrop, hasNamesake, autoFocus, isLast, ...handlers } = props;
   const { id, plant } = row;
   const notation = useNotation();
   const crop = useSelect(selectCrop, plant.cropId);
-  const pot = potAt(standing.history.log.pots, at);
+  const pot = potAt(status.summary.log.pots, at);
   const checked = checkPlantEntry(row, pot, notation);
-  const advice = useEntryAdvice(row, checked, standing, at);
+  const advice = useEntryAdvice(row, checked, status, at);
   const [wasOpened, setWasOpened] = useState(false);
   // A change that will be saved stays in sight.
   const showsPot = wasOpened || checked.potChange !== undefined;
@@ -57,7 +56,7 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
       )}
       <Card style={styles.card}>
         <Row style={styles.top}>
-          <RoundTitle standing={standing} advice={advice} />
+          <RoundTitle status={status} advice={advice} />
           <Tap
             aria-label={`Threshold or new pot, ${name}`}
             aria-expanded={showsPot}

@@ -7,25 +7,25 @@ import type { EntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import type { Standing } from '@/redux/selectors/status';
+import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { weightText } from '@/rules/input/units';
 import { dotted, estimateText, wateredText } from '@/rules/watering/statusText';
 
 /** A hint or result lies over the second line, so that no row moves. */
-export function RoundTitle({ standing, advice }: { standing: Standing; advice: EntryAdvice }) {
+export function RoundTitle({ status, advice }: { status: PlantStatus; advice: EntryAdvice }) {
   const notation = useNotation();
   const today = useSelect(selectToday);
-  const { plant, history, outlook } = standing;
-  const { entry, readStatus, after, hint } = advice;
-  const { status, need } = entry?.weightBeforeG
-    ? { status: readStatus, need: readStatus }
-    : outlook;
+  const { plant } = status;
+  const { entry, readDryness, after, hint } = advice;
+  const { dryness, need } = entry?.weightBeforeG
+    ? { dryness: readDryness, need: readDryness }
+    : status;
 
-  const estimate = outlook.estimateG !== null && estimateText(outlook, notation);
+  const estimate = status.estimateG !== null && estimateText(status, notation);
   const result = entry?.weightAfterG
     ? dotted(
         `${weightText(entry.weightAfterG, notation)} after`,
-        after?.status === 'now' && 'still dry',
+        after?.dryness === 'now' && 'still dry',
       )
     : null;
   const cover = hint ?? result;
@@ -33,7 +33,7 @@ export function RoundTitle({ standing, advice }: { standing: Standing; advice: E
   return (
     <Fill>
       <Row style={styles.title}>
-        <StatusIcon status={status} need={need} size={22} />
+        <StatusIcon dryness={dryness} need={need} size={22} />
         <Label kind="name" numberOfLines={1}>
           {plant.name}
         </Label>
@@ -45,7 +45,7 @@ export function RoundTitle({ standing, advice }: { standing: Standing; advice: E
       </Row>
       <View>
         <Label aria-hidden={cover !== null} kind="caption" style={cover !== null && styles.covered}>
-          {dotted(estimate, wateredText(history, outlook, today))}
+          {dotted(estimate, wateredText(status, today))}
         </Label>
         {cover !== null && (
           <Label

@@ -19,11 +19,11 @@ const MEANINGS = [
 
 export const StatusHelp = () => (
   <Card>
-    <Heading>Status thresholds</Heading>
+    <Heading>Dryness thresholds</Heading>
     <Label kind="small">{THRESHOLD_HELP}</Label>
     {MEANINGS.map(([need, meaning]) => (
       <Row key={need}>
-        <StatusIcon status={need === 'check' ? 'unknown' : need} need={need} />
+        <StatusIcon dryness={need === 'check' ? 'unknown' : need} need={need} />
         <Fill>
           <NeedWord need={need} />
           <Label kind="small">{meaning}</Label>

@@ -4,20 +4,16 @@ import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 import { LeaveGuard } from './LeaveGuard';
-import { ScreenProvider } from './ScreenProvider';
 
 const screenOptions = {
   headerShown: false,
+  freezeOnBlur: true,
   animation: 'slide_from_right',
   // From iOS 26 a drag anywhere goes back, also one along a chart. This leaves it to the edge.
   fullScreenGestureEnabled: false,
 } as const;
 
-const screenLayout = ({ children }: { children: ReactNode }) => (
-  <ScreenProvider>
-    <LeaveGuard>{children}</LeaveGuard>
-  </ScreenProvider>
-);
+const screenLayout = ({ children }: { children: ReactNode }) => <LeaveGuard>{children}</LeaveGuard>;
 
 export function Navigator() {
   usePhotoRecovery();

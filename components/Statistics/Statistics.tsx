@@ -37,8 +37,7 @@ export function Statistics() {
     <Screen title="Statistics" context="Both end days count">
       <ListPage
         data={lines}
-        initialNumToRender={toChart?.leads ? 4 : 16}
-        maxToRenderPerBatch={16}
+        initialNumToRender={20}
         renderItem={({ item }) => <WaterLine {...item} />}
         ListFooterComponent={toChart?.leads ? null : chart}
         ListHeaderComponent={

@@ -4,43 +4,43 @@ import { Fields, Fill, layout, Row } from '@/components/ui/layout';
 import type { EntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { weightText } from '@/rules/input/units';
-import type { Status } from '@/rules/watering/status';
+import type { Dryness } from '@/rules/watering/estimate';
 import { estimateText } from '@/rules/watering/statusText';
 
 interface ResultProps {
   caption: string;
   weight: string | null;
-  status: Status;
+  dryness: Dryness;
   remark?: string | false;
 }
 
-function Result({ caption, weight, status, remark }: ResultProps) {
+function Result({ caption, weight, dryness, remark }: ResultProps) {
   if (!weight) return <Fill />;
   return (
     <Row accessible role="group" aria-live="polite" style={layout.fill}>
-      {status !== 'unknown' && <StatusIcon status={status} size={26} />}
+      {dryness !== 'unknown' && <StatusIcon dryness={dryness} size={26} />}
       <Fill>
         <Label kind="caption">{caption}</Label>
         <Label kind="name">{weight}</Label>
-        {status !== 'unknown' && <NeedWord need={status} />}
+        {dryness !== 'unknown' && <NeedWord need={dryness} />}
         {remark && <Label kind="caption">{remark}</Label>}
       </Fill>
     </Row>
   );
 }
 
-export function EntryPreview({ advice: { entry, readStatus, after } }: { advice: EntryAdvice }) {
+export function EntryPreview({ advice: { entry, readDryness, after } }: { advice: EntryAdvice }) {
   const notation = useNotation();
   if (!entry || !after || after.estimateG === null) return null;
   const text = (grams: number | null) => (grams === null ? null : weightText(grams, notation));
   const [sum, estimate] = [text(entry.weightAfterG), estimateText(after, notation)];
   return (
     <Fields>
-      <Result caption="This reading" weight={text(entry.weightBeforeG)} status={readStatus} />
+      <Result caption="This reading" weight={text(entry.weightBeforeG)} dryness={readDryness} />
       <Result
         caption="After watering"
         weight={entry.waterMl ? (sum ?? estimate) : null}
-        status={after.status}
+        dryness={after.dryness}
         remark={sum !== null && after.basis === 'estimated' && `${estimate} once drained`}
       />
     </Fields>

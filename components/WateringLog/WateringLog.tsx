@@ -17,10 +17,10 @@ import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useLogDeletion } from '@/hooks/useLogDeletion';
 import { useNotation } from '@/hooks/useNotation';
-import { useStandings } from '@/hooks/useStandings';
+import { useFormStatuses } from '@/hooks/useFormStatuses';
 import { useOpeningState } from '@/hooks/useStore';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
-import { selectHistory } from '@/redux/selectors/status';
+import { selectLogSummary } from '@/redux/selectors/status';
 import { amountsText } from '@/rules/watering/entries';
 import { isWeighed, lastAmount } from '@/rules/watering/entryAdvice';
 import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
@@ -38,7 +38,7 @@ interface WateringLogProps {
 export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const notation = useNotation();
   const ownPot = useOpeningState((state) =>
-    potStartedBy(selectHistory(state, firstPlant).log.pots, entry),
+    potStartedBy(selectLogSummary(state, firstPlant).log.pots, entry),
   );
   const { draft, edit, isDirty } = useDraft(() =>
     entryDraft(firstPlant, entry, notation, isNewPot ? { thresholdG: null } : ownPot),
@@ -49,12 +49,12 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const waterField = useRef<Focusable>(null);
 
   const { plant } = draft;
-  const { now, standings } = useStandings([plant]);
-  const { history } = standings[0]!;
-  const [firstField] = useState(entry ? null : isWeighed(history) ? 'weight' : 'water');
-  const checked = checkEntry(draft, history.log.pots, notation, now, entry);
+  const { now, statuses } = useFormStatuses([plant]);
+  const { summary } = statuses[0]!;
+  const [firstField] = useState(entry ? null : isWeighed(summary) ? 'weight' : 'water');
+  const checked = checkEntry(draft, summary.log.pots, notation, now, entry);
   const { fields, isEmpty, amounts, pot, at, input } = checked;
-  const advice = useEntryAdvice(draft, checked, standings[0]!, at, entry);
+  const advice = useEntryAdvice(draft, checked, statuses[0]!, at, entry);
   const waterMl = fields.waterMl.value ?? null;
   const feed = useWeekFeed(entry ? [] : [{ plant, waterMl }], fields.at.value);
   const wantsThreshold = pot.thresholdG === null && Boolean(fields.weightBeforeG.value);
@@ -127,7 +127,7 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
             pot={pot}
             readingG={advice.readingG}
             isOpen={wantsThreshold || advice.looksRepotted}
-            canRepot={history.count > 0}
+            canRepot={summary.count > 0}
             onChange={edit}
           />
         </Card>

@@ -6,7 +6,7 @@ import { size, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectNow, selectToday } from '@/redux/selectors/records';
-import { selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { selectLogSummary, selectStatus } from '@/redux/selectors/status';
 import { weightText } from '@/rules/input/units';
 import { amountsText } from '@/rules/watering/entries';
 import { weightSeries } from '@/rules/watering/weightSeries';
@@ -25,12 +25,12 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
   const notation = useNotation();
   const today = useSelect(selectToday);
   const now = useSelect(selectNow);
-  const history = useSelect(selectHistory, plant);
-  const { dueAt } = useSelect(selectOutlook, plant);
+  const summary = useSelect(selectLogSummary, plant);
+  const { dueAt } = useSelect(selectStatus, plant);
   const [width, setWidth] = useState(widthInCard);
   const [touchedAt, setTouchedAt] = useState<number>();
 
-  const series = useMemo(() => weightSeries(history, dueAt, range), [history, dueAt, range]);
+  const series = useMemo(() => weightSeries(summary, dueAt, range), [summary, dueAt, range]);
   const scales = useMemo(
     () => createScales(series, range, width, notation),
     [series, range, width, notation],
@@ -38,7 +38,7 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
   if (!scales) {
     return (
       <Label kind="small">
-        {history.log.entries.some((entry) => entry.weightBeforeG)
+        {summary.log.entries.some((entry) => entry.weightBeforeG)
           ? 'No weights in this range.'
           : 'The chart starts with the first weighing.'}
       </Label>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode, type Ref } from 'react';
 import {
+  Dimensions,
   FlatList,
   StyleSheet,
   type FlatListProps,
@@ -35,17 +36,18 @@ const KeptRow = memo(Row) as typeof Row;
 
 interface ListPageProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'extraData'> {
   renderItem: RenderRow<Item>;
+  /** Of a short row with its gap, so that the first drawing fills the screen. */
+  rowHeight?: number;
   ref?: Ref<FlatList<Item>>;
 }
 
-/** A page of any length. It draws one screenful first, and keeps only a few around it. */
-export const ListPage = <Item,>({ renderItem, ...props }: ListPageProps<Item>) => (
+/** A page of any length. It keeps only the screenful above and the one below. */
+export const ListPage = <Item,>({ renderItem, rowHeight = 70, ...props }: ListPageProps<Item>) => (
   <FlatList
     {...scrolling}
     renderItem={({ item, index }) => <KeptRow render={renderItem} item={item} index={index} />}
     renderScrollComponent={renderScroller}
-    initialNumToRender={8}
-    maxToRenderPerBatch={6}
+    initialNumToRender={Math.ceil(Dimensions.get('window').height / rowHeight)}
     windowSize={3}
     // Android would take the focus from a field that scrolls out of sight.
     removeClippedSubviews={false}

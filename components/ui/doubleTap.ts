@@ -17,6 +17,8 @@ let lastTap: Touch | undefined;
 /** Set while the last tap was on a stepper, which alone may take the next one. */
 let lastStepper: object | undefined;
 let lastDownAt = -Infinity;
+/** Counts quick touches on one spot. From the third on, they are meant. */
+let touchesInRow = 0;
 
 /** Nothing for a press by key or screen reader: it has no place, or in a browser no click count. */
 function touchOf(event?: GestureResponderEvent): Touch | undefined {
@@ -25,17 +27,23 @@ function touchOf(event?: GestureResponderEvent): Touch | undefined {
   return { x: press.pageX, y: press.pageY, at: press.timestamp ?? event?.timeStamp };
 }
 
-function isSecondTouch(touch?: Touch) {
+function followsLastTap(touch?: Touch) {
   if (!touch || !lastTap) return false;
   const downAt = Math.max(lastDownAt, touch.at - LONGEST_TAP_MS);
   const distance = Math.hypot(touch.x - lastTap.x, touch.y - lastTap.y);
   return downAt - lastTap.at < PAUSE_MS && distance < REACH;
 }
 
+const isSecondTouch = (touch?: Touch) => touchesInRow <= 2 && followsLastTap(touch);
+
 /** Notes a finger coming down, and says whether that is for the second time. */
 export function startsSecondTouch(event: GestureResponderEvent) {
   const touch = touchOf(event);
-  if (touch) lastDownAt = touch.at;
+  // Both the root and a `Tap` hear of one touch.
+  if (touch && touch.at !== lastDownAt) {
+    lastDownAt = touch.at;
+    touchesInRow = followsLastTap(touch) ? touchesInRow + 1 : 1;
+  }
   return !lastStepper && isSecondTouch(touch);
 }
 

@@ -1,5 +1,5 @@
 import { isDueWithin } from '@/rules/watering/agenda';
-import type { Outlook } from '@/rules/watering/outlook';
+import type { PlantStatus } from '@/rules/watering/plantStatus';
 import type { Crop } from '@/types/records';
 import type { RoundScope } from '@/utils/routes';
 import type { RootState } from '../store';
@@ -15,7 +15,7 @@ function scopeOf(state: RootState, { crop: cropId, location, days }: RoundScope)
     const holds = (crop: Crop) => crop.locationId === location;
     return { name: selectLocation(state, location)?.name, holds };
   }
-  const holds = (_: Crop, outlook: Outlook) => isDueWithin(outlook, Number(days ?? -1));
+  const holds = (_: Crop, status: PlantStatus) => isDueWithin(status, Number(days ?? -1));
   return { name: days ? 'Plants that will need water' : 'Plants that need water', holds };
 }
 
@@ -26,7 +26,7 @@ export function selectRound(state: RootState, scope: RoundScope) {
   const plants = [...selectCropSummaries(state)]
     .sort((a, b) => rooms.indexOf(a.crop.locationId) - rooms.indexOf(b.crop.locationId))
     .flatMap(({ crop, plants: own }) =>
-      own.filter(({ outlook }) => outlook.need !== 'archived' && holds(crop, outlook)),
+      own.filter((status) => status.need !== 'archived' && holds(crop, status)),
     );
   return { name, plants: plants.map(({ plant }) => plant) };
 }

@@ -1,10 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { worstOf, type PlantOutlook } from '@/rules/watering/cropStatus';
 import { lastAmount } from '@/rules/watering/entryAdvice';
-import { readHistory, type History } from '@/rules/watering/history';
-import { nextInDays, outlookOf, type Need } from '@/rules/watering/outlook';
-import { countUntil, potsOf } from '@/rules/watering/pots';
+import { summariseLog } from '@/rules/watering/logSummary';
+import { nextInDays, statusOf, type Need, type PlantStatus } from '@/rules/watering/plantStatus';
+import { countUntil, potAt, potsOf } from '@/rules/watering/pots';
 import type { Crop, PastPot, Plant } from '@/types/records';
 import { MINUTE_MS } from '@/utils/days';
 import type { RootState } from '../store';
@@ -16,53 +15,53 @@ import {
   selectWaterings,
 } from './records';
 
-export interface Standing extends PlantOutlook {
+interface Remembered {
+  status: PlantStatus;
   crop: Crop | undefined;
   pastPots: readonly PastPot[];
   minute: number;
-  history: History;
 }
 
-// Each plant's last result. A save goes on from it, and a minute's tick reads no entry again.
-const standings = new WeakMap<Plant, Standing>();
+// Each plant's last result, so that a minute's tick or another plant's save reads no entry again.
+const remembered = new WeakMap<Plant, Remembered>();
 
-function historyOf(state: RootState, plant: Plant, pastPots: readonly PastPot[], last?: Standing) {
+function summaryOf(
+  state: RootState,
+  plant: Plant,
+  pastPots: readonly PastPot[],
+  last?: Remembered,
+) {
   const { now } = state.clock;
   const entries = selectWaterings(state, plant.id);
   const count = countUntil(entries, now);
-  const earlier = last?.pastPots === pastPots ? last.history : undefined;
-  if (earlier?.log.entries === entries && earlier.count === count) {
-    const { from, until } = earlier.tally.pot;
-    if (now >= from && now < until) return earlier;
-  }
-  const pots = earlier?.log.pots ?? potsOf(plant, pastPots);
-  return readHistory({ entries, pots }, now, count, earlier);
+  const earlier = last?.pastPots === pastPots ? last.status.summary : undefined;
+  const isSame = earlier?.log.entries === entries && earlier.count === count;
+  return isSame && earlier.pot === potAt(earlier.log.pots, now)
+    ? earlier
+    : summariseLog({ entries, pots: potsOf(plant, pastPots) }, now, count);
 }
 
-export function selectStanding(
+export function selectStatus(
   state: RootState,
   plant: Plant,
   crop = selectCrop(state, plant.cropId),
 ) {
-  const last = standings.get(plant);
+  const last = remembered.get(plant);
   const pastPots = selectPastPots(state, plant.id);
-  const history = historyOf(state, plant, pastPots, last);
+  const summary = summaryOf(state, plant, pastPots, last);
   const minute = Math.floor(state.clock.now / MINUTE_MS);
-  if (last?.history === history && last.crop === crop && last.minute === minute) return last;
-  const outlook = outlookOf(plant, crop, history, state.clock.now);
-  const standing = { plant, outlook, crop, pastPots, minute, history };
-  standings.set(plant, standing);
-  return standing;
+  if (last?.status.summary === summary && last.crop === crop && last.minute === minute)
+    return last.status;
+  const status = statusOf(plant, crop, summary, state.clock.now);
+  remembered.set(plant, { status, crop, pastPots, minute });
+  return status;
 }
 
-export const selectHistory = (state: RootState, plant: Plant) =>
-  selectStanding(state, plant).history;
-
-export const selectOutlook = (state: RootState, plant: Plant) =>
-  selectStanding(state, plant).outlook;
+export const selectLogSummary = (state: RootState, plant: Plant) =>
+  selectStatus(state, plant).summary;
 
 export const selectLastAmount = (state: RootState, plant: Plant) =>
-  lastAmount(selectHistory(state, plant), state.clock.now);
+  lastAmount(selectLogSummary(state, plant), state.clock.now);
 
 const growing = weakMapMemoize((plants: readonly Plant[]) =>
   plants.filter((plant) => !plant.archived),
@@ -71,17 +70,9 @@ const growing = weakMapMemoize((plants: readonly Plant[]) =>
 export const selectGrowingPlants = (state: RootState, cropId: string) =>
   growing(selectPlantsOfCrop(state, cropId));
 
-function selectStandingsOfCrop(state: RootState, cropId: string) {
-  const crop = selectCrop(state, cropId);
-  return selectPlantsOfCrop(state, cropId).map((plant) => selectStanding(state, plant, crop));
-}
-
-export const selectCropStatus = (state: RootState, cropId: string) =>
-  worstOf(selectStandingsOfCrop(state, cropId))?.need ?? 'unknown';
-
 export interface CropSummary {
   crop: Crop;
-  plants: readonly PlantOutlook[];
+  plants: readonly PlantStatus[];
   lastWateredAt: number | null;
 }
 
@@ -89,10 +80,12 @@ export interface CropSummary {
 const summaries = new WeakMap<Crop, CropSummary>();
 
 function selectCropSummary(state: RootState, crop: Crop) {
-  const plants = selectStandingsOfCrop(state, crop.id);
+  const plants = selectPlantsOfCrop(state, crop.id).map((plant) =>
+    selectStatus(state, plant, crop),
+  );
   const last = summaries.get(crop);
   if (last && shallowEqual(last.plants, plants)) return last;
-  const latest = Math.max(0, ...plants.map(({ history }) => history.lastWatering?.at ?? 0));
+  const latest = Math.max(0, ...plants.map(({ summary }) => summary.lastWatering?.at ?? 0));
   const summary = { crop, plants, lastWateredAt: latest || null };
   summaries.set(crop, summary);
   return summary;
@@ -108,10 +101,10 @@ export const selectDuePlants = weakMapMemoize((state: RootState) => {
   const lists: Partial<Record<Need, Plant[]>> = { now, soon, check };
   const comingDays: number[] = [];
   for (const { plants } of selectCropSummaries(state)) {
-    for (const { plant, outlook } of plants) {
-      const list = lists[outlook.need];
-      if (list) list.push(plant);
-      else if (nextInDays(outlook) < Infinity) comingDays.push(nextInDays(outlook));
+    for (const status of plants) {
+      const list = lists[status.need];
+      if (list) list.push(status.plant);
+      else if (nextInDays(status) < Infinity) comingDays.push(nextInDays(status));
     }
   }
   return { now, soon, check, all: [...now, ...soon, ...check], comingDays };

@@ -1,5 +1,4 @@
-const PHASE_DAYS = 365;
-const PHASES = 20;
+import { PHASE_DAYS, PHASES, WEEKS } from '@/types/calendarLimits';
 
 export const LIMITS = {
   nameLength: 80,
@@ -16,8 +15,7 @@ export const LIMITS = {
   chartWeeks: 104,
   phaseDays: PHASE_DAYS,
   phases: PHASES,
-  /** The weeks of the longest possible crop. */
-  weeks: Math.ceil((PHASE_DAYS * PHASES) / 7),
+  weeks: WEEKS,
   firstDay: '1970-01-02',
   lastDay: '2199-12-31',
 };

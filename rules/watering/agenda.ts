@@ -1,20 +1,17 @@
 import { groupBy } from '@/utils/lists';
-import type { PlantOutlook } from './cropStatus';
-import { compareOutlooks, isDue, nextInDays, type Outlook } from './outlook';
+import { compareStatuses, isDue, nextInDays, type PlantStatus } from './plantStatus';
 
-export const isDueWithin = (outlook: Outlook, days: number) =>
-  isDue(outlook.need) || nextInDays(outlook) <= days;
+export const isDueWithin = (status: PlantStatus, days: number) =>
+  isDue(status.need) || nextInDays(status) <= days;
 
 /** The plants that are due, by their need, and then the others, by the days until they will be. */
-export function agendaOf(plants: readonly PlantOutlook[]) {
-  const due = plants
-    .filter(({ outlook }) => isDue(outlook.need))
-    .sort((a, b) => compareOutlooks(a.outlook, b.outlook));
+export function agendaOf(plants: readonly PlantStatus[]) {
+  const due = plants.filter((status) => isDue(status.need)).sort((a, b) => compareStatuses(a, b));
   const coming = plants
-    .filter(({ outlook }) => !isDue(outlook.need) && nextInDays(outlook) < Infinity)
-    .sort((a, b) => nextInDays(a.outlook) - nextInDays(b.outlook));
+    .filter((status) => !isDue(status.need) && nextInDays(status) < Infinity)
+    .sort((a, b) => nextInDays(a) - nextInDays(b));
   return [
-    ...groupBy(due, ({ outlook }) => outlook.need),
-    ...groupBy(coming, ({ outlook }) => nextInDays(outlook)),
+    ...groupBy(due, (status) => status.need),
+    ...groupBy(coming, (status) => nextInDays(status)),
   ];
 }

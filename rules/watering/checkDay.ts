@@ -2,7 +2,7 @@
 // as numbers they cost a tenth of what YYYY-MM-DD does, for each plant on the overview.
 import type { Crop, Plant } from '@/types/records';
 import { DAY_MS, MINUTE_MS } from '@/utils/days';
-import { wateringBefore, type History } from './history';
+import { wateringBefore, type LogSummary } from './logSummary';
 
 const FIRST_RHYTHM_DAYS = 7;
 const GAPS = 3;
@@ -11,7 +11,7 @@ export const dayNumber = (at: number) =>
   Math.floor((at - new Date(at).getTimezoneOffset() * MINUTE_MS) / DAY_MS);
 
 /** The median of the last three gaps between watering days, or the shorter of two. */
-export function learnedRhythm({ log: { entries }, count }: History) {
+export function learnedRhythm({ log: { entries }, count }: LogSummary) {
   const gaps: number[] = [];
   let laterDay;
   for (let index = count; gaps.length < GAPS && (index = wateringBefore(entries, index)) >= 0;) {
@@ -23,8 +23,8 @@ export function learnedRhythm({ log: { entries }, count }: History) {
 }
 
 /** Null for a plant that is never to be checked. */
-export const rhythmOf = ({ rhythm }: Pick<Plant, 'rhythm'>, history: History) =>
-  rhythm === 'never' ? null : (rhythm ?? learnedRhythm(history));
+export const rhythmOf = ({ rhythm }: Pick<Plant, 'rhythm'>, summary: LogSummary) =>
+  rhythm === 'never' ? null : (rhythm ?? learnedRhythm(summary));
 
 /** How long "Still moist", or a weighing alone, puts a check off. */
 export const respiteDays = (rhythmDays: number) => Math.ceil(rhythmDays / 3);
@@ -32,7 +32,7 @@ export const respiteDays = (rhythmDays: number) => Math.ceil(rhythmDays / 3);
 export function checkDay(
   plant: Pick<Plant, 'createdAt' | 'stillMoistAt'>,
   crop: Pick<Crop, 'startDate'> | undefined,
-  { log, count, lastWatering }: History,
+  { log, count, lastWatering }: LogSummary,
   { rhythmDays, hasSuggestion, now }: { rhythmDays: number; hasSuggestion: boolean; now: number },
 ) {
   const since = lastWatering

@@ -1,19 +1,13 @@
-import type { Plant } from '@/types/records';
 import { groupBy } from '@/utils/lists';
 import { nameList } from '@/utils/wording';
-import { compareOutlooks, isDue, type Outlook } from './outlook';
+import { compareStatuses, isDue, type PlantStatus } from './plantStatus';
 import { dotted } from './statusText';
 
-export interface PlantOutlook {
-  plant: Plant;
-  outlook: Outlook;
-}
-
 /** A crop shows its worst plant. */
-export function worstOf(plants: readonly PlantOutlook[]) {
-  let worst: Outlook | undefined;
-  for (const { outlook } of plants) {
-    if (!worst || compareOutlooks(outlook, worst) < 0) worst = outlook;
+export function worstOf(plants: readonly PlantStatus[]) {
+  let worst: PlantStatus | undefined;
+  for (const status of plants) {
+    if (!worst || compareStatuses(status, worst) < 0) worst = status;
   }
   return worst;
 }
@@ -25,13 +19,13 @@ const DUE_GROUPS = [
 ] as const;
 
 /** For a crop of several plants: a count in place of a word that would hide some, and who is due. */
-export function cropWords(plants: readonly PlantOutlook[]): { counted?: string; due?: string } {
-  const growing = plants.filter(({ outlook }) => outlook.need !== 'archived');
+export function cropWords(plants: readonly PlantStatus[]): { counted?: string; due?: string } {
+  const growing = plants.filter((status) => status.need !== 'archived');
   if (plants[0] && plants.every(({ plant }) => plant.archived))
     return { counted: 'Every plant is archived' };
   if (growing.length < 2) return {};
   const { need } = worstOf(growing)!;
-  const byNeed = groupBy(growing, ({ outlook }) => outlook.need);
+  const byNeed = groupBy(growing, (status) => status.need);
   const [worst, unknown] = [byNeed.get(need)!.length, byNeed.get('unknown')?.length];
   if (!isDue(need)) {
     return need === 'ok' && unknown ? { counted: `${worst} OK, ${unknown} unknown` } : {};

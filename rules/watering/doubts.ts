@@ -3,7 +3,7 @@ import { waterText, weightText, type Notation } from '@/rules/input/units';
 import type { WateringEvent } from '@/types/records';
 import { GRAM_TOLERANCE } from './entries';
 import { fullWeight, isUnusual } from './fullWeight';
-import { tallyWith, type History } from './history';
+import { summaryWith, type LogSummary } from './logSummary';
 
 const REPOTTED_FACTOR = 1.25;
 
@@ -15,9 +15,9 @@ export interface Doubt {
   text: string;
 }
 
-function doubtWeight({ tally }: History, weightG: number, notation: Notation): Doubt | null {
-  const lastG = tally.weighing?.weightBeforeG;
-  const { thresholdG } = tally.pot;
+function doubtWeight(summary: LogSummary, weightG: number, notation: Notation): Doubt | null {
+  const lastG = summary.weighing?.weightBeforeG;
+  const { thresholdG } = summary.pot;
   if (!lastG) {
     // A threshold that was typed before any weighing gets its first test.
     if (!doubtThreshold(thresholdG, weightG, notation)) return null;
@@ -30,14 +30,14 @@ function doubtWeight({ tally }: History, weightG: number, notation: Notation): D
   if (isOver(Math.min(lastG, thresholdG ?? lastG) / 2, weightG)) {
     return { kind: 'light', text: `Check this number: it was ${weightText(lastG, notation)}.` };
   }
-  const mostG = Math.max(fullWeight(tally) ?? 0, tally.latest!.weightG, lastG);
+  const mostG = Math.max(fullWeight(summary) ?? 0, summary.latest!.weightG, lastG);
   return isOver(weightG, mostG * REPOTTED_FACTOR)
     ? { kind: 'heavy', text: `Typo, or repotted? Far above ${weightText(mostG, notation)}.` }
     : null;
 }
 
-function doubtWater(earlier: History, entry: WateringEvent, notation: Notation): Doubt | null {
-  const { flood, weighing, pot } = tallyWith(earlier, entry);
+function doubtWater(earlier: LogSummary, entry: WateringEvent, notation: Notation): Doubt | null {
+  const { flood, weighing, pot } = summaryWith(earlier, entry);
   if (flood) {
     const counted = waterText(flood.countedMl, notation);
     const isCut = isOver(flood.waterMl, flood.countedMl);
@@ -48,12 +48,12 @@ function doubtWater(earlier: History, entry: WateringEvent, notation: Notation):
   if (potG && isOver(entry.waterMl!, 2 * potG))
     return { kind: 'water', text: 'Typo? That is over twice the pot’s weight.' };
   // With no scale there are no floods, but a typo would be offered as the last amount.
-  return isUnusual(earlier.tally, entry.waterMl!)
+  return isUnusual(earlier, entry.waterMl!)
     ? { kind: 'water', text: 'Typo, or a flush? Far more than usual.' }
     : null;
 }
 
-export const doubtsAbout = (earlier: History, entry: WateringEvent, notation: Notation) =>
+export const doubtsAbout = (earlier: LogSummary, entry: WateringEvent, notation: Notation) =>
   [
     entry.weightBeforeG === null ? null : doubtWeight(earlier, entry.weightBeforeG, notation),
     entry.waterMl === null ? null : doubtWater(earlier, entry, notation),

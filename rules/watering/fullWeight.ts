@@ -2,8 +2,8 @@
 import { GRAM_TOLERANCE } from './entries';
 import type { Visit } from './visits';
 
-export const FULL_VISITS = 3;
-export const USUAL_VISITS = 10;
+const FULL_VISITS = 3;
+const USUAL_VISITS = 10;
 const VISITS_BEFORE_FLOODS = 3;
 
 /** A pot's watered visits, oldest first. */
@@ -20,19 +20,26 @@ export const largestOfLast = (values: readonly number[], count: number) =>
 
 export const fullWeight = ({ fullsG }: Fillings) => largestOfLast(fullsG, FULL_VISITS) || null;
 
-export const isUnusual = ({ poursMl }: Fillings, waterMl: number) =>
-  poursMl.length >= VISITS_BEFORE_FLOODS &&
-  waterMl - GRAM_TOLERANCE > 2 * largestOfLast(poursMl, USUAL_VISITS);
+const usualAmount = (poursMl: readonly number[]) => largestOfLast(poursMl, USUAL_VISITS);
+
+export function isUnusual({ poursMl }: Fillings, waterMl: number) {
+  // The visit before is enough to clear nearly all of them.
+  if (poursMl.length < VISITS_BEFORE_FLOODS || waterMl <= 2 * poursMl[poursMl.length - 1]!)
+    return false;
+  return waterMl - GRAM_TOLERANCE > 2 * usualAmount(poursMl);
+}
+
+const outweighsPot = ({ fullsG }: Fillings, waterMl: number) =>
+  waterMl > fullsG[fullsG.length - 1]! &&
+  waterMl - GRAM_TOLERANCE > largestOfLast(fullsG, FULL_VISITS);
 
 /** A flood is a flush or a typo. Gives the largest usual amount for one, and else null. */
-export function usualIfFlood({ poursMl, fullsG }: Fillings, waterMl: number) {
+export function usualIfFlood(fillings: Fillings, waterMl: number) {
+  const { poursMl, fullsG } = fillings;
   if (fullsG.length === 0 || poursMl.length < VISITS_BEFORE_FLOODS) return null;
-  // The visit before is enough to clear nearly all of them.
-  if (waterMl <= 2 * poursMl[poursMl.length - 1]! && waterMl <= fullsG[fullsG.length - 1]!)
-    return null;
-  const usualMl = largestOfLast(poursMl, USUAL_VISITS);
-  const mostMl = Math.min(2 * usualMl, largestOfLast(fullsG, FULL_VISITS));
-  return waterMl > mostMl + GRAM_TOLERANCE ? usualMl : null;
+  return isUnusual(fillings, waterMl) || outweighsPot(fillings, waterMl)
+    ? usualAmount(poursMl)
+    : null;
 }
 
 /** A flood, with only the water that counts: the usual amount, or what fills the pot. */

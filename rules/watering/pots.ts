@@ -1,6 +1,7 @@
 import type { PastPot, Plant, WateringEvent } from '@/types/records';
 import { withoutId } from '@/utils/lists';
 import { firstIndex } from '@/utils/order';
+import { within } from '@/utils/timeRange';
 import { GRAM_TOLERANCE } from './entries';
 import { VISIT_MS } from './visits';
 
@@ -55,7 +56,7 @@ export const countUntil = (entries: readonly WateringEvent[], at: number) =>
   (entries.at(-1)?.at ?? at) <= at ? entries.length : firstIndex(entries, (entry) => entry.at > at);
 
 export const readingsIn = ({ entries }: PlantLog, { from, until }: Pot) =>
-  entries.filter((entry) => entry.at >= from && entry.at < until && entry.weightBeforeG !== null);
+  within(entries, { from, to: until - 1 }).filter((entry) => entry.weightBeforeG !== null);
 
 /** A grower may weigh a new pot first, and say that it is new only then. */
 export function readingJustBefore(log: PlantLog, at: number, newThresholdG: number | null) {

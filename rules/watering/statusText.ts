@@ -1,10 +1,9 @@
 import { roughWeightText, weightText, type Notation } from '@/rules/input/units';
 import { capitalise, count, relativeDayText } from '@/utils/wording';
 import { dailyLoss, INTERVALS_NEEDED } from './dailyLoss';
-import type { History } from './history';
-import type { Need, Outlook } from './outlook';
-import type { WeightOutlook } from './status';
-import type { Tally } from './tally';
+import type { LogSummary } from './logSummary';
+import type { Need, PlantStatus } from './plantStatus';
+import type { Estimate } from './estimate';
 
 export const NEED_WORDS: Record<Need, string> = {
   now: 'Water now',
@@ -27,7 +26,7 @@ export const MISSING_ACTIONS = {
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
-export function estimateText({ estimateG, basis }: WeightOutlook, notation: Notation) {
+export function estimateText({ estimateG, basis }: Estimate, notation: Notation) {
   if (estimateG === null) return 'Not known';
   if (basis === 'estimated') return `≈ ${roughWeightText(estimateG, notation)}`;
   return weightText(estimateG, notation) + (basis === 'floor' ? ' or less' : '');
@@ -38,14 +37,14 @@ export const inDaysText = (days: number) =>
 
 const overdueText = (days: number) => `${count(-days, 'day')} overdue`;
 
-function dueText({ status, dueInDays }: Outlook) {
+function dueText({ dryness, dueInDays }: PlantStatus) {
   if (dueInDays === null) return null;
   if (dueInDays < 0) return overdueText(dueInDays);
-  return status === 'now' ? 'due now' : `due ${inDaysText(dueInDays)}`;
+  return dryness === 'now' ? 'due now' : `due ${inDaysText(dueInDays)}`;
 }
 
 /** The check day, where it is what the plant goes by. */
-export function checkText({ need, checkInDays, dueInDays }: Outlook) {
+export function checkText({ need, checkInDays, dueInDays }: PlantStatus) {
   if (checkInDays === null) return null;
   if (need === 'check') return checkInDays < 0 ? overdueText(checkInDays) : null;
   const comesFirst = need === 'ok' && dueInDays !== null && checkInDays < dueInDays;
@@ -53,33 +52,29 @@ export function checkText({ need, checkInDays, dueInDays }: Outlook) {
 }
 
 /** When the plant is due or, with no suggestion, how old the reading is. */
-export const timingText = ({ tally: { weighing } }: History, outlook: Outlook, today: string) =>
-  dueText(outlook) ?? (weighing && `weighed ${relativeDayText(weighing.at, today)}`);
+export const timingText = (status: PlantStatus, today: string) => {
+  const { weighing } = status.summary;
+  return dueText(status) ?? (weighing && `weighed ${relativeDayText(weighing.at, today)}`);
+};
 
 /** "≈ 850 g · due tomorrow". Empty for a pot that was never weighed. */
-export const weightLine = (history: History, outlook: Outlook, notation: Notation, today: string) =>
+export const weightLine = (status: PlantStatus, notation: Notation, today: string) =>
   capitalise(
-    dotted(
-      outlook.estimateG !== null && estimateText(outlook, notation),
-      timingText(history, outlook, today),
-    ),
+    dotted(status.estimateG !== null && estimateText(status, notation), timingText(status, today)),
   );
 
 /** The one day that matters, for a card. */
-export function nextText(outlook: Outlook) {
-  const { need, dueInDays } = outlook;
+export function nextText(status: PlantStatus) {
+  const { need, dueInDays } = status;
   const isSaid = need === 'check' || (need === 'now' && dueInDays === 0);
-  return checkText(outlook) ?? (isSaid ? null : dueText(outlook));
+  return checkText(status) ?? (isSaid ? null : dueText(status));
 }
 
 /** "Watered 9 days ago · usually every 7". A suggested date says more than the rhythm does. */
-export function wateredText(
-  { lastWatering, count: entries }: History,
-  outlook: Outlook,
-  today: string,
-) {
+export function wateredText(status: PlantStatus, today: string) {
+  const { lastWatering, count: entries } = status.summary;
   if (!lastWatering) return 'Not watered yet';
-  const { rhythmDays, dueAt, need } = outlook;
+  const { rhythmDays, dueAt, need } = status;
   const watered = `Watered ${relativeDayText(lastWatering.at, today)}`;
   // Nothing is usual yet on the day of the first entry.
   if (entries === 1 && watered.endsWith('today')) return watered;
@@ -88,23 +83,23 @@ export function wateredText(
   return dotted(watered, `usually every ${rhythmDays === 1 ? 'day' : days}`);
 }
 
-export function whyNoSuggestion(tally: Tally) {
-  const needed = INTERVALS_NEEDED - tally.counted.length;
+export function whyNoSuggestion(summary: LogSummary) {
+  const needed = INTERVALS_NEEDED - summary.counted.length;
   if (needed > 0) {
-    const weighings = count(needed + (tally.weighing ? 0 : 1), 'more weighing');
+    const weighings = count(needed + (summary.weighing ? 0 : 1), 'more weighing');
     return `A suggested date needs ${weighings}, at least 12 hours apart.`;
   }
-  if (!dailyLoss(tally)) {
+  if (!dailyLoss(summary)) {
     return 'The pot lost no weight between its last weighings, so there is no suggested date.';
   }
-  if (tally.pot.thresholdG === null) return 'A suggested date needs a dry threshold.';
-  return tally.weighing
+  if (summary.pot.thresholdG === null) return 'A suggested date needs a dry threshold.';
+  return summary.weighing
     ? 'Pots dry faster or slower with the seasons, so a suggested date needs a new weighing.'
     : 'One weighing of the new pot brings the suggested date back.';
 }
 
 /** What a pot's icon lacks. Nothing is asked of a plant that has neither a weight nor a threshold. */
-export const offerText = ({ missing, estimateG }: Outlook) =>
+export const offerText = ({ missing, estimateG }: PlantStatus) =>
   missing && (missing !== 'threshold' || estimateG !== null) ? MISSING_ACTIONS[missing] : null;
 
 export const rhythmText = (days: number | null) =>

@@ -1,10 +1,10 @@
 import { firstIndex } from '@/utils/order';
 import { within, type TimeRange } from '@/utils/timeRange';
+import { addVisit, emptyPot } from './addVisit';
 import type { WeightPoint } from './dailyLoss';
-import { readHistory, type History } from './history';
+import { emptySummary, firstLookedAt, type LogSummary } from './logSummary';
 import { countUntil, type Pot } from './pots';
-import { soonLimit, weightOutlook } from './status';
-import { addVisit, copyTally, emptyTally } from './tally';
+import { soonLimit, estimateAt } from './estimate';
 
 /** The part of a line inside the range, cut where it crosses the edges. */
 function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {
@@ -17,20 +17,19 @@ function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {
   return [...crossing(range.from), ...within(line, range), ...crossing(range.to)];
 }
 
-/** Each pot's saw-tooth of drying and watering, from the visit before the range to the one after. */
-function traceVisits({ log, count }: History, range: TimeRange) {
+/** Each pot's saw-tooth of drying and watering, up to the visit after the range. */
+function traceVisits({ log, count }: LogSummary, range: TimeRange) {
   const before = Math.min(countUntil(log.entries, range.from - 1), count);
-  const { checkpoint } = readHistory(log, range.from, before);
-  const tally = copyTally(checkpoint.tally);
+  const summary = emptySummary(log, count);
   const traces = new Map<Pot, { lines: WeightPoint[][]; soonG: number | null }>();
   const readings: WeightPoint[] = [];
-  for (let { index } = checkpoint; index < count;) {
-    const { at, end, firstG, weighing } = addVisit(tally, log, index, count);
-    const { pot, latest, beforeG } = tally;
+  for (let index = firstLookedAt(before); index < count;) {
+    const { at, end, firstG, weighing } = addVisit(summary, index);
+    const { pot, latest, beforeG } = summary;
     const lines = traces.get(pot)?.lines ?? [[]];
-    if (weighing || weightOutlook(tally, at).estimateG !== null) {
+    if (weighing || estimateAt(summary, at).estimateG !== null) {
       lines.at(-1)!.push({ at, weightG: Math.max(beforeG!, 0) }, latest!);
-      traces.set(pot, { lines, soonG: pot.thresholdG && soonLimit(tally, pot.thresholdG) });
+      traces.set(pot, { lines, soonG: pot.thresholdG && soonLimit(summary, pot.thresholdG) });
     } else if (lines.at(-1)!.length > 0) {
       // A line across months of waterings with no weight would say that the pot never dried.
       lines.push([]);
@@ -45,10 +44,10 @@ function traceVisits({ log, count }: History, range: TimeRange) {
 }
 
 /** What the chart draws: each pot's stretch, and a dashed line on to the suggested date. */
-export function weightSeries(history: History, dueAt: number | null, range: TimeRange) {
-  const { traces, readings } = traceVisits(history, range);
-  const { latest, pot: present } = history.tally;
-  const stretches = history.log.pots
+export function weightSeries(summary: LogSummary, dueAt: number | null, range: TimeRange) {
+  const { traces, readings } = traceVisits(summary, range);
+  const { latest, pot: present } = summary;
+  const stretches = summary.log.pots
     .filter((pot) => pot.from <= range.to && pot.until > range.from)
     .map((pot) => ({
       from: Math.max(pot.from, range.from),
@@ -61,13 +60,13 @@ export function weightSeries(history: History, dueAt: number | null, range: Time
           ? null
           : {
               dryG: pot.thresholdG,
-              soonG: traces.get(pot)?.soonG ?? soonLimit(emptyTally(pot), pot.thresholdG),
+              soonG: traces.get(pot)?.soonG ?? soonLimit(emptyPot(pot), pot.thresholdG),
             },
     }));
   const isDrying = latest && dueAt !== null && dueAt > latest.at;
   const projection = isDrying ? [latest, { at: dueAt, weightG: present.thresholdG! }] : [];
-  const lastAt = history.log.entries[history.count - 1]?.at ?? -Infinity;
-  const entries = within(history.log.entries, { ...range, to: Math.min(range.to, lastAt) });
+  const lastAt = summary.log.entries[summary.count - 1]?.at ?? -Infinity;
+  const entries = within(summary.log.entries, { ...range, to: Math.min(range.to, lastAt) });
   return { stretches, projection: clip(projection, range), readings, entries };
 }
 

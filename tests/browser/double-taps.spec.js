@@ -121,6 +121,27 @@ test.describe('on the spot of the last tap', () => {
     await expect(app.heading('Delete Herbs?')).toBeVisible();
   });
 
+  test('of steady taps, only the second is taken for a slip', async ({ app, page }) => {
+    await app.goTo('/plans/edit?species=tomato');
+    await app.tap('Adapt');
+    for (let step = 0; step < 6; step++) await app.tap('Later');
+    const finger = await createFinger(page);
+    const point = await middleOf(app.button('Undo'));
+    await finger.tap(point);
+    for (let tap = 1; tap < 6; tap++) await finger.tapAgain(point, 200);
+    await expect(app.text('Shifted 1 week later')).toBeVisible();
+  });
+
+  test('three taps on Back go back two screens', async ({ app, page }) => {
+    await app.tap(app.card('Basil'));
+    await app.tap('Gallery');
+    const finger = await createFinger(page);
+    const point = await middleOf(app.button('Back'));
+    await finger.doubleTap(point, 200);
+    await finger.tapAgain(point, 200);
+    await expect(app.heading('Herbs')).toBeVisible();
+  });
+
   test("a mouse's second click does nothing", async ({ app }) => {
     await app.button('Edit').dblclick();
     await app.field('Crop name').click();

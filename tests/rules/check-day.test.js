@@ -23,7 +23,7 @@ test.each([
 
 test('a plant is to check from midnight on its check day, and its icon stays grey', () => {
   expect(seen(watered(0), 6.62)).toMatchObject({ need: 'unknown' });
-  expect(seen(watered(0), 6.63)).toMatchObject({ need: 'check', status: 'unknown' });
+  expect(seen(watered(0), 6.63)).toMatchObject({ need: 'check', dryness: 'unknown' });
 });
 
 test('a clock change moves no check day', () => {
@@ -58,7 +58,7 @@ test('a plant is not to check if its icon asks for water, its rhythm is never, o
   for (const fields of [{ archived: true }, { crop: { archived: true } }]) {
     expect(seen(STEADY, 20, fields)).toMatchObject({
       need: 'archived',
-      status: 'unknown',
+      dryness: 'unknown',
       dueAt: null,
     });
   }
@@ -75,7 +75,7 @@ test.each([
 });
 
 describe('several plants', () => {
-  const OUTLOOKS = {
+  const STATUSES = {
     now: seen(STEADY, 13),
     late: seen(STEADY, 15),
     soon: seen(STEADY, 12),
@@ -86,7 +86,7 @@ describe('several plants', () => {
     archived: seen(STEADY, 13, { archived: true }),
   };
   const plants = (names) =>
-    names.split(' ').map((name) => ({ plant: { name }, outlook: OUTLOOKS[name] }));
+    names.split(' ').map((name) => ({ ...STATUSES[name], plant: { name } }));
 
   test.each([
     ['ok now soon check', 'now', { due: 'Now: now · Soon: soon · Check: check' }],

@@ -4,7 +4,7 @@ import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
 import { blankRound, checkRound, nextField, withLastAmounts } from '@/rules/watering/roundForm';
 import { compareEntries } from '@/utils/order';
 import { ENGLISH, entry, IMPERIAL, onDay, PLANT, typed } from './fixtures';
-import { historyOn, logOf, seen } from './plantLogs';
+import { summaryOn, logOf, seen } from './plantLogs';
 
 const { pots } = logOf([]);
 
@@ -99,8 +99,8 @@ describe('a log entry', () => {
   });
 
   test('a weighing alone does not change the last watering', () => {
-    expect(historyOn([entry(0, 850, 300), entry(2, 950)], 2).lastWatering.at).toBe(onDay(0));
-    expect(historyOn([entry(2, 950)], 2).lastWatering).toBeNull();
+    expect(summaryOn([entry(0, 850, 300), entry(2, 950)], 2).lastWatering.at).toBe(onDay(0));
+    expect(summaryOn([entry(2, 950)], 2).lastWatering).toBeNull();
   });
 
   test('entries count by time, and within one instant the weighing comes before the water', () => {

@@ -1,5 +1,5 @@
-import { readHistory } from '@/rules/watering/history';
-import { outlookOf } from '@/rules/watering/outlook';
+import { summariseLog } from '@/rules/watering/logSummary';
+import { statusOf } from '@/rules/watering/plantStatus';
 import { potsOf } from '@/rules/watering/pots';
 import { estimateText, NEED_WORDS, timingText, wateredText } from '@/rules/watering/statusText';
 import { newRecord } from '@/types/records';
@@ -23,19 +23,19 @@ export const logOf = (entries, { dryThresholdG = 800, left = [] } = {}) => ({
   ),
 });
 
-export const historyOn = (entries, day, fields) => readHistory(logOf(entries, fields), onDay(day));
+export const summaryOn = (entries, day, fields) => summariseLog(logOf(entries, fields), onDay(day));
 
 /** All that a plant shows on a day. */
 export function seen(entries, day, { crop, notation = ENGLISH, ...fields } = {}) {
-  const history = historyOn(entries, day, fields);
+  const summary = summaryOn(entries, day, fields);
   const plant = newRecord('plants', { ...PLANT, createdAt: onDay(0), ...fields });
-  const outlook = outlookOf(plant, crop, history, onDay(day));
+  const status = statusOf(plant, crop, summary, onDay(day));
   const today = dayOf(onDay(day));
   return {
-    ...outlook,
-    word: NEED_WORDS[outlook.status],
-    estimate: estimateText(outlook, notation),
-    timing: timingText(history, outlook, today),
-    watered: wateredText(history, outlook, today),
+    ...status,
+    word: NEED_WORDS[status.dryness],
+    estimate: estimateText(status, notation),
+    timing: timingText(status, today),
+    watered: wateredText(status, today),
   };
 }

@@ -2,7 +2,7 @@ import { offerText, whyNoSuggestion } from '@/rules/watering/statusText';
 import { DAY_MS, dayOf } from '@/utils/days';
 import { dayText } from '@/utils/wording';
 import { entry, IMPERIAL, onDay, STEADY } from './fixtures';
-import { everyThirdDay, historyOn, MINUTE, onDays, seen } from './plantLogs';
+import { everyThirdDay, summaryOn, MINUTE, onDays, seen } from './plantLogs';
 
 const after = (...entries) => [...STEADY, ...entries];
 const HEAVY = onDays([0, 7, 14, 21], 5000, 700);
@@ -69,7 +69,7 @@ describe('the worked cases', () => {
 describe('thresholds', () => {
   test('are compared exactly for every whole threshold', () => {
     const statusOf = (weightG, dryThresholdG) =>
-      seen([entry(0, weightG)], 0, { dryThresholdG }).status;
+      seen([entry(0, weightG)], 0, { dryThresholdG }).dryness;
     const wrong = Array.from({ length: 3000 }, (_, index) => index + 1).filter(
       (grams) =>
         statusOf((grams * 115) / 100, grams) !== 'soon' ||
@@ -191,5 +191,5 @@ test.each([
   [onDays([0, 1, 2, 3], 1000), {}, 'lost no weight'],
 ])('with no suggestion, case %# says why', (entries, fields, why) => {
   expect(seen(entries, 50, fields).dueAt).toBeNull();
-  expect(whyNoSuggestion(historyOn(entries, 50, fields).tally)).toContain(why);
+  expect(whyNoSuggestion(summaryOn(entries, 50, fields))).toContain(why);
 });

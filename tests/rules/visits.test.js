@@ -1,10 +1,10 @@
 import { dailyLoss } from '@/rules/watering/dailyLoss';
 import { fullWeight } from '@/rules/watering/fullWeight';
 import { entry, STEADY } from './fixtures';
-import { everyThirdDay, historyOn, MINUTE, onDays } from './plantLogs';
+import { everyThirdDay, summaryOn, MINUTE, onDays } from './plantLogs';
 
-const tallyOf = (entries, fields) => historyOn(entries, 999, fields).tally;
-const lossOf = (entries, fields) => dailyLoss(tallyOf(entries, fields))?.gramsADay ?? null;
+const summaryOf = (entries, fields) => summaryOn(entries, 999, fields);
+const lossOf = (entries, fields) => dailyLoss(summaryOf(entries, fields))?.gramsADay ?? null;
 const minutely = (day, ...pairs) =>
   pairs.map((pair, index) => entry(day + index * MINUTE, ...pair));
 
@@ -15,7 +15,7 @@ describe('a visit', () => {
     ['a weighing after the water is counted back', [[null, 300], [1150]], 850, 1150],
     ['a weighing after draining removes the run-off', [[850, 500], [1150], [null, 20]], 850, 1170],
   ])('%s', (_, pairs, beforeG, weightG) => {
-    expect(tallyOf(minutely(0, ...pairs))).toMatchObject({ beforeG, latest: { weightG } });
+    expect(summaryOf(minutely(0, ...pairs))).toMatchObject({ beforeG, latest: { weightG } });
   });
 
   test('ends two hours after its first entry, however close the later ones are', () => {
@@ -23,14 +23,14 @@ describe('a visit', () => {
       entry(0, 850, 300),
       ...onDays([90 * MINUTE, minutes * MINUTE], null, 50),
     ];
-    expect([120, 121].map((minutes) => tallyOf(pours(minutes)).latest.weightG)).toEqual([
+    expect([120, 121].map((minutes) => summaryOf(pours(minutes)).latest.weightG)).toEqual([
       1250, 1200,
     ]);
   });
 
   test('ends with its pot', () => {
     const entries = minutely(0, [850, 300], [2000]);
-    expect(tallyOf(entries, { left: [[MINUTE, 800]] })).toMatchObject({
+    expect(summaryOf(entries, { left: [[MINUTE, 800]] })).toMatchObject({
       beforeG: 2000,
       poursMl: [],
     });
@@ -40,12 +40,12 @@ describe('a visit', () => {
 test('the full weight is the highest of the last three weighed waterings that ended above the threshold', () => {
   const later = [entry(1, 850, 200), entry(2, 700, 100), entry(3, 1300), entry(4, 850, 100)];
   const entries = [entry(0, 850, 400), ...later];
-  expect(fullWeight(tallyOf(entries))).toBe(1250);
-  expect(fullWeight(tallyOf([...entries, entry(5, 850, 100)]))).toBe(1050);
+  expect(fullWeight(summaryOf(entries))).toBe(1250);
+  expect(fullWeight(summaryOf([...entries, entry(5, 850, 100)]))).toBe(1050);
 });
 
 describe('a flood', () => {
-  const counted = (...entries) => tallyOf(entries.flat()).flood?.countedMl ?? null;
+  const counted = (...entries) => summaryOf(entries.flat()).flood?.countedMl ?? null;
 
   test('is more than twice the largest water of the last ten visits', () => {
     expect([600, 601].map((ml) => counted(STEADY, entry(12, null, ml)))).toEqual([null, 300]);

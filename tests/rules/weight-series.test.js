@@ -4,14 +4,14 @@ import { weightSeries } from '@/rules/watering/weightSeries';
 import { DAY_MS } from '@/utils/days';
 import { nearest } from '@/utils/timeRange';
 import { entry, onDay, SEEDED, STEADY } from './fixtures';
-import { historyOn, MINUTE, seen } from './plantLogs';
+import { summaryOn, MINUTE, seen } from './plantLogs';
 
 const days = (from, to) => ({ from: onDay(from), to: onDay(to) });
 const points = (...pairs) => pairs.map(([day, weightG]) => ({ at: onDay(day), weightG }));
 
 function seriesOf(entries, range, day = (entries.at(-1).at - onDay(0)) / DAY_MS) {
   const { stretches, projection } = weightSeries(
-    historyOn(entries, day),
+    summaryOn(entries, day),
     seen(entries, day).dueAt,
     range,
   );
@@ -48,11 +48,11 @@ describe('the series', () => {
   });
 
   test('gives each pot its own line and band', () => {
-    const history = historyOn([...STEADY, entry(10, 2400)], 10, {
+    const summary = summaryOn([...STEADY, entry(10, 2400)], 10, {
       dryThresholdG: 2000,
       left: [[10, 800]],
     });
-    expect(weightSeries(history, null, days(9, 11)).stretches).toEqual([
+    expect(weightSeries(summary, null, days(9, 11)).stretches).toEqual([
       {
         ...days(9, 10),
         lines: [points([9, 850], [9, 1150])],
@@ -67,8 +67,8 @@ describe('the series', () => {
   });
 
   test('breaks where the pot was watered with too old a weight to go by', () => {
-    const history = historyOn([...STEADY, entry(50, null, 300), entry(60, 900)], 60);
-    expect(weightSeries(history, null, days(9, 60)).stretches[0].lines).toEqual([
+    const summary = summaryOn([...STEADY, entry(50, null, 300), entry(60, 900)], 60);
+    expect(weightSeries(summary, null, days(9, 60)).stretches[0].lines).toEqual([
       points([9, 850], [9, 1150]),
       points([60, 900], [60, 900]),
     ]);
@@ -105,7 +105,7 @@ describe('the series', () => {
   });
 });
 
-test('the range reaches the suggested date, unless that would squeeze the history', () => {
+test('the range reaches the suggested date, unless that would squeeze the summary', () => {
   expect(recentRange(onDay(12.5), onDay(0), onDay(9), 14)).toEqual(days(-0.3125, 12.8125));
   expect((recentRange(onDay(1200), onDay(0), onDay(3), 14).to - onDay(0)) / DAY_MS).toBe(17.425);
 });

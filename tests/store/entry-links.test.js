@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { emptyGarden, withChanges } from '@/db/garden';
 import { createMemoryRepository } from '@/db/memoryRepository';
 import { feedLoggedWith } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
+import { selectLogSummary } from '@/redux/selectors/status';
 import { correctFeeding, deleteFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import { deleteEntry, saveEntries } from '@/redux/thunks/waterings';
 import { momentOf } from '@/rules/input/fields';
@@ -48,7 +48,7 @@ const step = fc.record({
   withPot: fc.boolean(),
 });
 
-const potsOf = (app, id) => selectHistory(app.getState(), app.get('plants', id)).log.pots;
+const potsOf = (app, id) => selectLogSummary(app.getState(), app.get('plants', id)).log.pots;
 
 /** Through the log's own form, with the fields that the grower touched. */
 function entryThunk(app, { plantId, at, waterMl }, { replaces, pot, ...more }) {

@@ -1,6 +1,6 @@
 import { selectFeedings, selectWaterings } from '@/redux/selectors/records';
 import { selectWaterTotals } from '@/redux/selectors/statistics';
-import { selectCropStatus, selectCropSummaries, selectOutlook } from '@/redux/selectors/status';
+import { selectCropSummaries, selectStatus } from '@/redux/selectors/status';
 import { deleteCrop, saveCrop } from '@/redux/thunks/crops';
 import { correctFeeding, saveFeeding } from '@/redux/thunks/feedings';
 import { savePlan } from '@/redux/thunks/plans';
@@ -57,15 +57,21 @@ describe('entries', () => {
       ],
       4500,
     ];
-    expect([overview(), selectCropStatus(app.getState(), 'tomatoes')]).toEqual([expected, 'now']);
+    expect([overview(), selectStatus(app.getState(), plant('roma')).need]).toEqual([
+      expected,
+      'now',
+    ]);
     await app.dispatch(weigh('roma', 820));
-    expect([overview(), selectCropStatus(app.getState(), 'tomatoes')]).toEqual([expected, 'soon']);
+    expect([overview(), selectStatus(app.getState(), plant('roma')).need]).toEqual([
+      expected,
+      'soon',
+    ]);
   });
 
   test('a save works out no other plant again', async () => {
-    const outlook = selectOutlook(app.getState(), plant('basil'));
+    const status = selectStatus(app.getState(), plant('basil'));
     await app.dispatch(water(app, 'mint'));
-    expect(selectOutlook(app.getState(), plant('basil'))).toBe(outlook);
+    expect(selectStatus(app.getState(), plant('basil'))).toBe(status);
   });
 
   test('a round is stored whole, at one instant, or not at all', async () => {

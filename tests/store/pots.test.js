@@ -1,6 +1,6 @@
 import { ticked } from '@/redux/clockSlice';
 import { selectPastPots } from '@/redux/selectors/records';
-import { selectDuePlants, selectHistory, selectOutlook } from '@/redux/selectors/status';
+import { selectDuePlants, selectLogSummary, selectStatus } from '@/redux/selectors/status';
 import { changePlant, savePlant } from '@/redux/thunks/plants';
 import { deleteRepot } from '@/redux/thunks/pots';
 import { saveEntries } from '@/redux/thunks/waterings';
@@ -15,9 +15,9 @@ beforeEach(async () => {
 });
 
 const roma = () => app.get('plants', 'roma');
-const history = () => selectHistory(app.getState(), roma());
-const need = () => selectOutlook(app.getState(), roma()).need;
-const thresholds = () => history().log.pots.map((pot) => pot.thresholdG);
+const summary = () => selectLogSummary(app.getState(), roma());
+const need = () => selectStatus(app.getState(), roma()).need;
+const thresholds = () => summary().log.pots.map((pot) => pot.thresholdG);
 const change = (daysAgo, thresholdG, isNewPot) =>
   app.dispatch(saveEntries([{ plant: roma(), thresholdG, isNewPot }], NOW - daysAgo * DAY_MS));
 
@@ -37,7 +37,7 @@ test.each([
   await change(2, newG, true);
   await app.dispatch(water(app, 'roma', null, { amounts: { weightBeforeG: 2000, waterMl: null } }));
   const [repot] = selectPastPots(app.getState(), 'roma');
-  const { log } = selectHistory(app.getState(), app.get('plants', 'roma'));
+  const { log } = selectLogSummary(app.getState(), app.get('plants', 'roma'));
   await app.dispatch(deleteRepot(repot, joinedThreshold(log, repot)));
   expect(thresholds()).toEqual([joinedG]);
 });
@@ -68,12 +68,12 @@ test('an entry saved between two ticks counts at once', async () => {
   expect(need()).toBe('ok');
 });
 
-test('a tick reads no history again, until an entry’s time comes', async () => {
+test('a tick reads no summary again, until an entry’s time comes', async () => {
   const amounts = { weightBeforeG: 850, waterMl: 300 };
   await app.dispatch(saveEntries([{ plant: roma(), amounts }], NOW + 2 * MINUTE_MS));
-  const before = history();
+  const before = summary();
   app.dispatch(ticked(NOW + MINUTE_MS));
-  expect([history() === before, need()]).toEqual([true, 'now']);
+  expect([summary() === before, need()]).toEqual([true, 'now']);
   app.dispatch(ticked(NOW + 2 * MINUTE_MS));
   expect(need()).toBe('ok');
 });

@@ -1,6 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import type { Focusable } from '@/components/ui/Field';
 import { Card, layout, Stack, Wrap } from '@/components/ui/layout';
@@ -78,23 +77,22 @@ export function ChartView(props: ChartViewProps) {
           />
           <Card style={styles.underBody}>
             <ChartNotes chart={chart} rows={draft.rows} crops={crops} />
-            <BelowFold>
-              <NewLine
-                ref={newLineRef}
-                present={chart.lines.map(({ key }) => key).join('\n')}
-                edits={draft.doses.productEdits}
-                per={draft.notation.per}
-                onAdd={add}
-                onFocus={closeCell}
-              />
-              <Wrap>
-                <Button label="Add phase" onPress={() => openPhase({})} style={layout.grow} />
-                {paste}
-              </Wrap>
-            </BelowFold>
+
+            <NewLine
+              ref={newLineRef}
+              present={chart.lines.map(({ key }) => key).join('\n')}
+              edits={draft.doses.productEdits}
+              per={draft.notation.per}
+              onAdd={add}
+              onFocus={closeCell}
+            />
+            <Wrap>
+              <Button label="Add phase" onPress={() => openPhase({})} style={layout.grow} />
+              {paste}
+            </Wrap>
           </Card>
         </View>
-        <BelowFold>{children}</BelowFold>
+        {children}
       </Page>
       {picker}
       {phaseSheet && (

@@ -12,7 +12,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector } from '@/hooks/useStore';
 import { findSpecies } from '@/redux/selectors/guide';
 import { selectPlant } from '@/redux/selectors/records';
-import { selectHistory } from '@/redux/selectors/status';
+import { selectLogSummary } from '@/redux/selectors/status';
 import { checkPlant, isUnusedRow, withSpecies, type PlantDraft } from '@/rules/crops/plantForm';
 import type { GuideSpecies } from '@/types/guide';
 
@@ -30,7 +30,7 @@ export function PlantForm({ plant, autoFocus, besideName, onChange }: PlantFormP
   const species = findSpecies(plant.speciesKey);
   const readingG = useAppSelector((state) => {
     const stored = selectPlant(state, plant.id);
-    return stored && selectHistory(state, stored).tally.weighing?.weightBeforeG;
+    return stored && selectLogSummary(state, stored).weighing?.weightBeforeG;
   });
 
   function pick(picked?: GuideSpecies) {

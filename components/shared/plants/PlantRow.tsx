@@ -9,7 +9,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop, selectToday } from '@/redux/selectors/records';
-import { selectHistory, selectLastAmount, selectOutlook } from '@/redux/selectors/status';
+import { selectLastAmount, selectStatus } from '@/redux/selectors/status';
 import { waterText } from '@/rules/input/units';
 import { checkText, wateredText, weightLine } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
@@ -26,13 +26,12 @@ export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowPro
   const notation = useNotation();
   const today = useSelect(selectToday);
   const crop = useSelect(selectCrop, plant.cropId);
-  const history = useSelect(selectHistory, plant);
-  const outlook = useSelect(selectOutlook, plant);
+  const status = useSelect(selectStatus, plant);
   const lastMl = useSelect(selectLastAmount, plant);
   const { water, markMoist, toggleArchive } = usePlantActions(plant);
-  const isGrowing = outlook.need !== 'archived';
-  const isToCheck = outlook.need === 'check';
-  const weight = isGrowing && weightLine(history, outlook, notation, today);
+  const isGrowing = status.need !== 'archived';
+  const isToCheck = status.need === 'check';
+  const weight = isGrowing && weightLine(status, notation, today);
   const repeat =
     isGrowing && lastMl
       ? ({
@@ -55,7 +54,7 @@ export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowPro
     <SwipeRow action={repeat}>
       {(unlessSwiped) => (
         <StatusCard
-          outlook={outlook}
+          status={status}
           onPress={unlessSwiped(() => openPlant(plant.id))}
           onLongPress={unlessSwiped(offerMore)}
           button={
@@ -78,9 +77,9 @@ export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowPro
         >
           <Label kind="name">{plant.name}</Label>
           {showsCrop && crop?.name !== plant.name && <Label kind="caption">{crop?.name}</Label>}
-          <NeedLine outlook={outlook} when={checkText(outlook)} />
+          <NeedLine status={status} when={checkText(status)} />
           {weight ? <Label kind="small">{weight}</Label> : null}
-          <Label kind="small">{wateredText(history, outlook, today)}</Label>
+          <Label kind="small">{wateredText(status, today)}</Label>
         </StatusCard>
       )}
     </SwipeRow>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Label } from '@/components/ui/Label';
 import { colors, statusColors } from '@/components/ui/theme';
-import type { Need } from '@/rules/watering/outlook';
-import type { Status } from '@/rules/watering/status';
+import type { Need } from '@/rules/watering/plantStatus';
+import type { Dryness } from '@/rules/watering/estimate';
 import { NEED_WORDS } from '@/rules/watering/statusText';
 
 export const needColors: Record<Need, string> = {
@@ -25,7 +25,7 @@ const mark = (d: string, stroke = colors.white) => (
 );
 
 // A circle, a triangle, a drop and a square, so that the status reads without its colour.
-const SHAPES: Record<Status | 'archived', ReactElement> = {
+const SHAPES: Record<Dryness | 'archived', ReactElement> = {
   ok: (
     <>
       <Circle cx={16} cy={16} r={14} />
@@ -69,13 +69,13 @@ const CHECK_BADGE = (
 );
 
 interface StatusIconProps {
-  status: Status;
+  dryness: Dryness;
   need?: Need;
   size?: number;
 }
 
-export const StatusIcon = memo(function StatusIcon({ status, need, size = 32 }: StatusIconProps) {
-  const shape = need === 'archived' ? need : status;
+export const StatusIcon = memo(function StatusIcon({ dryness, need, size = 32 }: StatusIconProps) {
+  const shape = need === 'archived' ? need : dryness;
   return (
     <View accessible role="img" aria-label={`Status: ${NEED_WORDS[shape]}`}>
       <Svg width={size} height={size} viewBox="0 0 32 32">

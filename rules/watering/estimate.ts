@@ -1,10 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@/utils/days';
+import type { PotSummary } from './addVisit';
 import { dailyLoss, timeDry, weightAt } from './dailyLoss';
 import { GRAM_TOLERANCE } from './entries';
 import { fullWeight } from './fullWeight';
-import type { Tally } from './tally';
+import type { LogSummary } from './logSummary';
 
-export type Status = 'now' | 'soon' | 'ok' | 'unknown';
+/** The status by weight alone. */
+export type Dryness = 'now' | 'soon' | 'ok' | 'unknown';
 
 const SOON_FACTOR = 1.15;
 const STALE_AFTER_MS = 7 * DAY_MS;
@@ -12,46 +14,46 @@ const STALE_AFTER_MS = 7 * DAY_MS;
 const UNSEEN_G = 0.05;
 
 /** Where "Water soon" starts. 15% of a heavy pot is more than all the water that it holds. */
-export function soonLimit(tally: Tally, thresholdG: number) {
-  const { poursMl, weighing } = tally;
+export function soonLimit(summary: PotSummary, thresholdG: number) {
+  const { poursMl, weighing } = summary;
   const limitG = thresholdG * SOON_FACTOR;
   if (poursMl.length < 2 || !weighing) return limitG;
-  const fullG = fullWeight(tally) ?? weighing.weightBeforeG! + poursMl.at(-1)!;
+  const fullG = fullWeight(summary) ?? weighing.weightBeforeG! + poursMl.at(-1)!;
   return fullG > thresholdG + GRAM_TOLERANCE ? Math.min(limitG, (thresholdG + fullG) / 2) : limitG;
 }
 
-export function statusOfWeight(weightG: number, tally: Tally): Status {
-  const { thresholdG } = tally.pot;
+export function drynessOf(weightG: number, summary: LogSummary): Dryness {
+  const { thresholdG } = summary.pot;
   if (thresholdG === null) return 'unknown';
   if (weightG <= thresholdG + GRAM_TOLERANCE) return 'now';
-  return weightG <= soonLimit(tally, thresholdG) + GRAM_TOLERANCE ? 'soon' : 'ok';
+  return weightG <= soonLimit(summary, thresholdG) + GRAM_TOLERANCE ? 'soon' : 'ok';
 }
 
-export interface WeightOutlook {
-  status: Status;
+export interface Estimate {
+  dryness: Dryness;
   estimateG: number | null;
   /** Whether the estimate was read, worked out, or has stopped falling at the threshold. */
   basis: 'read' | 'estimated' | 'floor';
-  /** Why the status is unknown. */
+  /** Why the dryness is unknown. */
   missing: 'threshold' | 'weight' | 'recentWeight' | null;
   /** The suggested watering. */
   dueAt: number | null;
 }
 
-const noEstimate = (missing: WeightOutlook['missing']): WeightOutlook => ({
-  status: 'unknown',
+const noEstimate = (missing: Estimate['missing']): Estimate => ({
+  dryness: 'unknown',
   estimateG: null,
   basis: 'read',
   missing,
   dueAt: null,
 });
 
-export function weightOutlook(tally: Tally, now: number): WeightOutlook {
-  const { latest, weighing } = tally;
-  const { thresholdG } = tally.pot;
+export function estimateAt(summary: LogSummary, now: number): Estimate {
+  const { latest, weighing } = summary;
+  const { thresholdG } = summary.pot;
   const lacking = thresholdG === null ? 'threshold' : null;
   if (!latest || !weighing) return noEstimate(lacking ?? 'weight');
-  const loss = dailyLoss(tally);
+  const loss = dailyLoss(summary);
   if (loss && now - weighing.at > loss.lastsMs) return noEstimate(lacking ?? 'recentWeight');
 
   const isDrying = loss !== null && thresholdG !== null;
@@ -63,11 +65,11 @@ export function weightOutlook(tally: Tally, now: number): WeightOutlook {
   const hasDried = isDue && now - latest.at > MINUTE_MS && estimateG === thresholdG;
   const basis = hasDried ? 'floor' : isAsRead ? 'read' : 'estimated';
 
-  let status = statusOfWeight(estimateG, tally);
+  let dryness = drynessOf(estimateG, summary);
   // The gram tolerance must not turn the icon before the suggested time.
-  if (isDrying && !isDue && status === 'now') status = 'soon';
-  if (status === 'ok' && !loss && now - latest.at > STALE_AFTER_MS) {
-    return { status: 'unknown', estimateG, basis, missing: 'recentWeight', dueAt };
+  if (isDrying && !isDue && dryness === 'now') dryness = 'soon';
+  if (dryness === 'ok' && !loss && now - latest.at > STALE_AFTER_MS) {
+    return { dryness: 'unknown', estimateG, basis, missing: 'recentWeight', dueAt };
   }
-  return { status, estimateG, basis, missing: lacking, dueAt };
+  return { dryness, estimateG, basis, missing: lacking, dueAt };
 }

@@ -12,29 +12,27 @@ import { useNotation } from '@/hooks/useNotation';
 import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import { selectHistory, selectOutlook } from '@/redux/selectors/status';
-import { canPutOff } from '@/rules/watering/outlook';
+import { selectStatus } from '@/redux/selectors/status';
+import { canPutOff } from '@/rules/watering/plantStatus';
 import { MISSING_ACTIONS, whyNoSuggestion } from '@/rules/watering/statusText';
 import { openWateringLog } from '@/utils/routes';
 import { CareSettings } from './CareSettings';
 import { headlineOf, statusFigures } from './statusWords';
 
-export const PlantStatus = memo(function PlantStatus({ plant, crop }: PlantScreenProps) {
+export const StatusPanel = memo(function StatusPanel({ plant, crop }: PlantScreenProps) {
   const notation = useNotation();
   const today = useSelect(selectToday);
-  const history = useSelect(selectHistory, plant);
-  const outlook = useSelect(selectOutlook, plant);
+  const status = useSelect(selectStatus, plant);
   const { markMoist, toggleArchive } = usePlantActions(plant);
-  const { status, need, missing, dueAt } = outlook;
-  const { tally } = history;
+  const { summary, dryness, need, missing, dueAt } = status;
   const isGrowing = need !== 'archived';
-  const [title, reason] = headlineOf(history, outlook, today);
+  const [title, reason] = headlineOf(status, today);
   const weighing = missing && missing !== 'threshold' && MISSING_ACTIONS[missing];
 
   return (
     <Card>
       <Row style={styles.top}>
-        <StatusIcon status={status} need={need} size={48} />
+        <StatusIcon dryness={dryness} need={need} size={48} />
         <Fill>
           <Label kind="figure" color={needColors[need]}>
             {title}
@@ -43,9 +41,9 @@ export const PlantStatus = memo(function PlantStatus({ plant, crop }: PlantScree
           <FeedLabel crop={crop} plant={plant} />
         </Fill>
       </Row>
-      {(weighing || canPutOff(outlook)) && (
+      {(weighing || canPutOff(status)) && (
         <Wrap>
-          {canPutOff(outlook) && (
+          {canPutOff(status) && (
             <Button
               label="Still moist"
               icon="water-check"
@@ -64,16 +62,14 @@ export const PlantStatus = memo(function PlantStatus({ plant, crop }: PlantScree
         </Wrap>
       )}
       <Wrap style={styles.figures}>
-        {statusFigures(history, outlook, notation, today).map(([caption, value]) => (
+        {statusFigures(status, notation, today).map(([caption, value]) => (
           <Figure key={caption} caption={caption} value={value} style={styles.figure} />
         ))}
       </Wrap>
-      {isGrowing && dueAt === null && (tally.weighing || weighing) && (
-        <Label kind="small">{whyNoSuggestion(tally)}</Label>
+      {isGrowing && dueAt === null && (summary.weighing || weighing) && (
+        <Label kind="small">{whyNoSuggestion(summary)}</Label>
       )}
-      {isGrowing && (
-        <CareSettings plant={plant} history={history} rhythmDays={outlook.rhythmDays} />
-      )}
+      {isGrowing && <CareSettings plant={plant} summary={summary} rhythmDays={status.rhythmDays} />}
       {plant.archived && (
         <Button label="Bring back" icon="archive-outline" onPress={toggleArchive} />
       )}
