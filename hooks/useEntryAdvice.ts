@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
-import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { doubtsAbout } from '@/rules/watering/doubts';
 import { buildEntry } from '@/rules/watering/entries';
 import { summaryBefore, refillAmount, drynessOfReading } from '@/rules/watering/entryAdvice';
 import type { CheckedEntry, PlantEntryDraft } from '@/rules/watering/entryForm';
-import { summaryWith } from '@/rules/watering/logSummary';
 import { estimateAt } from '@/rules/watering/estimate';
+import { summaryWith } from '@/rules/watering/logSummary';
+import type { PlantStatus } from '@/rules/watering/plantStatus';
 import type { WateringEvent } from '@/types/records';
 import { hapticWaterNow } from '@/utils/haptics';
 import { useNotation } from './useNotation';

@@ -1,7 +1,8 @@
 import { useStore } from 'react-redux';
+import type { EntryInput } from '@/redux/changes/waterings';
 import { feedLoggedWith } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
-import { saveEntries, type EntryInput } from '@/redux/thunks/waterings';
+import { saveEntries } from '@/redux/thunks/waterings';
 import type { Feed } from '@/rules/plans/feed';
 import { ask } from '@/utils/dialog';
 import { capitalise } from '@/utils/wording';

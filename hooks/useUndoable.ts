@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { AppThunk } from '@/redux/store';
-import type { Undo } from '@/redux/thunks/changes';
+import type { Undo } from '@/redux/thunks/undo';
 import { hapticSaved } from '@/utils/haptics';
 import { showDone, showFailure } from '@/utils/toast';
 import { useAppDispatch } from './useStore';

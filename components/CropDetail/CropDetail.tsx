@@ -80,6 +80,7 @@ export function CropDetail({ crop }: { crop: Crop }) {
     >
       <ListPage
         data={items}
+        rowHeight={105}
         renderItem={({ item }) => ('cropId' in item ? <PlantRow plant={item} /> : parts[item.id])}
         ListHeaderComponent={
           <>

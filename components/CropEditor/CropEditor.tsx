@@ -110,6 +110,7 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
         data={[...draft.plants, ...parts]}
         // The whole of a usual form stays drawn.
         windowSize={7}
+        rowHeight={54}
         renderItem={({ item }) => ('part' in item ? item.part : renderPlant({ item }))}
         ListHeaderComponent={
           <>

@@ -66,6 +66,7 @@ export function Dashboard() {
     >
       <ListPage
         data={crops}
+        rowHeight={97}
         renderItem={({ item }) => <CropDoses crop={item} day={dayIn(offset)} />}
         ListEmptyComponent={
           <MessageCard

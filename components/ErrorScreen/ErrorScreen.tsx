@@ -1,5 +1,5 @@
 import { usePathname, type ErrorBoundaryProps } from 'expo-router';
-import { RestoreBackupButton, SaveBackupButton } from '@/components/Backup/BackupButtons';
+import { RestoreBackupButton, SaveBackupButton } from '@/components/shared/backup/BackupButtons';
 import { Button } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { MessageCard } from '@/components/ui/Notice';

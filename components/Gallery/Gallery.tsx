@@ -58,6 +58,7 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
       <ListPage
         data={lines}
         keyExtractor={(line) => line.photos[0]!.id}
+        rowHeight={125}
         renderItem={({ item }) => <GalleryLine {...item} />}
         ListEmptyComponent={
           <MessageCard

@@ -39,6 +39,7 @@ export function Guide() {
         ref={list}
         data={found}
         keyExtractor={({ species }) => species.key}
+        rowHeight={67}
         renderItem={({ item }) => (
           <SpeciesRow species={item.species} matchedName={item.matchedName} />
         )}

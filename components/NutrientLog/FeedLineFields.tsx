@@ -1,4 +1,4 @@
-import { MeasureToggle } from '@/components/Products/MeasureToggle';
+import { MeasureToggle } from '@/components/shared/products/MeasureToggle';
 import { NumberField } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
 import { Fields, layout, Stack } from '@/components/ui/layout';

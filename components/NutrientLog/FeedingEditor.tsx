@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ProductPicker } from '@/components/Products/ProductPicker';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { QuantityField } from '@/components/shared/fields/QuantityField';
+import { ProductPicker } from '@/components/shared/products/ProductPicker';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';

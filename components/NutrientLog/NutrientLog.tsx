@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ProductPicker } from '@/components/Products/ProductPicker';
 import { FeedExceptions } from '@/components/shared/feeding/FeedExceptions';
 import { StillGrowing } from '@/components/shared/feeding/StillGrowing';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
+import { ProductPicker } from '@/components/shared/products/ProductPicker';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
@@ -56,6 +56,7 @@ export function NutrientLog({ crop, firstPlantId }: { crop: Crop; firstPlantId: 
     <Screen title="Nutrient log" context={crop.name} footer={<SaveBar {...form.saveBar} />}>
       <ListPage
         data={[...(showsEach ? water : []), ...(lines.length > 0 ? [HEADING] : []), ...lines]}
+        rowHeight={showsEach ? 54 : 168}
         renderItem={({ item }) =>
           'heading' in item ? (
             <Heading>{item.heading}</Heading>

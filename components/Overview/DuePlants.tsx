@@ -71,6 +71,7 @@ export function DuePlants() {
     >
       <ListPage
         data={rows}
+        rowHeight={121}
         renderItem={({ item: { plant, opens }, index }) => (
           <Stack>
             {typeof opens === 'string' && <Heading>{TITLES[opens]}</Heading>}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { RestoreBackupButton } from '@/components/Backup/BackupButtons';
+import { RestoreBackupButton } from '@/components/shared/backup/BackupButtons';
 import { Button, IconButton } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
@@ -60,6 +60,7 @@ export function Overview() {
       <ListPage
         data={sortByLastWatering(shown, order)}
         keyExtractor={({ crop }) => crop.id}
+        rowHeight={123}
         renderItem={({ item }) => <CropCard {...item} />}
         ListHeaderComponent={
           <>

@@ -1,4 +1,4 @@
-import { ProductPicker } from '@/components/Products/ProductPicker';
+import { ProductPicker } from '@/components/shared/products/ProductPicker';
 import { withProductEdit } from '@/rules/plans/planDraft';
 import type { Product } from '@/types/records';
 import type { PlanDraft } from './usePlanDraft';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { MeasureToggle } from '@/components/Products/MeasureToggle';
+import { MeasureToggle } from '@/components/shared/products/MeasureToggle';
 import { IconButton } from '@/components/ui/Button';
 import { Chip, Choices } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';

@@ -82,6 +82,7 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
     <>
       <ListPage
         {...listProps}
+        rowHeight={USUAL_ROW_HEIGHT}
         data={rows}
         renderItem={({ item, index }) => (
           <PlanRowCard

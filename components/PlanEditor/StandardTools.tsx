@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useProducts } from '@/components/Products/useProducts';
 import { BottleFields } from '@/components/shared/plans/BottleFields';
+import { useProducts } from '@/components/shared/products/useProducts';
 import { Button } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { layout, Wrap } from '@/components/ui/layout';

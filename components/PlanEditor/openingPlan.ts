@@ -1,4 +1,5 @@
 import { choiceFor } from '@/components/shared/plans/chosenStandard';
+import { standardCopyOf } from '@/redux/changes/plans';
 import { findSpecies } from '@/redux/selectors/guide';
 import {
   selectCropsOnPlan,
@@ -9,7 +10,6 @@ import {
   selectSettings,
 } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
-import { standardCopyOf } from '@/redux/thunks/planChanges';
 import { tableWith } from '@/rules/plans/chart/storedPhases';
 import { usualDosesPer } from '@/rules/plans/doseUnits';
 import { bottleOf } from '@/rules/plans/ownFeed';

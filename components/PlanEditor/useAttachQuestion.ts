@@ -1,10 +1,10 @@
 import { useStore } from 'react-redux';
 import { askForPhases } from '@/components/shared/feeding/phaseQuestions';
 import { useCalendarQuestion } from '@/components/shared/feeding/useCalendarQuestion';
+import type { Attachment } from '@/redux/changes/crops';
 import type { ChosenPlan } from '@/redux/selectors/chosenPlan';
 import { selectCrop, selectPhases, selectPlanRows, selectToday } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
-import type { Attachment } from '@/redux/thunks/attachChanges';
 import { missingPhases } from '@/rules/plans/rowDays';
 
 /**

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ProductPicker } from '@/components/Products/ProductPicker';
 import { editCopyOf } from '@/components/shared/plans/chosenStandard';
 import { StandardPlanSheet } from '@/components/shared/plans/StandardPlanSheet';
+import { ProductPicker } from '@/components/shared/products/ProductPicker';
 import { Button } from '@/components/ui/Button';
 import { layout, Wrap } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
@@ -50,6 +50,7 @@ export function Plans() {
     >
       <ListPage
         data={plans}
+        rowHeight={157}
         renderItem={({ item }) => <PlanCard plan={item} />}
         ListEmptyComponent={
           <MessageCard

@@ -1,8 +1,8 @@
 import { memo, useMemo, useState } from 'react';
+import { WeightChart } from '@/components/shared/weightChart/WeightChart';
 import { Choices } from '@/components/ui/Chip';
 import { Heading } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
-import { WeightChart } from '@/components/WeightChart/WeightChart';
 import { useSelect } from '@/hooks/useStore';
 import { selectNow } from '@/redux/selectors/records';
 import { selectLogSummary, selectStatus } from '@/redux/selectors/status';

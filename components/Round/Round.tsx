@@ -9,8 +9,8 @@ import { useListFocus } from '@/components/ui/useListFocus';
 import { useDraft } from '@/hooks/useDraft';
 import { useEntrySaving } from '@/hooks/useEntrySaving';
 import { useFormExit } from '@/hooks/useFormExit';
-import { useNotation } from '@/hooks/useNotation';
 import { useFormStatuses } from '@/hooks/useFormStatuses';
+import { useNotation } from '@/hooks/useNotation';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
 import { readMoment } from '@/rules/input/fields';
 import { isWeighed } from '@/rules/watering/entryAdvice';
@@ -91,6 +91,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
     >
       <ListPage
         {...listProps}
+        rowHeight={USUAL_ROW_HEIGHT}
         data={draft.rows}
         renderItem={({ item, index }) => (
           <RoundCard

@@ -7,8 +7,8 @@ import type { EntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
-import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { weightText } from '@/rules/input/units';
+import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { dotted, estimateText, wateredText } from '@/rules/watering/statusText';
 
 /** A hint or result lies over the second line, so that no row moves. */

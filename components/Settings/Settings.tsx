@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { DataCard } from '@/components/Backup/DataCard';
+import { DataCard } from '@/components/shared/backup/DataCard';
 import { UnitsChoice } from '@/components/shared/UnitsChoice';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';

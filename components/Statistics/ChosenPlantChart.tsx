@@ -1,7 +1,7 @@
 import { PlantField } from '@/components/shared/plants/PlantField';
+import { WeightChart } from '@/components/shared/weightChart/WeightChart';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card } from '@/components/ui/layout';
-import { WeightChart } from '@/components/WeightChart/WeightChart';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop } from '@/redux/selectors/records';
 import type { Plant } from '@/types/records';

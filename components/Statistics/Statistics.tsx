@@ -37,7 +37,7 @@ export function Statistics() {
     <Screen title="Statistics" context="Both end days count">
       <ListPage
         data={lines}
-        initialNumToRender={20}
+        rowHeight={27}
         renderItem={({ item }) => <WaterLine {...item} />}
         ListFooterComponent={toChart?.leads ? null : chart}
         ListHeaderComponent={

@@ -3,9 +3,9 @@ import { toEdits, type Change } from '../garden';
 import { FORMAT_VERSION } from '../migrations';
 import { cleanUp } from './cleanUp';
 import { pageKey } from './format';
-import { writeHead, type StoreState } from './state';
 import { repage } from './repage';
 import { repair } from './repair';
+import { writeHead, type StoreState } from './state';
 
 const ignore = () => {};
 

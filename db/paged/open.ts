@@ -3,8 +3,8 @@ import { FORMAT_VERSION } from '../migrations';
 import type { StartupNotice, Opened } from '../repository';
 import { isStandIn, standInChanges } from '../standIns';
 import { commit } from './commit';
-import { createState, type Disk } from './state';
 import type { Stored } from './read';
+import { createState, type Disk } from './state';
 
 function noticeOf({ damage, isRestored }: Stored, standIns: Change[]): StartupNotice | null {
   if (standIns.some(isStandIn)) return 'ownersLost';

@@ -2,9 +2,9 @@ import type { Collection } from '@/types/records';
 import { collections, type Change } from '../garden';
 import { HEAD_KEY, pageKey, type KeyValueStore } from './format';
 import { headText, type Head } from './head';
+import { sortByOwner, type PagesByOwner } from './pagesByOwner';
 import type { Stored } from './read';
 import type { ReplicaWriter } from './replicaWriter';
-import { sortByOwner, type PagesByOwner } from './pagesByOwner';
 
 /** Where the pages are kept. */
 export interface Disk {

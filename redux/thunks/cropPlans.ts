@@ -4,9 +4,9 @@ import { shiftedRows } from '@/rules/plans/planAdapt';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import { copyName } from '@/rules/plans/planForm';
 import { newId } from '@/utils/newId';
+import { attachChanges, cropChanges, phaseChanges, type Attachment } from '../changes/crops';
+import { planChanges, standardCopyChanges } from '../changes/plans';
 import { chosenPlan } from '../selectors/chosenPlan';
-import { attachChanges, cropChanges, phaseChanges, type Attachment } from './attachChanges';
-import { planChanges, standardCopyChanges } from './planChanges';
 import { commitWithUndo } from './undo';
 
 export const choosePlan = (attachment: Attachment, choice: PlanChoice) =>

@@ -6,12 +6,12 @@ import { withPhaseRenamed, type PhaseRename } from '@/rules/plans/planFit';
 import type { Crop, Location } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { Refusal } from '@/utils/refusal';
+import { inSteps, refuseTakenName } from '../changes/common';
+import { cropChanges, phaseChanges } from '../changes/crops';
+import { standardCopyChanges } from '../changes/plans';
+import { plantChanges } from '../changes/plants';
 import type { AppThunk } from '../store';
-import { cropChanges, phaseChanges } from './attachChanges';
-import { inSteps, refuseTakenName } from './changes';
 import { eraseLooseFiles } from './photos';
-import { standardCopyChanges } from './planChanges';
-import { plantChanges } from './plants';
 
 /** The plan's other crops take the new name too, so that none of them loses a dose. */
 function phaseRenameChanges(before: Garden, planId: string, renames: readonly PhaseRename[]) {

@@ -5,11 +5,11 @@ import type { ProductEdit } from '@/rules/plans/products';
 import type { Feeding } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { Refusal } from '@/utils/refusal';
+import { storedPlant } from '../changes/common';
+import { feedProducts, inWaterOf } from '../changes/feedings';
+import { entryChanges } from '../changes/waterings';
 import { wateringOf } from '../selectors/records';
-import { storedPlant } from './changes';
-import { feedProducts, inWaterOf } from './feedingChanges';
 import { commitWithUndo } from './undo';
-import { entryChanges } from './waterings';
 
 interface FeedingInput {
   feedings: readonly PlantFeeding[];

@@ -4,9 +4,9 @@ import { newPhotoUri } from '@/db/photoUri';
 import type { Photo } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { notEnoughSpace, Refusal } from '@/utils/refusal';
+import { storedPlant } from '../changes/common';
 import type { AppThunk } from '../store';
-import { storedPlant, type Undo } from './changes';
-import { commitWithUndo } from './undo';
+import { commitWithUndo, type Undo } from './undo';
 
 // Marked as loose, but not to be erased: their records are on the way.
 const beingAdded = new Set<string>();

@@ -1,11 +1,11 @@
 import { put, recordsIn, remove, type Garden } from '@/db/garden';
 import type { ProductEdit } from '@/rules/plans/products';
 import type { DoseRow, FertPlan, NewRecord } from '@/types/records';
+import { inSteps, replaceAll } from '../changes/common';
+import { attachChanges, type Attachment } from '../changes/crops';
+import { planChanges, type PlanExtras } from '../changes/plans';
+import { productChanges } from '../changes/products';
 import type { AppThunk } from '../store';
-import { attachChanges, type Attachment } from './attachChanges';
-import { inSteps, replaceAll } from './changes';
-import { planChanges, type PlanExtras } from './planChanges';
-import { productChanges } from './productChanges';
 import { commitWithUndo } from './undo';
 
 const detachments = (garden: Garden, planId: string, kept: readonly Attachment[] = []) =>

@@ -12,9 +12,11 @@ import {
 import { standInChanges } from '@/db/standIns';
 import type { Product } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
+import { usesOf } from '../changes/products';
 import type { AppThunk } from '../store';
-import type { Undo } from './changes';
-import { usesOf } from './productChanges';
+
+/** Takes back the commit that returned it. */
+export type Undo = AppThunk;
 
 // By value, as a later save may have put the same record again.
 const isSame = (a?: AnyRecord | null, b?: AnyRecord | null) =>

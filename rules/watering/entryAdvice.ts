@@ -2,11 +2,11 @@
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { WateringEvent } from '@/types/records';
+import { drynessOf } from './estimate';
 import { fullWeight } from './fullWeight';
 import { summariseLog, summaryWith, wateringBefore, type LogSummary } from './logSummary';
 import { withPotChange, type PotChange } from './potForm';
 import { countUntil, logWithout, type PlantLog } from './pots';
-import { drynessOf } from './estimate';
 import { VISIT_MS } from './visits';
 
 /** The water of the last visit that was no flood or, while that visit lasts, of its last pour. */

@@ -1,7 +1,7 @@
 import type { Crop, Plant } from '@/types/records';
 import { checkDay, dayNumber, respiteDays, rhythmOf } from './checkDay';
-import type { LogSummary } from './logSummary';
 import { estimateAt, type Estimate } from './estimate';
+import type { LogSummary } from './logSummary';
 
 export const WORST_FIRST = ['now', 'soon', 'check', 'ok', 'unknown', 'archived'] as const;
 

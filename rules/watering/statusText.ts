@@ -1,9 +1,9 @@
 import { roughWeightText, weightText, type Notation } from '@/rules/input/units';
 import { capitalise, count, relativeDayText } from '@/utils/wording';
 import { dailyLoss, INTERVALS_NEEDED } from './dailyLoss';
+import type { Estimate } from './estimate';
 import type { LogSummary } from './logSummary';
 import type { Need, PlantStatus } from './plantStatus';
-import type { Estimate } from './estimate';
 
 export const NEED_WORDS: Record<Need, string> = {
   now: 'Water now',

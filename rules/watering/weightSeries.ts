@@ -2,9 +2,9 @@ import { firstIndex } from '@/utils/order';
 import { within, type TimeRange } from '@/utils/timeRange';
 import { addVisit, emptyPot } from './addVisit';
 import type { WeightPoint } from './dailyLoss';
+import { soonLimit, estimateAt } from './estimate';
 import { emptySummary, firstLookedAt, type LogSummary } from './logSummary';
 import { countUntil, type Pot } from './pots';
-import { soonLimit, estimateAt } from './estimate';
 
 /** The part of a line inside the range, cut where it crosses the edges. */
 function clip(line: readonly WeightPoint[], range: TimeRange): WeightPoint[] {

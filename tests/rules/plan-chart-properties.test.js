@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { emptyGarden, recordsIn, withChanges } from '@/db/garden';
-import { planChanges } from '@/redux/thunks/planChanges';
+import { planChanges } from '@/redux/changes/plans';
 import { setDose } from '@/rules/plans/chart/cellEdits';
 import { cellIn, columnsOf } from '@/rules/plans/chart/columns';
 import { cellOf, layOutChart, tableOf } from '@/rules/plans/chart/layout';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { judgeEntry } from '@/rules/watering/entryAdvice';
-import { summariseLog, summaryWith } from '@/rules/watering/logSummary';
 import { estimateAt } from '@/rules/watering/estimate';
+import { summariseLog, summaryWith } from '@/rules/watering/logSummary';
 import { weightSeries } from '@/rules/watering/weightSeries';
 import { DAY_MS } from '@/utils/days';
 import { entry, onDay, SEEDED } from './fixtures';

@@ -124,10 +124,8 @@ describe.each(PHONES)('on %s, after a power cut that tears each new file in turn
 test('every thunk that writes is among the changes', () => {
   const folder = join(__dirname, '../../redux/thunks');
   const exported = readdirSync(folder)
-    .filter((file) => !/([cC]hanges|^undo)\.ts$/.test(file))
-    .flatMap((file) => Object.keys(require(join(folder, file))))
-    // These only describe a part of a commit.
-    .filter((name) => !name.endsWith('Changes'));
+    .filter((file) => file !== 'undo.ts')
+    .flatMap((file) => Object.keys(require(join(folder, file))));
   const covered = Object.keys(CHANGES).map((name) => name.split(' ')[0]);
   expect(exported.filter((name) => !covered.includes(name)).sort()).toEqual([
     'eraseLooseFiles',

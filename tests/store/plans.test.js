@@ -1,9 +1,9 @@
 import { openingPlan } from '@/components/PlanEditor/openingPlan';
 import { add, put } from '@/db/garden';
 import { findSpecies } from '@/db/guide';
+import { standardCopyChanges } from '@/redux/changes/plans';
 import { selectPlanRows, selectSettings } from '@/redux/selectors/records';
 import { selectRememberedBottle } from '@/redux/selectors/standardPlans';
-import { standardCopyChanges } from '@/redux/thunks/planChanges';
 import { deletePlan, editProduct, savePlan } from '@/redux/thunks/plans';
 import { doseRow, openSample } from '../storage/support/sample';
 

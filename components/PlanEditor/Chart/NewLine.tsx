@@ -1,7 +1,7 @@
 import { memo, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { MeasureToggle } from '@/components/Products/MeasureToggle';
-import { useProducts } from '@/components/Products/useProducts';
+import { MeasureToggle } from '@/components/shared/products/MeasureToggle';
+import { useProducts } from '@/components/shared/products/useProducts';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Field, type Focusable } from '@/components/ui/Field';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Label } from '@/components/ui/Label';
 import { colors, statusColors } from '@/components/ui/theme';
-import type { Need } from '@/rules/watering/plantStatus';
 import type { Dryness } from '@/rules/watering/estimate';
+import type { Need } from '@/rules/watering/plantStatus';
 import { NEED_WORDS } from '@/rules/watering/statusText';
 
 export const needColors: Record<Need, string> = {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { recordsIn } from '@/db/garden';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector } from '@/hooks/useStore';
-import { productChanges, usesOf } from '@/redux/thunks/productChanges';
+import { productChanges, usesOf } from '@/redux/changes/products';
 import { sameName } from '@/rules/input/fields';
 import type { RowDraft } from '@/rules/plans/planForm';
 import { mergeWarning } from '@/rules/plans/planWarnings';

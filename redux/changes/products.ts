@@ -6,7 +6,7 @@ import type { ProductEdit, ProductLine } from '@/rules/plans/products';
 import type { FedProduct } from '@/types/planRecords';
 import { newRecord, type Product } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { inSteps } from './changes';
+import { inSteps } from './common';
 
 // The earliest are kept, as a standard product's own name is its first.
 const MOST_FORMER_NAMES = 20;

@@ -6,8 +6,8 @@ import { standardRows } from '@/rules/plans/standardCopy';
 import { newRecord, type DoseRow, type NewRecord } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { settingsIn } from '../selectors/records';
-import { refuseTakenName, replaceAll } from './changes';
-import { productChanges } from './productChanges';
+import { refuseTakenName, replaceAll } from './common';
+import { productChanges } from './products';
 
 /** What is saved along with a plan. */
 export interface PlanExtras {

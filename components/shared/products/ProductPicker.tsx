@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
 import { OptionList } from '@/components/ui/Picker';
 import { Sheet } from '@/components/ui/Sheet';
-import { newProduct } from '@/redux/thunks/productChanges';
+import { newProduct } from '@/redux/changes/products';
 import { findByName } from '@/rules/input/fields';
 import { createSearch } from '@/rules/input/search';
 import { measureLabel } from '@/rules/plans/doseUnits';

@@ -5,7 +5,7 @@ import { phasesHolding } from '@/rules/plans/planFit';
 import type { Crop } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { chosenPlan } from '../selectors/chosenPlan';
-import { replaceAll } from './changes';
+import { replaceAll } from './common';
 
 export interface Attachment {
   cropId: string;

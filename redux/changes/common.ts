@@ -4,10 +4,6 @@ import { findByName } from '@/rules/input/fields';
 import type { Collection, RecordOf } from '@/types/records';
 import { withoutId } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
-import type { AppThunk } from '../store';
-
-/** Takes back the commit that returned it. */
-export type Undo = AppThunk;
 
 /** One commit made of steps, each of which sees the garden as those before it leave it. */
 export function inSteps(garden: Garden, steps: ((garden: Garden) => Change[])[]) {

@@ -7,7 +7,7 @@ import type { FedProduct } from '@/types/planRecords';
 import type { WateringEvent } from '@/types/records';
 import { Refusal } from '@/utils/refusal';
 import { feedLoggedWith } from '../selectors/records';
-import { productChanges } from './productChanges';
+import { productChanges } from './products';
 
 /** Stores the products of these feeds, and gives each feed as a feeding holds it. */
 export function feedProducts(

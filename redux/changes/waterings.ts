@@ -1,0 +1,46 @@
+import { add, put, remove, type Garden } from '@/db/garden';
+import type { Feed } from '@/rules/plans/feed';
+import { buildEntry, type Amounts } from '@/rules/watering/entries';
+import type { PotChange } from '@/rules/watering/potForm';
+import type { FedProduct } from '@/types/planRecords';
+import type { Plant, WateringEvent } from '@/types/records';
+import { newId } from '@/utils/newId';
+import { repotLoggedWith } from '../selectors/records';
+import { storedPlant } from './common';
+import { followingFeedChanges, inWaterOf } from './feedings';
+import { movedRepotChanges, potChanges } from './pots';
+
+/** An entry, a change to the pot of its time, or both. */
+export interface EntryInput extends Partial<PotChange> {
+  plant: Plant;
+  amounts?: Amounts;
+  note?: string;
+  /** What goes in with its water. */
+  feed?: readonly Feed[];
+  /** The entry that this one corrects. Its feed follows, and so does its repot unless `isNewPot` is false. */
+  replaces?: WateringEvent;
+  /** Whether that feed keeps its strength, and not its amounts. */
+  withFeed?: boolean;
+}
+
+export function entryChanges(
+  garden: Garden,
+  input: EntryInput,
+  at: number,
+  products: readonly FedProduct[] = [],
+) {
+  const { amounts, note, replaces, withFeed } = input;
+  const plant = storedPlant(garden, input.plant.id);
+  const entry = amounts && buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
+  const place = { plantId: plant.id, at, entryId: entry?.id };
+  const repot = replaces && repotLoggedWith(garden, replaces);
+  return [
+    ...(repot ? movedRepotChanges(garden, repot, place, input) : potChanges(garden, place, input)),
+    ...(replaces ? followingFeedChanges(garden, replaces, entry, withFeed) : []),
+    ...(replaces ? [remove('waterings', replaces)] : []),
+    ...(entry ? [put('waterings', { ...replaces, ...entry })] : []),
+    ...(entry && products[0]
+      ? [add('feedings', { id: newId(), products, ...inWaterOf(entry) })]
+      : []),
+  ];
+}
