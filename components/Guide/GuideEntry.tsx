@@ -40,7 +40,6 @@ export function GuideEntry({ species }: { species: GuideSpecies }) {
           <Heading>Soil</Heading>
           <Label>{species.soilText}</Label>
         </Card>
-
         <Card>
           <Heading>Deficiencies</Heading>
           {species.deficiencies.map(({ nutrient, symptom, remedy }) => (

@@ -41,7 +41,7 @@ export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
       </Wrap>
       {flood && !isAhead && (
         <Label kind="small" color={colors.amberInk}>
-          Far more than usual: the dryness counts {waterText(flood.countedMl, notation)}.
+          Far more than usual: the status counts {waterText(flood.countedMl, notation)}.
         </Label>
       )}
       {note ? <Label kind="small">{note}</Label> : null}

@@ -7,7 +7,7 @@ import { readWeight } from '@/rules/input/fields';
 import { quantityDraft } from '@/rules/input/units';
 import { InPlaceEditor, type CareEditorProps } from './InPlaceEditor';
 
-export function ThresholdEditor({ plant, summary: summary, onDone }: CareEditorProps) {
+export function ThresholdEditor({ plant, summary, onDone }: CareEditorProps) {
   const notation = useNotation();
   const run = useSingleRun();
   const saveEntries = useEntrySaving((write) => run(() => write().then(onDone)));

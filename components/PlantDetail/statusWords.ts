@@ -1,6 +1,7 @@
 import { weightText, type Notation } from '@/rules/input/units';
 import { dailyLoss } from '@/rules/watering/dailyLoss';
 import { fullWeight } from '@/rules/watering/fullWeight';
+import { LAST_ENTRIES } from '@/rules/watering/logSummary';
 import { isDue, type PlantStatus } from '@/rules/watering/plantStatus';
 import {
   checkText,
@@ -20,6 +21,9 @@ export function headlineOf(status: PlantStatus, today: string) {
   const watered = wateredText(status, today);
   if (need === 'archived') return [word, 'It keeps its history, and asks for no water or feed.'];
   if (need === 'check') return [word, watered];
+  if (missing === 'weight' && summary.count > LAST_ENTRIES) {
+    return [word, `The last ${LAST_ENTRIES} entries hold no weight of this pot.`];
+  }
   if (missing === 'weight') return [word, 'This pot has not been weighed yet.'];
   if (missing === 'recentWeight') return [word, 'Its last weight is too old to go by.'];
   if (missing) return [capitalise(checkText(status) ?? 'no checks'), watered];

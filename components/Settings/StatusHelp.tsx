@@ -19,7 +19,7 @@ const MEANINGS = [
 
 export const StatusHelp = () => (
   <Card>
-    <Heading>Dryness thresholds</Heading>
+    <Heading>Status thresholds</Heading>
     <Label kind="small">{THRESHOLD_HELP}</Label>
     {MEANINGS.map(([need, meaning]) => (
       <Row key={need}>

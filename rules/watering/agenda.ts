@@ -6,12 +6,9 @@ export const isDueWithin = (status: PlantStatus, days: number) =>
 
 /** The plants that are due, by their need, and then the others, by the days until they will be. */
 export function agendaOf(plants: readonly PlantStatus[]) {
-  const due = plants.filter((status) => isDue(status.need)).sort((a, b) => compareStatuses(a, b));
+  const due = plants.filter((status) => isDue(status.need)).sort(compareStatuses);
   const coming = plants
     .filter((status) => !isDue(status.need) && nextInDays(status) < Infinity)
     .sort((a, b) => nextInDays(a) - nextInDays(b));
-  return [
-    ...groupBy(due, (status) => status.need),
-    ...groupBy(coming, (status) => nextInDays(status)),
-  ];
+  return [...groupBy(due, (status) => status.need), ...groupBy(coming, nextInDays)];
 }

@@ -100,3 +100,9 @@ test('acceptance 11: 300 ml and 200 ml in range make 500 ml', async ({ app, page
   await page.getByLabel('To', { exact: true }).fill('2026-04-09');
   await expect(app.text('The first day is after the last.')).toBeVisible();
 });
+
+test('a pot that was weighed over 100 entries ago is not called never weighed', async ({ app }) => {
+  const entries = Array.from({ length: 110 }, (_, at) => [110 - at, at < 5 ? 850 : null, 300]);
+  await app.open(basil({ entries, fields: { rhythm: 'never' } }), '/plant/Basil');
+  await expect(app.text('The last 100 entries hold no weight of this pot.')).toBeVisible();
+});

@@ -105,7 +105,7 @@ describe('the series', () => {
   });
 });
 
-test('the range reaches the suggested date, unless that would squeeze the summary', () => {
+test('the range reaches the suggested date, unless that would squeeze the history', () => {
   expect(recentRange(onDay(12.5), onDay(0), onDay(9), 14)).toEqual(days(-0.3125, 12.8125));
   expect((recentRange(onDay(1200), onDay(0), onDay(3), 14).to - onDay(0)) / DAY_MS).toBe(17.425);
 });

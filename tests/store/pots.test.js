@@ -68,7 +68,7 @@ test('an entry saved between two ticks counts at once', async () => {
   expect(need()).toBe('ok');
 });
 
-test('a tick reads no summary again, until an entry’s time comes', async () => {
+test('a tick reads no entry again, until an entry’s time comes', async () => {
   const amounts = { weightBeforeG: 850, waterMl: 300 };
   await app.dispatch(saveEntries([{ plant: roma(), amounts }], NOW + 2 * MINUTE_MS));
   const before = summary();

@@ -77,7 +77,6 @@ export function ChartView(props: ChartViewProps) {
           />
           <Card style={styles.underBody}>
             <ChartNotes chart={chart} rows={draft.rows} crops={crops} />
-
             <NewLine
               ref={newLineRef}
               present={chart.lines.map(({ key }) => key).join('\n')}
