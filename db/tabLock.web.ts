@@ -1,10 +1,14 @@
 // One tab holds the garden, for as long as its page lives.
 const stopRequests = new BroadcastChannel('garden');
 
+let isStopping = false;
+
+// Heard before a form with unsaved input, which would ask first in a tab that nobody is looking at.
+addEventListener('beforeunload', (event) => isStopping && event.stopImmediatePropagation());
+
 /** Reloading ends every job of this tab, and only then frees the lock. */
 function stop() {
-  // A form with unsaved input would ask first, in a tab that nobody is looking at.
-  addEventListener('beforeunload', (event) => event.stopImmediatePropagation(), { capture: true });
+  isStopping = true;
   location.reload();
 }
 

@@ -50,7 +50,7 @@ export function CropDetail({ crop }: { crop: Crop }) {
     archivedPlants: <Heading>Archived plants</Heading>,
   };
   const part = (name: keyof typeof parts, isShown = true) => (isShown ? [{ id: name }] : []);
-  // The cards are items of the list too, so that those below the first screenful come later.
+  // The cards lie between the growing plants and the archived ones, so they are items too.
   const items = [
     ...part('noPlants', plants.length === 0),
     ...plants,

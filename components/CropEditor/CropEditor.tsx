@@ -48,7 +48,6 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
     );
   }
 
-  // Items of the list, so that those below the first screenful are drawn later.
   const parts = [
     { id: 'addPlants', part: <Card>{plantsFooter}</Card> },
     {
@@ -108,8 +107,6 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
     >
       <ListPage
         data={[...draft.plants, ...parts]}
-        // The whole of a usual form stays drawn.
-        windowSize={7}
         rowHeight={54}
         renderItem={({ item }) => ('part' in item ? item.part : renderPlant({ item }))}
         ListHeaderComponent={

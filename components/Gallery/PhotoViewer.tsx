@@ -30,6 +30,7 @@ export function PhotoViewer({ plant, first }: { plant: Plant; first: Photo }) {
 
   async function askToDelete() {
     if (!(await confirm('Delete', DELETE))) return;
+    setChosen(photo);
     await finish(() => dispatch(deletePhoto(photo)).then(() => showDone('Photo deleted')));
   }
 

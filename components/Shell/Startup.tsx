@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -26,6 +27,17 @@ export function Startup({ children }: { children: ReactNode }) {
     [dispatch],
   );
   useEffect(() => void open(false).then(SplashScreen.hide), [open]);
+
+  const isWaiting = isElsewhere && startup.stage === 'opening';
+  useEffect(() => {
+    if (!isWaiting) return;
+    // The other tab may have been closed meanwhile.
+    const listener = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && open(false),
+    );
+    return () => listener.remove();
+  }, [isWaiting, open]);
 
   if (startup.stage === 'open') return children;
   if (startup.stage === 'opening' && !isElsewhere) return null;

@@ -81,6 +81,6 @@ export function listsOnly(text: string, pages: readonly PageAddress[] = []) {
   });
 }
 
-/** An index that is lost or damaged may have listed any page. */
-export const mayList = (text: string | undefined, { number }: PageAddress) =>
-  parseIndex(text)?.some(([first, last]) => first <= number && number <= last) ?? true;
+/** Undefined if the index is lost or damaged. */
+export const lists = (text: string | undefined, { number }: PageAddress) =>
+  parseIndex(text)?.some(([first, last]) => first <= number && number <= last);

@@ -4,7 +4,7 @@ import { countUpTo } from '@/types/shape';
 import { groupBy } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
 import { FORMAT_VERSION } from '../migrations';
-import { mayList, pageName, parseJson, type PageAddress } from './format';
+import { lists, pageName, parseJson, type PageAddress } from './format';
 
 export interface Head {
   version: number;
@@ -38,7 +38,9 @@ function wasFinished(commit: number, pages: PageAddress[], indexTexts: Map<Colle
     const older = new Set(own.filter((page) => page.commit < commit).map((page) => page.number));
     // A collection gets its index only after its first page.
     if (older.size === 0 && !indexTexts.has(collection)) return false;
-    return own.some((page) => !older.has(page.number) && mayList(indexTexts.get(collection), page));
+    return own.some(
+      (page) => !older.has(page.number) && (lists(indexTexts.get(collection), page) ?? true),
+    );
   });
 }
 

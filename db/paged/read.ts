@@ -4,8 +4,8 @@ import { groupBy } from '@/utils/lists';
 import {
   HEAD_KEY,
   indexKey,
+  lists,
   listsOnly,
-  mayList,
   pageKey,
   pageName,
   parseIndex,
@@ -67,21 +67,26 @@ function lostPages({ addresses, indexTexts }: Listing, replica: Replica) {
   const versions = groupBy(addresses, pageName);
   return replica.pages.filter(
     (page) =>
-      mayList(indexTexts.get(page.collection), page) &&
+      (!indexTexts.has(page.collection) || lists(indexTexts.get(page.collection), page)) &&
       !versions.get(pageName(page))?.some(({ commit }) => commit <= page.commit),
   );
 }
 
-async function fillGaps(listing: Listing, ownHead: FoundHead | undefined, replica: Replica) {
-  const { addresses, indexTexts } = listing;
-  const all = [...addresses, ...lostPages(listing, replica)];
-  const head =
-    ownHead ??
-    (replica.head
-      ? findHead(headText(replica.head), addresses, indexTexts)
-      : findHead(listing.headText, all, indexTexts));
-  const current = currentVersions(all, head);
-  const texts = await listing.readTexts(current);
+const headWith = ({ addresses, indexTexts, ...own }: Listing, { head, pages }: Replica) =>
+  head
+    ? findHead(headText(head), addresses, indexTexts)
+    : findHead(own.headText, [...addresses, ...pages], indexTexts);
+
+async function fillGaps(own: Listing, ownHead: FoundHead | undefined, replica: Replica) {
+  const head = ownHead ?? headWith(own, replica);
+
+  // A replica can stand in for a damaged index, unless it is behind and may hold deleted pages.
+  const isBehind = !replica.head || replica.head.commit < head.commit;
+  const indexes = [...own.indexTexts].filter(([, text]) => isBehind || parseIndex(text));
+  const listing = { ...own, indexTexts: new Map(indexes) };
+
+  const current = currentVersions([...own.addresses, ...lostPages(listing, replica)], head);
+  const texts = await own.readTexts(current);
 
   // Only the same version of a damaged page will do: an older one could hold deleted records.
   const { damaged } = parsePages(head.version, current, texts);
@@ -89,12 +94,5 @@ async function fillGaps(listing: Listing, ownHead: FoundHead | undefined, replic
   for (const key of parsePages(head.version, damaged, putBack).damaged.map(pageKey)) {
     if (texts.get(key)) putBack.delete(key);
   }
-
-  // An index that cannot be read costs nothing, now that the replica's pages are here.
-  const checked = [...indexTexts].filter(([, text]) => !replica.head || parseIndex(text));
-  const filled = new Map([...texts, ...putBack]);
-  return {
-    ...inspect({ ...listing, indexTexts: new Map(checked) }, head, current, filled),
-    putBack,
-  };
+  return { ...inspect(listing, head, current, new Map([...texts, ...putBack])), putBack };
 }

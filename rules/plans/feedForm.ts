@@ -3,14 +3,14 @@ import { readWater, type Moment } from '@/rules/input/fields';
 import { BLANK, quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
 import type { Plant, WateringEvent } from '@/types/records';
 import { HOUR_MS } from '@/utils/days';
-import { groupBy } from '@/utils/lists';
+import { groupBy, NONE } from '@/utils/lists';
 import { nearest, within } from '@/utils/timeRange';
 import { count } from '@/utils/wording';
 import { doseKey, type Dose } from './dosing';
 import type { Feed } from './feed';
 import type { PlantFeed } from './feedDue';
 import { checkLine, type FeedLine, type LineEdits } from './feedLines';
-import { dosesFor, type CropFeed } from './weekFeed';
+import { dosesFor, isSecondFeed, type CropFeed } from './weekFeed';
 
 export interface FeedingDraft extends LineEdits {
   /** Null for the whole crop. */
@@ -87,9 +87,12 @@ export type LeftOut = ReadonlyMap<string, readonly Plant[]>;
 
 export function leftOutOf(cropFeed: CropFeed, rows: readonly PlantWater[]): LeftOut {
   const wateringIds = new Map(rows.map(({ id, wateringId }) => [id, wateringId]));
+  const inWater = (fed: PlantFeed) => fed.dosesIn.get(wateringIds.get(fed.plant.id) ?? '') ?? NONE;
+  // Right after the week's last feed, the grower has come to add to it, and not to feed again.
+  const isJustFed =
+    isSecondFeed(cropFeed) && cropFeed.plants.some((fed) => inWater(fed).length > 0);
   const skips = (fed: PlantFeed, dose: Dose) =>
-    !dosesFor(cropFeed, fed).includes(dose) ||
-    fed.dosesIn.get(wateringIds.get(fed.plant.id) ?? '')?.includes(dose);
+    isJustFed || !dosesFor(cropFeed, fed).includes(dose) || inWater(fed).includes(dose);
   return new Map(
     cropFeed.doses.map((dose) => [
       doseKey(dose),

@@ -55,6 +55,11 @@ test('Feed offers nothing that is in the water already', async ({ app, page }) =
   await saveAndExpect(app, '1 plant fed', 'Micro: 3 ml');
 });
 
+test('nor does it then offer a second feed to the others', async ({ app }) => {
+  await app.open(garden([fed('A', 0.01), fed('B', 1)]), '/log/feed?crop=Pots');
+  await expect(app.text('Add a product to save.')).toBeVisible();
+});
+
 test('feed in last night’s water has the dose of last night’s week', async ({ app, page }) => {
   // Sunday 17 May at 23:31.
   await app.open(garden([{ name: 'A', entries: [[2.52, null, 500]] }]), '/log/feed?plant=A');

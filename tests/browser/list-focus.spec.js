@@ -32,3 +32,14 @@ test('a row added to a long plan is shown, and those on the way are not drawn', 
   await expect(app.field('Dose, row 501')).toBeInViewport();
   expect(await app.field(/^Dose, row/).count()).toBeLessThan(30);
 });
+
+test('a long list that was covered still draws only what is near', async ({ app, page }) => {
+  const plants = Array.from({ length: 60 }, (_, at) => ({ name: `Pot ${at + 1}` }));
+  await app.open({ crops: [{ name: 'Bed', plants }] }, '/crop/Bed');
+  await app.tap('Water/Weigh Pot 1');
+  await app.type('Water amount', '300');
+  await app.tap('Save');
+  await app.tap('Undo');
+  await expect(app.toast()).toBeHidden();
+  expect(await app.button(/^Water\/Weigh Pot/).count()).toBeLessThan(30);
+});

@@ -12,8 +12,10 @@ async function openTab(context, path = '/') {
   return tab;
 }
 
-test('an older tab cannot save its plan over a newer tab’s', async ({ app, context }) => {
+test('an older tab cannot save its plan over a newer tab’s', async ({ app, page, context }) => {
+  page.on('dialog', (dialog) => dialog.dismiss());
   await app.open({ plans: [{ name: 'Feed', rows: [['Grow', 1, 4, 2]] }] }, '/plans/edit?id=Feed');
+  await app.tap(app.field('Plan name'));
   await app.type('Plan name', 'Older');
   const newer = await openTab(context, '/plans/edit?id=Feed');
   await newer.tap('Use it here');
@@ -48,6 +50,18 @@ test('once the first tab is closed, the other opens the garden', async ({ app, p
   const other = await openTab(context);
   await page.close();
   await other.tap('Use it here');
+  await expect(other.card('Herbs')).toBeVisible();
+});
+
+test('a waiting tab looks again when it comes to the front', async ({ app, page, context }) => {
+  await app.open(basil());
+  const other = await openTab(context);
+  await page.close();
+  const [front] = context.pages();
+  await expect
+    .poll(() => front.evaluate(async () => (await navigator.locks.query()).held))
+    .toEqual([]);
+  await front.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(other.card('Herbs')).toBeVisible();
 });
 

@@ -111,6 +111,14 @@ describe.each(PHONES)('on %s', (platform) => {
     await expectKept(disk, RESTORED, textOf(app));
   });
 
+  test('nor does it for an index that is damaged', async () => {
+    failCalls(device, 'writeFile');
+    await app.dispatch(deleteCrop('herbs'));
+    const disk = device.onDisk();
+    disk.values.set('garden:waterings', '[[4');
+    await expectKept(disk, openWith('damaged'), textOf(app));
+  });
+
   test('a page that both have lost is reported, and the rest is put back', async () => {
     const key = pageKeys(device.files).find((name) => device.files.get(name).includes('mint-0'));
     device.tearFile(key, 'cut short');
