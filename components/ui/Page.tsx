@@ -3,14 +3,13 @@ import {
   Dimensions,
   FlatList,
   StyleSheet,
-  View,
-  type CellRendererProps,
   type FlatListProps,
   type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
 import { Scroller } from './keyboard';
 import { layout } from './layout';
+import { ListCell } from './ListCell';
 import { size, space } from './theme';
 
 // The end of a page scrolls clear of the floating button and of toasts.
@@ -36,16 +35,6 @@ const Row = <Item,>({ render, ...row }: { render: RenderRow<Item>; item: Item; i
 // A browser's list would render all its rows again whenever it draws a few more.
 const KeptRow = memo(Row) as typeof Row;
 
-// A browser gives no size to a covered screen, and a list of rows with no height would draw them all.
-const Cell = <Item,>({ children, style, onFocusCapture, onLayout }: CellRendererProps<Item>) => (
-  <View
-    {...{ style, onFocusCapture }}
-    onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)}
-  >
-    {children}
-  </View>
-);
-
 interface ListPageProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'extraData'> {
   renderItem: RenderRow<Item>;
   /** Of a short row with its gap, so that the first drawing fills the screen. */
@@ -58,7 +47,7 @@ export const ListPage = <Item,>({ renderItem, rowHeight = 70, ...props }: ListPa
   <FlatList
     {...scrolling}
     renderItem={({ item, index }) => <KeptRow render={renderItem} item={item} index={index} />}
-    CellRendererComponent={Cell}
+    CellRendererComponent={ListCell}
     renderScrollComponent={renderScroller}
     initialNumToRender={Math.ceil(Dimensions.get('window').height / rowHeight)}
     windowSize={3}

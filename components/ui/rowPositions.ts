@@ -9,13 +9,13 @@ export function createRowPositions(usualHeight: number) {
   let headerHeight = 0;
   let known: { rows: Rows; tops: number[] } | undefined;
 
-  const heightOf = (id: string) => heights.get(id) ?? usualHeight;
+  const heightOf = (id: string) => (heights.get(id) ?? usualHeight) + layout.page.gap;
 
   function topOf(rows: Rows, index: number) {
     if (known?.rows !== rows) {
       const tops = [0];
       for (let at = 0; at < rows.length; at++) {
-        tops.push(tops[at]! + heightOf(rows[at]!.id) + layout.page.gap);
+        tops.push(tops[at]! + heightOf(rows[at]!.id));
       }
       known = { rows, tops };
     }
