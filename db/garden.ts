@@ -153,3 +153,13 @@ export function applyEdits(garden: Garden, edits: readonly ListEdit[]): Garden {
 
 export const withChanges = (garden: Garden, changes: readonly Change[]) =>
   applyEdits(garden, toEdits(changes));
+
+/** One commit made of steps, each of which sees the garden as those before it leave it. */
+export function inSteps(garden: Garden, steps: ((garden: Garden) => Change[])[]) {
+  const changes = steps.flatMap((step) => {
+    const made = step(garden);
+    garden = withChanges(garden, made);
+    return made;
+  });
+  return { changes, garden };
+}

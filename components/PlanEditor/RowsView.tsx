@@ -82,7 +82,6 @@ export function RowsView({ draft, crops, top, children }: RowsViewProps) {
     <>
       <ListPage
         {...listProps}
-        rowHeight={USUAL_ROW_HEIGHT}
         data={rows}
         renderItem={({ item, index }) => (
           <PlanRowCard

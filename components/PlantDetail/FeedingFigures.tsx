@@ -6,7 +6,7 @@ import { selectDosesPer } from '@/redux/selectors/feeding';
 import { selectProducts } from '@/redux/selectors/records';
 import { waterText } from '@/rules/input/units';
 import { amountText, doseText } from '@/rules/plans/doseUnits';
-import { strengthOf } from '@/rules/plans/feed';
+import { productName, strengthOf } from '@/rules/plans/feed';
 import { dotted } from '@/rules/watering/statusText';
 import type { Feeding, Plant } from '@/types/records';
 
@@ -20,7 +20,7 @@ export function FeedingFigures({ plant, feeding }: { plant: Plant; feeding: Feed
       {feeding.products.map((fed, index) => (
         <NamedValue
           key={index}
-          name={products.find(({ id }) => id === fed.productId)?.name ?? 'Unknown product'}
+          name={productName(products, fed)}
           value={dotted(
             amountText(fed.amount, fed, notation),
             waterMl ? doseText(strengthOf(fed, waterMl), notation, dosesPer) : null,

@@ -91,7 +91,6 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
     >
       <ListPage
         {...listProps}
-        rowHeight={USUAL_ROW_HEIGHT}
         // Its rows are whole forms, so only half a screenful is kept on each side.
         windowSize={2}
         data={draft.rows}

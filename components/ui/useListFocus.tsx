@@ -58,6 +58,7 @@ function createListFocus<Row extends { id: string }>(usualRowHeight: number) {
       ref: (mounted: FlatList<Row> | null) => void (list = mounted),
       getItemLayout: (data: Rows | null | undefined, index: number) =>
         positions.of(data ?? [], index),
+      rowHeight: usualRowHeight,
       CellRendererComponent: Cell,
       onContentSizeChange: scrollToHeld,
       onScrollBeginDrag: () => void (held = undefined),

@@ -7,7 +7,7 @@ const CHECKED = { newest: 16, inTurn: 4 };
 const RESERVE = 'reserve';
 const RESERVE_BYTES = 1024 * 1024;
 
-export interface FileChanges {
+interface FileChanges {
   written: [key: string, text: string][];
   ended: string[];
 }

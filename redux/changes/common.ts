@@ -1,19 +1,9 @@
 // Pieces of commits that several thunks share.
-import { put, recordsIn, remove, withChanges, withId, type Change, type Garden } from '@/db/garden';
+import { put, recordsIn, remove, withId, type Garden } from '@/db/garden';
 import { findByName } from '@/rules/input/fields';
 import type { Collection, RecordOf } from '@/types/records';
 import { withoutId } from '@/utils/lists';
 import { Refusal } from '@/utils/refusal';
-
-/** One commit made of steps, each of which sees the garden as those before it leave it. */
-export function inSteps(garden: Garden, steps: ((garden: Garden) => Change[])[]) {
-  const changes = steps.flatMap((step) => {
-    const made = step(garden);
-    garden = withChanges(garden, made);
-    return made;
-  });
-  return { changes, garden };
-}
 
 /** The plant as it is stored now: a form's own copy can be older. */
 export function storedPlant(garden: Garden, id: string) {

@@ -1,8 +1,8 @@
-import { put, recordsIn, remove, type Change, type Garden } from '@/db/garden';
+import { inSteps, put, recordsIn, remove, type Change, type Garden } from '@/db/garden';
 import type { PotChange } from '@/rules/watering/potForm';
 import type { PastPot } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { inSteps, storedPlant } from './common';
+import { storedPlant } from './common';
 
 /** A plant, a time, and the entry that is logged then, if there is one. */
 interface Place {

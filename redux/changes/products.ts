@@ -1,4 +1,13 @@
-import { add, everyRecordIn, put, recordsIn, remove, type Change, type Garden } from '@/db/garden';
+import {
+  add,
+  everyRecordIn,
+  inSteps,
+  put,
+  recordsIn,
+  remove,
+  type Change,
+  type Garden,
+} from '@/db/garden';
 import { findByName, nameKey, sameName } from '@/rules/input/fields';
 import { measureLabel, measureOf } from '@/rules/plans/doseUnits';
 import { distinctNames } from '@/rules/plans/dosing';
@@ -6,7 +15,6 @@ import type { ProductEdit, ProductLine } from '@/rules/plans/products';
 import type { FedProduct } from '@/types/planRecords';
 import { newRecord, type Product } from '@/types/records';
 import { newId } from '@/utils/newId';
-import { inSteps } from './common';
 
 // The earliest are kept, as a standard product's own name is its first.
 const MOST_FORMER_NAMES = 20;

@@ -1,4 +1,4 @@
-import { add, put, recordsIn, remove, withId, type Garden } from '@/db/garden';
+import { add, inSteps, put, recordsIn, remove, withId, type Garden } from '@/db/garden';
 import type { CropInput } from '@/rules/crops/cropForm';
 import { cropList } from '@/rules/crops/cropNames';
 import { findByName, sameName } from '@/rules/input/fields';
@@ -6,7 +6,7 @@ import { withPhaseRenamed, type PhaseRename } from '@/rules/plans/planFit';
 import type { Crop, Location } from '@/types/records';
 import { newId } from '@/utils/newId';
 import { Refusal } from '@/utils/refusal';
-import { inSteps, refuseTakenName } from '../changes/common';
+import { refuseTakenName } from '../changes/common';
 import { cropChanges, phaseChanges } from '../changes/crops';
 import { standardCopyChanges } from '../changes/plans';
 import { plantChanges } from '../changes/plants';

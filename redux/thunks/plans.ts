@@ -1,7 +1,7 @@
-import { put, recordsIn, remove, type Garden } from '@/db/garden';
+import { inSteps, put, recordsIn, remove, type Garden } from '@/db/garden';
 import type { ProductEdit } from '@/rules/plans/products';
 import type { DoseRow, FertPlan, NewRecord } from '@/types/records';
-import { inSteps, replaceAll } from '../changes/common';
+import { replaceAll } from '../changes/common';
 import { attachChanges, type Attachment } from '../changes/crops';
 import { planChanges, type PlanExtras } from '../changes/plans';
 import { productChanges } from '../changes/products';

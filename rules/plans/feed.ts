@@ -1,9 +1,13 @@
 import { LIMITS } from '@/rules/input/limits';
 import type { FedProduct } from '@/types/planRecords';
+import type { Product } from '@/types/records';
 import { amountFor, type Dose } from './dosing';
 
 /** An amount of a product for one plant, as a form knows it: by name. */
 export type Feed = Omit<FedProduct, 'productId'> & { product: string };
+
+export const productName = (products: readonly Product[], { productId }: FedProduct) =>
+  products.find(({ id }) => id === productId)?.name ?? 'Unknown product';
 
 export const feedFor = (doses: readonly Dose[], waterMl: number): Feed[] =>
   doses.map(({ dosePerL, ...dose }) => ({ ...dose, amount: amountFor(dosePerL, waterMl) }));

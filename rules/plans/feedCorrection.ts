@@ -4,6 +4,7 @@ import { readMoment, readWater, type Moment } from '@/rules/input/fields';
 import { isBlank, quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
 import type { Feeding, Product } from '@/types/records';
 import { measureOf } from './doseUnits';
+import { productName } from './feed';
 import { amountDraft, checkLine, type FeedLine } from './feedLines';
 import type { ProductEdit } from './products';
 
@@ -21,7 +22,7 @@ export const correctionOf = (
 ): Correction => ({
   lines: feeding.products.map((fed, index) => ({
     id: String(index),
-    product: products.find(({ id }) => id === fed.productId)?.name ?? 'Unknown product',
+    product: productName(products, fed),
     ...measureOf(fed),
     typed: amountDraft(fed.amount, fed, notation),
   })),

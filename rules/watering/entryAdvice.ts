@@ -4,7 +4,13 @@ import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { WateringEvent } from '@/types/records';
 import { drynessOf } from './estimate';
 import { fullWeight } from './fullWeight';
-import { summariseLog, summaryWith, wateringBefore, type LogSummary } from './logSummary';
+import {
+  summariseLog,
+  summaryWith,
+  wateringBefore,
+  type LogSoFar,
+  type LogSummary,
+} from './logSummary';
 import { withPotChange, type PotChange } from './potForm';
 import { countUntil, logWithout, type PlantLog } from './pots';
 import { VISIT_MS } from './visits';
@@ -25,7 +31,7 @@ export function refillAmount(earlier: LogSummary, weightG: number) {
 }
 
 /** What the icon would have shown for the entry's weighing, before its water. */
-export function drynessOfReading(earlier: LogSummary, entry: WateringEvent) {
+export function drynessOfReading(earlier: LogSoFar, entry: WateringEvent) {
   if (entry.weightBeforeG === null) return 'unknown';
   return drynessOf(entry.weightBeforeG, summaryWith(earlier, { ...entry, waterMl: null }));
 }
@@ -45,7 +51,7 @@ export function summaryBefore(
 /** How a stored entry looked in its own time and pot. */
 export function judgeEntry(log: PlantLog, entry: WateringEvent) {
   const place = log.entries.lastIndexOf(entry, countUntil(log.entries, entry.at));
-  const earlier = summariseLog(log, entry.at, Math.max(place, 0));
+  const earlier = { log, count: Math.max(place, 0) };
   const flood = entry.waterMl === null ? null : summaryWith(earlier, entry).flood;
   return { dryness: drynessOfReading(earlier, entry), flood };
 }

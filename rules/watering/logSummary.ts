@@ -46,8 +46,11 @@ export function summariseLog(log: PlantLog, at: number, count = countUntil(log.e
   return summary;
 }
 
+/** The entries that come before a new one. */
+export type LogSoFar = Pick<LogSummary, 'log' | 'count'>;
+
 /** The summary once this entry, which is none earlier than the others, is saved too. */
-export function summaryWith({ log, count }: LogSummary, entry: WateringEvent) {
+export function summaryWith({ log, count }: LogSoFar, entry: WateringEvent) {
   const entries = [...log.entries.slice(firstLookedAt(count), count), entry].sort(compareEntries);
   return summariseLog({ ...log, entries }, entry.at, entries.length);
 }

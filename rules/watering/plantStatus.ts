@@ -3,7 +3,7 @@ import { checkDay, dayNumber, respiteDays, rhythmOf } from './checkDay';
 import { estimateAt, type Estimate } from './estimate';
 import type { LogSummary } from './logSummary';
 
-export const WORST_FIRST = ['now', 'soon', 'check', 'ok', 'unknown', 'archived'] as const;
+const WORST_FIRST = ['now', 'soon', 'check', 'ok', 'unknown', 'archived'] as const;
 
 /** The dryness, unless the plant is to check or archived. */
 export type Need = (typeof WORST_FIRST)[number];

@@ -55,7 +55,7 @@ export const potAt = (pots: readonly Pot[], at: number) => pots.find((pot) => at
 export const countUntil = (entries: readonly WateringEvent[], at: number) =>
   (entries.at(-1)?.at ?? at) <= at ? entries.length : firstIndex(entries, (entry) => entry.at > at);
 
-export const readingsIn = ({ entries }: PlantLog, { from, until }: Pot) =>
+const readingsIn = ({ entries }: PlantLog, { from, until }: Pot) =>
   within(entries, { from, to: until - 1 }).filter((entry) => entry.weightBeforeG !== null);
 
 /** A grower may weigh a new pot first, and say that it is new only then. */
