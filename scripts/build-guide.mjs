@@ -2,7 +2,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 const SOURCE = new URL('../guide-source/', import.meta.url);
-const OUTPUT = new URL('../assets/guide/species.json', import.meta.url);
+const OUTPUT = new URL('../assets/guide/', import.meta.url);
 
 // Each file in species/, and the group that it holds.
 const GROUPS = {
@@ -46,7 +46,7 @@ function toGuideEntry(species, group) {
     group,
     wikipediaTitle: species.wikipediaTitle,
     soilText: species.soilText,
-    dryText: lookUp(dryness, species.dryness, species),
+    dryText: lookUp(dryness, species.dryness, species).text,
     poison: species.poison ? lookUp(poisons, species.poison, species) : null,
     deficiencies: species.deficiencies.map((id) => lookUp(deficiencies, id, species)),
     growth: growthOf(species, profile),
@@ -60,22 +60,25 @@ function toGuideEntry(species, group) {
   };
 }
 
-const entries = Object.entries(GROUPS)
-  .flatMap(([file, group]) =>
-    readSource(`species/${file}.json`).map((species) => toGuideEntry(species, group)),
-  )
-  .sort((a, b) => a.commonName.localeCompare(b.commonName, 'en'));
+const sources = Object.entries(GROUPS)
+  .flatMap(([file, group]) => readSource(`species/${file}.json`).map((species) => [species, group]))
+  .sort(([a], [b]) => a.commonName.localeCompare(b.commonName, 'en'));
 
-// One species a line, so that a diff shows which ones changed.
-const built = `[\n${entries.map((entry) => JSON.stringify(entry)).join(',\n')}\n]\n`;
+const lists = {
+  'species.json': sources.map(([species, group]) => toGuideEntry(species, group)),
+  'first-checks.json': sources.map(([one]) => [one.key, dryness[one.dryness].firstCheckDays]),
+};
 
-if (!process.argv.includes('--check')) {
-  mkdirSync(new URL('.', OUTPUT), { recursive: true });
-  writeFileSync(OUTPUT, built);
-  console.log(`Wrote ${entries.length} guide entries.`);
-} else if (existsSync(OUTPUT) && readFileSync(OUTPUT, 'utf8') === built) {
-  console.log('The guide is up to date.');
-} else {
-  console.error('assets/guide/species.json is out of date. Run: npm run build:guide');
-  process.exitCode = 1;
+for (const [name, list] of Object.entries(lists)) {
+  const file = new URL(name, OUTPUT);
+  // One species a line, so that a diff shows which ones changed.
+  const built = `[\n${list.map((entry) => JSON.stringify(entry)).join(',\n')}\n]\n`;
+  if (!process.argv.includes('--check')) {
+    mkdirSync(OUTPUT, { recursive: true });
+    writeFileSync(file, built);
+    console.log(`Wrote ${list.length} entries to ${name}.`);
+  } else if (!existsSync(file) || readFileSync(file, 'utf8') !== built) {
+    console.error(`assets/guide/${name} is out of date. Run: npm run build:guide`);
+    process.exitCode = 1;
+  }
 }
