@@ -33,6 +33,30 @@ const basicPartZones = [
   message: 'A part that knows the store or plants belongs in components/shared.',
 }));
 
+// Any call that is not known to be local may reach a push service.
+const noPush = {
+  paths: [
+    {
+      name: 'expo-notifications',
+      allowImportNames: [
+        'addNotificationResponseReceivedListener',
+        'AndroidImportance',
+        'cancelScheduledNotificationAsync',
+        'clearLastNotificationResponse',
+        'getAllScheduledNotificationsAsync',
+        'getLastNotificationResponse',
+        'getPermissionsAsync',
+        'requestPermissionsAsync',
+        'SchedulableTriggerInputTypes',
+        'scheduleNotificationAsync',
+        'setNotificationChannelAsync',
+      ],
+      message: 'Notifications are local only.',
+    },
+  ],
+  patterns: ['expo-notifications/*'],
+};
+
 const zones = [...layerZones, ...basicPartZones];
 
 module.exports = defineConfig([
@@ -54,6 +78,7 @@ module.exports = defineConfig([
   {
     files: layers.flat().map((folder) => `${folder}/**`),
     rules: {
+      'no-restricted-imports': ['error', noPush],
       // The compiler refuses what else Hermes lacks: see tsconfig.json.
       'no-restricted-properties': [
         'error',

@@ -62,8 +62,10 @@ export function useEntrySaving(run: (write: () => Promise<unknown>) => unknown) 
     const isNamed = inputs.length === 1 && logged?.startsWith(`${inputs[0]!.plant.name}:`);
     const fed = feeds?.size || Number(feed.hasFeed ?? 0);
     const some = fed < inputs.filter(({ amounts }) => amounts).length ? `, ${fed}` : '';
+    const moist = inputs.filter(({ isMoist }) => isMoist).length;
     const message = [
       ...(logged ? [fed ? `${logged}${some} with feed` : logged] : []),
+      ...(moist ? [`${moist} still moist`] : []),
       ...(isNamed ? changes.map(({ text }) => capitalise(text)) : sentences),
     ].join('. ');
     run(() => undoable(saveEntries(entries, at), message));

@@ -6,14 +6,20 @@ import { switchedAll, weekFeed, type FeedSwitches, type Pour } from '@/rules/pla
 import { dayOf } from '@/utils/days';
 import { useAppSelector, useSelect } from './useStore';
 
-/** The feed that goes with a form's waterings. `at` is null for now. */
-export function useWeekFeed(pours: readonly Pour[], at: number | null | undefined) {
-  const [switches, setSwitches] = useState<FeedSwitches>({});
+/** The feed that goes with a form's waterings. `at` is null for now. For a flush it starts off. */
+export function useWeekFeed(
+  pours: readonly Pour[],
+  at: number | null | undefined,
+  isFlush = false,
+) {
+  const plain = useState<FeedSwitches>({});
+  const flushed = useState<FeedSwitches>({});
+  const [switches, setSwitches] = isFlush ? flushed : plain;
   const today = useSelect(selectToday);
   const day = at ? dayOf(at) : today;
   const cropFeeds = useAppSelector((state) => selectCropFeeds(state, pours, day), shallowEqual);
   return {
-    ...weekFeed(cropFeeds, pours, switches),
+    ...weekFeed(cropFeeds, pours, { ...(isFlush && switchedAll(cropFeeds, false)), ...switches }),
     day,
     cropIds: [...new Set(pours.map(({ plant }) => plant.cropId))],
     switchAll: (isOn: boolean) => setSwitches(switchedAll(cropFeeds, isOn)),

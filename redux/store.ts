@@ -8,6 +8,7 @@ import type { Repository } from '@/db/repository';
 import type { PhotoFiles } from '@/types/photoFiles';
 import { clockSlice } from './clockSlice';
 import { gardenChanged, gardenReducer } from './gardenSlice';
+import { reminderSlice } from './reminderSlice';
 import { startupSlice } from './startupSlice';
 
 export interface Services {
@@ -19,6 +20,7 @@ const reducer = combineReducers({
   garden: gardenReducer,
   clock: clockSlice.reducer,
   startup: startupSlice.reducer,
+  reminder: reminderSlice.reducer,
 });
 
 export function createAppStore(services: Services) {

@@ -7,6 +7,8 @@ const IMAGES = [
   { file: 'backdrop.jpg', drawing: 'backdrop', width: 390, height: 844 },
   // Android crops an adaptive icon to its middle, so the mark keeps a wide margin.
   { file: 'mark.png', drawing: 'mark', width: 1024, height: 1024 },
+  // Android draws only its outline, in the status bar.
+  { file: 'notification.png', drawing: 'mark', width: 96, height: 96, css: 'scale:1.7' },
   {
     file: 'icon.png',
     drawing: 'mark',
@@ -23,6 +25,6 @@ for (const { file, drawing, width, height, css = '' } of IMAGES) {
   await page.setContent(
     `<style>body{margin:0;overflow:hidden}svg{display:block;${css}}</style>${svg}`,
   );
-  await page.screenshot({ path: `assets/images/${file}`, omitBackground: !css });
+  await page.screenshot({ path: `assets/images/${file}`, omitBackground: true });
 }
 await browser.close();

@@ -7,11 +7,13 @@ import {
   defaultsOf,
   flag,
   instant,
+  isTime,
   monthDay,
   number,
   oneOf,
   optional,
   orNull,
+  seldom,
   text,
   textOrNull,
   type Infer,
@@ -74,6 +76,8 @@ export const shapes = {
     weightBeforeG: amountOrNull,
     waterMl: amountOrNull,
     weightAfterG: amountOrNull,
+    // The grower's answer: Flush, or It stayed in.
+    isFlush: seldom(flag),
     note: text,
   },
   feedings: {
@@ -102,6 +106,9 @@ export const shapes = {
     ownFeedId: optional(textOrNull, null),
     // The grower's day for new growth. Null follows the device's region.
     spring: optional(orNull(monthDay), null),
+    // Null until the grower has answered the offer, or used the switch.
+    wantsReminder: optional(orNull(flag), null),
+    reminderTime: optional(isTime, '08:00'),
   },
 };
 

@@ -63,9 +63,17 @@ export function day(value: unknown): value is string {
 /** A day that every year has, as MM-DD. */
 export const monthDay = (value: unknown): value is string => text(value) && day(`2001-${value}`);
 
+/** HH:MM. */
+export const isTime = (value: unknown): value is string =>
+  text(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
+
 /** A field that stored records may lack, so that adding it needs no migration. */
 export const optional = <Value>(check: Guard<Value>, byDefault: NoInfer<Value>) =>
   Object.assign((value: unknown): value is Value => check(value), { byDefault });
+
+/** For a rare field of a common record: left out, it costs no space and no copying at a start. */
+export const seldom = <Value>(check: Guard<Value>) =>
+  optional((value): value is Value | undefined => value === undefined || check(value), undefined);
 
 export const defaultsOf = (shape: Shape) =>
   Object.fromEntries(

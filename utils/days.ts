@@ -32,5 +32,3 @@ export const daysBetween = (from: string, to: string) =>
 
 export const isDay = (text: string) =>
   /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(utcMidnight(text)) && addDays(text, 0) === text;
-
-export const isTime = (text: string) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);

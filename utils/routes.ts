@@ -6,6 +6,7 @@ const ofPlant = ({ id, plantId }: Owned) => ({ id, plant: plantId });
 export const goBack = () => router.back();
 export const goHome = () => router.dismissTo('/');
 
+export const openDuePlants = () => router.navigate('/due');
 export const openCrop = (id: string) => router.navigate({ pathname: '/crop/[id]', params: { id } });
 export const openCropEditor = (id?: string, location?: string) =>
   router.navigate({ pathname: '/crop/edit', params: { id, location } });

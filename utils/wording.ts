@@ -36,3 +36,17 @@ export function relativeDayText(instant: number, today: string) {
 
 export const weekSpanText = (from: number, to: number) =>
   from === to ? `Week ${from}` : `Weeks ${from}–${to}`;
+
+const LONG_START = 12;
+
+/** A name cut before the first word that tells it from those that start alike. Short starts stay on. */
+export function splitAtDifference(name: string, names: readonly string[]) {
+  let cut = 0;
+  for (const other of names) {
+    if (other === name) continue;
+    let same = 0;
+    while (name[same] === other[same]) same++;
+    cut = Math.max(cut, name.slice(0, same).lastIndexOf(' ') + 1);
+  }
+  return cut > LONG_START ? [name.slice(0, cut - 1), name.slice(cut)] : [name];
+}

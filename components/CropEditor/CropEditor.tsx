@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Card } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
+import { useListFocus } from '@/components/ui/useListFocus';
 import { useCropActions } from '@/hooks/useCropActions';
 import { useDraft } from '@/hooks/useDraft';
 import { useFormExit } from '@/hooks/useFormExit';
@@ -12,7 +14,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { useAppDispatch, useOpeningState } from '@/hooks/useStore';
 import { useThresholdReview } from '@/hooks/useThresholdReview';
 import { saveCrop } from '@/redux/thunks/crops';
-import { checkCrop, type CropInput } from '@/rules/crops/cropForm';
+import { checkCrop, cropFault, type CropInput } from '@/rules/crops/cropForm';
 import { hapticSaved } from '@/utils/haptics';
 import { goBack, goHome } from '@/utils/routes';
 import { openingDraft, type EditedCrop } from './openingDraft';
@@ -22,6 +24,9 @@ import { PlanFields } from './PlanFields';
 import { usePlantRows } from './PlantRows';
 import { usePlanFit } from './usePlanFit';
 
+const FOLDED_ROW_HEIGHT = 46;
+const PART_ROWS = (['addPlants', 'place', 'phases', 'plan'] as const).map((id) => ({ id }));
+
 export function CropEditor({ crop, locationId }: EditedCrop) {
   const dispatch = useAppDispatch();
   const notation = useNotation();
@@ -30,7 +35,9 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
   const finish = useFormExit(isDirty);
   const { askToDelete } = useCropActions();
   const { choosePlan, askAboutLostPhases } = usePlanFit(draft, edit);
-  const { renderPlant, plantsHeading, plantsFooter } = usePlantRows(draft, edit);
+  const rows = useMemo(() => [...draft.plants, ...PART_ROWS], [draft.plants]);
+  const { listProps, fieldRef, focus } = useListFocus(rows, FOLDED_ROW_HEIGHT);
+  const { renderPlant, plantsHeading, plantsFooter } = usePlantRows(draft, edit, fieldRef);
   const review = useThresholdReview();
   const { fields, input } = checkCrop(draft, notation);
 
@@ -48,37 +55,36 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
     );
   }
 
-  const parts = [
-    { id: 'addPlants', part: <Card>{plantsFooter}</Card> },
-    {
-      id: 'place',
-      part: (
-        <PlaceAndStart
-          locationName={draft.locationName}
-          locationError={fields.locationName.error}
-          startDate={draft.startDate}
-          startError={fields.startDate.error}
-          edit={edit}
-        />
-      ),
-    },
-    {
-      id: 'phases',
-      part: <PhaseRows startDate={draft.startDate} phases={draft.phases} edit={edit} />,
-    },
-    {
-      id: 'plan',
-      part: (
-        <PlanFields
-          plan={draft.plan}
-          plants={draft.plants}
-          growthStart={draft.growthStart}
-          edit={edit}
-          onChoose={choosePlan}
-        />
-      ),
-    },
-  ];
+  const parts = {
+    addPlants: <Card>{plantsFooter}</Card>,
+    place: (
+      <PlaceAndStart
+        locationName={draft.locationName}
+        locationError={fields.locationName.error}
+        startDate={draft.startDate}
+        startError={fields.startDate.error}
+        edit={edit}
+        fieldRef={fieldRef}
+      />
+    ),
+    phases: (
+      <PhaseRows
+        startDate={draft.startDate}
+        phases={draft.phases}
+        edit={edit}
+        fieldRef={fieldRef}
+      />
+    ),
+    plan: (
+      <PlanFields
+        plan={draft.plan}
+        plants={draft.plants}
+        growthStart={draft.growthStart}
+        edit={edit}
+        onChoose={choosePlan}
+      />
+    ),
+  };
 
   return (
     <Screen
@@ -97,22 +103,21 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
       footer={
         <SaveBar
           onSave={input && (() => save(input))}
-          blocker={
-            draft.name.trim()
-              ? 'Name each plant and phase, and fix any marked field.'
-              : 'Name the crop to save it.'
-          }
+          blocker="Name the crop to save it."
+          fault={input || !draft.name.trim() ? undefined : cropFault(draft, notation)}
+          onFault={focus}
         />
       }
     >
       <ListPage
-        data={[...draft.plants, ...parts]}
-        rowHeight={54}
-        renderItem={({ item }) => ('part' in item ? item.part : renderPlant({ item }))}
+        {...listProps}
+        data={rows}
+        renderItem={({ item }) => ('name' in item ? renderPlant({ item }) : parts[item.id])}
         ListHeaderComponent={
           <>
             <Card>
               <Field
+                ref={fieldRef('top', 'name')}
                 label="Crop name"
                 placeholder="Balcony tomatoes"
                 autoFocus={!crop}

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Field, NumberField } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
 import { Fields, layout, Row, Stack } from '@/components/ui/layout';
+import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import type { CropDraft } from '@/rules/crops/cropForm';
@@ -15,11 +16,12 @@ interface PhaseFieldsProps {
   index: number;
   dates: string;
   edit: EditDraft<CropDraft>;
+  fieldRef: FieldRef;
   onRemove?(index: number): void;
 }
 
 export const PhaseFields = memo(function PhaseFields(props: PhaseFieldsProps) {
-  const { phase, index, dates, edit, onRemove } = props;
+  const { phase, index, dates, edit, fieldRef, onRemove } = props;
   const fields = checkPhase(phase, useNotation());
   const change = (patch: Partial<PhaseDraft>) =>
     edit(({ phases }) => ({ phases: patchById(phases, phase.id, patch) }));
@@ -27,6 +29,7 @@ export const PhaseFields = memo(function PhaseFields(props: PhaseFieldsProps) {
     <Stack style={layout.divided}>
       <Fields>
         <Field
+          ref={fieldRef('phases', `${phase.id} name`)}
           label="Phase name"
           value={phase.name}
           onChange={(name) => change({ name })}
@@ -34,6 +37,7 @@ export const PhaseFields = memo(function PhaseFields(props: PhaseFieldsProps) {
           style={styles.name}
         />
         <NumberField
+          ref={fieldRef('phases', `${phase.id} durationDays`)}
           label="Duration in days"
           caption="Days"
           inputMode="numeric"

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { Card, layout, Row } from '@/components/ui/layout';
+import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useLatest } from '@/hooks/useLatest';
 import { useNotation } from '@/hooks/useNotation';
@@ -22,9 +23,13 @@ import { PhaseFields } from './PhaseFields';
 
 const ADDED_PHASE_DAYS = 30;
 
-type PhaseRowsProps = Pick<CropDraft, 'startDate' | 'phases'> & { edit: EditDraft<CropDraft> };
+interface PhaseRowsProps extends Pick<CropDraft, 'startDate' | 'phases'> {
+  edit: EditDraft<CropDraft>;
+  fieldRef: FieldRef;
+}
 
-export const PhaseRows = memo(function PhaseRows({ startDate, phases, edit }: PhaseRowsProps) {
+export const PhaseRows = memo(function PhaseRows(props: PhaseRowsProps) {
+  const { startDate, phases, edit, fieldRef } = props;
   const today = useSelect(selectToday);
   const dates = draftPhaseDates({ startDate, phases }, useNotation());
   const [removed, setRemoved] = useState<readonly { phase: PhaseDraft; index: number }[]>([]);
@@ -46,6 +51,7 @@ export const PhaseRows = memo(function PhaseRows({ startDate, phases, edit }: Ph
         index={index}
         dates={dated ? daySpanText(dated.startDate, dated.endDate, today) : 'No dates yet'}
         edit={edit}
+        fieldRef={fieldRef}
         onRemove={phases.length > 1 ? remove : undefined}
       />
     );

@@ -3,6 +3,7 @@ import { DateField } from '@/components/shared/fields/DateField';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Card, Wrap } from '@/components/ui/layout';
+import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useSelect } from '@/hooks/useStore';
 import { selectLocations } from '@/redux/selectors/records';
@@ -13,13 +14,16 @@ interface PlaceAndStartProps extends Pick<CropDraft, 'locationName' | 'startDate
   locationError?: string;
   startError?: string;
   edit: EditDraft<CropDraft>;
+  fieldRef: FieldRef;
 }
 
-export const PlaceAndStart = memo(function PlaceAndStart({ edit, ...fields }: PlaceAndStartProps) {
+export const PlaceAndStart = memo(function PlaceAndStart(props: PlaceAndStartProps) {
+  const { edit, fieldRef, ...fields } = props;
   const locations = useSelect(selectLocations);
   return (
     <Card>
       <Field
+        ref={fieldRef('place', 'locationName')}
         label="Location"
         caption="Location: pick one or type a new one"
         value={fields.locationName}

@@ -6,6 +6,7 @@ import { Card, layout } from '@/components/ui/layout';
 import { Hint } from '@/components/ui/Notice';
 import { RemoveButton } from '@/components/ui/RemoveButton';
 import { Tap } from '@/components/ui/Tap';
+import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop, selectPlant } from '@/redux/selectors/records';
@@ -19,12 +20,13 @@ interface PlantFieldsProps {
   cropId: string;
   autoFocus: boolean;
   edit: EditDraft<CropDraft>;
+  fieldRef: FieldRef;
   /** Given while the plant is one line, with no fields. */
   onUnfold?(id: string): void;
 }
 
 export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
-  const { plant, cropId, autoFocus, edit, onUnfold } = props;
+  const { plant, cropId, autoFocus, edit, fieldRef, onUnfold } = props;
   const storedIn = useSelect(selectCrop, plant.storedIn);
   const mark = useSelect(selectPlant, plant.id)?.archived && <Label kind="caption">Archived</Label>;
 
@@ -62,6 +64,7 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
       <PlantForm
         plant={plant}
         autoFocus={autoFocus}
+        fieldRef={fieldRef}
         besideName={
           <RemoveButton label={`Remove ${plant.name.trim() || 'plant'}`} onPress={remove} />
         }

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
 import { layout, Wrap } from '@/components/ui/layout';
 import { colors } from '@/components/ui/theme';
+import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
@@ -19,7 +20,7 @@ import { PlantFields } from './PlantFields';
 const MOST_UNFOLDED = 3;
 
 /** The plants' part of the Crop Editor's list: its rows, and what stands above and below them. */
-export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>) {
+export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>, fieldRef: FieldRef) {
   const notation = useNotation();
   const storedPlants = useSelect(selectPlants);
   const [addedId, setAddedId] = useState<string>();
@@ -48,11 +49,12 @@ export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>) {
         plant={item}
         cropId={draft.id}
         edit={edit}
+        fieldRef={fieldRef}
         autoFocus={item.id === addedId && isUnusedRow(item)}
         onUnfold={foldedIds.includes(item.id) ? unfold : undefined}
       />
     ),
-    [draft.id, edit, addedId, foldedIds, unfold],
+    [draft.id, edit, fieldRef, addedId, foldedIds, unfold],
   );
 
   const plantsFooter = (

@@ -13,7 +13,7 @@ import { selectProgress } from '@/redux/selectors/feeding';
 import { selectLocation, selectToday } from '@/redux/selectors/records';
 import { selectGrowingPlants, type CropSummary } from '@/redux/selectors/status';
 import { cropWords, worstOf } from '@/rules/watering/cropStatus';
-import { nextText } from '@/rules/watering/statusText';
+import { nextText, offerText } from '@/rules/watering/statusText';
 import { dayOf } from '@/utils/days';
 import { offerActions } from '@/utils/dialog';
 import { openCrop, openCropEditor, openWatering } from '@/utils/routes';
@@ -52,7 +52,12 @@ export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: 
         <Label kind="name">{crop.name}</Label>
         {worst && (
           // The day of an OK plant would speak for unknown ones too.
-          <NeedLine status={worst} word={counted} when={counted && !due ? null : nextText(worst)} />
+          <NeedLine
+            status={worst}
+            word={counted}
+            when={counted && !due ? null : nextText(worst)}
+            offer={offerText(worst)}
+          />
         )}
       </Wrap>
       {due && (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { needColors } from '@/components/shared/plants/StatusIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Label } from '@/components/ui/Label';
@@ -8,6 +7,7 @@ import { colors } from '@/components/ui/theme';
 import { useSelect } from '@/hooks/useStore';
 import { selectDuePlants } from '@/redux/selectors/status';
 import { inDaysText } from '@/rules/watering/statusText';
+import { openDuePlants } from '@/utils/routes';
 import { count } from '@/utils/wording';
 
 const needing = (plants: number) => count(plants, 'plant needs', 'plants need');
@@ -26,7 +26,7 @@ export function DueBanner({ hasWatered }: { hasWatered: boolean }) {
   if (!worst && !(hasWatered && due.comingDays.length > 1)) return null;
   return (
     <Tap
-      onPress={() => router.navigate('/due')}
+      onPress={openDuePlants}
       style={[layout.card, layout.row, worst && { backgroundColor: worst.ground }]}
     >
       {worst ? (

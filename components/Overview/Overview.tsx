@@ -16,6 +16,7 @@ import { count } from '@/utils/wording';
 import { CropCard } from './CropCard';
 import { ALL, ARCHIVED, CropFilters, filterKeyOf } from './CropFilters';
 import { DueBanner } from './DueBanner';
+import { ReminderOffer } from './ReminderOffer';
 import { Sections } from './Sections';
 import { StartupNotices } from './StartupNotices';
 
@@ -67,6 +68,7 @@ export function Overview() {
             <StartupNotices />
             <Sections />
             <DueBanner hasWatered={active.some(({ lastWateredAt }) => lastWateredAt)} />
+            <ReminderOffer />
             {summaries.length > 0 && (
               <CropFilters
                 keys={filterKeys}

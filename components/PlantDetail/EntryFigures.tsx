@@ -7,7 +7,7 @@ import { colors, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectLogSummary, selectStatus } from '@/redux/selectors/status';
-import { waterText, weightText } from '@/rules/input/units';
+import { roughWeightText, waterText, weightText } from '@/rules/input/units';
 import { judgeEntry } from '@/rules/watering/entryAdvice';
 import { NEED_WORDS } from '@/rules/watering/statusText';
 import type { Plant, WateringEvent } from '@/types/records';
@@ -22,8 +22,14 @@ export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
   const notation = useNotation();
   const { log } = useSelect(selectLogSummary, plant);
   const isArchived = useAppSelector((state) => selectStatus(state, plant).need === 'archived');
-  const { dryness, flood } = useMemo(() => judgeEntry(log, entry), [log, entry]);
-  const { weightBeforeG, waterMl, weightAfterG, note } = entry;
+  const judged = useMemo(() => judgeEntry(log, entry), [log, entry]);
+  const { weightBeforeG, waterMl, weightAfterG, note, isFlush } = entry;
+  const { dryness } = judged;
+  const flush = judged.isFlush
+    ? isFlush
+      ? 'Flush'
+      : 'Counted as a flush'
+    : isFlush === false && 'It stayed in';
   const word = dryness === 'unknown' || isArchived || isAhead ? '' : ` · ${NEED_WORDS[dryness]}`;
   return (
     <>
@@ -39,9 +45,10 @@ export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
           <Figure caption="After" value={weightText(weightAfterG, notation)} />
         )}
       </Wrap>
-      {flood && !isAhead && (
-        <Label kind="small" color={colors.amberInk}>
-          Far more than usual: the status counts {waterText(flood.countedMl, notation)}.
+      {flush && !isAhead && (
+        <Label kind="small" color={isFlush === undefined ? colors.amberInk : undefined}>
+          {flush}
+          {judged.drainedG && `: ≈ ${roughWeightText(judged.drainedG, notation)} once drained`}
         </Label>
       )}
       {note ? <Label kind="small">{note}</Label> : null}

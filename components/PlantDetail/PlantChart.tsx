@@ -25,13 +25,12 @@ export const PlantChart = memo(function PlantChart({ plant }: { plant: Plant }) 
     () => recentRange(dueAt, Math.min(firstAt ?? now, now), now, days),
     [dueAt, firstAt, now, days],
   );
+  if (firstAt === undefined) return null;
   return (
     <Card>
       <Heading>Weight</Heading>
       <WeightChart plant={plant} range={range} />
-      {firstAt !== undefined && (
-        <Choices label="Chart range" options={RANGES} value={days} onChange={setDays} />
-      )}
+      <Choices label="Chart range" options={RANGES} value={days} onChange={setDays} />
     </Card>
   );
 });

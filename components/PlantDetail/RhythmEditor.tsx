@@ -5,10 +5,11 @@ import { Label } from '@/components/ui/Label';
 import { useNotation } from '@/hooks/useNotation';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useUndoable } from '@/hooks/useUndoable';
+import { firstCheckDays } from '@/redux/selectors/guide';
 import { changePlant } from '@/redux/thunks/plants';
 import { readRhythmDays } from '@/rules/input/fields';
 import { BLANK, isBlank, numberDraft } from '@/rules/input/units';
-import { learnedRhythm, rhythmOf } from '@/rules/watering/checkDay';
+import { learnedRhythm } from '@/rules/watering/checkDay';
 import { rhythmText } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { InPlaceEditor, type CareEditorProps } from './InPlaceEditor';
@@ -29,14 +30,13 @@ export function RhythmEditor({ plant, summary, onDone }: CareEditorProps) {
   const [otherwise, setOtherwise] = useState(stored === 'never' ? stored : null);
   const typed = isBlank(days) ? undefined : readRhythmDays(days, notation);
   const chosen = typed ? typed.value : otherwise;
+  const learned = learnedRhythm(summary, firstCheckDays(plant.speciesKey)).days;
 
   const save = (rhythm: Plant['rhythm']) =>
     run(async () => {
-      const message = `${plant.name}: check ${rhythmText(rhythmOf({ rhythm }, summary))}`;
-      await undoable(
-        changePlant(plant.id, { rhythm }),
-        rhythm === 'never' ? `${plant.name}: no more checks` : message,
-      );
+      const change =
+        rhythm === 'never' ? 'no more checks' : `check ${rhythmText(rhythm ?? learned)}`;
+      await undoable(changePlant(plant.id, { rhythm }), `${plant.name}: ${change}`);
       onDone();
     });
 
@@ -66,7 +66,7 @@ export function RhythmEditor({ plant, summary, onDone }: CareEditorProps) {
         }}
       />
       <Label kind="small">
-        Following your waterings gives a check {rhythmText(learnedRhythm(summary))} at present.
+        Following your waterings gives a check {rhythmText(learned)} at present.
       </Label>
     </InPlaceEditor>
   );

@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { FeedLabel } from '@/components/shared/feeding/FeedLabel';
+import { DryHint } from '@/components/shared/guide/DryHint';
 import type { PlantScreenProps } from '@/components/shared/plants/plantRoute';
 import { needColors, StatusIcon } from '@/components/shared/plants/StatusIcon';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { Label } from '@/components/ui/Label';
 import { Card, Fill, layout, Row, Wrap } from '@/components/ui/layout';
+import { Hint } from '@/components/ui/Notice';
 import { space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { usePlantActions } from '@/hooks/usePlantActions';
@@ -14,7 +16,12 @@ import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { selectStatus } from '@/redux/selectors/status';
 import { canPutOff } from '@/rules/watering/plantStatus';
-import { MISSING_ACTIONS, whyNoSuggestion } from '@/rules/watering/statusText';
+import {
+  doubtsThreshold,
+  MISSING_ACTIONS,
+  THRESHOLD_DOUBT,
+  whyNoSuggestion,
+} from '@/rules/watering/statusText';
 import { openWateringLog } from '@/utils/routes';
 import { CareSettings } from './CareSettings';
 import { headlineOf, statusFigures } from './statusWords';
@@ -32,7 +39,7 @@ export const StatusPanel = memo(function StatusPanel({ plant, crop }: PlantScree
   return (
     <Card>
       <Row style={styles.top}>
-        <StatusIcon dryness={dryness} need={need} size={48} />
+        <StatusIcon dryness={dryness} need={need} towardCheck={status.towardCheck} size={48} />
         <Fill>
           <Label kind="figure" color={needColors[need]}>
             {title}
@@ -41,6 +48,12 @@ export const StatusPanel = memo(function StatusPanel({ plant, crop }: PlantScree
           <FeedLabel crop={crop} plant={plant} />
         </Fill>
       </Row>
+      {doubtsThreshold(status) && (
+        <Hint
+          text={`${THRESHOLD_DOUBT}: the last three waterings began at over twice that weight. If the pot is new, tap Repotted.`}
+        />
+      )}
+      {isGrowing && <DryHint speciesKey={plant.speciesKey} />}
       {(weighing || canPutOff(status)) && (
         <Wrap>
           {canPutOff(status) && (

@@ -24,7 +24,6 @@ export function ThresholdEditor({ plant, summary, onDone }: CareEditorProps) {
       <ThresholdField
         autoFocus
         value={draft}
-        speciesKey={plant.speciesKey}
         readingG={summary.weighing?.weightBeforeG}
         onChange={setDraft}
       />

@@ -4,10 +4,10 @@ import { fullWeight } from '@/rules/watering/fullWeight';
 import { LAST_ENTRIES } from '@/rules/watering/logSummary';
 import { isDue, type PlantStatus } from '@/rules/watering/plantStatus';
 import {
-  checkText,
   estimateText,
+  lastWeighed,
   NEED_WORDS,
-  timingText,
+  nextText,
   wateredText,
 } from '@/rules/watering/statusText';
 import { addDays } from '@/utils/days';
@@ -26,11 +26,15 @@ export function headlineOf(status: PlantStatus, today: string) {
   }
   if (missing === 'weight') return [word, 'This pot has not been weighed yet.'];
   if (missing === 'recentWeight') return [word, 'Its last weight is too old to go by.'];
-  if (missing) return [capitalise(checkText(status) ?? 'no checks'), watered];
-  if (need === 'soon' && summary.poursMl.length === 1 && status.estimateG === fullWeight(summary)) {
+  if (missing === 'drainedWeight')
+    return [word, 'It is not known yet how much of a flush it keeps.'];
+  if (missing) return [capitalise(nextText(status) ?? 'no checks'), watered];
+  if (need === 'soon' && summary.waterings === 1 && status.estimateG === fullWeight(summary)) {
     return [word, 'If the pot is full, add no more. Its next watering shows how much it holds.'];
   }
-  return [word, capitalise(timingText(status, today)!)];
+  const next =
+    nextText(status) ?? (status.dueAt === null ? lastWeighed(summary, today)! : 'due now');
+  return [word, capitalise(next)];
 }
 
 /** Captions and values. A plant that is not weighed gets none about weight. */
@@ -41,7 +45,7 @@ export function statusFigures(status: PlantStatus, notation: Notation, today: st
   const grams = (value: number | null | undefined) => (value ? weightText(value, notation) : null);
   const goesByCheck =
     checkInDays !== null && !isDue(dryness) && checkInDays < (dueInDays ?? Infinity);
-  const overdue = need === 'check' && checkText(status);
+  const overdue = need === 'check' && nextText(status);
   const figures = {
     'Estimated weight': weighing && estimateText(status, notation),
     'Last weight':

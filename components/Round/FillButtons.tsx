@@ -6,15 +6,21 @@ import { useNotation } from '@/hooks/useNotation';
 import { useOpeningState } from '@/hooks/useStore';
 import { selectLastAmount, selectStatus } from '@/redux/selectors/status';
 import { isDue } from '@/rules/watering/plantStatus';
-import { withLastAmounts, type RoundDraft } from '@/rules/watering/roundForm';
+import { withAmounts, type RoundDraft } from '@/rules/watering/roundForm';
 import type { Plant } from '@/types/records';
 
 interface FillButtonsProps {
   plants: readonly Plant[];
   edit: EditDraft<RoundDraft>;
+  /** Given while some rows have no weight field. */
+  onAddWeights?(): void;
 }
 
-export const FillButtons = memo(function FillButtons({ plants, edit }: FillButtonsProps) {
+export const FillButtons = memo(function FillButtons({
+  plants,
+  edit,
+  onAddWeights,
+}: FillButtonsProps) {
   const notation = useNotation();
   const ofAll = useOpeningState((state) => plants.map((plant) => selectLastAmount(state, plant)));
   const ofDue = useOpeningState((state) =>
@@ -22,18 +28,22 @@ export const FillButtons = memo(function FillButtons({ plants, edit }: FillButto
   );
   const [all, due] = [ofAll.filter(Boolean).length, ofDue.filter(Boolean).length];
   const fill = (amounts: (number | null)[]) => () =>
-    edit(({ rows }) => ({ rows: withLastAmounts(rows, amounts, notation) }));
-  if (all === 0) return null;
+    edit(({ rows }) => ({ rows: withAmounts(rows, (index) => amounts[index], notation) }));
   return (
     <Wrap>
-      <Button
-        label="Fill in last amounts"
-        icon="history"
-        onPress={fill(ofAll)}
-        style={layout.grow}
-      />
+      {all > 0 && (
+        <Button
+          label="Fill in last amounts"
+          icon="history"
+          onPress={fill(ofAll)}
+          style={layout.grow}
+        />
+      )}
       {due > 0 && due < all && (
         <Button label="Only those due" onPress={fill(ofDue)} style={layout.grow} />
+      )}
+      {onAddWeights && (
+        <Button label="Add weights" icon="scale" onPress={onAddWeights} style={layout.grow} />
       )}
     </Wrap>
   );

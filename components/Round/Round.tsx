@@ -12,7 +12,9 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useFormStatuses } from '@/hooks/useFormStatuses';
 import { useNotation } from '@/hooks/useNotation';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
+import { faultIn } from '@/rules/input/checked';
 import { readMoment } from '@/rules/input/fields';
+import { isBlank } from '@/rules/input/units';
 import { isWeighed } from '@/rules/watering/entryAdvice';
 import { potAt } from '@/rules/watering/pots';
 import {
@@ -28,8 +30,9 @@ import { groupBy, patchById } from '@/utils/lists';
 import { count } from '@/utils/wording';
 import { FillButtons } from './FillButtons';
 import { RoundCard } from './RoundCard';
+import { SameForAll } from './SameForAll';
 
-const USUAL_ROW_HEIGHT = 118;
+const USUAL_ROW_HEIGHT = 112;
 
 interface RoundProps {
   name: string;
@@ -40,7 +43,8 @@ interface RoundProps {
 export function Round({ name, plants, showsCrops }: RoundProps) {
   const notation = useNotation();
   const { now, statuses } = useFormStatuses(plants);
-  const [weighed] = useState(() => statuses.map(({ summary }) => isWeighed(summary)));
+  const [weighed, setWeighed] = useState(() => statuses.map(({ summary }) => isWeighed(summary)));
+  const [typedId, setTypedId] = useState<string>();
   const [namesakes] = useState(() => groupBy(plants, (plant) => plant.name));
   const { draft, edit, isDirty } = useDraft(() => blankRound(plants));
   const saveEntries = useEntrySaving(useFormExit(isDirty));
@@ -48,19 +52,28 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
 
   const moment = readMoment(draft.moment, now);
   const at = moment.value ?? now;
-  const inputs = checkRound(
+  const { inputs, fault } = checkRound(
     draft.rows,
     (index) => potAt(statuses[index]!.summary.log.pots, at),
     notation,
   );
   const feed = useWeekFeed(poursOf(draft.rows, notation), moment.value);
-  const filled = inputs?.filter(({ amounts }) => amounts).length ?? 0;
+  const filled = inputs.filter(({ amounts }) => amounts).length;
+  const moist = inputs.filter(({ isMoist }) => isMoist).length;
 
   const change = useCallback(
-    (id: string, patch: Partial<RoundRow>) =>
-      edit(({ rows }) => ({ rows: patchById(rows, id, patch) })),
+    (id: string, patch: Partial<RoundRow>) => {
+      const isWatered = patch.water && !isBlank(patch.water);
+      if (isWatered) setTypedId(id);
+      const changed = isWatered ? { ...patch, isMoist: false } : patch;
+      edit(({ rows }) => ({ rows: patchById(rows, id, changed) }));
+    },
     [edit],
   );
+  const addWeights = useCallback(() => {
+    setWeighed(plants.map(() => true));
+    focus(plants[0]!.id, 'weight');
+  }, [focus, plants]);
   const moveOn = useCallback(
     (column: Column, index: number) => {
       const next = nextField(weighed, column, index);
@@ -71,7 +84,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
 
   const logged = filled > 0 ? `${count(filled, 'plant')} logged` : undefined;
   const save =
-    inputs?.length && !moment.error && !feed.error
+    inputs.length > 0 && !moment.error && !feed.error
       ? () => saveEntries({ inputs, at: moment.value, feeds: feed.feeds, logged })
       : undefined;
 
@@ -82,10 +95,13 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
       footer={
         <SaveBar
           onSave={save}
-          note={`${filled} of ${count(plants.length, 'plant')}. ${feed.note ?? 'Empty rows are skipped.'}`}
+          note={`${filled} of ${count(plants.length, 'plant')}${moist ? `, and ${moist} still moist` : ''}. ${feed.note ?? 'Empty rows are skipped.'}`}
+          besideNote={<SameForAll rows={draft.rows} typedId={typedId} edit={edit} />}
           blocker={
-            inputs?.length === 0 ? 'Enter a weight or water. Empty rows are skipped.' : feed.error
+            inputs.length === 0 ? 'Enter a weight or water. Empty rows are skipped.' : feed.error
           }
+          fault={fault ?? faultIn({ moment }, plants.at(-1)!.id, 'Date and time')}
+          onFault={focus}
         />
       }
     >
@@ -103,13 +119,20 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
             startsCrop={showsCrops && item.plant.cropId !== plants[index - 1]?.cropId}
             hasNamesake={showsCrops && namesakes.get(item.plant.name)!.length > 1}
             autoFocus={index === 0 && !isDirty ? (weighed[0] ? 'weight' : 'water') : undefined}
+            isWeighed={weighed[index]!}
             isLast={index === plants.length - 1}
             onChange={change}
             onNext={moveOn}
             fieldRef={fieldRef}
           />
         )}
-        ListHeaderComponent={<FillButtons plants={plants} edit={edit} />}
+        ListHeaderComponent={
+          <FillButtons
+            plants={plants}
+            edit={edit}
+            onAddWeights={weighed.includes(false) ? addWeights : undefined}
+          />
+        }
         ListFooterComponent={
           <>
             <WeekFeed feed={feed} />

@@ -1,16 +1,19 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DryHint } from '@/components/shared/guide/DryHint';
+import { EntryHints } from '@/components/shared/watering/EntryHints';
 import { PotFields } from '@/components/shared/watering/PotFields';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Heading } from '@/components/ui/Label';
-import { Card, Fields, Row } from '@/components/ui/layout';
+import { Card, Fields, Fill, Row } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { space } from '@/components/ui/theme';
 import { useEntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop } from '@/redux/selectors/records';
-import { quantityDraft } from '@/rules/input/units';
+import { BLANK, isBlank, quantityDraft } from '@/rules/input/units';
 import { checkPlantEntry } from '@/rules/watering/entryForm';
 import type { PlantStatus } from '@/rules/watering/plantStatus';
 import { potAt } from '@/rules/watering/pots';
@@ -27,11 +30,13 @@ interface RoundCardProps extends RoundHandlers {
   /** Another crop's plant has the same name. */
   hasNamesake: boolean;
   autoFocus: Column | undefined;
+  isWeighed: boolean;
   isLast: boolean;
 }
 
 export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
-  const { row, status, index, at, startsCrop, hasNamesake, autoFocus, isLast, ...handlers } = props;
+  const { row, status, index, at, startsCrop, hasNamesake, ...rest } = props;
+  const { autoFocus, isWeighed, isLast, ...handlers } = rest;
   const { id, plant } = row;
   const notation = useNotation();
   const crop = useSelect(selectCrop, plant.cropId);
@@ -45,7 +50,21 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
   // Says how much to pour, without filling it in or moving the rows.
   const refill = advice.refillMl && quantityDraft(advice.refillMl, 'water', notation).text;
 
+  const showsWeight =
+    isWeighed || showsPot || !isBlank(row.weight) || status.summary.weighing !== null;
+  const isToCheck = status.need === 'check' || row.isMoist;
+
   const field = { ...handlers, id, index, name };
+  const change = (patch: Partial<RoundRow>) => handlers.onChange(id, patch);
+  const moist = isToCheck && (
+    <Chip
+      role="checkbox"
+      label="Still moist"
+      aria-label={`Still moist, ${name}`}
+      isSelected={row.isMoist}
+      onPress={() => change({ isMoist: !row.isMoist, water: BLANK, isFlush: undefined })}
+    />
+  );
 
   return (
     <>
@@ -58,7 +77,7 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
         <Row style={styles.top}>
           <RoundTitle status={status} advice={advice} />
           <Tap
-            aria-label={`Threshold or new pot, ${name}`}
+            aria-label={`More, ${name}`}
             aria-expanded={showsPot}
             onPress={() => setWasOpened(!showsPot)}
             style={styles.more}
@@ -66,31 +85,39 @@ export const RoundCard = memo(function RoundCard(props: RoundCardProps) {
             <Icon name={showsPot ? 'chevron-up' : 'dots-horizontal'} />
           </Tap>
         </Row>
+        {isToCheck && <DryHint speciesKey={plant.speciesKey} kind="caption" />}
         <Fields>
-          <RoundField
-            {...field}
-            column="weight"
-            autoFocus={autoFocus === 'weight'}
-            value={row.weight}
-            error={checked.fields.weightBeforeG.error}
-          />
+          {showsWeight ? (
+            <RoundField
+              {...field}
+              column="weight"
+              placeholder="Weight"
+              autoFocus={autoFocus === 'weight'}
+              value={row.weight}
+              error={checked.fields.weightBeforeG.error}
+            />
+          ) : (
+            <Fill>{moist}</Fill>
+          )}
           <RoundField
             {...field}
             column="water"
             isLast={isLast}
             autoFocus={autoFocus === 'water'}
-            placeholder={refill ? `Refill ${refill}` : undefined}
+            placeholder={refill ? `Refill ${refill}` : 'Water'}
             value={row.water}
             error={checked.fields.waterMl.error}
           />
         </Fields>
+        {showsWeight && moist}
+        <EntryHints advice={advice} isFlush={row.isFlush} onChange={change} />
         {showsPot && (
           <PotFields
-            isOpen
+            isOpen={isWeighed || !isBlank(row.weight)}
             draft={row}
             pot={pot}
-            readingG={advice.readingG}
-            onChange={(patch) => handlers.onChange(id, patch)}
+            advice={advice}
+            onChange={change}
           />
         )}
       </Card>

@@ -5,7 +5,7 @@ import { layout } from '@/components/ui/layout';
 import type { FieldRef } from '@/components/ui/useListFocus';
 import type { Column, RoundRow } from '@/rules/watering/roundForm';
 
-const CAPTIONS = { weight: 'Weight before', water: 'Water amount' };
+const LABELS = { weight: 'Weight before', water: 'Water amount' };
 
 /** These never change, so that typing draws one field and no other. */
 export interface RoundHandlers {
@@ -29,8 +29,8 @@ export const RoundField = memo(function RoundField(props: RoundFieldProps) {
     <QuantityField
       {...field}
       ref={fieldRef(id, column)}
-      label={`${CAPTIONS[column]}, ${name}`}
-      caption={index === 0 ? CAPTIONS[column] : null}
+      label={`${LABELS[column]}, ${name}`}
+      caption={null}
       quantity={column}
       onChange={(draft) => onChange(id, { [column]: draft })}
       onNext={isLast ? undefined : () => onNext(column, index)}

@@ -8,6 +8,7 @@ import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
 import { version } from '@/package.json';
+import { ReminderCard } from './ReminderCard';
 import { StatusHelp } from './StatusHelp';
 
 export function Settings() {
@@ -21,6 +22,7 @@ export function Settings() {
             For pot weights and water. Each fertilizer plan has its own units.
           </Label>
         </Card>
+        <ReminderCard />
         <Button
           label="Locations"
           icon="map-marker-outline"

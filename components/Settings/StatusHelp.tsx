@@ -14,7 +14,10 @@ const MEANINGS = [
     'Its usual days between waterings have passed. Feel the soil, then water it or tap Still moist. This needs no scale.',
   ],
   ['ok', 'By its weight, the pot has water to spare.'],
-  ['unknown', 'It has no threshold, or no weight recent enough to go by.'],
+  [
+    'unknown',
+    'It has no threshold, or no weight recent enough to go by. The dial fills from a watering to the next check.',
+  ],
 ] as const;
 
 export const StatusHelp = () => (
@@ -23,7 +26,11 @@ export const StatusHelp = () => (
     <Label kind="small">{THRESHOLD_HELP}</Label>
     {MEANINGS.map(([need, meaning]) => (
       <Row key={need}>
-        <StatusIcon dryness={need === 'check' ? 'unknown' : need} need={need} />
+        <StatusIcon
+          dryness={need === 'check' ? 'unknown' : need}
+          need={need}
+          towardCheck={need === 'check' ? 1 : 0.35}
+        />
         <Fill>
           <NeedWord need={need} />
           <Label kind="small">{meaning}</Label>
@@ -33,8 +40,9 @@ export const StatusHelp = () => (
     <Label kind="small">
       After four weighings at least 12 hours apart, the app knows the pot’s daily loss, and the icon
       changes by itself as the pot dries. Entries within two hours count as one: pours add up, and a
-      later weight corrects an earlier one. A flush counts only as far as it fills the pot. After a
-      new pot, heavy pruning or a harvest, tap Repotted.
+      later weight corrects an earlier one. Far more water than usual counts as a flush, which only
+      fills the pot, unless you say that it stayed in. After a new pot, heavy pruning or a harvest,
+      tap Repotted.
     </Label>
   </Card>
 );

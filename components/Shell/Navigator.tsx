@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ErrorScreen } from '@/components/ErrorScreen/ErrorScreen';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
+import { useReminders } from '@/hooks/useReminders';
 import { LeaveGuard } from './LeaveGuard';
 
 const screenOptions = {
@@ -17,6 +18,7 @@ const screenLayout = ({ children }: { children: ReactNode }) => <LeaveGuard>{chi
 
 export function Navigator() {
   usePhotoRecovery();
+  useReminders();
   return (
     <SheetHost>
       <Stack

@@ -31,7 +31,7 @@ function Result({ caption, weight, dryness, remark }: ResultProps) {
 
 export function EntryPreview({ advice: { entry, readDryness, after } }: { advice: EntryAdvice }) {
   const notation = useNotation();
-  if (!entry || !after || after.estimateG === null) return null;
+  if (!entry || !after || (entry.weightBeforeG ?? after.estimateG) === null) return null;
   const text = (grams: number | null) => (grams === null ? null : weightText(grams, notation));
   const [sum, estimate] = [text(entry.weightAfterG), estimateText(after, notation)];
   return (

@@ -3,11 +3,11 @@ import { WeekFeed } from '@/components/shared/feeding/WeekFeed';
 import { MomentFields } from '@/components/shared/fields/MomentFields';
 import { QuantityField } from '@/components/shared/fields/QuantityField';
 import { PlantField } from '@/components/shared/plants/PlantField';
+import { EntryHints } from '@/components/shared/watering/EntryHints';
 import { PotFields } from '@/components/shared/watering/PotFields';
 import { IconButton } from '@/components/ui/Button';
 import { Field, type Focusable } from '@/components/ui/Field';
 import { Card, Fields, layout } from '@/components/ui/layout';
-import { Hint } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
@@ -56,11 +56,12 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
   const { fields, isEmpty, amounts, pot, at, input } = checked;
   const advice = useEntryAdvice(draft, checked, statuses[0]!, at, entry);
   const waterMl = fields.waterMl.value ?? null;
-  const feed = useWeekFeed(entry ? [] : [{ plant, waterMl }], fields.at.value);
+  const feed = useWeekFeed(entry ? [] : [{ plant, waterMl }], fields.at.value, draft.isFlush);
   const wantsThreshold = pot.thresholdG === null && Boolean(fields.weightBeforeG.value);
 
   const done = entry ? `saved${ownPot && !draft.isNewPot ? ' in the same pot' : ''}` : 'logged';
-  const logged = amounts && `${plant.name}: ${amountsText(amounts, notation)} ${done}`;
+  const how = advice.countsAsFlush ? ' as a flush' : '';
+  const logged = amounts && `${plant.name}: ${amountsText(amounts, notation)} ${done}${how}`;
   const save =
     input && !feed.error
       ? () => saveEntries({ inputs: [input], at: input.at, feeds: feed.feeds, logged })
@@ -121,13 +122,13 @@ export function WateringLog({ firstPlant, entry, isNewPot }: WateringLogProps) {
             onPick={(water) => edit({ water })}
           />
           <EntryPreview advice={advice} />
-          {advice.hint && <Hint text={advice.hint} />}
+          <EntryHints advice={advice} isFlush={draft.isFlush} onChange={edit} />
           <PotFields
             draft={draft}
             pot={pot}
-            readingG={advice.readingG}
+            advice={advice}
             isOpen={wantsThreshold || advice.looksRepotted}
-            canRepot={summary.count > 0}
+            hasEntries={summary.count > 0}
             onChange={edit}
           />
         </Card>

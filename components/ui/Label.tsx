@@ -14,7 +14,7 @@ const kinds = StyleSheet.create({
 
 const styles = StyleSheet.create({ shrinks: { flexShrink: 1, maxWidth: '100%' } });
 
-interface LabelProps extends TextProps {
+export interface LabelProps extends TextProps {
   kind?: keyof typeof kinds;
   color?: string;
 }

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
-import { View, type CellRendererProps, type FlatList } from 'react-native';
+import { Dimensions, View, type CellRendererProps, type FlatList } from 'react-native';
 import type { Focusable } from './Field';
 import { createRowPositions, type Rows } from './rowPositions';
 
@@ -16,6 +16,7 @@ function createListFocus<Row extends { id: string }>(usualRowHeight: number) {
   const positions = createRowPositions(usualRowHeight);
   const fields = new Map<string, Focusable | null>();
   const fieldOf = ({ rowId, field }: Target) => fields.get(`${rowId} ${field}`);
+  const drawn = new Set<string>();
   let list: FlatList<Row> | null = null;
   let rows: readonly Row[] = [];
   let held: (Target & { until: number }) | undefined;
@@ -27,14 +28,21 @@ function createListFocus<Row extends { id: string }>(usualRowHeight: number) {
   }
 
   function Cell({ item, index, children, style, onFocusCapture }: CellRendererProps<Row>) {
+    const { id } = item;
+    useEffect(() => {
+      drawn.add(id);
+      return () => void drawn.delete(id);
+    }, [id]);
     return (
       <View
         {...{ style, onFocusCapture }}
         onLayout={({ nativeEvent }) => {
           positions.measure(rows, index, nativeEvent.layout);
           scrollToHeld();
-          if (held?.rowId !== item.id || held.until !== Infinity) return;
-          held.until = Date.now() + HOLD_MS;
+          if (held?.rowId !== id || held.until !== Infinity) return;
+          // The field of a tall row may lie far below its top.
+          const isTall = nativeEvent.layout.height > Dimensions.get('window').height / 2;
+          held.until = isTall ? 0 : Date.now() + HOLD_MS;
           fieldOf(held)?.focus();
         }}
       >
@@ -47,7 +55,8 @@ function createListFocus<Row extends { id: string }>(usualRowHeight: number) {
     setRows: (shown: readonly Row[]) => void (rows = shown),
     moveTo(target: Target) {
       const field = fieldOf(target);
-      const until = target.field ? Infinity : Date.now() + HOLD_MS;
+      const awaitsField = target.field && !drawn.has(target.rowId);
+      const until = awaitsField ? Infinity : Date.now() + HOLD_MS;
       held = field ? undefined : { ...target, until };
       field?.focus();
       scrollToHeld();

@@ -1,4 +1,4 @@
-import { add, put, remove, type Garden } from '@/db/garden';
+import { add, put, remove, withChanges, type Garden } from '@/db/garden';
 import type { Feed } from '@/rules/plans/feed';
 import { buildEntry, type Amounts } from '@/rules/watering/entries';
 import type { PotChange } from '@/rules/watering/potForm';
@@ -10,11 +10,12 @@ import { storedPlant } from './common';
 import { followingFeedChanges, inWaterOf } from './feedings';
 import { movedRepotChanges, potChanges } from './pots';
 
-/** An entry, a change to the pot of its time, or both. */
+/** Any of an entry, a change to the pot of its time, and "Still moist". */
 export interface EntryInput extends Partial<PotChange> {
   plant: Plant;
   amounts?: Amounts;
   note?: string;
+  isMoist?: boolean;
   /** What goes in with its water. */
   feed?: readonly Feed[];
   /** The entry that this one corrects. Its feed follows, and so does its repot unless `isNewPot` is false. */
@@ -22,6 +23,8 @@ export interface EntryInput extends Partial<PotChange> {
   /** Whether that feed keeps its strength, and not its amounts. */
   withFeed?: boolean;
 }
+
+const moistChange = (plant: Plant, at: number) => put('plants', { ...plant, stillMoistAt: at });
 
 export function entryChanges(
   garden: Garden,
@@ -34,8 +37,12 @@ export function entryChanges(
   const entry = amounts && buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
   const place = { plantId: plant.id, at, entryId: entry?.id };
   const repot = replaces && repotLoggedWith(garden, replaces);
+  const pots = repot
+    ? movedRepotChanges(garden, repot, place, input)
+    : potChanges(garden, place, input);
   return [
-    ...(repot ? movedRepotChanges(garden, repot, place, input) : potChanges(garden, place, input)),
+    ...pots,
+    ...(input.isMoist ? [moistChange(storedPlant(withChanges(garden, pots), plant.id), at)] : []),
     ...(replaces ? followingFeedChanges(garden, replaces, entry, withFeed) : []),
     ...(replaces ? [remove('waterings', replaces)] : []),
     ...(entry ? [put('waterings', { ...replaces, ...entry })] : []),

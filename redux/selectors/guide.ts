@@ -1,10 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { allSpecies, findSpecies } from '@/db/guide';
+import { allSpecies, findSpecies, firstCheckDays } from '@/db/guide';
 import type * as SpeciesSearch from '@/rules/guide/speciesSearch';
 import { createSearch } from '@/rules/input/search';
 import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
 
-export { findSpecies };
+export { findSpecies, firstCheckDays };
 
 /** Fewer letters start some name of most plants, so they only narrow the titles. */
 const SHORTEST_NAME = 3;

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { firstCheckDays } from '@/db/guide';
 import { lastAmount } from '@/rules/watering/entryAdvice';
 import { summariseLog } from '@/rules/watering/logSummary';
 import { nextInDays, statusOf, type Need, type PlantStatus } from '@/rules/watering/plantStatus';
@@ -52,7 +53,7 @@ export function selectStatus(
   const minute = Math.floor(state.clock.now / MINUTE_MS);
   if (last?.status.summary === summary && last.crop === crop && last.minute === minute)
     return last.status;
-  const status = statusOf(plant, crop, summary, state.clock.now);
+  const status = statusOf(plant, crop, summary, state.clock.now, firstCheckDays(plant.speciesKey));
   remembered.set(plant, { status, crop, pastPots, minute });
   return status;
 }

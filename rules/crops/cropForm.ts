@@ -1,4 +1,4 @@
-import { allPresent, valuesOf } from '@/rules/input/checked';
+import { allPresent, faultIn, valuesOf } from '@/rules/input/checked';
 import { readDay, readName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
 import { numberDraft, type Notation } from '@/rules/input/units';
@@ -68,6 +68,9 @@ export function cropDraft(
   };
 }
 
+const rowName = ({ name }: { name: string }, otherwise: string) =>
+  readName(name).value ?? otherwise;
+
 export function checkCrop(draft: CropDraft, notation: Notation) {
   const fields = {
     name: readName(draft.name),
@@ -100,6 +103,31 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
         }
       : undefined;
   return { fields, input };
+}
+
+/** The first error from the top of the editor, whose rows are the plants, "place" and "phases". */
+export function cropFault(draft: CropDraft, notation: Notation) {
+  const { name, locationName, startDate } = checkCrop(draft, notation).fields;
+  const plants = draft.plants.map((plant, index) =>
+    isUnusedRow(plant)
+      ? undefined
+      : faultIn(checkPlant(plant, notation), plant.id, rowName(plant, `Plant ${index + 1}`)),
+  );
+  const phases = draft.phases.map((phase, index) => {
+    const fault = faultIn(
+      checkPhase(phase, notation),
+      'phases',
+      rowName(phase, `Phase ${index + 1}`),
+    );
+    return fault && { ...fault, field: `${phase.id} ${fault.field}` };
+  });
+  return [
+    faultIn({ name }, 'top', 'Crop name'),
+    ...plants,
+    faultIn({ locationName }, 'place', 'Location'),
+    faultIn({ startDate }, 'place', 'Start date'),
+    ...phases,
+  ].find(Boolean);
 }
 
 export type CropInput = NonNullable<ReturnType<typeof checkCrop>['input']>;

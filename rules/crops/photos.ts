@@ -1,7 +1,8 @@
 import type { Checked } from '@/rules/input/checked';
 import { readDay } from '@/rules/input/fields';
 import type { Photo } from '@/types/records';
-import { dayOf, instantOf, isTime, timeOf } from '@/utils/days';
+import { isTime } from '@/types/shape';
+import { dayOf, instantOf, timeOf } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
 import { weekOn } from './phases';
 

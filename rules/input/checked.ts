@@ -15,3 +15,16 @@ export function valuesOf<Fields extends Record<string, Checked<unknown>>>(fields
 
 export const allPresent = <Value>(values: (Value | undefined)[]) =>
   values.includes(undefined) ? undefined : (values as Value[]);
+
+/** Why a long form cannot be saved, and where in it that is. */
+export interface Fault {
+  rowId: string;
+  field: string;
+  text: string;
+}
+
+/** The first error among a row's fields, under the row's name. */
+export function faultIn(fields: Record<string, Checked<unknown>>, rowId: string, name: string) {
+  const [field, checked] = Object.entries(fields).find(([, { error }]) => error) ?? [];
+  return field ? ({ rowId, field, text: `${name}: ${checked!.error}` } satisfies Fault) : undefined;
+}

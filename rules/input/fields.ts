@@ -1,5 +1,6 @@
 // Each kind of input and its limits, declared once for every form.
-import { dayOf, instantOf, isDay, isTime, timeOf } from '@/utils/days';
+import { isTime } from '@/types/shape';
+import { dayOf, instantOf, isDay, timeOf } from '@/utils/days';
 import type { Checked } from './checked';
 import { LIMITS } from './limits';
 import { numberText, withoutFloatNoise, type NumberMarks } from './numberText';

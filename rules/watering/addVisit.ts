@@ -9,7 +9,14 @@ import {
   type WeightPoint,
 } from './dailyLoss';
 import { GRAM_TOLERANCE } from './entries';
-import { drained, fullWeight, usualIfFlood, type Fillings } from './fullWeight';
+import {
+  countsAsFlush,
+  fullWeight,
+  overflowOf,
+  weighedFirst,
+  type Fillings,
+  type Overflow,
+} from './fullWeight';
 import type { LogSummary } from './logSummary';
 import { potAt, type Pot } from './pots';
 import { visitFrom, type Visit } from './visits';
@@ -17,26 +24,38 @@ import { visitFrom, type Visit } from './visits';
 export interface PotSummary extends Fillings {
   pot: Pot;
   weighing: WateringEvent | null;
-  /** The estimate just before the last visit, and just after it. */
+  /** The estimate just before the last visit, and just after it. A flush can leave that unknown. */
   beforeG: number | null;
   latest: WeightPoint | null;
   /** Where the open interval starts, and the weight after that visit plus all water since. */
   intervalFrom: number | null;
   undriedG: number;
-  /** Set if the last visit was a flood. */
-  flood: { waterMl: number; countedMl: number } | null;
+  /** Whether the open interval will not count, as after a flush. */
+  isSpoilt: boolean;
+  /** Of the last visit. */
+  overflow: Overflow;
+  /** The watered visits, flushes included, and the water of the last. */
+  waterings: number;
+  lastWaterMl: number;
+  /** How many weighed waterings in a row began at over twice the threshold. */
+  heavyStarts: number;
 }
 
 export const emptyPot = (pot: Pot): PotSummary => ({
   pot,
   poursMl: [],
   fullsG: [],
+  suspectedAt: null,
   weighing: null,
   beforeG: null,
   latest: null,
   intervalFrom: null,
   undriedG: 0,
-  flood: null,
+  isSpoilt: false,
+  overflow: null,
+  waterings: 0,
+  lastWaterMl: 0,
+  heavyStarts: 0,
 });
 
 /** Only the finished intervals and the last amount cross into a new pot. */
@@ -44,36 +63,79 @@ export function enterPot(summary: LogSummary, pot: Pot) {
   if (pot !== summary.pot) Object.assign(summary, emptyPot(pot));
 }
 
-function addWeighed(summary: LogSummary, visit: Visit, weighing: WateringEvent) {
+/** The estimate at `at`, from the last visit's. */
+function driedTo(summary: LogSummary, at: number, latest: WeightPoint) {
+  const { thresholdG } = summary.pot;
+  const loss = dailyLoss(summary);
+  return loss && thresholdG !== null
+    ? weightAt(at, latest, thresholdG, loss.gramsADay)
+    : latest.weightG;
+}
+
+/** A flush fills the pot no higher than its full weight, and takes nothing from `heldG`. */
+function flushed(summary: LogSummary, at: number, heldG: number, waterMl: number) {
+  const fullG = waterMl > 0 ? fullWeight(summary) : heldG;
+  return fullG ? { at, weightG: Math.max(heldG, Math.min(heldG + waterMl, fullG)) } : null;
+}
+
+function addWeighed(summary: LogSummary, visit: Visit, weighing: WateringEvent, isFlush: boolean) {
   const { at } = visit;
-  const { intervalFrom } = summary;
-  const beforeG = visit.firstG! - visit.aheadMl;
-  const afterG = weighing.weightBeforeG! + visit.sinceMl;
+  const { intervalFrom, latest } = summary;
+  const readG = weighing.weightBeforeG!;
+  const afterG = readG + visit.sinceMl;
+  let beforeG = visit.firstG! - visit.aheadMl;
+  if (isFlush && weighedFirst(visit) === null) {
+    // Water that ran off cannot be counted back.
+    beforeG = latest ? driedTo(summary, at, latest) : readG;
+    summary.isSpoilt = true;
+  }
+
   if (intervalFrom !== null && at - intervalFrom < SHORTEST_INTERVAL_MS) {
     summary.undriedG += afterG - beforeG;
+    summary.isSpoilt ||= isFlush;
   } else {
-    if (intervalFrom !== null) addInterval(summary, summary.undriedG - beforeG, at - intervalFrom);
+    const lossG = summary.isSpoilt ? null : summary.undriedG - beforeG;
+    if (intervalFrom !== null) addInterval(summary, lossG, at - intervalFrom);
     summary.intervalFrom = at;
     summary.undriedG = afterG;
+    summary.isSpoilt = isFlush;
   }
-  if (visit.waterMl > 0 && afterG - (summary.pot.thresholdG ?? 0) > GRAM_TOLERANCE) {
-    summary.fullsG.push(afterG);
+
+  if (visit.waterMl > 0) {
+    const { thresholdG } = summary.pot;
+    if (!isFlush && afterG - (thresholdG ?? 0) > GRAM_TOLERANCE) summary.fullsG.push(afterG);
+    const isHeavy = beforeG - 2 * (thresholdG ?? Infinity) > GRAM_TOLERANCE;
+    summary.heavyStarts = isHeavy ? summary.heavyStarts + 1 : 0;
   }
   summary.weighing = weighing;
   summary.beforeG = beforeG;
-  summary.latest = { at, weightG: afterG };
+  summary.latest = isFlush ? flushed(summary, at, readG, visit.sinceMl) : { at, weightG: afterG };
 }
 
-function addUnweighed(summary: LogSummary, { at, waterMl }: Visit, latest: WeightPoint) {
-  const { thresholdG } = summary.pot;
-  const loss = dailyLoss(summary);
-  const beforeG =
-    loss && thresholdG !== null ? weightAt(at, latest, thresholdG, loss.gramsADay) : latest.weightG;
+function addUnweighed(summary: LogSummary, visit: Visit, latest: WeightPoint, isFlush: boolean) {
+  const { at, waterMl } = visit;
+  const beforeG = driedTo(summary, at, latest);
   const fullG = fullWeight(summary) ?? summary.weighing!.weightBeforeG! + waterMl;
-  const mostG = Math.max(fullG, (thresholdG ?? -Infinity) + waterMl);
+  const mostG = Math.max(fullG, (summary.pot.thresholdG ?? -Infinity) + waterMl);
   summary.undriedG += waterMl;
+  summary.isSpoilt ||= isFlush;
   summary.beforeG = beforeG;
-  summary.latest = { at, weightG: Math.max(beforeG, Math.min(beforeG + waterMl, mostG)) };
+  summary.latest = isFlush
+    ? flushed(summary, at, beforeG, waterMl)
+    : { at, weightG: Math.max(beforeG, Math.min(beforeG + waterMl, mostG)) };
+}
+
+/** Says whether the water was a flush. */
+function addWater(summary: LogSummary, visit: Visit) {
+  const overflow = (summary.overflow = overflowOf(summary, visit));
+  summary.suspectedAt = overflow === 'suspected' ? visit.at : null;
+  summary.waterings++;
+  summary.lastWaterMl = visit.waterMl;
+  if (countsAsFlush(overflow)) return true;
+  summary.poursMl.push(visit.waterMl);
+  summary.lastPour = visit;
+  if (overflow === 'habit') Object.assign(summary, { counted: [], isSpoilt: true });
+  return false;
 }
 
 /** Adds the visit that starts with the entry at `first`. */
@@ -82,21 +144,9 @@ export function addVisit(summary: LogSummary, first: number) {
   const { at } = entries[first]!;
   if (at >= summary.pot.until) enterPot(summary, potAt(pots, at));
   const visit = visitFrom(entries, first, summary.count, summary.pot.until);
-  const { waterMl, weighing } = visit;
-  const usualMl = usualIfFlood(summary, waterMl);
-  let kept = visit;
-  summary.flood = null;
-  if (usualMl !== null) {
-    const fullG = fullWeight(summary)!;
-    kept = drained(visit, usualMl, fullG);
-    summary.flood = { waterMl, countedMl: kept.waterMl };
-    // A thirstier plant's new amount is a flood only once.
-    if (waterMl <= fullG + GRAM_TOLERANCE) summary.poursMl.push(waterMl);
-  } else if (waterMl > 0) {
-    summary.poursMl.push(waterMl);
-    summary.lastPour = visit;
-  }
-  if (weighing) addWeighed(summary, kept, weighing);
-  else if (summary.latest) addUnweighed(summary, kept, summary.latest);
+  summary.overflow = null;
+  const isFlush = visit.waterMl > 0 && addWater(summary, visit);
+  if (visit.weighing) addWeighed(summary, visit, visit.weighing, isFlush);
+  else if (summary.latest) addUnweighed(summary, visit, summary.latest, isFlush);
   return visit;
 }

@@ -5,7 +5,7 @@ import { largestOfLast } from './fullWeight';
 export const INTERVALS_NEEDED = 3;
 export const SHORTEST_INTERVAL_MS = 12 * HOUR_MS;
 const SHORTEST_BREAK_MS = 7 * DAY_MS;
-const SHORTEST_SEASON_MS = 30 * DAY_MS;
+export const SHORTEST_SEASON_MS = 30 * DAY_MS;
 // A pot that loses next to nothing must still get a date that a calendar can show.
 const LONGEST_DRYING_DAYS = 36_500;
 
@@ -21,12 +21,13 @@ export interface Intervals {
   counted: { lossG: number; ms: number }[];
 }
 
-export function addInterval({ spansMs, counted }: Intervals, lossG: number, ms: number) {
+/** `lossG` is null where it cannot be told. */
+export function addInterval({ spansMs, counted }: Intervals, lossG: number | null, ms: number) {
   const isBreak =
     ms > SHORTEST_BREAK_MS &&
     spansMs.length > 0 &&
     ms > 2 * largestOfLast(spansMs, INTERVALS_NEEDED);
-  if (!isBreak && lossG > -GRAM_TOLERANCE) counted.push({ lossG, ms });
+  if (!isBreak && lossG !== null && lossG > -GRAM_TOLERANCE) counted.push({ lossG, ms });
   spansMs.push(ms);
 }
 

@@ -1,9 +1,9 @@
 // Numbers that look like typos. They get a hint, and can still be saved.
-import { waterText, weightText, type Notation } from '@/rules/input/units';
+import { weightText, type Notation } from '@/rules/input/units';
 import type { WateringEvent } from '@/types/records';
 import { GRAM_TOLERANCE } from './entries';
-import { fullWeight, isUnusual } from './fullWeight';
-import { summaryWith, type LogSummary } from './logSummary';
+import { fullWeight } from './fullWeight';
+import type { LogSummary } from './logSummary';
 
 const REPOTTED_FACTOR = 1.25;
 
@@ -11,7 +11,6 @@ const isOver = (grams: number, limitG: number) => grams > limitG + GRAM_TOLERANC
 
 export interface Doubt {
   kind: 'light' | 'heavy' | 'threshold' | 'water';
-  /** Short enough for one line of a round. */
   text: string;
 }
 
@@ -30,33 +29,30 @@ function doubtWeight(summary: LogSummary, weightG: number, notation: Notation): 
   if (isOver(Math.min(lastG, thresholdG ?? lastG) / 2, weightG)) {
     return { kind: 'light', text: `Check this number: it was ${weightText(lastG, notation)}.` };
   }
-  const mostG = Math.max(fullWeight(summary) ?? 0, summary.latest!.weightG, lastG);
+  if (!summary.latest) return null;
+  const mostG = Math.max(fullWeight(summary) ?? 0, summary.latest.weightG, lastG);
   return isOver(weightG, mostG * REPOTTED_FACTOR)
     ? { kind: 'heavy', text: `Typo, or repotted? Far above ${weightText(mostG, notation)}.` }
     : null;
 }
 
-function doubtWater(earlier: LogSummary, entry: WateringEvent, notation: Notation): Doubt | null {
-  const { flood, weighing, pot } = summaryWith(earlier, entry);
-  if (flood) {
-    const counted = waterText(flood.countedMl, notation);
-    const isCut = isOver(flood.waterMl, flood.countedMl);
-    const text = isCut ? `Only ${counted} counts.` : 'Far more than usual.';
-    return { kind: 'water', text: `Typo, or a flush? ${text}` };
-  }
+function doubtWater({ overflow, weighing, pot }: LogSummary, entry: WateringEvent): Doubt | null {
   const potG = weighing?.weightBeforeG ?? pot.thresholdG;
-  if (potG && isOver(entry.waterMl!, 2 * potG))
-    return { kind: 'water', text: 'Typo? That is over twice the pot’s weight.' };
-  // With no scale there are no floods, but a typo would be offered as the last amount.
-  return isUnusual(earlier, entry.waterMl!)
-    ? { kind: 'water', text: 'Typo, or a flush? Far more than usual.' }
+  return potG && !overflow && entry.isFlush === undefined && isOver(entry.waterMl!, 2 * potG)
+    ? { kind: 'water', text: 'Typo, or a flush? That is over twice the pot’s weight.' }
     : null;
 }
 
-export const doubtsAbout = (earlier: LogSummary, entry: WateringEvent, notation: Notation) =>
+/** The summaries are those ahead of the entry, and with it. */
+export const doubtsAbout = (
+  earlier: LogSummary,
+  entry: WateringEvent,
+  after: LogSummary,
+  notation: Notation,
+) =>
   [
     entry.weightBeforeG === null ? null : doubtWeight(earlier, entry.weightBeforeG, notation),
-    entry.waterMl === null ? null : doubtWater(earlier, entry, notation),
+    entry.waterMl === null ? null : doubtWater(after, entry),
   ].filter((doubt) => doubt !== null);
 
 export function doubtThreshold(

@@ -14,11 +14,12 @@ import type { Plant, WateringEvent } from '@/types/records';
 /** Far below any scale's last digit, and far above floating-point noise. */
 export const GRAM_TOLERANCE = 1e-7;
 
-export type Amounts = Pick<WateringEvent, 'weightBeforeG' | 'waterMl'>;
+export type Amounts = Pick<WateringEvent, 'weightBeforeG' | 'waterMl'> & { isFlush?: boolean };
 
 export interface AmountsDraft {
   weight: NumberDraft;
   water: NumberDraft;
+  isFlush?: boolean;
 }
 
 /** A weight typed as the threshold is shown is that threshold, though 28.22 oz is 800.02 g. */
@@ -34,7 +35,7 @@ function readAgainst(thresholdG: number | null, draft: NumberDraft, notation: No
 }
 
 export function checkAmounts(
-  { weight, water }: AmountsDraft,
+  { weight, water, isFlush }: AmountsDraft,
   notation: Notation,
   thresholdG: number | null = null,
 ) {
@@ -43,7 +44,9 @@ export function checkAmounts(
     waterMl: readWater(water, notation),
   };
   const isEmpty = isBlank(weight) && isBlank(water);
-  return { fields, isEmpty, amounts: isEmpty ? undefined : valuesOf(fields) };
+  const values = isEmpty ? undefined : valuesOf(fields);
+  const amounts: Amounts | undefined = values?.waterMl ? { ...values, isFlush } : values;
+  return { fields, isEmpty, amounts };
 }
 
 export const weightAfter = ({ weightBeforeG, waterMl }: Amounts) =>
@@ -62,6 +65,7 @@ export const buildEntry = (
   weightBeforeG: amounts.weightBeforeG,
   waterMl: amounts.waterMl,
   weightAfterG: weightAfter(amounts),
+  isFlush: amounts.isFlush,
   note,
 });
 

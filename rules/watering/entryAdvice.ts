@@ -3,7 +3,7 @@ import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { WateringEvent } from '@/types/records';
 import { drynessOf } from './estimate';
-import { fullWeight } from './fullWeight';
+import { countsAsFlush, fullWeight } from './fullWeight';
 import {
   summariseLog,
   summaryWith,
@@ -15,7 +15,7 @@ import { withPotChange, type PotChange } from './potForm';
 import { countUntil, logWithout, type PlantLog } from './pots';
 import { VISIT_MS } from './visits';
 
-/** The water of the last visit that was no flood or, while that visit lasts, of its last pour. */
+/** The water of the last visit that was no flush or, while that visit lasts, of its last pour. */
 export function lastAmount({ log, lastPour }: LogSummary, at: number) {
   if (!lastPour) return null;
   if (at - lastPour.startedAt <= VISIT_MS) {
@@ -52,8 +52,23 @@ export function summaryBefore(
 export function judgeEntry(log: PlantLog, entry: WateringEvent) {
   const place = log.entries.lastIndexOf(entry, countUntil(log.entries, entry.at));
   const earlier = { log, count: Math.max(place, 0) };
-  const flood = entry.waterMl === null ? null : summaryWith(earlier, entry).flood;
-  return { dryness: drynessOfReading(earlier, entry), flood };
+  const after = entry.waterMl === null ? null : summaryWith(earlier, entry);
+  const isFlush = after !== null && countsAsFlush(after.overflow);
+  const drainedG = isFlush ? after.latest?.weightG : undefined;
+  return { dryness: drynessOfReading(earlier, entry), isFlush, drainedG };
+}
+
+/** How the water of an entry counts, where that is not as usual. `after` is the summary with it. */
+export function flushText({ overflow, weighing, latest }: LogSummary, isFlush?: boolean) {
+  const next = weighing && !latest ? ' Weigh it once it has drained.' : '';
+  if (overflow === 'answered') return `A flush: what the pot cannot hold runs off.${next}`;
+  if (overflow === 'suspected') {
+    return `Typo, or a flush? Far more than usual, so it counts as a flush.${next}`;
+  }
+  if (overflow === 'habit') {
+    return 'Far more than usual again, so it counts in full, as the plant’s new amount.';
+  }
+  return isFlush === false ? 'All of it counts.' : null;
 }
 
 /** Whether a form should start on the weight: the pot has a threshold, or was weighed last time. */

@@ -29,6 +29,7 @@ export const entryDraft = (
     : SAME_POT),
   weight: quantityDraft(entry?.weightBeforeG ?? null, 'weight', notation),
   water: quantityDraft(entry?.waterMl ?? null, 'water', notation),
+  isFlush: entry?.isFlush,
   moment: null,
   note: entry?.note ?? '',
 });

@@ -1,24 +1,25 @@
 import { DAY_MS, MINUTE_MS } from '@/utils/days';
 import type { PotSummary } from './addVisit';
-import { dailyLoss, timeDry, weightAt } from './dailyLoss';
+import { dailyLoss, SHORTEST_SEASON_MS, timeDry, weightAt } from './dailyLoss';
 import { GRAM_TOLERANCE } from './entries';
 import { fullWeight } from './fullWeight';
-import type { LogSummary } from './logSummary';
+import { LAST_ENTRIES, type LogSummary } from './logSummary';
 
 /** The status by weight alone. */
 export type Dryness = 'now' | 'soon' | 'ok' | 'unknown';
 
 const SOON_FACTOR = 1.15;
+const FIRST_FILLING_ML = 250;
 const STALE_AFTER_MS = 7 * DAY_MS;
 // Drying that the shown digits hide does not yet turn a reading into an estimate.
 const UNSEEN_G = 0.05;
 
 /** Where "Water soon" starts. 15% of a heavy pot is more than all the water that it holds. */
 export function soonLimit(summary: PotSummary, thresholdG: number) {
-  const { poursMl, weighing } = summary;
+  const { waterings, lastWaterMl, weighing } = summary;
   const limitG = thresholdG * SOON_FACTOR;
-  if (poursMl.length < 2 || !weighing) return limitG;
-  const fullG = fullWeight(summary) ?? weighing.weightBeforeG! + poursMl.at(-1)!;
+  if (!weighing || (waterings < 2 && lastWaterMl < FIRST_FILLING_ML)) return limitG;
+  const fullG = fullWeight(summary) ?? weighing.weightBeforeG! + lastWaterMl;
   return fullG > thresholdG + GRAM_TOLERANCE ? Math.min(limitG, (thresholdG + fullG) / 2) : limitG;
 }
 
@@ -35,7 +36,7 @@ export interface Estimate {
   /** Whether the estimate was read, worked out, or has stopped falling at the threshold. */
   basis: 'read' | 'estimated' | 'floor';
   /** Why the dryness is unknown. */
-  missing: 'threshold' | 'weight' | 'recentWeight' | null;
+  missing: 'threshold' | 'weight' | 'recentWeight' | 'drainedWeight' | null;
   /** The suggested watering. */
   dueAt: number | null;
 }
@@ -52,9 +53,11 @@ export function estimateAt(summary: LogSummary, now: number): Estimate {
   const { latest, weighing } = summary;
   const { thresholdG } = summary.pot;
   const lacking = thresholdG === null ? 'threshold' : null;
-  if (!latest || !weighing) return noEstimate(lacking ?? 'weight');
+  if (!latest || !weighing) return noEstimate(lacking ?? (weighing ? 'drainedWeight' : 'weight'));
   const loss = dailyLoss(summary);
-  if (loss && now - weighing.at > loss.lastsMs) return noEstimate(lacking ?? 'recentWeight');
+  // In a long log, the intervals of a daily loss may lie beyond the entries that are looked at.
+  const lastsMs = loss?.lastsMs ?? (summary.count > LAST_ENTRIES ? SHORTEST_SEASON_MS : Infinity);
+  if (now - weighing.at > lastsMs) return noEstimate(lacking ?? 'recentWeight');
 
   const isDrying = loss !== null && thresholdG !== null;
   const dueAt = isDrying ? timeDry(latest, thresholdG, loss.gramsADay) : null;

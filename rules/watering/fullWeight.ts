@@ -1,18 +1,27 @@
-// How much a pot holds, and how much of a visit's water it kept.
+// How much a pot holds, and whether a visit's water was more than that.
+import { HOUR_MS } from '@/utils/days';
 import { GRAM_TOLERANCE } from './entries';
 import type { Visit } from './visits';
 
 const FULL_VISITS = 3;
 const USUAL_VISITS = 10;
-const VISITS_BEFORE_FLOODS = 3;
+const VISITS_BEFORE_SUSPICION = 2;
+const UNUSUAL_FACTOR = 1.5;
+const HABIT_AFTER_MS = 12 * HOUR_MS;
 
-/** A pot's watered visits, oldest first. */
+/** A pot's watered visits that were no flush, oldest first. */
 export interface Fillings {
-  /** The water of each, but for those heavier than the full weight. */
   poursMl: number[];
   /** The weight after each that had a weight and ended above the threshold. */
   fullsG: number[];
+  /** The time of the last watered visit, if that was a flush with no answer. */
+  suspectedAt: number | null;
 }
+
+/** A flush that the grower named, one that is suspected, or a second such that counts in full. */
+export type Overflow = 'answered' | 'suspected' | 'habit' | null;
+
+export const countsAsFlush = (overflow: Overflow) => overflow !== null && overflow !== 'habit';
 
 /** The largest of the last few, or 0. */
 export const largestOfLast = (values: readonly number[], count: number) =>
@@ -20,35 +29,26 @@ export const largestOfLast = (values: readonly number[], count: number) =>
 
 export const fullWeight = ({ fullsG }: Fillings) => largestOfLast(fullsG, FULL_VISITS) || null;
 
-const usualAmount = (poursMl: readonly number[]) => largestOfLast(poursMl, USUAL_VISITS);
+/** What the pot weighed ahead of all of the visit's water, if it was weighed then. */
+export const weighedFirst = ({ firstG, aheadMl }: Visit) => (aheadMl === 0 ? firstG : null);
 
-export function isUnusual({ poursMl }: Fillings, waterMl: number) {
-  // The visit before is enough to clear nearly all of them.
-  if (poursMl.length < VISITS_BEFORE_FLOODS || waterMl <= 2 * poursMl[poursMl.length - 1]!)
-    return false;
-  return waterMl - GRAM_TOLERANCE > 2 * usualAmount(poursMl);
+function isUnusual({ poursMl }: Fillings, waterMl: number) {
+  const usualAtLeast = (waterMl - GRAM_TOLERANCE) / UNUSUAL_FACTOR;
+  return (
+    poursMl.length >= VISITS_BEFORE_SUSPICION &&
+    // The visit before is enough to clear nearly all of them.
+    poursMl[poursMl.length - 1]! < usualAtLeast &&
+    largestOfLast(poursMl, USUAL_VISITS) < usualAtLeast
+  );
 }
 
-const outweighsPot = ({ fullsG }: Fillings, waterMl: number) =>
-  waterMl > fullsG[fullsG.length - 1]! &&
-  waterMl - GRAM_TOLERANCE > largestOfLast(fullsG, FULL_VISITS);
-
-/** A flood is a flush or a typo. Gives the largest usual amount for one, and else null. */
-export function usualIfFlood(fillings: Fillings, waterMl: number) {
-  const { poursMl, fullsG } = fillings;
-  if (fullsG.length === 0 || poursMl.length < VISITS_BEFORE_FLOODS) return null;
-  return isUnusual(fillings, waterMl) || outweighsPot(fillings, waterMl)
-    ? usualAmount(poursMl)
-    : null;
-}
-
-/** A flood, with only the water that counts: the usual amount, or what fills the pot. */
-export function drained(flood: Visit, usualMl: number, fullG: number): Visit {
-  if (!flood.weighing) return { ...flood, waterMl: Math.min(flood.waterMl, usualMl) };
-  const aheadMl = Math.min(flood.aheadMl, usualMl);
-  const beforeG = flood.firstG! - aheadMl;
-  const waterMl = Math.min(flood.waterMl, Math.max(usualMl, fullG - beforeG));
-  // What the scale read stands, so only water since the last weighing can be left out.
-  const roomMl = Math.max(beforeG + waterMl - flood.weighing.weightBeforeG!, 0);
-  return { ...flood, aheadMl, waterMl, sinceMl: Math.min(flood.sinceMl, roomMl) };
+/** It goes by what was known when the water was poured: weighing the drained pot clears no flush. */
+export function overflowOf(fillings: Fillings, visit: Visit): Overflow {
+  const { at, waterMl, isFlush } = visit;
+  if (isFlush !== undefined) return isFlush ? 'answered' : null;
+  if (!isUnusual(fillings, waterMl)) return null;
+  const [beforeG, fullG] = [weighedFirst(visit), fullWeight(fillings)];
+  if (beforeG && fullG && beforeG + waterMl <= fullG + GRAM_TOLERANCE) return null;
+  const isRepeated = at - (fillings.suspectedAt ?? at) >= HABIT_AFTER_MS;
+  return isRepeated && waterMl <= (fullG ?? Infinity) + GRAM_TOLERANCE ? 'habit' : 'suspected';
 }

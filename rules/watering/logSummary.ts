@@ -14,7 +14,7 @@ export interface LogSummary extends PotSummary, Intervals {
   /** How many of the entries lie up to that instant. */
   count: number;
   lastWatering: WateringEvent | null;
-  /** The last watered visit that was no flood. */
+  /** The last watered visit that was no flush. */
   lastPour: Visit | null;
 }
 

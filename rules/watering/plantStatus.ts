@@ -1,5 +1,5 @@
 import type { Crop, Plant } from '@/types/records';
-import { checkDay, dayNumber, respiteDays, rhythmOf } from './checkDay';
+import { checkDay, dayNumber, learnedRhythm, respiteDays } from './checkDay';
 import { estimateAt, type Estimate } from './estimate';
 import type { LogSummary } from './logSummary';
 
@@ -15,9 +15,14 @@ export interface PlantStatus extends Estimate {
   plant: Plant;
   summary: LogSummary;
   need: Need;
+  /** Null for a plant that is never to be checked. */
   rhythmDays: number | null;
+  /** Whether that is what the grower has been seen to do. */
+  isUsual: boolean;
   dueInDays: number | null;
   checkInDays: number | null;
+  /** From 0 on the day of its last watering to 1 on its check day. */
+  towardCheck: number | null;
 }
 
 const ARCHIVED: Omit<PlantStatus, 'plant' | 'summary'> = {
@@ -28,8 +33,10 @@ const ARCHIVED: Omit<PlantStatus, 'plant' | 'summary'> = {
   dueAt: null,
   need: 'archived',
   rhythmDays: null,
+  isUsual: false,
   dueInDays: null,
   checkInDays: null,
+  towardCheck: null,
 };
 
 export function statusOf(
@@ -37,12 +44,15 @@ export function statusOf(
   crop: Crop | undefined,
   summary: LogSummary,
   now: number,
+  firstCheckDays: number | undefined,
 ): PlantStatus {
   if (plant.archived || crop?.archived) return { plant, summary, ...ARCHIVED };
   const estimate = estimateAt(summary, now);
   const { dryness, dueAt } = estimate;
   const today = dayNumber(now);
-  const rhythmDays = rhythmOf(plant, summary);
+  const { days: rhythmDays, isUsual } = plant.rhythm
+    ? { days: plant.rhythm === 'never' ? null : plant.rhythm, isUsual: false }
+    : learnedRhythm(summary, firstCheckDays);
   const hasSuggestion = dueAt !== null;
   const dueInDays = hasSuggestion ? dayNumber(dueAt) - today : null;
   const checkInDays =
@@ -50,7 +60,13 @@ export function statusOf(
       ? null
       : checkDay(plant, crop, summary, { rhythmDays, hasSuggestion, now }) - today;
   const need = checkInDays !== null && checkInDays <= 0 && !isDue(dryness) ? 'check' : dryness;
-  return { plant, summary, ...estimate, need, rhythmDays, dueInDays, checkInDays };
+  const dryDays = summary.lastWatering && today - dayNumber(summary.lastWatering.at);
+  const towardCheck =
+    dryDays === null || checkInDays === null
+      ? null
+      : dryDays / (dryDays + Math.max(checkInDays, 0));
+  const days = { rhythmDays, isUsual, dueInDays, checkInDays, towardCheck };
+  return { plant, summary, ...estimate, need, ...days };
 }
 
 /** In how many days the plant wants water or a look, whichever comes first. */

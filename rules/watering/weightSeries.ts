@@ -27,13 +27,13 @@ function traceVisits({ log, count }: LogSummary, range: TimeRange) {
     const { at, end, firstG, weighing } = addVisit(summary, index);
     const { pot, latest, beforeG } = summary;
     const lines = traces.get(pot)?.lines ?? [[]];
-    if (weighing || estimateAt(summary, at).estimateG !== null) {
-      lines.at(-1)!.push({ at, weightG: Math.max(beforeG!, 0) }, latest!);
+    const isTraced = weighing || estimateAt(summary, at).estimateG !== null;
+    if (isTraced) {
+      lines.at(-1)!.push({ at, weightG: Math.max(beforeG!, 0) }, ...(latest ? [latest] : []));
       traces.set(pot, { lines, soonG: pot.thresholdG && soonLimit(summary, pot.thresholdG) });
-    } else if (lines.at(-1)!.length > 0) {
-      // A line across months of waterings with no weight would say that the pot never dried.
-      lines.push([]);
     }
+    // A line across months of waterings with no weight would say that the pot never dried.
+    if (!(isTraced && latest) && lines.at(-1)!.length > 0) lines.push([]);
     if (weighing) {
       for (const weightG of new Set([firstG!, weighing.weightBeforeG!]))
         readings.push({ at, weightG });

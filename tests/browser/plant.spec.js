@@ -33,7 +33,7 @@ test('the chart is right with 0, 1 and 5,000 entries', async ({ app, page }) => 
     { name: 'Many', threshold: 800, entries: many },
   ];
   await app.open({ crops: [{ name: 'Pots', plants }] }, '/plant/None');
-  await expect(app.text('The chart starts with the first weighing.')).toBeVisible();
+  await expect(app.heading('Weight')).toBeHidden();
 
   await app.goTo('/plant/One');
   await expect(chart(page).locator('circle')).toBeInViewport();

@@ -54,7 +54,7 @@ test('Repotted on the plant needs no weight, and can be deleted later', async ({
 test('a round takes a new pot, and one Undo takes it back with the entry', async ({ app }) => {
   await app.open(weighed, '/log/round?crop=Herbs');
   await app.type('Weight before, Basil', '820');
-  await app.tap('Threshold or new pot, Basil');
+  await app.tap('More, Basil');
   await app.tap('Repotted');
   await app.tap('As before: 800 g');
   await app.tap('Save');
@@ -86,7 +86,7 @@ test('the threshold on an entry from before a repot is only that pot’s', async
 const PLACES = {
   plant: [PLANT, 'Dry threshold: 800 g', 'Save threshold'],
   log: ['/log/water?plant=Basil', 'Dry threshold: 800 g'],
-  round: ['/log/round?crop=Herbs', 'Threshold or new pot, Basil'],
+  round: ['/log/round?crop=Herbs', 'More, Basil'],
   'plant editor': ['/plant/Basil/edit'],
   'Crop Editor': ['/crop/edit?id=Herbs'],
 };

@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { basil, steady } from './support/garden';
 
 test("the router's sitemap is not in the app", async ({ app }) => {
   await app.open(null, '/_sitemap');
@@ -19,4 +20,12 @@ test('a search in a sheet starts at the top of its list', async ({ app, page }) 
   }).toPass();
   await app.type('Search species', 'herbs');
   await expect(first).toBeInViewport();
+});
+
+test('a browser says that reminders need the phone app, and offers none', async ({ app, page }) => {
+  await app.open(basil({ entries: steady(2) }));
+  await expect(page.getByText(/remind/i)).toBeHidden();
+  await app.tap('Settings');
+  await expect(app.text('Reminders need the phone app.')).toBeVisible();
+  await expect(page.getByRole('switch')).toBeHidden();
 });

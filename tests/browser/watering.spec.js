@@ -151,7 +151,7 @@ test('leaving unsaved input asks first, by either back button', async ({ app, pa
 
 test('a grey icon says what is missing and leads to it', async ({ app, page }) => {
   await app.open(basil({ threshold: null, entries: [[0, 800, null]] }), '/crop/Herbs');
-  await app.tap(app.card('Set dry threshold'));
+  await app.tap(app.card('800 g · Set dry threshold'));
   await expect(page.getByText('needs 3 more weighings')).toBeVisible();
   await app.tap('Set dry threshold');
   await app.tap('Use this weight: 800 g');
@@ -173,9 +173,9 @@ test('icons and counts change as time passes, with no reload', async ({ app, pag
   await page.clock.fastForward('24:00:00');
   await expect(app.status('Water soon')).toBeVisible();
   await app.tap('1 plant needs water soon');
-  await expect(app.card('Basil')).toContainText('≈ 850 g · due tomorrow');
+  await expect(app.card('Basil')).toContainText('due tomorrow≈ 850 g');
   await page.clock.fastForward('24:00:00');
-  await expect(app.card('Basil')).toContainText('Water now800 g or less · due now');
+  await expect(app.card('Basil')).toContainText('Water now800 g or less');
 });
 
 test('ounces are used everywhere, and a field that was not touched is saved unchanged', async ({

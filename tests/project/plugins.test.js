@@ -46,10 +46,23 @@ describe('Android', () => {
     expect([...asked].sort()).toEqual([
       'ACCESS_NETWORK_STATE',
       'CAMERA',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
     expect(ours[0]).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
+  });
+
+  test('notifications have an icon, no push permission and no Firebase project', () => {
+    const manifest = source('main/AndroidManifest.xml');
+    expect(manifest).toContain('@drawable/notification_icon');
+    expect(permissionsIn(manifest)).toContainEqual({
+      name: 'com.google.android.c2dm.permission.RECEIVE',
+      isRemoved: true,
+    });
+    expect(existsSync(join(copy, 'android/app/google-services.json'))).toBe(false);
+    expect(read(copy, 'android/app/build.gradle')).not.toContain('google-services');
   });
 
   // From API 37 an app without that permission may always read as offline, so Wikipedia would not open.
@@ -97,6 +110,11 @@ describe('iOS', () => {
     const reasons = [...source('Info.plist').matchAll(/(\w+)UsageDescription<\/key>\s*(.*)/g)];
     expect(reasons.map(([, name]) => name)).toEqual(['NSCamera', 'NSPhotoLibrary']);
     for (const [, , words] of reasons) expect(words).toContain('stay on this device');
+  });
+
+  test('it has no push entitlement, and does not wake for a push', () => {
+    expect(source('HomePlantCare.entitlements')).not.toContain('aps-environment');
+    expect(source('Info.plist')).not.toContain('remote-notification');
   });
 
   test('records, their second copy and photos are left out of backups', () => {

@@ -9,14 +9,22 @@ const checkDayOf = (entries, day, fields) => day + seen(entries, day, fields).ch
 
 test.each([
   [watered(0), {}, 7, 7],
-  [watered(0, 30), {}, 30, 60],
+  [watered(0), { speciesKey: 'jade-plant' }, 14, 14],
+  [watered(0), { speciesKey: 'living-stones' }, 14, 14],
+  [watered(0), { speciesKey: 'basil' }, 3, 3],
+  [watered(0), { speciesKey: 'tomato' }, 5, 5],
+  [watered(0), { speciesKey: 'no-longer-in-the-guide' }, 7, 7],
+  [watered(0, 30), {}, 18, 48],
+  [watered(0, 1), {}, 4, 5],
+  [watered(-30, 0, 30), {}, 30, 60],
+  [[...STEADY, ...onDays([12, 15], 850, 500)], {}, 3, 18],
   [watered(0, 2, 4, 6), {}, 2, 8],
   [watered(0, 10, 17), {}, 7, 24],
   [watered(0, 2, 4, 18), {}, 2, 20],
   [watered(0, 0.2, 7, 14, 14.2, 21), { stillMoistAt: onDay(29) }, 7, 32],
   [[...STEADY, entry(12, 8500, 300)], {}, 3, 17],
   [watered(0, 2, 4), { rhythm: 10 }, 10, 14],
-  [STEADY, { rhythm: 5 }, 5, 17],
+  [STEADY, { rhythm: 5 }, 5, 14],
 ])('worked case %#: the rhythm and the check day', (entries, fields, rhythmDays, day) => {
   expect(seen(entries, 30, fields)).toMatchObject({ rhythmDays, checkInDays: day - 30 });
 });
@@ -65,13 +73,33 @@ test('a plant is not to check if its icon asks for water, its rhythm is never, o
 });
 
 test.each([
-  [watered(0, 7), 16, 'Watered 9 days ago · usually every 7'],
-  [watered(0, 7), 8, 'Watered yesterday · usually every 7 days'],
-  [watered(0, 1), 1, 'Watered today · usually every day'],
+  [watered(0), 2, 'Watered 2 days ago'],
+  [watered(0, 7), 16, 'Watered 9 days ago'],
+  [watered(-7, 0, 7), 16, 'Watered 9 days ago · usually every 7'],
+  [watered(-7, 0, 7), 8, 'Watered yesterday · usually every 7 days'],
+  [watered(-1, 0, 1), 1, 'Watered today · usually every day'],
   [STEADY, 11, 'Watered 2 days ago'],
   [[entry(0, 900)], 1, 'Not watered yet'],
 ])('row case %#', (entries, day, text) => {
   expect(seen(entries, day).watered).toBe(text);
+});
+
+test.each([
+  [[...STEADY, entry(12, 8500, 300)], 12, 'check in 5 days'],
+  [STEADY, 10, 'due in 2 days'],
+  [[entry(0, 820, 50)], 20, '13 days overdue'],
+  [[entry(0, 820, 50)], 2, null],
+  [watered(0), 7, null],
+  [watered(0), 9, '2 days overdue'],
+])('a row gives the earlier date, and counts days overdue: case %#', (entries, day, text) => {
+  expect(seen(entries, day).next).toBe(text);
+});
+
+test('the grey icon goes from a watering to its check', () => {
+  const shares = [0, 2, 8, 20].map((day) => seen(watered(0), day, { rhythm: 8 }).towardCheck);
+  expect(shares).toEqual([0, 0.25, 1, 1]);
+  expect(seen([], 3).towardCheck).toBeNull();
+  expect(seen(watered(0), 3, { rhythm: 'never' }).towardCheck).toBeNull();
 });
 
 describe('several plants', () => {

@@ -1,7 +1,7 @@
 import { weightText } from '@/rules/input/units';
 import { amountsText, buildEntry } from '@/rules/watering/entries';
 import { checkEntry, entryDraft } from '@/rules/watering/entryForm';
-import { blankRound, checkRound, nextField, withLastAmounts } from '@/rules/watering/roundForm';
+import { blankRound, checkRound, nextField, withAmounts } from '@/rules/watering/roundForm';
 import { compareEntries } from '@/utils/order';
 import { ENGLISH, entry, IMPERIAL, onDay, PLANT, typed } from './fixtures';
 import { summaryOn, logOf, seen } from './plantLogs';
@@ -117,16 +117,21 @@ describe('a watering round', () => {
   const check = (typedRows) => checkRound(typedRows, () => pots[0], ENGLISH);
 
   test('skips empty rows', () => {
-    expect(check(rows())).toEqual([]);
-    expect(check(rows({ water: typed('300') }, {}, { weight: typed('820') }))).toEqual([
-      { plant: plants[0], amounts: { weightBeforeG: null, waterMl: 300 } },
-      { plant: plants[2], amounts: { weightBeforeG: 820, waterMl: null } },
-    ]);
+    expect(check(rows())).toEqual({ inputs: [] });
+    expect(check(rows({ water: typed('300') }, {}, { weight: typed('820') })).inputs).toMatchObject(
+      [
+        { plant: plants[0], amounts: { weightBeforeG: null, waterMl: 300 } },
+        { plant: plants[2], amounts: { weightBeforeG: 820, waterMl: null } },
+      ],
+    );
   });
 
   test('saves nothing while any row has an error', () => {
-    expect(check(rows({ water: typed('300') }, { water: typed('0') }))).toBeUndefined();
-    expect(check(rows({ water: typed('300'), threshold: typed('x') }))).toBeUndefined();
+    expect(check(rows({ water: typed('300') }, { water: typed('0') }))).toEqual({
+      inputs: [],
+      fault: { rowId: 'b', field: 'water', text: 'Basil: Enter 1 to 20,000 ml.' },
+    });
+    expect(check(rows({ water: typed('300'), threshold: typed('x') })).inputs).toEqual([]);
   });
 
   test('"next" passes over the weights of pots that are not weighed', () => {
@@ -138,7 +143,7 @@ describe('a watering round', () => {
   });
 
   test('the last amounts fill only empty fields, and keep their stored value', () => {
-    const filled = withLastAmounts(rows({ water: typed('1') }), [100, 200, null], IMPERIAL);
+    const filled = withAmounts(rows({ water: typed('1') }), (at) => [100, 200][at], IMPERIAL);
     expect(filled.map(({ water }) => water)).toEqual([
       { text: '1' },
       { text: '6.76', stored: 200 },

@@ -1,7 +1,14 @@
 import { readWeight } from '@/rules/input/fields';
 import { doubtsAbout, doubtThreshold } from '@/rules/watering/doubts';
-import { summaryBefore, judgeEntry, lastAmount, refillAmount } from '@/rules/watering/entryAdvice';
-import { ENGLISH, entry, IMPERIAL, onDay, STEADY, typed } from './fixtures';
+import {
+  flushText,
+  summaryBefore,
+  judgeEntry,
+  lastAmount,
+  refillAmount,
+} from '@/rules/watering/entryAdvice';
+import { summaryWith } from '@/rules/watering/logSummary';
+import { ENGLISH, entry, flush, IMPERIAL, onDay, STEADY, typed } from './fixtures';
 import { summaryOn, logOf, MINUTE, onDays } from './plantLogs';
 
 const NEW_POT = { dryThresholdG: 400, left: [[12, 800]] };
@@ -24,7 +31,7 @@ test.each([
 describe('the last amount', () => {
   const lastOn = (entries, day, fields) => lastAmount(summaryOn(entries, day, fields), onDay(day));
 
-  test('is never a flood, and outlasts a pot', () => {
+  test('is never a flush, and outlasts a pot', () => {
     expect(lastOn([...STEADY, entry(12, 850, 3000)], 12)).toBe(300);
     expect(lastOn(STEADY, 15, NEW_POT)).toBe(300);
     expect(lastOn([entry(0, 900)], 1)).toBeNull();
@@ -38,19 +45,22 @@ describe('the last amount', () => {
 
 describe('a hint', () => {
   const hints = (earlier, weightG, waterMl, fields) =>
-    doubtsAbout(summaryOn(earlier, 12, fields), entry(12, weightG, waterMl), ENGLISH)
-      .map(({ text }) => text)
-      .join(' ');
+    hintsOn(summaryOn(earlier, 12, fields), entry(12, weightG, waterMl));
+  function hintsOn(earlier, logged) {
+    const after = summaryWith(earlier, logged);
+    const doubts = doubtsAbout(earlier, logged, after, ENGLISH).map(({ text }) => text);
+    return [...doubts, flushText(after)].filter(Boolean).join(' ');
+  }
 
   test.each([
     [399, null, 'Check this number: it was 850 g.'],
     [425, null, ''],
     [1437.5, null, ''],
     [1438, null, 'Typo, or repotted? Far above 1,150 g.'],
-    [850, 600, ''],
-    [850, 3000, 'Typo, or a flush? Only 300 ml counts.'],
-    [null, 3000, 'Typo, or a flush? Only 300 ml counts.'],
-    [450, 650, 'Typo, or a flush? Far more than usual.'],
+    [850, 450, ''],
+    [450, 650, ''],
+    [850, 3000, 'Typo, or a flush? Far more than usual, so it counts as a flush.'],
+    [null, 451, 'Typo, or a flush? Far more than usual, so it counts as a flush.'],
   ])('on a steady pot, for %j g and %j ml, is %j', (weightG, waterMl, text) => {
     expect(hints(STEADY, weightG, waterMl)).toBe(text);
   });
@@ -74,6 +84,7 @@ describe('a hint', () => {
   test('spares the first weight of any pot, and the right weight after a mistyped one', () => {
     expect(hints([entry(0, null, 300)], 5, null, { dryThresholdG: null })).toBe('');
     expect(hints(STEADY, 390, null, NEW_POT)).toBe('');
+    expect(hints([flush(11, 850, 3000)], 1300)).toBe('');
     expect(hints([...STEADY, entry(10, 8500)], 850)).toBe('');
   });
 

@@ -25,6 +25,9 @@ export const onDay = (day) => new Date(2026, 5, 1, 9).getTime() + Math.round(day
 export const entry = (day, weightBeforeG, waterMl = null) =>
   buildEntry(`${day} ${weightBeforeG} ${waterMl}`, PLANT, onDay(day), { weightBeforeG, waterMl });
 
+export const flush = (...logged) => ({ ...entry(...logged), isFlush: true });
+export const stayedIn = (...logged) => ({ ...entry(...logged), isFlush: false });
+
 /** A pot that loses 100 g a day. */
 export const STEADY = [0, 3, 6, 9].map((day) => entry(day, 850, 300));
 

@@ -1,7 +1,14 @@
+import { firstCheckDays } from '@/db/guide';
 import { summariseLog } from '@/rules/watering/logSummary';
 import { statusOf } from '@/rules/watering/plantStatus';
 import { potsOf } from '@/rules/watering/pots';
-import { estimateText, NEED_WORDS, timingText, wateredText } from '@/rules/watering/statusText';
+import {
+  detailText,
+  estimateText,
+  NEED_WORDS,
+  nextText,
+  wateredText,
+} from '@/rules/watering/statusText';
 import { newRecord } from '@/types/records';
 import { dayOf } from '@/utils/days';
 import { compareEntries } from '@/utils/order';
@@ -29,13 +36,14 @@ export const summaryOn = (entries, day, fields) => summariseLog(logOf(entries, f
 export function seen(entries, day, { crop, notation = ENGLISH, ...fields } = {}) {
   const summary = summaryOn(entries, day, fields);
   const plant = newRecord('plants', { ...PLANT, createdAt: onDay(0), ...fields });
-  const status = statusOf(plant, crop, summary, onDay(day));
+  const status = statusOf(plant, crop, summary, onDay(day), firstCheckDays(plant.speciesKey));
   const today = dayOf(onDay(day));
   return {
     ...status,
     word: NEED_WORDS[status.dryness],
     estimate: estimateText(status, notation),
-    timing: timingText(status, today),
+    next: nextText(status),
+    detail: detailText(status, notation, today),
     watered: wateredText(status, today),
   };
 }

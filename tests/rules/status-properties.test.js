@@ -67,7 +67,7 @@ const plantUpTo = (most) =>
 const holds = (arbitraries, check, numRuns = 300) =>
   fc.assert(fc.property(...arbitraries, check), { ...SEEDED, numRuns });
 
-test('more water in the latest entry never makes the due date earlier, floods aside', () => {
+test('more water in the latest entry never makes the due date earlier, flushes aside', () => {
   const lastEntry = [
     fc.constantFrom(0.01, 0.3, 3, 20),
     fc.option(between(600, 1200)),
@@ -81,7 +81,7 @@ test('more water in the latest entry never makes the due date earlier, floods as
     const [early, late] = [less, more].map(
       (summary) => estimateAt(summary, onDay(end + gap)).dueAt,
     );
-    fc.pre(!less.flood && !more.flood && early !== null);
+    fc.pre(!less.overflow && !more.overflow && early !== null);
     expect(late).toBeGreaterThanOrEqual(early);
   });
 });

@@ -1,7 +1,7 @@
 import { offerText, whyNoSuggestion } from '@/rules/watering/statusText';
 import { DAY_MS, dayOf } from '@/utils/days';
 import { dayText } from '@/utils/wording';
-import { entry, IMPERIAL, onDay, STEADY } from './fixtures';
+import { entry, flush, IMPERIAL, onDay, stayedIn, STEADY } from './fixtures';
 import { everyThirdDay, summaryOn, MINUTE, onDays, seen } from './plantLogs';
 
 const after = (...entries) => [...STEADY, ...entries];
@@ -12,6 +12,8 @@ const newPot = (day, dryThresholdG) => ({ dryThresholdG, left: [[day, 800]] });
 describe('the worked cases', () => {
   const uneven = [entry(0, 850, 300), entry(1, 1000), entry(5, 800, 400), entry(6, 1070)];
   const flood = entry(12, 850, 3000);
+  const habit = after(...onDays([12, 15], 850, 500));
+  const monthly = after(...onDays([12, 24], 850, 900), ...onDays([15, 18, 21], 850, 300));
   const unweighed = after(...onDays(everyThirdDay(12, 39), null, 300));
   const runOff = [0, 3, 6, 9].flatMap((day) => [
     entry(day - 30 * MINUTE, 850, 500),
@@ -45,10 +47,19 @@ describe('the worked cases', () => {
     ['a heavy pot on day 24', HEAVY, 24, '≈ 5,400 g', 'OK', 28, heavy],
     ['a heavy pot on day 25', HEAVY, 25, '≈ 5,300 g', 'Water soon', 28, heavy],
     ['a heavy pot watered twice', HEAVY.slice(0, 2), 7, '5,700 g', 'OK', null, heavy],
-    ['a weighed flood', after(flood), 12, '≈ 1,150 g', 'OK', 15.5],
-    ['a flood alone', after(entry(12, null, 3000)), 12, '≈ 1,150 g', 'OK', 15.5],
-    ['a watering after a flood', after(flood, entry(15, 850, 300)), 15, '1,150 g', 'OK', 18.5],
-    ['a second flood', after(flood, entry(15, null, 3000)), 15, '≈ 1,150 g', 'OK', 18.5],
+    ['a heavy pot watered once', HEAVY.slice(0, 1), 0, '5,700 g', 'OK', null, heavy],
+    ['a weighed flush', after(flood), 12, '≈ 1,150 g', 'OK', 15.5],
+    ['a flush alone', after(entry(12, null, 3000)), 12, '≈ 1,150 g', 'OK', 15.5],
+    ['a watering after a flush', after(flood, entry(15, 850, 300)), 15, '1,150 g', 'OK', 18.5],
+    ['a second flush', after(flood, entry(15, null, 3000)), 15, '≈ 1,150 g', 'OK', 18.5],
+    ['900 ml into a wet pot', after(entry(10, 1050, 900)), 10, '≈ 1,150 g', 'OK', 13.5],
+    ['900 ml that stayed in', after(stayedIn(10, 1050, 900)), 10, '1,950 g', 'OK', 21.5],
+    ['a flush of the usual amount', after(flush(10, 1050, 300)), 10, '≈ 1,150 g', 'OK', 13.5],
+    ['300 ml twice', after(...onDays([12 - MINUTE, 12], null, 300)), 12, '≈ 1,150 g', 'OK', 15.5],
+    ['a flush each month', monthly, 24, '≈ 1,150 g', 'OK', 27.5],
+    ['a new habit, the first time', habit, 12, '≈ 1,150 g', 'OK', 15.5],
+    ['a new habit, the second time', habit, 15, '1,350 g', 'OK', null],
+    ['a flush and nothing before', [flush(0, 850, 3000)], 0, 'Not known', 'Unknown', null],
     ['sips', after(...onDays([12, 12.5, 13], 850, 50), entry(14, 800, 350)), 14, '1,150 g', 'OK', 17.5],
     ['a break', after(entry(30, 700, 450)), 30, '1,150 g', 'OK', 33.5],
     ['every other watering weighed', [...onDays([0, 6, 12, 18], 850, 300), ...onDays([3, 9, 15], null, 300)], 18, '1,150 g', 'OK', 21.5],
@@ -78,9 +89,11 @@ describe('thresholds', () => {
     expect(wrong).toEqual([]);
   });
 
-  test('"Water soon" starts halfway to full only from the second watered visit of a pot', () => {
-    expect(seen(HEAVY.slice(0, 1), 0, heavy).word).toBe('Water soon');
-    expect(seen(HEAVY, 21, { ...heavy, left: [[21, 5000]] }).word).toBe('Water soon');
+  test('"Water soon" starts halfway to full from a pot’s second watering, or a first of 250 ml', () => {
+    const first = [249, 250].map((ml) => seen([entry(0, 5000, ml)], 0, heavy).word);
+    expect(first).toEqual(['Water soon', 'OK']);
+    expect(seen(onDays([0, 7], 5000, 200), 7, heavy).word).toBe('OK');
+    expect(seen(HEAVY.slice(0, 1), 44, heavy).word).toBe('Unknown');
     const words = [5350, 5351].map((grams) => seen([...HEAVY, entry(22, grams)], 22, heavy).word);
     expect(words).toEqual(['Water soon', 'OK']);
   });
@@ -102,6 +115,13 @@ describe('thresholds', () => {
     });
   });
 
+  test('are doubted once three weighed waterings in a row began at over twice as much', () => {
+    const offerAfter = (...grams) =>
+      offerText(seen(after(...grams.map((g, index) => entry(12 + 3 * index, g, 300))), 21));
+    expect(offerAfter(1601, 1601, 1601)).toBe('Check the dry threshold');
+    expect([offerAfter(1601, 1601), offerAfter(1601, 1600, 1601, 1601)]).toEqual([null, null]);
+  });
+
   test('a new pot is unknown until it is weighed, whatever water it gets', () => {
     expect(seen(after(entry(11, null, 300)), 11, newPot(10, 900))).toMatchObject({
       word: 'Unknown',
@@ -115,7 +135,10 @@ describe('thresholds', () => {
 describe('an old weight', () => {
   test('with no daily loss says its age, and asks to weigh again after seven days', () => {
     const entries = STEADY.slice(0, 3);
-    expect(seen(entries, 12)).toMatchObject({ timing: 'weighed 6 days ago', need: 'check' });
+    expect(seen(entries, 12)).toMatchObject({
+      detail: '1,150 g · weighed 6 days ago',
+      need: 'check',
+    });
     expect([13, 13.001].map((day) => seen(entries, day).word)).toEqual(['OK', 'Unknown']);
     expect([offerText(seen(entries, 20)), seen(entries, 20).need]).toEqual([
       'Weigh again',
@@ -127,6 +150,12 @@ describe('an old weight', () => {
     expect(seen([entry(0, 820)], 60).word).toBe('Water soon');
     expect(seen([entry(0, 700)], 60).word).toBe('Water now');
     expect(seen([entry(0, 850, 300), entry(6, null, 100)], 12).word).toBe('OK');
+  });
+
+  test('does not come back as the last weighings leave the hundred entries', () => {
+    const entries = after(...onDays(everyThirdDay(12, 330), null, 300));
+    const words = everyThirdDay(42, 330).map((day) => seen(entries, day).word);
+    expect(new Set(words)).toEqual(new Set(['Unknown']));
   });
 
   test('ends a daily loss after 30 days, or twice its longest interval', () => {
@@ -174,11 +203,11 @@ describe('drying', () => {
     [9, 'due in 3 days'],
     [11, 'due tomorrow'],
     [12, 'due today'],
-    [12.5, 'due now'],
+    [12.5, null],
     [13, '1 day overdue'],
     [20, '8 days overdue'],
-  ])('on day %d a steady pot is "%s"', (day, timing) => {
-    expect(seen(STEADY, day).timing).toBe(timing);
+  ])('on day %d a steady pot’s date is %j', (day, next) => {
+    expect(seen(STEADY, day).next).toBe(next);
   });
 });
 

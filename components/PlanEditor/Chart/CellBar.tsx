@@ -41,7 +41,7 @@ export function CellBar({ draft, cursor, open, onSave, note, onPastLastLine }: C
           <Label kind="strong" numberOfLines={1}>
             {periodText(column)}
           </Label>
-          <Label kind="caption" numberOfLines={1}>
+          <Label kind="caption">
             {doseLabel(line, draft.notation.per)} of {line.product}
           </Label>
         </Fill>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Tap } from '@/components/ui/Tap';
@@ -10,6 +10,7 @@ import { cellOf, type ChartLine } from '@/rules/plans/chart/layout';
 import type { DoseNotation } from '@/rules/plans/doseField';
 import { doseLabel, doseSize } from '@/rules/plans/doseUnits';
 import { periodText } from '@/rules/plans/dosing';
+import { splitAtDifference } from '@/utils/wording';
 import { CellInput } from './CellInput';
 import { ChartCell } from './ChartCell';
 import type { ChartCursor } from './useChartCursor';
@@ -29,22 +30,27 @@ function describe(line: ChartLine, column: Column, notation: DoseNotation) {
 interface LineNameProps {
   line: string;
   product: string;
+  products: readonly string[];
   unit: string;
   top: number;
   height: number;
   onPress(line: string): void;
 }
 
-const LineName = memo(function LineName({ line, product, unit, onPress, ...frame }: LineNameProps) {
+const LineName = memo(function LineName(props: LineNameProps) {
+  const { line, product, products, unit, onPress, ...frame } = props;
+  const parts = splitAtDifference(product, products);
   return (
     <Tap
       aria-label={`Line of ${product}, in ${unit}`}
       onPress={() => onPress(line)}
       style={[styles.name, frame]}
     >
-      <Label kind="caption" numberOfLines={2} style={styles.product}>
-        {product}
-      </Label>
+      {parts.map((part, index) => (
+        <Label key={index} kind="caption" numberOfLines={2 / parts.length} style={styles.product}>
+          {part}
+        </Label>
+      ))}
       <Label kind="caption">{unit} ▾</Label>
     </Tap>
   );
@@ -64,6 +70,9 @@ export function ChartBody({ cursor, viewport, notation, onPressLine }: ChartBody
   const tapCell = useLatest((cell: Cell) => void (open?.typing?.error || moveTo(cell)));
   const drawnLines = chart.lines.slice(lines.from, lines.to);
   const drawnColumns = cursor.columns.slice(columns.from, columns.to);
+  const names = chart.lines.map(({ product }) => product).join('\n');
+  // The same list while only doses change, so that no name is drawn again.
+  const products = useMemo(() => names.split('\n'), [names]);
   const height = chart.lines.length * sizes.line;
   return (
     <View role="group" aria-label="Feed chart" style={[styles.body, { height }]}>
@@ -73,6 +82,7 @@ export function ChartBody({ cursor, viewport, notation, onPressLine }: ChartBody
             key={line.key}
             line={line.key}
             product={line.product}
+            products={products}
             unit={doseLabel(line, notation.per)}
             top={(lines.from + index) * sizes.line}
             height={sizes.line}

@@ -1,8 +1,14 @@
-import { Label } from '@/components/ui/Label';
+import { Label, type LabelProps } from '@/components/ui/Label';
 import { findSpecies } from '@/redux/selectors/guide';
 
-/** The guide's line on how dry to let the pot get, for where a dry threshold is set. */
-export function DryHint({ speciesKey }: { speciesKey: string | null }) {
+/** The guide's line on how dry to let the pot get. */
+export function DryHint({ speciesKey, ...label }: LabelProps & { speciesKey?: string | null }) {
   const species = findSpecies(speciesKey);
-  return species && <Label kind="small">{species.dryText}</Label>;
+  return (
+    species && (
+      <Label kind="small" {...label}>
+        {species.dryText}
+      </Label>
+    )
+  );
 }

@@ -8,6 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Fields, layout } from '@/components/ui/layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
+import type { FieldRef } from '@/components/ui/useListFocus';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector } from '@/hooks/useStore';
 import { findSpecies } from '@/redux/selectors/guide';
@@ -20,11 +21,12 @@ interface PlantFormProps {
   plant: PlantDraft;
   autoFocus?: boolean;
   besideName?: ReactNode;
+  fieldRef?: FieldRef;
   onChange(patch: Partial<PlantDraft>): void;
 }
 
 /** A plant's name, species and threshold, for its own editor and its crop's. */
-export function PlantForm({ plant, autoFocus, besideName, onChange }: PlantFormProps) {
+export function PlantForm({ plant, autoFocus, besideName, fieldRef, onChange }: PlantFormProps) {
   const fields = checkPlant(plant, useNotation());
   const [isPicking, setIsPicking] = useState(false);
   const species = findSpecies(plant.speciesKey);
@@ -42,6 +44,7 @@ export function PlantForm({ plant, autoFocus, besideName, onChange }: PlantFormP
     <>
       <Fields>
         <Field
+          ref={fieldRef?.(plant.id, 'name')}
           label="Plant name"
           autoFocus={autoFocus}
           value={plant.name}
@@ -61,6 +64,7 @@ export function PlantForm({ plant, autoFocus, besideName, onChange }: PlantFormP
           style={layout.fill}
         />
         <QuantityField
+          ref={fieldRef?.(plant.id, 'dryThresholdG')}
           label="Dry threshold"
           quantity="weight"
           placeholder="Optional"

@@ -1,17 +1,18 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { WaterButton } from '@/components/ui/Button';
+import { StyleSheet } from 'react-native';
+import { DryHint } from '@/components/shared/guide/DryHint';
+import { Button, WaterButton } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
+import { layout, Row } from '@/components/ui/layout';
 import { SwipeRow } from '@/components/ui/SwipeRow';
-import { Tap } from '@/components/ui/Tap';
-import { colors, size, space } from '@/components/ui/theme';
+import { colors, space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { usePlantActions } from '@/hooks/usePlantActions';
 import { useSelect } from '@/hooks/useStore';
 import { selectCrop, selectToday } from '@/redux/selectors/records';
 import { selectLastAmount, selectStatus } from '@/redux/selectors/status';
 import { waterText } from '@/rules/input/units';
-import { checkText, wateredText, weightLine } from '@/rules/watering/statusText';
+import { detailText, nextText } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { offerActions } from '@/utils/dialog';
 import { openGallery, openNutrientLog, openPlant, openWateringLog } from '@/utils/routes';
@@ -30,8 +31,6 @@ export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowPro
   const lastMl = useSelect(selectLastAmount, plant);
   const { water, markMoist, toggleArchive } = usePlantActions(plant);
   const isGrowing = status.need !== 'archived';
-  const isToCheck = status.need === 'check';
-  const weight = isGrowing && weightLine(status, notation, today);
   const repeat =
     isGrowing && lastMl
       ? ({
@@ -59,27 +58,35 @@ export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowPro
           onLongPress={unlessSwiped(offerMore)}
           button={
             isGrowing && (
-              <View style={isToCheck && styles.twoActions}>
-                <WaterButton
-                  name={plant.name}
-                  onPress={unlessSwiped(() => openWateringLog(plant.id))}
+              <WaterButton
+                name={plant.name}
+                onPress={unlessSwiped(() => openWateringLog(plant.id))}
+              />
+            )
+          }
+          foot={
+            status.need === 'check' && (
+              <Row style={styles.foot}>
+                <DryHint speciesKey={plant.speciesKey} kind="caption" style={layout.fill} />
+                <Button
+                  label="Still moist"
+                  aria-label={`Still moist, ${plant.name}`}
+                  icon="water-check"
+                  tone="quiet"
+                  onPress={unlessSwiped(markMoist)}
                 />
-                {isToCheck && (
-                  <Tap aria-label={`Still moist, ${plant.name}`} onPress={unlessSwiped(markMoist)}>
-                    <Label kind="caption" color={colors.water} style={styles.moist}>
-                      {'Still\nmoist'}
-                    </Label>
-                  </Tap>
-                )}
-              </View>
+              </Row>
             )
           }
         >
-          <Label kind="name">{plant.name}</Label>
-          {showsCrop && crop?.name !== plant.name && <Label kind="caption">{crop?.name}</Label>}
-          <NeedLine status={status} when={checkText(status)} />
-          {weight ? <Label kind="small">{weight}</Label> : null}
-          <Label kind="small">{wateredText(status, today)}</Label>
+          <Label>
+            <Label kind="name">{plant.name}</Label>
+            {showsCrop && crop?.name !== plant.name && (
+              <Label kind="caption"> · {crop?.name}</Label>
+            )}
+          </Label>
+          <NeedLine status={status} when={nextText(status)} />
+          <Label kind="caption">{detailText(status, notation, today)}</Label>
         </StatusCard>
       )}
     </SwipeRow>
@@ -87,6 +94,10 @@ export const PlantRow = memo(function PlantRow({ plant, showsCrop }: PlantRowPro
 });
 
 const styles = StyleSheet.create({
-  twoActions: { paddingTop: space.m, alignItems: 'center' },
-  moist: { minWidth: size.target, textAlign: 'center', fontWeight: '600' },
+  foot: {
+    justifyContent: 'flex-end',
+    marginLeft: space.m,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/ui/Label';
-import { Card, Fill, layout } from '@/components/ui/layout';
+import { Card, Fill, layout, Row } from '@/components/ui/layout';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { space } from '@/components/ui/theme';
 import type { PlantStatus } from '@/rules/watering/plantStatus';
-import { offerText } from '@/rules/watering/statusText';
 import { capitalise } from '@/utils/wording';
 import { NeedWord, StatusIcon } from './StatusIcon';
 
@@ -13,16 +12,25 @@ interface StatusCardProps extends TapProps {
   status: PlantStatus | undefined;
   /** The card's main action, beside the part that opens it. */
   button: ReactNode;
+  /** A second action, across the card's foot. */
+  foot?: ReactNode;
   children: ReactNode;
 }
 
-export const StatusCard = ({ status, button, children, ...tap }: StatusCardProps) => (
+export const StatusCard = ({ status, button, foot, children, ...tap }: StatusCardProps) => (
   <Card style={styles.card}>
-    <Tap {...tap} style={[layout.row, layout.fill, styles.body]}>
-      <StatusIcon dryness={status?.dryness ?? 'unknown'} need={status?.need} />
-      <Fill style={styles.lines}>{children}</Fill>
-    </Tap>
-    {button}
+    <Row>
+      <Tap {...tap} style={[layout.row, layout.fill, styles.body]}>
+        <StatusIcon
+          dryness={status?.dryness ?? 'unknown'}
+          need={status?.need}
+          towardCheck={status?.towardCheck}
+        />
+        <Fill style={styles.lines}>{children}</Fill>
+      </Tap>
+      {button}
+    </Row>
+    {foot}
   </Card>
 );
 
@@ -31,12 +39,13 @@ interface NeedLineProps {
   /** In place of the need's own word. */
   word?: string;
   when?: string | null;
+  /** What would colour a grey icon. */
+  offer?: string | null;
 }
 
-/** The need in a word, and its day. A grey icon has no word: what would colour it is offered quietly. */
-export function NeedLine({ status, word, when }: NeedLineProps) {
+/** The need in a word, and its day. A grey icon has no word. */
+export function NeedLine({ status, word, when, offer }: NeedLineProps) {
   const hasWord = status.need !== 'unknown';
-  const offer = offerText(status);
   if (!hasWord && !when && !offer) return null;
   return (
     <Label kind="small">
@@ -49,7 +58,7 @@ export function NeedLine({ status, word, when }: NeedLineProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.m },
-  body: { padding: space.m, paddingRight: 0, gap: space.m },
+  card: { padding: 0, paddingRight: space.m, gap: 0 },
+  body: { padding: space.m, paddingRight: 0, marginRight: -space.xs },
   lines: { gap: 2 },
 });

@@ -24,6 +24,8 @@ const mark = (d: string, stroke = colors.white) => (
   />
 );
 
+const GREY_SQUARE = <Rect x={3} y={3} width={26} height={26} rx={5} fill={colors.border} />;
+
 // A circle, a triangle, a drop and a square, so that the status reads without its colour.
 const SHAPES: Record<Dryness | 'archived', ReactElement> = {
   ok: (
@@ -46,7 +48,7 @@ const SHAPES: Record<Dryness | 'archived', ReactElement> = {
   ),
   unknown: (
     <>
-      <Rect x={3} y={3} width={26} height={26} rx={5} fill={colors.border} />
+      {GREY_SQUARE}
       {mark('M12 12.5a4 4 0 1 1 6 3.5c-1.3.7-2 1.4-2 2.7M16 23.5v.1', colors.muted)}
     </>
   ),
@@ -68,18 +70,45 @@ const CHECK_BADGE = (
   </G>
 );
 
+// A stroke as wide as its circle draws a slice, which grows clockwise from the top.
+const SLICE_RADIUS = 4;
+const SLICE_LENGTH = 2 * Math.PI * SLICE_RADIUS;
+
+const dial = (share: number) => (
+  <>
+    {GREY_SQUARE}
+    <Circle cx={16} cy={16} r={9} fill={colors.white} stroke={colors.muted} strokeWidth={1.2} />
+    <Path d="M16 16V8" stroke={colors.muted} strokeWidth={1.2} />
+    <Circle
+      cx={16}
+      cy={16}
+      r={SLICE_RADIUS}
+      fill="none"
+      stroke={colors.muted}
+      strokeWidth={2 * SLICE_RADIUS}
+      strokeDasharray={[share * SLICE_LENGTH, SLICE_LENGTH]}
+      transform="rotate(-90 16 16)"
+    />
+  </>
+);
+
 interface StatusIconProps {
   dryness: Dryness;
   need?: Need;
+  /** Puts a dial in place of the question mark. */
+  towardCheck?: number | null;
   size?: number;
 }
 
-export const StatusIcon = memo(function StatusIcon({ dryness, need, size = 32 }: StatusIconProps) {
+export const StatusIcon = memo(function StatusIcon(props: StatusIconProps) {
+  const { dryness, need, towardCheck = null, size = 32 } = props;
   const shape = need === 'archived' ? need : dryness;
   return (
     <View accessible role="img" aria-label={`Status: ${NEED_WORDS[shape]}`}>
       <Svg width={size} height={size} viewBox="0 0 32 32">
-        <G fill={needColors[shape]}>{SHAPES[shape]}</G>
+        <G fill={needColors[shape]}>
+          {shape === 'unknown' && towardCheck !== null ? dial(towardCheck) : SHAPES[shape]}
+        </G>
         {need === 'check' && CHECK_BADGE}
       </Svg>
     </View>

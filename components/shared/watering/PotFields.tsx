@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { Wrap } from '@/components/ui/layout';
+import type { EntryAdvice } from '@/hooks/useEntryAdvice';
 import { useNotation } from '@/hooks/useNotation';
 import { weightText } from '@/rules/input/units';
-import { SAME_POT, thresholdDraft, type PotDraft } from '@/rules/watering/potForm';
+import type { PlantEntryDraft } from '@/rules/watering/entryForm';
+import { SAME_POT, thresholdDraft } from '@/rules/watering/potForm';
 import type { Pot } from '@/rules/watering/pots';
 import { MISSING_ACTIONS } from '@/rules/watering/statusText';
-import type { Plant } from '@/types/records';
 import { ThresholdField } from './ThresholdField';
 
 function ThresholdButton({ pot, onPress }: { pot: Pot; onPress(): void }) {
@@ -25,29 +26,30 @@ function ThresholdButton({ pot, onPress }: { pot: Pot; onPress(): void }) {
 }
 
 interface PotFieldsProps {
-  draft: PotDraft & { plant: Plant };
+  draft: PlantEntryDraft;
   pot: Pot;
-  readingG: number | null | undefined;
+  advice: EntryAdvice;
   /** Shows the threshold's field without being asked. */
   isOpen: boolean;
-  /** A plant with nothing logged has no pot to leave. */
-  canRepot?: boolean;
-  onChange(patch: Partial<PotDraft>): void;
+  /** A plant with nothing logged has no pot to leave, and its first watering stays plain. */
+  hasEntries?: boolean;
+  onChange(patch: Partial<PlantEntryDraft>): void;
 }
 
-/** The threshold and "Repotted", as part of an entry's form. */
+/** The threshold, "Repotted" and "Flush", as part of an entry's form. */
 export function PotFields({
   draft,
   pot,
-  readingG,
+  advice,
   isOpen,
-  canRepot = true,
+  hasEntries = true,
   onChange,
 }: PotFieldsProps) {
   const notation = useNotation();
   const [wasAsked, setWasAsked] = useState(false);
   const { plant, threshold, isNewPot } = draft;
   const showsField = isOpen || wasAsked || isNewPot || threshold !== null;
+  const showsAnswers = draft.isFlush !== undefined || advice.flush !== null || advice.doubtsWater;
   const whose = isNewPot ? 'the new pot' : pot.until < Infinity && 'the pot of that time';
   return (
     <>
@@ -57,7 +59,7 @@ export function PotFields({
           value={thresholdDraft(draft, pot, notation)}
           autoFocus={wasAsked}
           speciesKey={plant.speciesKey}
-          readingG={readingG}
+          readingG={advice.readingG}
           formerG={isNewPot ? pot.thresholdG : null}
           onChange={(typed) => onChange({ threshold: typed })}
         />
@@ -73,7 +75,7 @@ export function PotFields({
         {isNewPot ? (
           <Button label="Same pot" icon="undo" tone="quiet" onPress={() => onChange(SAME_POT)} />
         ) : (
-          canRepot && (
+          hasEntries && (
             <Button
               label="Repotted"
               icon="shovel"
@@ -82,11 +84,14 @@ export function PotFields({
             />
           )
         )}
+        {!showsAnswers && (hasEntries || advice.entry?.weightAfterG) && (
+          <Button label="Flush" tone="quiet" onPress={() => onChange({ isFlush: true })} />
+        )}
       </Wrap>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'space-between', rowGap: 0 },
+  actions: { justifyContent: 'space-between', gap: 0 },
 });

@@ -26,7 +26,8 @@ interface ThresholdFieldProps extends Pick<
   NumberFieldProps,
   'value' | 'onChange' | 'autoFocus' | 'caption'
 > {
-  speciesKey: string | null;
+  /** Given where the screen does not yet say how dry to let the pot get. */
+  speciesKey?: string | null;
   /** The weight at hand and the last pot's threshold, each offered as this one. */
   readingG: Grams;
   formerG?: Grams;

@@ -7,14 +7,12 @@ import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectNow, selectToday } from '@/redux/selectors/records';
 import { selectLogSummary, selectStatus } from '@/redux/selectors/status';
-import { weightText } from '@/rules/input/units';
-import { amountsText } from '@/rules/watering/entries';
 import { weightSeries } from '@/rules/watering/weightSeries';
 import type { Plant } from '@/types/records';
 import { nearest, type TimeRange } from '@/utils/timeRange';
 import { instantText } from '@/utils/timeText';
 import { ChartDrawing } from './ChartDrawing';
-import { chartSummary } from './chartSummary';
+import { chartSummary, touchedText } from './chartSummary';
 import { Legend } from './Legend';
 import { CHART_HEIGHT, createScales } from './scales';
 
@@ -48,13 +46,12 @@ export function WeightChart({ plant, range }: { plant: Plant; range: TimeRange }
   const touched = touchedAt === undefined ? undefined : nearest(series.entries, touchedAt);
   const touch = ({ nativeEvent }: GestureResponderEvent) =>
     setTouchedAt(scales.timeAt(nativeEvent.locationX));
-  const after = touched?.weightAfterG ? ` = ${weightText(touched.weightAfterG, notation)}` : '';
 
   return (
     <Stack>
       <Label kind={touched ? 'strong' : 'small'}>
         {touched
-          ? `${instantText(touched.at, today)}: ${amountsText(touched, notation)}${after}`
+          ? `${instantText(touched.at, today)}: ${touchedText(summary.log, touched, notation)}`
           : 'Touch the chart for its values.'}
       </Label>
       <View

@@ -1,7 +1,20 @@
-import { weightText, type Notation } from '@/rules/input/units';
+import { roughWeightText, weightText, type Notation } from '@/rules/input/units';
+import { amountsText } from '@/rules/watering/entries';
+import { judgeEntry } from '@/rules/watering/entryAdvice';
+import type { PlantLog } from '@/rules/watering/pots';
 import type { WeightSeries } from '@/rules/watering/weightSeries';
+import type { WateringEvent } from '@/types/records';
 import { instantText } from '@/utils/timeText';
 import { count } from '@/utils/wording';
+
+/** An entry, and the weight that the line shows for it. */
+export function touchedText(log: PlantLog, entry: WateringEvent, notation: Notation) {
+  const { isFlush, drainedG } = judgeEntry(log, entry);
+  const amounts = amountsText(entry, notation);
+  if (drainedG) return `${amounts}, a flush: ≈ ${roughWeightText(drainedG, notation)}`;
+  if (isFlush) return `${amounts}, a flush`;
+  return entry.weightAfterG ? `${amounts} = ${weightText(entry.weightAfterG, notation)}` : amounts;
+}
 
 /** The chart in words, for screen readers. */
 export function chartSummary(

@@ -52,5 +52,5 @@ export async function openPicker(label) {
 
 export async function pick(label, date) {
   const { onValueChange } = await openPicker(label);
-  act(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
+  await act(async () => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
 }

@@ -18,6 +18,14 @@ export const resetDevice = () =>
     killsAppInPicker: false,
     heldImages: new Set(),
     androidDatePicker: null,
+    notificationStatus: 'undetermined',
+    /** How the grower answers the system's question. */
+    allowsNotifications: true,
+    channel: {},
+    notifications: new Map(),
+    notificationsTaken: 0,
+    beforeScheduling: async () => {},
+    lastTap: null,
   });
 
 function read(key) {

@@ -19,6 +19,11 @@ export const PLANT_CHANGES = {
           .list('plants')
           .map((plant) => ({ plant, amounts, feed, thresholdG: 700, isNewPot: true })),
       ),
+    'saveEntries with a flush, and a new pot that is still moist': (app) =>
+      saveEntries([
+        { plant: app.get('plants', 'basil'), amounts: { ...amounts, isFlush: true } },
+        { plant: app.get('plants', 'mint'), isMoist: true, thresholdG: 700, isNewPot: true },
+      ]),
     'saveEntries that moves an entry': (app) =>
       water(app, 'roma', 100, { replaces: app.get('waterings', 'mint-0') }),
     deleteEntry: (app) => deleteEntry(app.get('waterings', 'mint-0')),

@@ -1,0 +1,31 @@
+import { Chip } from '@/components/ui/Chip';
+import type { EditDraft } from '@/hooks/useDraft';
+import { useNotation } from '@/hooks/useNotation';
+import { readWater } from '@/rules/input/fields';
+import { waterText } from '@/rules/input/units';
+import {
+  awaitsWater,
+  withAmounts,
+  type RoundDraft,
+  type RoundRow,
+} from '@/rules/watering/roundForm';
+
+interface SameForAllProps {
+  rows: readonly RoundRow[];
+  /** The row whose water was typed last. */
+  typedId: string | undefined;
+  edit: EditDraft<RoundDraft>;
+}
+
+export function SameForAll({ rows, typedId, edit }: SameForAllProps) {
+  const notation = useNotation();
+  const typed = rows.find(({ id }) => id === typedId);
+  const ml = typed && readWater(typed.water, notation).value;
+  if (!ml || !rows.some(awaitsWater)) return null;
+  return (
+    <Chip
+      label={`Same for all: ${waterText(ml, notation)}`}
+      onPress={() => edit({ rows: withAmounts(rows, () => ml, notation) })}
+    />
+  );
+}
