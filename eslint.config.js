@@ -43,6 +43,7 @@ const noPush = {
         'AndroidImportance',
         'cancelScheduledNotificationAsync',
         'clearLastNotificationResponse',
+        'dismissAllNotificationsAsync',
         'getAllScheduledNotificationsAsync',
         'getLastNotificationResponse',
         'getPermissionsAsync',

@@ -4,6 +4,7 @@ import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -33,6 +34,8 @@ export const mayNotify = () => isAllowed(getPermissionsAsync);
 
 export const askToNotify = () =>
   isAllowed(() => requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
+
+export const clearShownNotifications = dismissAllNotificationsAsync;
 
 /** Each takes the place of its day's earlier one, so an app that is ended halfway leaves no gap. */
 export async function replaceNotifications(wanted: readonly { at: number; text: string }[]) {

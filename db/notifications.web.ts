@@ -4,3 +4,4 @@ export const mayNotify = async () => false;
 export const askToNotify = mayNotify;
 export const replaceNotifications = async () => {};
 export const watchNotificationTaps = () => () => {};
+export const clearShownNotifications = async () => {};

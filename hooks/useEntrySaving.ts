@@ -20,9 +20,23 @@ interface Saving {
 }
 
 /** Undefined means that the grower cancelled. */
-async function askAboutFeed({ garden }: RootState, { replaces, amounts }: EntryInput) {
+async function askAboutFeed(
+  { garden }: RootState,
+  { replaces, amounts }: EntryInput,
+): Promise<({ hasFeed?: boolean } & Pick<EntryInput, 'withFeed' | 'dropsFeed'>) | undefined> {
   const hasFeed = replaces && feedLoggedWith(garden, replaces).length > 0;
-  if (!hasFeed || replaces.waterMl === amounts?.waterMl) return { hasFeed, withFeed: false };
+  if (hasFeed && amounts?.isFlush && !replaces.isFlush) {
+    const answer = await ask({
+      title: 'Was there feed in this flush?',
+      message: 'It was logged with feed.',
+      choices: [
+        { label: 'Delete the feed', dropsFeed: true },
+        { label: 'Keep the feed', dropsFeed: false },
+      ],
+    });
+    if (!answer || answer.dropsFeed) return answer;
+  }
+  if (!hasFeed || replaces.waterMl === amounts?.waterMl) return { hasFeed };
   const hasWater = Boolean(amounts?.waterMl);
   return ask({
     title: 'This water had feed in it',
@@ -57,6 +71,7 @@ export function useEntrySaving(run: (write: () => Promise<unknown>) => unknown) 
       ...input,
       feed: feeds?.get(input.plant.id),
       withFeed: feed.withFeed,
+      dropsFeed: feed.dropsFeed,
     }));
     const { changes, sentences } = answered;
     const isNamed = inputs.length === 1 && logged?.startsWith(`${inputs[0]!.plant.name}:`);

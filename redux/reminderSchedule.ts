@@ -1,4 +1,4 @@
-import { mayNotify, replaceNotifications } from '@/db/notifications';
+import { clearShownNotifications, mayNotify, replaceNotifications } from '@/db/notifications';
 import { reminderSettled, type ReminderState } from './reminderSlice';
 import { selectSettings } from './selectors/records';
 import { selectReminders } from './selectors/reminders';
@@ -10,7 +10,11 @@ export function keepRemindersScheduled(store: AppStore) {
   let scheduled: string | undefined;
   let { clock } = store.getState();
 
-  async function schedule(): Promise<ReminderState> {
+  async function schedule(isAfresh: boolean): Promise<ReminderState> {
+    if (isAfresh) {
+      scheduled = undefined;
+      await clearShownNotifications();
+    }
     const isWanted = selectSettings(store.getState()).wantsReminder;
     const isAllowed = isWanted && (await mayNotify());
     const reminders = isAllowed ? selectReminders(store.getState()) : [];
@@ -25,13 +29,12 @@ export function keepRemindersScheduled(store: AppStore) {
 
   function update(isAfresh = false) {
     queue = queue.then(async () => {
-      if (isAfresh) scheduled = undefined;
-      const outcome = await schedule().catch(() => 'failed' as const);
+      const outcome = await schedule(isAfresh).catch(() => 'failed' as const);
       if (outcome !== store.getState().reminder) store.dispatch(reminderSettled(outcome));
     });
   }
 
-  update();
+  update(true);
   // The clock is set at each minute, and by each save, undo and restore.
   const stop = store.subscribe(() => {
     if (clock === store.getState().clock) return;

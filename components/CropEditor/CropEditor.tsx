@@ -104,7 +104,7 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
         <SaveBar
           onSave={input && (() => save(input))}
           blocker="Name the crop to save it."
-          fault={input || !draft.name.trim() ? undefined : cropFault(draft, notation)}
+          fault={input || !isDirty ? undefined : cropFault(draft, notation)}
           onFault={focus}
         />
       }

@@ -25,11 +25,8 @@ export function EntryFigures({ plant, entry, isAhead }: EntryFiguresProps) {
   const judged = useMemo(() => judgeEntry(log, entry), [log, entry]);
   const { weightBeforeG, waterMl, weightAfterG, note, isFlush } = entry;
   const { dryness } = judged;
-  const flush = judged.isFlush
-    ? isFlush
-      ? 'Flush'
-      : 'Counted as a flush'
-    : isFlush === false && 'It stayed in';
+  const flushWord = isFlush ? 'Flush' : 'Counted as a flush';
+  const flush = judged.isFlush ? flushWord : isFlush === false && 'It stayed in';
   const word = dryness === 'unknown' || isArchived || isAhead ? '' : ` · ${NEED_WORDS[dryness]}`;
   return (
     <>

@@ -14,14 +14,15 @@ import { useNotation } from '@/hooks/useNotation';
 import { useWeekFeed } from '@/hooks/useWeekFeed';
 import { faultIn } from '@/rules/input/checked';
 import { readMoment } from '@/rules/input/fields';
-import { isBlank } from '@/rules/input/units';
 import { isWeighed } from '@/rules/watering/entryAdvice';
 import { potAt } from '@/rules/watering/pots';
 import {
   blankRound,
   checkRound,
+  isFlushAt,
   nextField,
   poursOf,
+  rowPatch,
   type Column,
   type RoundRow,
 } from '@/rules/watering/roundForm';
@@ -63,10 +64,8 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
 
   const change = useCallback(
     (id: string, patch: Partial<RoundRow>) => {
-      const isWatered = patch.water && !isBlank(patch.water);
-      if (isWatered) setTypedId(id);
-      const changed = isWatered ? { ...patch, isMoist: false } : patch;
-      edit(({ rows }) => ({ rows: patchById(rows, id, changed) }));
+      if (patch.water?.text) setTypedId(id);
+      edit(({ rows }) => ({ rows: patchById(rows, id, rowPatch(patch)) }));
     },
     [edit],
   );
@@ -82,11 +81,15 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
     [focus, plants, weighed],
   );
 
-  const logged = filled > 0 ? `${count(filled, 'plant')} logged` : undefined;
-  const save =
-    inputs.length > 0 && !moment.error && !feed.error
-      ? () => saveEntries({ inputs, at: moment.value, feeds: feed.feeds, logged })
-      : undefined;
+  function save() {
+    const logs = new Map(statuses.map(({ plant, summary }) => [plant.id, summary.log]));
+    const flushes = inputs.filter((input) =>
+      isFlushAt(logs.get(input.plant.id)!, at, input),
+    ).length;
+    const how = flushes > 0 ? `, ${flushes} as a flush` : '';
+    const logged = filled > 0 ? `${count(filled, 'plant')} logged${how}` : undefined;
+    return saveEntries({ inputs, at: moment.value, feeds: feed.feeds, logged });
+  }
 
   return (
     <Screen
@@ -94,7 +97,7 @@ export function Round({ name, plants, showsCrops }: RoundProps) {
       context={name}
       footer={
         <SaveBar
-          onSave={save}
+          onSave={inputs.length > 0 && !moment.error && !feed.error ? save : undefined}
           note={`${filled} of ${count(plants.length, 'plant')}${moist ? `, and ${moist} still moist` : ''}. ${feed.note ?? 'Empty rows are skipped.'}`}
           besideNote={<SameForAll rows={draft.rows} typedId={typedId} edit={edit} />}
           blocker={

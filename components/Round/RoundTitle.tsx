@@ -25,6 +25,9 @@ export function RoundTitle({ status, advice }: { status: PlantStatus; advice: En
   const result = entry?.weightAfterG
     ? dotted(
         `${weightText(entry.weightAfterG, notation)} after`,
+        advice.countsAsFlush &&
+          after?.basis === 'estimated' &&
+          `${estimateText(after, notation)} once drained`,
         after?.dryness === 'now' && 'still dry',
       )
     : null;

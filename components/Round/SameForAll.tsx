@@ -4,8 +4,8 @@ import { useNotation } from '@/hooks/useNotation';
 import { readWater } from '@/rules/input/fields';
 import { waterText } from '@/rules/input/units';
 import {
-  awaitsWater,
-  withAmounts,
+  takesCopyOf,
+  withCopiesOf,
   type RoundDraft,
   type RoundRow,
 } from '@/rules/watering/roundForm';
@@ -21,11 +21,11 @@ export function SameForAll({ rows, typedId, edit }: SameForAllProps) {
   const notation = useNotation();
   const typed = rows.find(({ id }) => id === typedId);
   const ml = typed && readWater(typed.water, notation).value;
-  if (!ml || !rows.some(awaitsWater)) return null;
+  if (!ml || !rows.some((row) => takesCopyOf(typed, row))) return null;
   return (
     <Chip
-      label={`Same for all: ${waterText(ml, notation)}`}
-      onPress={() => edit({ rows: withAmounts(rows, () => ml, notation) })}
+      label={`Same for all: ${waterText(ml, notation)}${typed.isFlush ? ', a flush' : ''}`}
+      onPress={() => edit({ rows: withCopiesOf(typed, rows) })}
     />
   );
 }

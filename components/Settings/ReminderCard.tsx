@@ -62,6 +62,7 @@ function PhoneReminder() {
             label="Open the phone’s settings"
             onPress={() => run(() => Linking.openSettings())}
           />
+          <Button label="No reminder" onPress={() => run(() => switchReminder(false))} />
         </Hint>
       )}
     </Card>

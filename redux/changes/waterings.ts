@@ -22,6 +22,7 @@ export interface EntryInput extends Partial<PotChange> {
   replaces?: WateringEvent;
   /** Whether that feed keeps its strength, and not its amounts. */
   withFeed?: boolean;
+  dropsFeed?: boolean;
 }
 
 const moistChange = (plant: Plant, at: number) => put('plants', { ...plant, stillMoistAt: at });
@@ -32,7 +33,7 @@ export function entryChanges(
   at: number,
   products: readonly FedProduct[] = [],
 ) {
-  const { amounts, note, replaces, withFeed } = input;
+  const { amounts, note, replaces, withFeed, dropsFeed } = input;
   const plant = storedPlant(garden, input.plant.id);
   const entry = amounts && buildEntry(replaces?.id ?? newId(), plant, at, amounts, note);
   const place = { plantId: plant.id, at, entryId: entry?.id };
@@ -43,7 +44,9 @@ export function entryChanges(
   return [
     ...pots,
     ...(input.isMoist ? [moistChange(storedPlant(withChanges(garden, pots), plant.id), at)] : []),
-    ...(replaces ? followingFeedChanges(garden, replaces, entry, withFeed) : []),
+    ...(replaces
+      ? followingFeedChanges(garden, replaces, dropsFeed ? undefined : entry, withFeed || dropsFeed)
+      : []),
     ...(replaces ? [remove('waterings', replaces)] : []),
     ...(entry ? [put('waterings', { ...replaces, ...entry })] : []),
     ...(entry && products[0]

@@ -6,11 +6,7 @@ import { selectNow, selectPlants, selectSettings, selectToday, selectWaterings }
 import { selectCropSummaries } from './status';
 
 export const selectReminders = weakMapMemoize((state: RootState) =>
-  remindersFor(
-    selectCropSummaries(state).flatMap(({ plants }) => plants),
-    selectSettings(state).reminderTime,
-    selectNow(state),
-  ),
+  remindersFor(selectCropSummaries(state), selectSettings(state).reminderTime, selectNow(state)),
 );
 
 /** Not on the day of a first watering, which has enough to take in. */

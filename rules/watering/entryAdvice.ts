@@ -68,7 +68,7 @@ export function flushText({ overflow, weighing, latest }: LogSummary, isFlush?: 
   if (overflow === 'habit') {
     return 'Far more than usual again, so it counts in full, as the plant’s new amount.';
   }
-  return isFlush === false ? 'All of it counts.' : null;
+  return isFlush === false ? 'It stayed in, so it is no flush.' : null;
 }
 
 /** Whether a form should start on the weight: the pot has a threshold, or was weighed last time. */

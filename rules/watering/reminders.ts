@@ -1,4 +1,6 @@
+import type { Crop } from '@/types/records';
 import { addDays, dayOf, instantOf } from '@/utils/days';
+import { groupBy } from '@/utils/lists';
 import { nameList } from '@/utils/wording';
 import { dayNumber } from './checkDay';
 import { compareStatuses, isDue, type PlantStatus } from './plantStatus';
@@ -39,10 +41,21 @@ function reminderText(plants: readonly Waiting[], days: number) {
 }
 
 /** The reminders to come if nothing is logged. `time` is local, as HH:MM. */
-export function remindersFor(statuses: readonly PlantStatus[], time: string, now: number) {
-  const plants = [...statuses].sort(compareStatuses).map((status) => {
+export function remindersFor(
+  crops: readonly { crop: Crop; plants: readonly PlantStatus[] }[],
+  time: string,
+  now: number,
+) {
+  const all = crops.flatMap(({ crop, plants }) =>
+    plants.flatMap((status) => (status.need === 'archived' ? [] : { crop, status })),
+  );
+  const namesakes = groupBy(all, ({ status }) => status.plant.name);
+  all.sort((a, b) => compareStatuses(a.status, b.status));
+  const plants = all.map(({ crop, status }) => {
+    const own = status.plant.name;
+    const name = namesakes.get(own)!.length > 1 ? `${own} (${crop.name})` : own;
     const [water, check] = [daysToWater(status, time, now), status.checkInDays ?? Infinity];
-    return { name: status.plant.name, water, check, first: Math.min(water, check) };
+    return { name, water, check, first: Math.min(water, check) };
   });
   const today = dayOf(now);
   const reminders: Reminder[] = [];

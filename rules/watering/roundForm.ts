@@ -2,13 +2,18 @@ import { faultIn } from '@/rules/input/checked';
 import { readWater, type Moment } from '@/rules/input/fields';
 import { BLANK, isBlank, quantityDraft, type Notation } from '@/rules/input/units';
 import type { Plant } from '@/types/records';
+import { buildEntry } from './entries';
 import { checkPlantEntry, type CheckedEntry, type PlantEntryDraft } from './entryForm';
-import { SAME_POT } from './potForm';
-import type { Pot } from './pots';
+import { countsAsFlush } from './fullWeight';
+import { summaryWith } from './logSummary';
+import { SAME_POT, withPotChange } from './potForm';
+import { countUntil, type PlantLog, type Pot } from './pots';
 
 export interface RoundRow extends PlantEntryDraft {
   id: string;
   isMoist: boolean;
+  /** The row that "Same for all" took its water from, until it is typed in. */
+  copiedFrom?: string;
 }
 
 export const blankRound = (plants: readonly Plant[]) => ({
@@ -25,7 +30,7 @@ export const blankRound = (plants: readonly Plant[]) => ({
 
 export type RoundDraft = ReturnType<typeof blankRound>;
 
-export const awaitsWater = ({ water, isMoist }: RoundRow) => isBlank(water) && !isMoist;
+const awaitsWater = ({ water, isMoist }: RoundRow) => isBlank(water) && !isMoist;
 
 /** Fills only the water fields that are still empty, of plants that are not still moist. */
 export const withAmounts = (
@@ -37,6 +42,32 @@ export const withAmounts = (
     const ml = awaitsWater(row) && mlOf(index);
     return ml ? { ...row, water: quantityDraft(ml, 'water', notation) } : row;
   });
+
+/** What a grower's change to a row brings with it. */
+export function rowPatch(patch: Partial<RoundRow>): Partial<RoundRow> {
+  if (!patch.water && !('isFlush' in patch)) return patch;
+  const isWatered = patch.water && !isBlank(patch.water);
+  return { ...patch, copiedFrom: undefined, ...(isWatered && { isMoist: false }) };
+}
+
+/** A row that was copied follows its source again, so that a slip needs no retyping. */
+export const takesCopyOf = (source: RoundRow, row: RoundRow) =>
+  awaitsWater(row) ||
+  (row.copiedFrom === source.id && (row.water !== source.water || row.isFlush !== source.isFlush));
+
+export function withCopiesOf(source: RoundRow, rows: readonly RoundRow[]) {
+  const { id, water, isFlush } = source;
+  return rows.map((row) =>
+    takesCopyOf(source, row)
+      ? {
+          ...row,
+          water,
+          isFlush: row.copiedFrom ? isFlush : (row.isFlush ?? isFlush),
+          copiedFrom: id,
+        }
+      : row,
+  );
+}
 
 const isUntouched = ({ weight, water, threshold, isNewPot, isMoist }: RoundRow) =>
   isBlank(weight) && isBlank(water) && !threshold && !isNewPot && !isMoist;
@@ -60,6 +91,18 @@ export function checkRound(
     if (input || isMoist) inputs.push({ ...input, plant, isMoist });
   }
   return { inputs };
+}
+
+/** Whether a row's water would count as a flush. */
+export function isFlushAt({ entries, pots }: PlantLog, at: number, input: RoundInput) {
+  const { plant, amounts, thresholdG, isNewPot } = input;
+  if (!amounts?.waterMl) return false;
+  const log = {
+    entries,
+    pots: thresholdG === undefined ? pots : withPotChange(pots, at, { thresholdG, isNewPot }),
+  };
+  const earlier = { log, count: countUntil(entries, at) };
+  return countsAsFlush(summaryWith(earlier, buildEntry('', plant, at, amounts)).overflow);
 }
 
 /** The water that can take feed, which a flush does not. */

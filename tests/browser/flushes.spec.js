@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
 import { basil, steady } from './support/garden';
+import { logEntry } from './support/watering';
 
 const LOG = '/log/water?plant=Basil';
 const answer = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -100,4 +101,36 @@ test('a pot that is always watered far above its threshold asks about that', asy
   await expect(app.card('Basil')).toContainText('Check the dry threshold');
   await app.tap(app.card('Basil'));
   await expect(app.text(/^Check the dry threshold/)).toBeVisible();
+});
+
+test('"Same for all" flushes all, and can be put right from the row that it copied', async ({
+  app,
+  page,
+}) => {
+  const plants = ['A', 'B', 'C'].map((name) => ({ name, threshold: 800, entries: steady(3) }));
+  await app.open(fed({ crops: [{ name: 'Tent', plants }] }), '/log/round?crop=Tent');
+  await app.type('Weight before, A', '850');
+  await app.type('Water amount, A', '3000');
+  await expect(app.text('3,850 g after · ≈ 1,150 g once drained')).toBeVisible();
+  await app.tap('Same for all: 3,000 ml');
+  await app.type('Water amount, C', '300');
+  await expect(app.button(/^Same for all/)).toBeHidden();
+  await app.type('Water amount, A', '2000');
+  await app.tap(answer(page, 'Flush').first());
+  await app.tap('Same for all: 2,000 ml, a flush');
+  await expect(app.field('Water amount, B')).toHaveValue('2000');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('3 plants logged, 2 as a flush, 1 with feed');
+  expect(await app.fed()).toMatchObject([{ plantId: 'C' }]);
+});
+
+test('naming a flush afterwards asks about its feed', async ({ app }) => {
+  await app.open(fed(basil({ entries: steady(3) })), '/plant/Basil');
+  await logEntry(app, null, 3000);
+  await app.tap(app.card('Counted as a flush: ≈ 1,150 g once drained'));
+  await app.choose('Flush');
+  await app.tap('Save');
+  await app.answer('Delete the feed');
+  await expect(app.toast()).toHaveText(/saved as a flushUndo/);
+  expect(await app.fed()).toEqual([]);
 });

@@ -133,6 +133,23 @@ test('a refusal says how to allow them, and the switch follows the system', asyn
   expect(scheduled()).toEqual([]);
 });
 
+test('a wish that was refused can be withdrawn', async () => {
+  device.allowsNotifications = false;
+  await startOn('/settings', {});
+  await flipSwitch();
+  await press('No reminder');
+  device.notificationStatus = 'granted';
+  await comeToFront();
+  expect([screen.queryByText(/^Notifications are off/), scheduled()]).toEqual([null, []]);
+});
+
+test('opening the app clears the reminders that have come', async () => {
+  await startOn('/');
+  device.tray = [TODAY];
+  await comeToFront();
+  expect(device.tray).toEqual([]);
+});
+
 test('a failure to schedule fails no save, is shown in Settings, and is tried again', async () => {
   await startOn('/');
   device.beforeScheduling = () => Promise.reject(new Error('Too many alarms.'));

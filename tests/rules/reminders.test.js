@@ -9,7 +9,10 @@ const dayIn = ({ at }) => daysBetween(dayOf(onDay(0)), dayOf(at));
 /** Each plant is its entries and its fields. */
 const remindersOn = (day, time, ...plants) =>
   remindersFor(
-    plants.map(([entries, fields]) => seen(entries, day, fields)),
+    plants.map(([entries, fields]) => ({
+      crop: fields?.crop ?? {},
+      plants: [seen(entries, day, fields)],
+    })),
     time,
     onDay(day),
   );
@@ -54,6 +57,13 @@ describe('a reminder names', () => {
     const plants = [unweighed('Monstera', 11), basil, mint];
     expect(textOn(10, ...plants)).toBe('Water Mint.');
     expect(textOn(12, ...plants)).toBe('Water Mint and Basil. Check Monstera.');
+  });
+
+  test('namesakes with their crops', () => {
+    const inCrop = (name) => [STEADY, { crop: { name } }];
+    expect(textOn(12, inCrop('Hall'), inCrop('Porch'))).toBe(
+      'Water Basil (Hall) and Basil (Porch).',
+    );
   });
 
   test('three plants, and counts the rest', () => {

@@ -25,6 +25,7 @@ export const resetDevice = () =>
     notifications: new Map(),
     notificationsTaken: 0,
     beforeScheduling: async () => {},
+    tray: [],
     lastTap: null,
   });
 

@@ -53,6 +53,9 @@ export const nativeModules = {
   NotificationPermissionsModule: permissions,
   NotificationChannelManager: channels,
   NotificationsEmitterModule: emitter,
+  NotificationPresenterModule: {
+    dismissAllNotificationsAsync: async () => void (device.tray = []),
+  },
   NotificationsHandlerModule: silent(),
   PushTokenManager: silent(),
   ServerRegistrationModule: registration,
