@@ -8,3 +8,13 @@ export const HOW_TO_MAKE_ROOM = 'Delete old crops or photos, or free up space on
 
 export const notEnoughSpace = (cause: unknown) =>
   Object.assign(new Refusal('Not enough space', { cause }), { advice: HOW_TO_MAKE_ROOM });
+
+/** Gives a refusal back as a message. */
+export function attempt<Value>(work: () => Value) {
+  try {
+    return { value: work(), error: undefined };
+  } catch (error) {
+    if (error instanceof Refusal) return { value: undefined, error: error.message };
+    throw error;
+  }
+}

@@ -37,3 +37,9 @@ export const doseText = (
   marks: NumberMarks,
   per: DosesPer = 'litre',
 ) => `${numberText(dose.dosePerL / doseSize(dose, per), marks)} ${doseLabel(dose, per)}`;
+
+const STRONGEST_USUAL = { ml: 15, g: 5 };
+
+/** More than most labels give, so more likely a slip of a digit or a unit. */
+export const isStrong = ({ dosePerL, unit }: Pick<PlanRow, 'dosePerL' | 'unit'>) =>
+  dosePerL > STRONGEST_USUAL[unit];

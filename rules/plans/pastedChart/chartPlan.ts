@@ -1,15 +1,20 @@
-// Turns a chart whose units are all known into a plan's rows.
-import type { Checked } from '@/rules/input/checked';
+// Turns a settled chart into a plan's rows, or says what stands in the way.
+import { nameKey, readName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
 import { withoutFloatNoise } from '@/rules/input/numberText';
-import { measureSize, type DosesPer } from '@/rules/plans/doseUnits';
+import { isStrong, measureSize, type DosesPer } from '@/rules/plans/doseUnits';
 import type { PlanPhase } from '@/types/planRecords';
 import type { DoseRow } from '@/types/records';
-import { cellName } from './cells';
-import { dosesOf, type ChartProduct } from './chartProducts';
+import { groupBy, sum } from '@/utils/lists';
+import { attempt, Refusal } from '@/utils/refusal';
+import { nameList } from '@/utils/wording';
+import { faultAt } from './cells';
+import type { ChartLine } from './chartLines';
+import { dosesOf, lacksUnit, type SettledChart } from './choices';
 import type { ChartDose } from './doseCell';
-import type { ChartPeriod } from './periods';
-import type { Chart } from './readChart';
+import type { ChartPart } from './parts';
+import { NO_DOSES } from './readChart';
+import { isWaterLabel } from './words';
 
 export interface PastedPlan {
   rows: DoseRow[];
@@ -18,60 +23,86 @@ export interface PastedPlan {
   title?: string;
 }
 
+const TWICE = 'is listed twice for one week. Untick one, or leave out a table.';
+const MAY_BE_WATER = 'changes, and the amounts may be for it. If not, add a title such as ml/L.';
+
 const perLitre = ({ amount, measure, water }: ChartDose) =>
   withoutFloatNoise((amount * measure!.times * measureSize(measure!)) / water!.litres);
 
-function rowsOf(product: ChartProduct, { phaseName, weeks }: ChartPeriod) {
-  const inTeaspoons = dosesOf([product]).every(({ measure }) => measure!.inTeaspoons);
+/** Parts of one name are one phase. One whose weeks ran on from the part before counts from 1. */
+function periodOf([first, ...others]: readonly ChartPart[], all: readonly ChartPart[]) {
+  const { value: name = null, error } = first!.counts === 'phase' ? readName(first!.name) : {};
+  if (error) throw new Refusal(first!.name.trim() ? error : 'Name each phase.');
+  const weeks = [first!, ...others].flatMap((part) => part.weeks).sort((a, b) => a.from - b.from);
+  const before = all[all.indexOf(first!) - 1]?.weeks.at(-1);
+  const runsOn = name && before && weeks[0]!.from > (before.to ?? before.from);
+  const end = Math.max(...weeks.map(({ to }) => to ?? Infinity));
+  return { name, weeks, skipped: runsOn ? weeks[0]!.from - 1 : 0, end };
+}
+
+function rowsOf(lines: readonly ChartLine[], period: ReturnType<typeof periodOf>) {
+  const [{ name: product }, { name: phaseName, weeks, skipped, end }] = [lines[0]!, period];
+  const inTeaspoons = dosesOf(lines).every(({ measure }) => measure!.inTeaspoons);
+  const same = {
+    product,
+    phaseName,
+    inTeaspoons,
+    period: phaseName ? 'phaseWeeks' : 'cropWeeks',
+  } as const;
   const rows: DoseRow[] = [];
   for (const week of weeks) {
-    const dose = product.doses.get(week);
-    if (!dose?.amount) continue;
-    const dosePerL = perLitre(dose);
     // A phase that runs long stays on its last week. Crop weeks need an end.
-    const weekTo = phaseName && week === weeks.at(-1) ? null : (week.to ?? LIMITS.chartWeeks);
-    const previous = rows.at(-1);
-    if (previous?.dosePerL === dosePerL && previous.weekTo === week.from - 1) {
-      rows[rows.length - 1] = { ...previous, weekTo };
-    } else {
-      rows.push({
-        product: product.name,
-        period: phaseName ? 'phaseWeeks' : 'cropWeeks',
-        phaseName,
-        weekFrom: week.from,
-        weekTo,
-        dosePerL,
-        unit: dose.measure!.unit,
-        inTeaspoons,
-      });
+    const isOpen = phaseName && (week.to ?? end) === end;
+    const weekTo = isOpen ? null : (week.to ?? LIMITS.chartWeeks) - skipped;
+    for (const dose of lines.flatMap(({ doses }) => doses.get(week) ?? [])) {
+      const [dosePerL, weekFrom, last] = [perLitre(dose), week.from - skipped, rows.at(-1)];
+      if (last && weekFrom <= (last.weekTo ?? Infinity)) throw new Refusal(`“${product}” ${TWICE}`);
+      const goesOn = last?.dosePerL === dosePerL && last.weekTo === weekFrom - 1;
+      const row = goesOn ? rows.pop()! : { ...same, weekFrom, dosePerL, unit: dose.measure!.unit };
+      if (dosePerL > 0) rows.push({ ...row, weekTo });
     }
   }
   return rows;
 }
 
-function faultIn(product: ChartProduct) {
-  const doses = dosesOf([product]);
-  const mixed = doses.find(({ measure }) => measure!.unit !== doses[0]!.measure!.unit);
-  if (mixed) {
-    return `${cellName(mixed.cell)} mixes weight and volume for ${product.name}. Use one of them.`;
+function checkDose(dose: ChartDose, _at: number, [first]: ChartDose[]) {
+  const [{ cell, amount }, { unit }, dosePerL] = [dose, dose.measure!, perLitre(dose)];
+  if (unit !== first!.measure!.unit) throw faultAt(cell, 'mixes weight and volume in one product.');
+  // The chart was not typed on this device, and may have the other decimal mark.
+  if (/^\d+[.,]\d{3}\b/.test(cell.text) && amount >= 1000 && isStrong({ dosePerL, unit })) {
+    throw faultAt(cell, `reads as ${amount} on this device. If less is meant, add a 0 to it.`);
   }
-  const strong = doses.find((dose) => perLitre(dose) > LIMITS.dosePerL);
-  return strong && `${cellName(strong.cell)} is more feed than water. Check it and its unit.`;
+  if (dosePerL > LIMITS.dosePerL) throw faultAt(cell, 'is more feed than water. Check its unit.');
 }
 
-export function chartPlan({ products, periods, title }: Chart): Checked<PastedPlan> {
-  const error = products.map(faultIn).find(Boolean);
-  if (error) return { error };
-  const doses = dosesOf(products);
-  const perGallon = doses.filter(({ water }) => water!.per === 'gallon');
-  return {
-    value: {
-      rows: periods.flatMap((period) => products.flatMap((product) => rowsOf(product, period))),
-      phases: periods.flatMap(({ phaseName: name, weeks }) =>
-        name ? { name, weeks: weeks.at(-1)!.to } : [],
-      ),
-      dosesPer: 2 * perGallon.length > doses.length ? 'gallon' : 'litre',
-      title,
-    },
-  };
+function planOf(chart: SettledChart): PastedPlan {
+  const { lines: all, parts, question, stages, oddPhases, title } = chart;
+  const lines = all.filter(({ isTicked }) => isTicked);
+  const varies = (line: ChartLine) => new Set(dosesOf([line]).map(({ amount }) => amount)).size > 1;
+  const water = question?.waters[0] && all.find((line) => isWaterLabel(line.name) && varies(line));
+  const open = lines.filter((line) => lacksUnit(line));
+  const faulty = lines.find(({ fault }) => fault);
+  const blocker =
+    (stages?.way === null && 'Say which way the stages run.') ||
+    (oddPhases[0] && 'Say whether the tables are phases in a row.') ||
+    (faulty && `${faulty.fault} Or untick “${faulty.name}”.`) ||
+    (water && `“${water.name}” ${MAY_BE_WATER}`) ||
+    (open[0] && `Choose the unit of ${nameList(open, 3)}.`);
+  if (blocker) throw new Refusal(blocker);
+
+  const products = [...groupBy(lines, ({ name }) => nameKey(name)).values()];
+  for (const product of products) dosesOf(product).forEach(checkDose);
+  const used = parts.filter(({ counts }) => counts !== 'nothing');
+  const joined = groupBy(used, ({ counts, name }) => counts === 'phase' && nameKey(name));
+  const periods = [...joined.values()].map((each) => periodOf(each, parts));
+  const phases = periods.flatMap(({ name, end, skipped }) =>
+    name ? { name, weeks: end === Infinity ? null : end - skipped } : [],
+  );
+  if (phases.length > LIMITS.phases) throw new Refusal(`A plan can have ${LIMITS.phases} phases.`);
+  const rows = periods.flatMap((period) => products.flatMap((product) => rowsOf(product, period)));
+  if (rows.length === 0) throw new Refusal(NO_DOSES);
+  const gallons = sum(dosesOf(lines).map((dose) => (dose.water!.per === 'gallon' ? 1 : -1)));
+  return { rows, phases, dosesPer: gallons > 0 ? 'gallon' : 'litre', title };
 }
+
+export const chartPlan = (chart: SettledChart) => attempt(() => planOf(chart));

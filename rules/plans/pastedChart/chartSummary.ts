@@ -1,65 +1,55 @@
 // What the preview says of a chart.
 import { LIMITS } from '@/rules/input/limits';
 import { numberText, type NumberMarks } from '@/rules/input/numberText';
-import { doseLabel } from '@/rules/plans/doseUnits';
-import { groupBy } from '@/utils/lists';
-import { textList } from '@/utils/wording';
-import type { PastedPlan } from './chartPlan';
-import { dosesOf, type ChartProduct } from './chartProducts';
+import { textList, weekSpanText } from '@/utils/wording';
+import type { ChartLine } from './chartLines';
 import { unitLabel } from './chartUnits';
-import type { ChartPeriod } from './periods';
-import type { Chart } from './readChart';
-
-const listText = (texts: readonly string[], most?: number) => textList([...new Set(texts)], most);
+import { dosesOf, type SettledChart } from './choices';
+import type { ChartPart } from './parts';
+import { hasStageWord } from './words';
 
 export const quotedList = (texts: readonly string[], most: number) =>
-  listText(
-    texts.map((text) => `“${text}”`),
+  textList(
+    [...new Set(texts)].map((text) => `“${text}”`),
     most,
   );
 
-export function weeksText({ weeks }: ChartPeriod) {
-  const [first, last] = [weeks[0]!, weeks.at(-1)!];
-  const end = last.to ?? last.from;
-  const span = first.from === end ? `Week ${end}` : `Weeks ${first.from}–${end}`;
-  return last.to === null ? `${span}+` : span;
+export function weeksText({ weeks }: ChartPart) {
+  const { from, to, isStage } = weeks.at(-1)!;
+  return isStage ? 'No weeks' : `${weekSpanText(weeks[0]!.from, to ?? from)}${to ? '' : '+'}`;
 }
 
-/** "2–7 ml/gal", in the chart's own units, so that it can be held against the chart. */
-export const doseSpanText = (product: ChartProduct, marks: NumberMarks) =>
-  [...groupBy(dosesOf([product]), unitLabel)]
-    .map(([unit, doses]) => {
-      const amounts = doses.map(({ amount }) => amount);
-      const ends = new Set([Math.min(...amounts), Math.max(...amounts)]);
-      return `${[...ends].map((end) => numberText(end, marks)).join('–')} ${unit}`.trim();
-    })
-    .join(', ');
-
-function conversionsOf(product: ChartProduct, { rows, dosesPer }: PastedPlan) {
-  const row = rows.find((each) => each.product === product.name);
-  const planned = row && doseLabel(row, dosesPer);
-  return dosesOf([product])
-    .map(unitLabel)
-    .filter((printed) => planned && printed !== planned)
-    .map((printed) => `${printed} to ${planned}`);
+/** "2–7", as printed, so that it can be held against the chart. */
+export function amountSpanText(line: ChartLine, marks: NumberMarks) {
+  const amounts = dosesOf([line]).map(({ amount }) => amount);
+  const ends = new Set(amounts.length > 0 ? [Math.min(...amounts), Math.max(...amounts)] : []);
+  return [...ends].map((end) => numberText(end, marks)).join('–');
 }
 
-/** Each way in which the plan will differ from what is printed. */
-export function chartRemarks(chart: Chart, plan: PastedPlan | undefined) {
-  const doses = dosesOf(chart.products);
+export const lineUnitText = (line: ChartLine) =>
+  [...new Set(dosesOf([line]).map(unitLabel))].join(', ');
+
+/** What the grower should look at before the chart is used. */
+export function chartRemarks({ lines, parts, said, question }: SettledChart) {
+  const doses = dosesOf(lines.filter(({ isTicked }) => isTicked));
   const ranges = doses.filter(({ isRange }) => isRange).map(({ cell }) => cell.text);
-  const converted = plan ? chart.products.flatMap((product) => conversionsOf(product, plan)) : [];
-  const skippedAfter = chart.periods.flatMap(({ weeks }) =>
+  const phases = parts.filter(({ counts, name }) => counts === 'phase' && name);
+  const ofCrop = parts.filter(({ counts }) => counts === 'cropWeeks');
+  const [lone, other] = ofCrop.filter(({ name }) => hasStageWord(name));
+  const gaps = [...phases, ...ofCrop].flatMap(({ weeks }) =>
     weeks
       .slice(0, -1)
       .flatMap(({ to, cell }, at) => (weeks[at + 1]!.from - 1 === to ? [] : cell.text)),
   );
-  const endless = chart.periods.find(({ phaseName }) => !phaseName)?.weeks.find(({ to }) => !to);
+  const endless = ofCrop.flatMap(({ weeks }) => weeks).find(({ to }) => !to);
+  const used = new Set(doses.map(({ water }) => water?.label));
+  const unused = !used.has(undefined) && said.find(({ water }) => water && !used.has(water.label));
   return [
-    ranges.length > 0 && `A range takes its lower end: ${listText(ranges, 4)}.`,
-    converted.length > 0 && `The plan converts ${listText(converted)}.`,
-    skippedAfter.length > 0 &&
-      `Weeks that are skipped, after ${quotedList(skippedAfter, 3)}, get no feed.`,
+    lone && !other && `If these weeks count from the start of “${lone.name}”, make them a phase.`,
+    phases[0] && ofCrop[0] && 'Doses by crop week are added to those of a phase.',
+    question && unused && `No line is per ${unused.water!.label} yet. Tap a unit to change it.`,
+    ranges[0] && `A range takes its lower end: ${textList([...new Set(ranges)], 4)}.`,
+    gaps[0] && `Weeks that are skipped, after ${quotedList(gaps, 3)}, get no feed.`,
     endless && `“${endless.cell.text}” has no end, so it runs to week ${LIMITS.chartWeeks}.`,
   ].filter((remark) => typeof remark === 'string');
 }

@@ -1,93 +1,66 @@
-// A phase's heading can stand in several places. The first that names every phase is taken.
-import { nameKey, readName } from '@/rules/input/fields';
+// A phase's heading can stand in several places. The one that names the most phases is taken.
+import { nameKey } from '@/rules/input/fields';
 import { groupBy } from '@/utils/lists';
-import { faultAt, type Cell } from './cells';
-import type { ChartWeek, Line, SortedTable } from './tableLines';
-import { readUnit } from './unitText';
-import { isName, isPhaseLabel, isProductLabel, isReading, isStageName, isWeekLabel } from './words';
-
-type Run = ChartWeek[];
-/** A heading for each run of weeks. */
-type Headings = (Cell | undefined)[];
+import type { Cell } from './cells';
+import type { Run } from './parts';
+import type { ChartWeek } from './tableLines';
+import { withoutUnits } from './unitText';
+import { canHead, isStageName } from './words';
 
 /** "Bloom phase (12 h)" is "Bloom". */
-const phaseNameIn = ({ text }: Cell) =>
-  readUnit(text)
-    .rest.replace(/ ?\([^()]*\)|:$/g, '')
+export const phaseNameIn = ({ text }: Cell) =>
+  withoutUnits(text)
+    .replace(/ ?\([^()]*\)|[:*]+$/g, '')
     .replace(/ (?:phase|stage|period|weeks?)$/i, '');
 
-const canHead = ({ text }: Cell) =>
-  isStageName(text) ||
-  (isName(text) && !isProductLabel(text) && (/\d/.test(text) || !isReading(text)));
+const isHeading = (cell?: Cell) => canHead(cell?.text ?? '');
 
-/** A heading spans the weeks up to the next, and names the phase if that is most of them. */
-function spanning(run: Run, cellAt: (week: ChartWeek) => Cell | undefined) {
-  const cells = run.map(cellAt).map((cell) => (cell && canHead(cell) ? cell : undefined));
-  let current = cells.find(Boolean);
-  if (!current) return undefined;
-  const spread = cells.map((cell) => (current = cell ?? current)!);
-  const spans = groupBy(spread, (cell) => nameKey(phaseNameIn(cell)));
-  return [...spans.values()].find((span) => 2 * span.length > run.length)?.[0];
-}
+export function findHeadings(runs: readonly Run[], captions: readonly Cell[]) {
+  /** A heading spans the weeks up to the next. It must span most of a phase, or all of a chart. */
+  function spanning({ weeks }: Run, cellAt: (week: ChartWeek) => Cell | undefined) {
+    const cells = weeks.map(cellAt).map((cell) => (isHeading(cell) ? cell : undefined));
+    let current = cells.find(Boolean);
+    const spread = current ? cells.map((cell) => (current = cell ?? current)!) : [];
+    const spans = [...groupBy(spread, (cell) => nameKey(phaseNameIn(cell))).values()];
+    return spans.find((span) =>
+      runs.length > 1 ? 2 * span.length > weeks.length : !spans[1],
+    )?.[0];
+  }
 
-/** A web page's merged cells are copied as one cell each, so only their order is left. */
-const inOrder = ({ label, byWeek, beside }: Line) =>
-  [...(label ? [label] : []), ...beside, ...byWeek.values()].filter(canHead);
-
-function captionsAbove(runs: Run[], tables: readonly SortedTable[], captions: readonly Cell[]) {
-  const products = tables.flatMap((table) => table.products);
-  const lastRowOf = (week: ChartWeek) =>
-    Math.max(week.cell.row, ...products.map(({ byWeek }) => byWeek.get(week)?.row ?? 0));
-  // Above a chart's only table stands its title.
-  const top = tables.length > 1 ? 0 : products[0]!.label.row;
-  return runs.map(([first], index) => {
-    const previous = runs[index - 1]?.at(-1);
-    const from = previous ? lastRowOf(previous) : 0;
-    const above = captions.filter((cell) => cell.row > from && cell.row < first!.cell.row);
+  function captionAbove({ weeks, table }: Run, at: number) {
+    const last = runs[at - 1]?.weeks.at(-1);
+    const rows = runs[at - 1]?.table.figureLines.map(({ byWeek }) => byWeek.get(last!)?.row ?? 0);
+    const from = Math.max(last?.cell.row ?? 0, ...(rows ?? []));
+    const above = captions.filter(({ row }) => row > from && row < weeks[0]!.cell.row);
+    // Above a chart's only table stands its title.
+    const top = runs.some((run) => run.table !== table) ? 0 : table.corners[0]?.row;
     return (
       above.findLast(({ text }) => isStageName(text)) ??
-      above.findLast((cell) => cell.row > top && canHead(cell))
+      above.findLast(
+        (cell) => (runs.length === 1 || cell.row > (top ?? Infinity)) && isHeading(cell),
+      )
     );
-  });
-}
+  }
 
-export function namePhases(runs: Run[], tables: readonly SortedTable[], captions: readonly Cell[]) {
-  const tableOf = ([first]: Run) => tables.find(({ weeks }) => weeks.includes(first!))!;
   const inWeeks = (part: 'phase' | 'remark') =>
     runs.map((run) => spanning(run, (week) => ({ ...week.cell, text: week[part] })));
-  const lines = tables[0]!.others;
-  const mayHead = ({ label }: Line) =>
-    !label || !isReading(label.text) || isPhaseLabel(label.text) || isWeekLabel(label.text);
+  const lines = runs[0]!.table.others;
 
-  const sources: Headings[] = [
+  const sources = [
     inWeeks('phase'),
-    runs.map((run) => tableOf(run).corners.find(({ text }) => isStageName(text))),
-    captionsAbove(runs, tables, captions),
-    ...lines.flatMap((line, index) =>
-      mayHead(line)
-        ? [runs.map((run) => spanning(run, (week) => tableOf(run).others[index]?.byWeek.get(week)))]
-        : [],
+    runs.map(({ table }) => table.corners.find(({ text }) => isStageName(text))),
+    runs.map(captionAbove),
+    ...lines.map((_, at) =>
+      runs.map((run) => spanning(run, (week) => run.table.others[at]?.byWeek.get(week))),
     ),
     inWeeks('remark'),
-    ...lines
-      .filter(mayHead)
-      .map(inOrder)
-      .filter((cells) => cells.length === runs.length),
-    runs.map((run) => tableOf(run).corners.find(canHead)),
-  ];
-
-  let mostNamed = 0;
-  for (const headings of sources) {
-    const names = headings.map((cell) => cell && readName(phaseNameIn(cell)).value);
-    const keys = names.map((name) => name && nameKey(name));
-    const unnamed = keys.findIndex((key, index) => !key || keys.indexOf(key) < index);
-    if (unnamed < 0) {
-      return runs.map((weeks, at) => ({ phaseName: names[at]!, heading: headings[at], weeks }));
-    }
-    mostNamed = Math.max(mostNamed, unnamed);
-  }
-  throw faultAt(
-    runs[mostNamed]![0]!.cell,
-    'begins a phase, as the weeks start again at 1. Give each phase a heading of its own, such as Grow or Bloom.',
+    // A web page's merged cells are copied as one cell each, so only their order is left.
+    ...lines.map(({ cells }) => cells.filter(isHeading)).filter((c) => c.length === runs.length),
+    runs.map(({ table }) => table.corners.find(isHeading)),
+  ].map((cells) =>
+    cells.map((cell, at) => (runs[at]!.weeks[0]!.isStage ? runs[at]!.weeks[0]!.cell : cell)),
   );
+  const named = (cells: (Cell | undefined)[]) =>
+    new Set(cells.flatMap((cell) => (cell ? nameKey(phaseNameIn(cell)) : []))).size;
+  return sources.reduce((best, next) => (named(next) > named(best) ? next : best));
 }

@@ -1,41 +1,29 @@
-// Finds a dose's unit in a cell, a heading or a sentence.
-import { FLUID_OUNCE_ML, OUNCE_G } from '@/rules/input/units';
-import {
-  disagree,
-  GALLON,
-  GRAM,
-  LITRE,
-  ML,
-  TEASPOON,
-  type ChartMeasure,
-  type ChartUnit,
-  type ChartWater,
-} from './chartUnits';
+// Finds the words for a unit in a cell, a heading or a sentence.
+import type { NumberMarks } from '@/rules/input/numberText';
+import { parseNumber } from '@/rules/input/parseNumber';
+import * as units from './chartUnits';
 
-const IMPERIAL_GALLON: ChartWater = { label: 'imp gal', litres: 4.54609, per: 'litre' };
-
-const MEASURES: Record<string, ChartMeasure> = {
-  'mls?|millilit(?:re|er)s?|cc': ML,
-  'g|gr|gm|gram(?:me?)?s?': GRAM,
+const { GALLON, LITRE, TEASPOON } = units;
+const IMPERIAL_GALLON = { ...LITRE, label: 'imp gal', litres: 4.54609 };
+const MEASURES = {
+  'mls?|millilit(?:re|er)s?|cc': units.ML,
+  'g|gr|gm|gram(?:me?)?s?': units.GRAM,
   'tsps?|teaspoons?': TEASPOON,
   'tbsps?|tbs|tablespoons?': { ...TEASPOON, label: 'tbsp', times: 3 },
-  'fl\\.? ?oz|fluid ounces?': { ...ML, label: 'fl oz', times: FLUID_OUNCE_ML },
-  'dry oz|oz\\.? wt': { ...GRAM, label: 'dry oz', times: OUNCE_G },
+  'fl\\.? ?oz|fluid ounces?': units.FLUID_OUNCE,
+  'dry oz|oz\\.? wt': units.DRY_OUNCE,
 };
-const INEXACT =
-  'oz|ounces?|lbs?|[mk]g|cups?|drops?|caps?|capfuls?|scoops?|spoons?|pumps?|squirts?|pinch(?:es)?|tablets?|parts?';
-const WATERS: Record<string, ChartWater> = {
-  'l|ltrs?|lt|lit(?:re|er|ro)s?': LITRE,
+const INEXACT = 'oz|ounces?|lbs?|[mk]g|cups?|drops?|caps?|capfuls?|scoops?|spoons?|pumps?|tablets?';
+const WATERS = {
+  'l|ltrs?|lt|lit(?:re|er|ro)s?|litri': LITRE,
   'gal(?:lon)?s?': GALLON,
   'qts?|quarts?': { ...GALLON, label: 'qt', litres: GALLON.litres / 4 },
   ml: { ...LITRE, label: 'ml', litres: 0.001 },
 };
 
 function lookUp<Value>(table: Record<string, Value>) {
-  const entries = Object.entries(table).map(
-    ([names, value]) => [new RegExp(`^(?:${names})$`, 'i'), value] as const,
-  );
-  return (name: string) => entries.find(([names]) => names.test(name))?.[1];
+  const patterns = Object.keys(table).map((names) => new RegExp(`^(?:${names})$`, 'i'));
+  return (name = '') => Object.values(table).find((_, at) => patterns[at]!.test(name));
 }
 
 const [measureNamed, waterNamed] = [lookUp(MEASURES), lookUp(WATERS)];
@@ -43,86 +31,78 @@ const word = (names: string[]) => `(?<![a-zµμà-ÿ])(${names.join('|')})(?![a-
 
 const MEASURE = word([...Object.keys(MEASURES), INEXACT]);
 const SYSTEM = '(?:u\\.?[sk]|imp|imperial)\\.?';
+const LINK = '((?<!\\d)/|\\b(?:per|pro|par|por|in|for|to)\\b) ?(?:(?:an?|one|my|each|every) )?';
 const WATER =
-  `(?:(\\d[\\d.,]{0,6})[ -]?)?(?:${SYSTEM} ?)?${word(Object.keys(WATERS))}` +
-  `(?: \\(${SYSTEM}\\)| ${SYSTEM}(?![a-z]))?((?: of)? (?:water(?:ing can)?|can|bucket|tank|reservoir))?`;
-const LINK =
-  '((?<!\\d)/|\\b(?:per|pro|par|por|in|for|to)\\b) ?(?:(?:an?|one|my|each|every) )?(?! ?ml)';
-const UNIT = new RegExp(`(?:${MEASURE} ?)?${LINK}${WATER}|${MEASURE}`, 'gi');
+  `(?:((?<![\\d.,])\\d[\\d.,]{0,8}(?: \\d{3})?|\\d/\\d|[¼-¾])[ -]?)?(?:${SYSTEM} ?)?${word(Object.keys(WATERS))}` +
+  `(?: \\(${SYSTEM}\\)| ${SYSTEM}(?![a-z]))?(?:(?: of)? (?:water(?:ing can)?|can|bucket|tank|reservoir))?`;
+const UNIT = new RegExp(
+  `(?:${MEASURE} ?)?(?:${LINK}(?! ?ml)|(?=[\\d.,]+[ -]?[lg][a-z]*\\b|${SYSTEM} ?g))${WATER}|${MEASURE}`,
+  'gi',
+);
 
 export const UNKNOWN_UNIT =
   'has a unit that cannot be converted. Use ml, g or tsp, per litre or per gallon.';
-const PER_OTHER = /^ ?(?:\/|per\b)|^\W*\d+ ?(?:l|lit\w+|gal\w*)\b/i;
-const ENDS_IN_AMOUNT = /(?:\b(?:\d{1,3}|an?|one|two|three|half)|[¼-¾⅐-⅞]) ?$/i;
-const OF_SOIL = /^(?: of)? (?:soil|compost|substrate|medi(?:um|a)|pot|container)/i;
+const OF_SOIL = /^(?: of)? (?:soil|compost|substrate|medi(?:um|a))/i;
 
-function waterOf(phrase: string, name: string, amount = '1') {
-  const isImperial = /\b(?:u\.?k|imp)/i.test(phrase);
-  const named = waterNamed(name)!;
-  const times = Number(amount.replace(/[.,]000$/, '000').replace(',', '.'));
-  // Imperial quarts and fluid ounces differ from the US ones too.
-  if (!(times > 0) || (isImperial && (named !== GALLON || /oz|ounce/i.test(phrase)))) return;
-  const one = isImperial ? IMPERIAL_GALLON : named;
-  return times === 1
-    ? one
-    : { ...one, label: `${amount} ${one.label}`, litres: times * one.litres };
+export interface UnitWords extends units.ChartUnit {
+  /** "oz" may be fluid or dry. */
+  problem?: 'ounce' | 'unknown';
+  /** "10 L" may be a pot or a bottle. */
+  isVolume?: boolean;
+  /** "Add 2 ml/L" gives one dose. */
+  hasAmount?: boolean;
 }
 
-/** Undefined where the words only look like a unit, as in "Grow 500 ml" or "Sugar Drops". */
-function readPhrase(match: RegExpExecArray): (ChartUnit & { problem?: string }) | undefined {
-  const [phrase, first, link, amount, waterName, vessel, alone] = match;
-  const before = match.input.slice(Math.max(match.index - 12, 0), match.index);
-  const after = match.input.slice(match.index + phrase.length);
-  const name = first ?? alone;
-  const measure = name ? measureNamed(name) : undefined;
-  if (alone) {
-    const isSetApart = /(?:^|[([]|\bin )$/i.test(before) && /^(?:$|[)\]/]| per\b)/i.test(after);
-    if (!isSetApart && (!measure || alone === 'G' || /(?:\d ?|[.'’-])$/.test(before))) return;
-    if (PER_OTHER.test(after)) return { problem: UNKNOWN_UNIT };
-  } else if (!first) {
-    if (/^(?:in|to)$/i.test(link!) ? !vessel : /^for$/i.test(link!) && OF_SOIL.test(after)) return;
-    if (link === '/' && !/(?:^|[([]|dose|dosage|amount|rate)s? ?$/i.test(before)) {
-      return { problem: UNKNOWN_UNIT };
-    }
-  }
-  if (name && !measure) {
-    const isOunce = /^o/i.test(name);
-    return {
-      problem: isOunce ? 'does not say which ounce. Write “fl oz” or “dry oz”.' : UNKNOWN_UNIT,
-    };
-  }
-  if (!waterName) return { measure };
-  const water = waterOf(phrase, waterName, amount);
-  return water && !OF_SOIL.test(after) ? { measure, water } : { problem: UNKNOWN_UNIT };
-}
-
-export interface UnitInText extends ChartUnit {
-  problem?: string;
-  /** The text without its unit. */
-  rest: string;
-  /** "Add 2 ml/L" gives one dose, and says nothing of the others' unit. */
-  followsNumber?: boolean;
-}
-
-export function readUnit(typed: string): UnitInText {
-  if (!/[a-z]/i.test(typed)) return { rest: typed };
+/** Leaves out what only looks like a unit, as in "Grow 500 ml" or "Sugar Drops". */
+function phrasesIn(typed: string) {
   const text = typed.replace(/[ ·]l(?:-1|⁻¹)/gi, '/L');
-  const found: UnitInText = { rest: '' };
-  let end = 0;
-  for (const match of text.matchAll(UNIT)) {
-    const unit = readPhrase(match);
-    if (!unit) continue;
-    found.problem ??= disagree(found, unit) ? 'names two units. Keep only one.' : unit.problem;
-    found.measure ??= unit.measure;
-    found.water ??= unit.water;
-    found.rest += text.slice(end, match.index);
-    found.followsNumber ??= ENDS_IN_AMOUNT.test(found.rest.slice(-8));
-    end = match.index + match[0].length;
-  }
-  if (end === 0) return { rest: typed };
-  const rest = (found.rest + text.slice(end))
+  const matches = /[a-z]/i.test(text) ? [...text.matchAll(UNIT)] : [];
+  const phrases = matches.flatMap(({ 0: phrase, 1: first, 2: link, 5: alone, index, ...match }) => {
+    const [before, after] = [text.slice(0, index).slice(-12), text.slice(index + phrase.length)];
+    const isApart = /(?:^|[([]|\bin )$/i.test(before) && /^(?:$|[)\]/]| per\b)/i.test(after);
+    const isWord = !measureNamed(alone) || alone === 'G' || /(?:\d ?|[.'’-])$/.test(before);
+    if (alone && isWord && !isApart && !/^ ?\//.test(after)) return [];
+    const isVolume = !first && !alone && !/^(?:\/|p..)$/i.test(link ?? '') && !isApart;
+    const hasAmount = /(?:\b(?:\d{1,3}|an?|[Oo]ne|[Tt]wo|[Hh]alf)|[¼-¾]) ?$/.test(before);
+    const isUnknown = alone
+      ? /^ ?(?:\/|per\b)/i.test(after)
+      : OF_SOIL.test(after) || (!first && link === '/' && /\b[a-z]{1,3} ?$/i.test(before));
+    const [name, amount, waterName] = [first ?? alone, match[3], match[4]];
+    return { phrase, index, name, amount, waterName, isUnknown, isVolume, hasAmount };
+  });
+  return { text, phrases };
+}
+
+function waterOf(phrase: string, name: string, times: number | undefined, marks: NumberMarks) {
+  const isImperial = /\b(?:u\.?k|imp)/i.test(phrase);
+  const usual = waterNamed(name)!;
+  // Imperial quarts and fluid ounces differ from the US ones too.
+  if (!times || (isImperial && (usual !== GALLON || /oz|ounce/i.test(phrase)))) return;
+  return units.waterTimes(isImperial ? IMPERIAL_GALLON : usual, times, marks);
+}
+
+export const unitsIn = (text: string, marks: NumberMarks) =>
+  phrasesIn(text).phrases.map(({ phrase, name, amount = '1', waterName, ...place }): UnitWords => {
+    const measure = measureNamed(name);
+    const times = parseNumber(amount, marks).value;
+    const water = waterName ? waterOf(phrase, waterName, times, marks) : undefined;
+    const isOunce = /^o/i.test(name ?? '') && !measure;
+    const isUnknown = place.isUnknown || (name && !measure && !isOunce) || (waterName && !water);
+    const problem = isUnknown ? 'unknown' : isOunce ? 'ounce' : undefined;
+    return { measure, water, problem, isVolume: place.isVolume, hasAmount: place.hasAmount };
+  });
+
+export function withoutUnits(typed: string) {
+  const { text, phrases } = phrasesIn(typed);
+  const cuts = phrases.filter(({ isVolume }) => !isVolume);
+  if (cuts.length === 0) return typed;
+  return cuts
+    .reduceRight(
+      (rest, cut) => rest.slice(0, cut.index) + rest.slice(cut.index + cut.phrase.length),
+      text,
+    )
     .replace(/[([](?:in)? ?[)\]]/gi, '')
     .replace(/ +/g, ' ')
-    .replace(/(?:[ ,:–—-]|\bin\b){1,6}$/i, '');
-  return { ...found, rest: rest.trim() };
+    .replace(/(?:[ ,:–—-]|\bin\b){1,6}$/i, '')
+    .trim();
 }

@@ -1,13 +1,10 @@
-import { readUnit } from './unitText';
-import { isDate, isStageName, WEEK } from './words';
+import { withoutUnits } from './unitText';
+import { hasStageWord, isDate, isStageName, WEEK } from './words';
 
-interface WeekSpan {
+export interface WeekInText {
   from: number;
-  /** Null for "4+". */
+  /** Null for "4+", and for a stage. */
   to: number | null;
-}
-
-export interface WeekInText extends WeekSpan {
   /** False for a bare number, which could as well be a dose. */
   isWorded: boolean;
   /** "Bloom" of "Bloom week 2". */
@@ -31,7 +28,11 @@ const bare = (text: string) => text.replace(/^[\s#.,:()/*–—-]+|[\s#.,:()/*�
 /** Reads `3`, `Week 3`, `wk3`, `3rd week`, `3-4`, `4+` and `Bloom 2`. */
 export function readWeekText(text: string): WeekInText | undefined {
   if (text.length > MOST_CHARACTERS || isDate(text)) return;
-  const plain = readUnit(text.replace(/_/g, ' ')).rest.replace(/ \([^()]*\d[^()]*\)$/, '');
+  const plain = withoutUnits(text.replace(/_/g, ' ')).replace(
+    /^(.*) \([^()]*\d[^()]*\)$/,
+    // Brackets hold an aside, but for "Seedling (weeks 1-2)".
+    (whole, start) => (/\d/.test(start) || !WEEK_WORD.test(whole) ? start : whole),
+  );
   const [, before = '', first, ordinal, link, last, after = ''] = PARTS.exec(plain) ?? [];
   if (!first) return;
 
@@ -44,7 +45,7 @@ export function readWeekText(text: string): WeekInText | undefined {
   const isLength = WEEK_WORD.test(after) && !ordinal && !WEEK_WORD.test(before);
   const isPair = /&|and/i.test(link ?? '') && to !== from + 1;
   const hasOtherWords =
-    (phase !== '' && !isStageName(phase)) ||
+    (phase !== '' && !(WEEK_WORD.test(before) ? hasStageWord : isStageName)(phase)) ||
     (isWorded
       ? /^(?:to|until|till|through|and|or)\b/i.test(remark)
       : remark !== '' && !isStageName(remark));

@@ -1,84 +1,73 @@
-// What charts call the things that are not products. A text counts only if every word of it is
-// known, so "Target EC" is a reading and "Tonic EC" a product.
-import { readUnit } from './unitText';
+// The few words that place a table's cells. They say where the preview starts, and drop no line.
+import { withoutUnits } from './unitText';
 
 export const WEEK = 'weeks?|wks?|w|wochen?|semaines?|semanas?|settiman[ae]';
-const PHASE = 'phases?|stages?|period|cycle';
-const STAGE =
-  'seed(?:ling)?s?|germination|sprouts?|clones?|cuttings?|propagation|rooting|transplant|' +
-  'veg(?:etative|etation)?|grow(?:th|ing)?|transition|bloom(?:ing)?|(?:pre)?flower(?:ing)?|' +
-  'buds?|budding|fruit(?:ing)?|ripen(?:ing)?|finish|flush(?:ing)?|harvest|wachstum|blüte';
-const PRODUCT = 'products?|produkte?|nutrients?|fertili[sz]ers?|additives?|name|item';
-const DOSE = 'doses?|dosage|amounts?|rates?|quantity|units?';
-const READING =
-  'ec|ph|cf|tds|conductivity|temp(?:erature)?|humidity|rh|vpd|dli|lights?|lighting|photoperiod|' +
-  'days?|dates?|months?|height|strength|npk|totals?|sum|price|cost|size|notes?|comments?|' +
-  `remarks?|tips?|frequency|water|watering|volume|min|max|target|scale|${PHASE}|${WEEK}`;
-const QUALIFIER =
-  'range|value|wert|level|approx|ideal|optimal|recommended|expected|final|low|high|run|off|' +
-  'runoff|drain|input|reservoir|tank|can|solution|mix|feed|feeding|tap|ro|soft|hard|soil|coco|' +
-  `hydro|air|night|plant|crop|bottle|growth|of|in|with|per|and|[a-z]|gal|${PRODUCT}`;
+const PHASE = 'phases?|stages?|period';
+const ONE_STAGE =
+  '(?:(?:early|mid|late|pre|peak|final)[ -]?)?' +
+  '(?:seed(?:ling)?s?|germination|sprouts?|clones?|cuttings?|propagation|rooting|transplant|' +
+  'veg(?:etative|etation)?|grow(?:th|ing)?|transition|bloom(?:ing)?|flower(?:ing)?|bud(?:s|ding)?|' +
+  'fruit(?:ing)?|ripen(?:ing)?|finish|flush(?:ing)?|harvest|wachstum|blüte)';
+export const STAGE = `${ONE_STAGE}(?: ?(?:/|&|and) ?${ONE_STAGE})?(?: ?(?:${PHASE}|growth))?`;
 
-const wordsOf = (text: string) =>
-  text
-    .toLowerCase()
-    .replace(/\([^()]*\)/g, ' ')
-    .split(/[\d !-/:-@[-`{-~–—→↓]+/)
-    .filter(Boolean);
+const bare = (text: string) => withoutUnits(text).replace(/ ?\([^()]*\)/g, '');
 
-function phraseOf(needed: string, allowed: string) {
-  const [isNeeded, isAllowed] = [new RegExp(`^(?:${needed})$`), new RegExp(`^(?:${allowed})$`)];
-  return (text: string) => {
-    if (!/[a-z]/i.test(text)) return false;
-    const words = wordsOf(readUnit(text).rest);
-    return (
-      words.some((word) => isNeeded.test(word)) &&
-      words.every((word) => isNeeded.test(word) || isAllowed.test(word))
-    );
-  };
+function hasWord(words: string) {
+  const pattern = new RegExp(`(?:^|\\W)(?:${words})(?!\\w)`, 'i');
+  return (text: string) => pattern.test(bare(text));
 }
 
-const isWeekPhrase = phraseOf(
-  WEEK,
-  `no|nr|number|of|crop|overall|${PHASE}|${STAGE}|${PRODUCT}|${DOSE}`,
+const WHOLE_STAGE = new RegExp(`^${STAGE}(?: weeks?)?:?$`, 'i');
+export const isStageName = (text: string) => WHOLE_STAGE.test(bare(text));
+export const hasStageWord = hasWord(STAGE);
+export const hasPhaseWord = hasWord(PHASE);
+export const hasWeekWord = hasWord(`(?:${WEEK})(?!/)`);
+
+export const isWeekLabel = (text: string) =>
+  hasWeekWord(text) && !/\d|\b(?:per|pro|a|every|each|other) |(?: \S+){4}/i.test(bare(text));
+
+export const isProductLabel = (text: string) =>
+  /^(?:produ[ck]t|nutrient|fertili[sz]er|additive|name|dose|dosage|amount|rate)[es]?(?:$| ?[/\\]| name)/i.test(
+    bare(text),
+  );
+
+export const isWaterLabel = (text: string) =>
+  /^(?:water|volume|can|tank|reservoir)(?:$|\W+(?:size|volume|amount|per|l)\b)/i.test(bare(text));
+
+const namesReading = hasWord(
+  'ec|ph|cf|tds|conductivity|temp\\w*|humidity|rh|vpd|dli|hours|hrs|photoperiod|days|duration|npk|' +
+    'totals?|price|cost|notes|comments?|remarks?|(?:day|date|month|length|height|size|strength|sum)$',
 );
-export const isWeekLabel = (text: string) => isWeekPhrase(text) && !/\d/.test(readUnit(text).rest);
-export const isStageName = phraseOf(STAGE, `early|mid|late|pre|peak|and|${PHASE}|${WEEK}`);
-export const isProductLabel = phraseOf(PRODUCT, `base|${DOSE}|${WEEK}`);
-export const isDoseLabel = phraseOf(DOSE, 'in|of');
-const isReadingPhrase = phraseOf(READING, QUALIFIER);
-
 const READING_UNIT =
-  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°[cf]\b|\bh(?:ou)?rs\b/i;
-const READING_NAME = /^(?:ph|ec)\b|\bph$|^(?:n.p.k|[npk])$|^[^(]{0,40}\bweek\b/i;
-const BOTTLED = /^(?:ph|ec)[ -]?(?:up|down|plus|minus|perfect|buffer|boost|[+−–-]$)/i;
+  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°|^(?:[npk]|light)$/i;
+const BOTTLED = /^(?:ph|ec)[ -]?(?:up|down|plus|minus|perfect|[+−–-]$)/i;
 
-/** EC, pH, light hours, totals, notes and the like. Only a total shares a dose's unit. */
-export function isReading(text: string) {
-  const { rest, measure, water } = readUnit(text);
-  if (BOTTLED.test(rest) || (measure && water && !/total|sum/i.test(rest))) return false;
-  return (
-    isReadingPhrase(text) || (!measure && (READING_UNIT.test(text) || READING_NAME.test(rest)))
-  );
-}
+/** EC, pH, light hours, totals, notes and the like. */
+export const isReading = (text: string) =>
+  !BOTTLED.test(bare(text)) &&
+  (namesReading(text) || hasWeekWord(text) || isWaterLabel(text) || READING_UNIT.test(text));
 
-export const isPhaseLabel = phraseOf(PHASE, `of|plant|crop|${STAGE}`);
-export const isWaterLabel = phraseOf('water|volume|can|tank|reservoir', `size|${QUALIFIER}`);
+export const NO_DOSE =
+  '[-‐-―−./]+|n/?a|none|nil|no feed|flush|harvest|(?:plain |only )?water(?: only)?';
+const WHOLE_NO_DOSE = new RegExp(`^(?:${NO_DOSE}|0(?:[.,]0+)?)$`, 'i');
+export const isNoDose = (text: string) => WHOLE_NO_DOSE.test(text);
 
-export const isNoDose = (text: string) =>
-  /^(?:[-‐-―−./]+|n\/?a|none|nil|no feed|flush|harvest|(?:plain |only )?water(?: only)?)$/i.test(
-    text,
-  );
+const NPK = /^[\d.]+-[\d.]+-[\d.]+$/;
 
-export const startsAsNumber = (text: string) => /^[.,]?[\d¼-¾⅐-⅞]/.test(text);
+export const isName = (text: string) =>
+  !isNoDose(text) && (/[^\d !-/:-@[-`{-~¼-¾⅐-⅞‐-―→↓]/.test(bare(text)) || NPK.test(bare(text)));
 
-export const isFigure = (text: string) => /^[\d.,]+(?:[-–][\d.,]+)?$/.test(text);
+/** It may name a phase or a plan. */
+export const canHead = (text: string) =>
+  hasStageWord(text) ||
+  (isName(text) && !isProductLabel(text) && !isReading(text) && !/^(?:phase|stage)$/i.test(text));
 
-export const isName = (text: string) => !isNoDose(text) && wordsOf(readUnit(text).rest).length > 0;
+export const isFigure = (text: string) =>
+  /^\W?[\d¼-¾⅐-⅞]/.test(text) && !isNoDose(text) && (!NPK.test(bare(text)) || isDate(text));
 
 const MONTH = '(?:jan|feb|m[aä]r|mrz|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])[a-z]*';
 const DATE = new RegExp(
-  `^(?:\\d\\d?[-./ ]+${MONTH}|${MONTH}[-./ ]+\\d|\\d{4}-\\d\\d-\\d\\d|\\d\\d?([-./])\\d\\d?\\1\\d\\d|` +
+  `^(?:\\d\\d?[-./ ]+${MONTH}|${MONTH}[-./ ]+\\d|\\d{4}-\\d\\d-\\d\\d|\\d\\d?([./])\\d\\d?\\1\\d\\d|` +
     '0\\d[-./]\\d\\d\\.?$|4\\d{4}$)',
   'i',
 );

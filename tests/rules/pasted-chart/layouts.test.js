@@ -136,7 +136,9 @@ describe('phases', () => {
   });
 
   test('can have any name, and come in the chart’s order even if the first product starts late', () => {
-    const { rows } = paste(lines('ml/L,A,B', 'Indoors', 'Week 1,,1', 'Outside', 'Week 1,2,3'));
+    const { rows } = paste(lines('ml/L,A,B', 'Indoors', 'Week 1,,1', 'Outside', 'Week 1,2,3'), {
+      areInARow: true,
+    });
     expect(rows.map((row) => row.phaseName)).toEqual(['Indoors', 'Outside', 'Outside']);
   });
 
@@ -166,7 +168,6 @@ describe('products', () => {
     'pH Down',
     'pH+',
     'pH Perfect Micro',
-    'Tonic EC',
     'Light Mix Booster',
     'Bloom 0-5-4',
     '20-20-20',
@@ -174,7 +175,6 @@ describe('products', () => {
     'B-52',
     'Iron 6%',
     'Fish 500 ml',
-    'Root 1L',
     'Sugar Drops',
     'Vitamin G',
     '=A1',
@@ -197,14 +197,14 @@ describe('products', () => {
     'Temperature °C',
     'Total (ml/L)',
     'Feeds per week',
-  ])('“%s” is left out and listed', (name) => {
+  ])('“%s” starts unticked', (name) => {
     expect(brief(withLine(name))).toEqual({ Grow: '1-2: 1 ml/L' });
-    expect(paste(withLine(name)).leftOut).toEqual([name]);
+    expect(paste(withLine(name)).unticked).toHaveLength(1);
   });
 
   test('one with no dose is listed as left out', () => {
     const text = lines('ml/L,Week 1,Week 2', 'Grow,1,1', 'Bloom,-,0', 'pH Down,as needed,');
-    expect(paste(text).leftOut).toEqual(['pH Down', 'Bloom']);
+    expect(paste(text).leftOut).toEqual(['Bloom', 'pH Down']);
   });
 
   test('one that is listed again for other weeks is one product', () => {

@@ -75,7 +75,7 @@ test('a chart printed in any layout is read back dose for dose', () => {
       const { products, unit } = chart;
       const columns = columnsOf(chart);
       fc.pre(columns.some(({ amounts }) => products.some((_, at) => amounts[at])));
-      const { rows, error, asked } = paste(print(chart));
+      const { rows, error, asked } = paste(print(chart), { areInARow: true });
       expect(error ?? asked).toBeUndefined();
       for (const { amounts, phaseName, from, to, isLast } of columns) {
         for (let week = from; week <= to + Number(isLast); week++) {

@@ -44,7 +44,8 @@ describe('a Markdown chart in gallons', () => {
     expect(plan).toMatchObject({
       dosesPer: 'gallon',
       title: 'Three-part feed, medium strength',
-      leftOut: ['Three-part feed, medium strength', 'Stage', 'EC (mS/cm)'],
+      leftOut: ['Three-part feed, medium strength', 'Stage'],
+      unticked: ['EC (mS/cm)'],
     });
     expect(shown(on('2026-04-12', 28, 63), 'gallon')).toEqual([
       'Base 5 ml/gal',
@@ -73,6 +74,7 @@ describe('a spreadsheet with decimal commas', () => {
     expect(paste(SPREADSHEET)).toEqual({
       asked: {
         products: ['Seaweed; liquid', 'Tomato feed'],
+        quotes: [],
         answers: ['ml/L', 'g/L', 'tsp/L', 'ml/gal', 'g/gal', 'tsp/gal'],
       },
     });
@@ -85,7 +87,7 @@ describe('a spreadsheet with decimal commas', () => {
       'Seaweed; liquid 1.5 ml/L',
       'Tomato feed 0.5 ml/L',
     ]);
-    expect(plan.leftOut).toEqual(['My chilli feed 2026', 'pH']);
+    expect(plan).toMatchObject({ leftOut: ['My chilli feed 2026'], unticked: ['pH'] });
     expect(plan.remarks).toEqual(['A range takes its lower end: 0,5-1.']);
   });
 
@@ -108,6 +110,7 @@ test.each([
   ['no-break spaces', (text) => text.replace(/ /g, '\u00a0')],
   ['zero-width spaces', (text) => text.replace(/5/g, '5\u200b')],
   ['long dashes', (text) => text.replace(/(?<=[\d\s])-(?=[\d\s])/g, '–')],
+  ['full-width signs', (text) => text.replace(/\(/g, '（').replace(/\)/g, '）')],
   ['a code fence', (text) => `\`\`\`csv\n${text}\`\`\`\n`],
 ])('%s changes no dose', (_, change) => {
   for (const text of [ORGANIC, GALLONS, SPREADSHEET]) {
@@ -117,8 +120,8 @@ test.each([
   }
 });
 
-test('the device’s decimal mark changes nothing', () => {
-  for (const text of [ORGANIC, SPREADSHEET, 'ml/L;Week 1\nGrow;1.125', 'ml/L;Week 1\nGrow;1,125']) {
+test('a chart with the other decimal mark is read too', () => {
+  for (const text of [ORGANIC, SPREADSHEET]) {
     const { rows } = paste(text, { answer: 'ml/L' });
     expect(rows[0].dosePerL).toBeLessThan(5);
     expect(paste(text, { answer: 'ml/L', marks: GERMAN }).rows).toEqual(rows);

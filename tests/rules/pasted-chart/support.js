@@ -3,28 +3,50 @@ import { doseText } from '@/rules/plans/doseUnits';
 import { chartPlan } from '@/rules/plans/pastedChart/chartPlan';
 import { chartRemarks } from '@/rules/plans/pastedChart/chartSummary';
 import { unitLabel } from '@/rules/plans/pastedChart/chartUnits';
+import { withChoices } from '@/rules/plans/pastedChart/choices';
 import { readChart } from '@/rules/plans/pastedChart/readChart';
-import { unitQuestion, withAnswer } from '@/rules/plans/pastedChart/unitQuestion';
 import { groupBy } from '@/utils/lists';
 import { ENGLISH } from '../fixtures';
 
 export const sampleChart = (name) => readFileSync(`tests/fixtures/charts/${name}`, 'utf8');
 
-/** Goes the sheet's way: read the text, answer the question if there is one, make the plan. */
-export function paste(text, { answer, marks = ENGLISH } = {}) {
-  const read = readChart(text, marks);
-  if (read.error) return read;
-  const question = unitQuestion(read.value);
+const unitsOf = ({ measures, waters }) =>
+  (waters[0] ? waters : [undefined]).flatMap((water) =>
+    (measures[0] ? measures : [undefined]).map((measure) => ({ measure, water })),
+  );
+
+function pick(offer, label) {
+  const unit = unitsOf(offer).find((each) => unitLabel(each) === label);
+  if (!unit) throw new Error(`${label} is not offered`);
+  return unit;
+}
+
+/** Goes the sheet's way: read the text, make the choices that it offers, make the plan. */
+export function paste(text, options = {}) {
+  const { answer, units = {}, ticks = {}, parts = [], stagesRun, marks = ENGLISH } = options;
+  const { value: read, error: refusal } = readChart(text, marks, stagesRun);
+  if (!read) return { error: refusal };
+  const { offer } = withChoices(read, { lines: {}, parts });
+  const chosen = read.lines.map(({ name }) => ({
+    isTicked: ticks[name],
+    unit: units[name] && pick(offer, units[name]),
+  }));
+  const { question } = withChoices(read, { lines: chosen, parts });
   const asked = question && {
-    products: question.products.map(({ name }) => name),
-    answers: question.answers.map(unitLabel),
+    products: question.names,
+    quotes: question.quotes,
+    answers: unitsOf(question).map(unitLabel),
   };
-  if (asked && !answer) return { asked };
-  const chart = asked
-    ? withAnswer(read.value, question.answers[asked.answers.indexOf(answer)])
-    : read.value;
+  const chart = withChoices(read, {
+    lines: chosen,
+    parts,
+    areInARow: options.areInARow,
+    answer: question && answer && pick(question, answer),
+  });
   const { value: plan, error } = chartPlan(chart);
-  return { ...plan, error, asked, leftOut: chart.leftOut, remarks: chartRemarks(chart, plan) };
+  if (asked && !answer && error.startsWith('Choose')) return { asked };
+  const unticked = chart.lines.filter(({ isTicked }) => !isTicked).map(({ name }) => name);
+  return { ...plan, error, asked, unticked, leftOut: chart.leftOut, remarks: chartRemarks(chart) };
 }
 
 function weeksOf({ phaseName, weekFrom, weekTo }) {

@@ -1,0 +1,81 @@
+// Lays the grower's choices over a chart, and says what is still to be asked.
+import { shortened } from './cells';
+import type { ChartLine } from './chartLines';
+import { firstOf, halvesOf, OUNCES, USUAL_UNITS, type ChartUnit } from './chartUnits';
+import type { Way } from './orientation';
+import type { ChartPart } from './parts';
+import type { Chart } from './readChart';
+import { hasStageWord } from './words';
+
+/** Lines and parts go by their place in the chart. */
+export interface ChartChoices {
+  stagesRun?: Way;
+  areInARow?: boolean;
+  /** For the lines that lack a unit. */
+  answer?: ChartUnit;
+  lines: Record<number, { isTicked?: boolean; unit?: ChartUnit }>;
+  parts: Record<number, Partial<Pick<ChartPart, 'counts' | 'name'>>>;
+}
+
+export const NO_CHOICES: ChartChoices = { lines: {}, parts: {} };
+
+export const dosesOf = (lines: readonly ChartLine[]) =>
+  lines.flatMap(({ doses }) => [...doses.values()]);
+
+export const lacksUnit = (line: ChartLine, half?: keyof ChartUnit) =>
+  dosesOf([line]).some((dose) => (half ? !dose[half] : !dose.measure || !dose.water));
+
+function withUnit(line: ChartLine, chosen: ChartUnit | undefined, usual: ChartUnit) {
+  const doses = dosesOf([line]);
+  // A choice is for the whole line, so "1 tsp" beside "1 tbsp" keeps its own measure.
+  const differs = (half: keyof ChartUnit) =>
+    doses.some((dose) => dose[half]?.label !== doses[0]![half]?.label);
+  const [ownMeasure, ownWater] = [differs('measure'), differs('water')];
+  const unitOf = ({ measure, water }: ChartUnit) =>
+    firstOf(
+      { measure: ownMeasure ? measure : undefined, water: ownWater ? water : undefined },
+      chosen,
+      ...(line.doubt ? [] : [{ measure, water }, line.unit, usual]),
+    );
+  return new Map([...line.doses].map(([week, dose]) => [week, { ...dose, ...unitOf(dose) }]));
+}
+
+/** The usual measures and amounts of water, and all others that the chart names. */
+function unitsToOffer({ said, lines }: Chart) {
+  const named = [...said, ...lines.map(({ unit }) => unit), ...dosesOf(lines)];
+  const texts = [...said.map(({ cell }) => cell.text), ...lines.map(({ doubt }) => doubt)];
+  const units = [...USUAL_UNITS, ...(/oz|ounce/i.test(texts.join()) ? OUNCES : []), ...named];
+  return { measures: halvesOf(units, 'measure'), waters: halvesOf(units, 'water') };
+}
+
+export type SettledChart = ReturnType<typeof withChoices>;
+
+export function withChoices(chart: Chart, choices: ChartChoices) {
+  const { answer, areInARow, lines: chosen, parts: counted } = choices;
+  const parts = chart.parts.map((part, at) => ({ ...part, ...counted[at] }));
+  const settle = (usual: ChartUnit) =>
+    chart.lines.map((line, at) => {
+      const { isTicked = line.isTicked, unit } = chosen[at] ?? {};
+      const isInUse = parts.some(
+        ({ table, counts }) => table === line.table && counts !== 'nothing',
+      );
+      return { ...line, doses: withUnit(line, unit, usual), isTicked, isInUse, at };
+    });
+  const open = settle(chart.unit).filter(
+    (line) => line.isTicked && line.isInUse && !line.doubt && lacksUnit(line),
+  );
+  const offer = unitsToOffer(chart);
+  const lacks = (half: keyof ChartUnit) => open.some((line) => lacksUnit(line, half));
+  const question = open[0] && {
+    names: open.map(({ name }) => name),
+    quotes: [...new Set(chart.said.map(({ cell }) => shortened(cell.text)))],
+    measures: lacks('measure') ? offer.measures : [],
+    waters: lacks('water') ? offer.waters : [],
+  };
+  const lines = settle(firstOf(chart.unit, answer)).filter(({ isInUse }) => isInUse);
+  // Tables for soil and for coco start again at week 1, as phases do.
+  const phases = parts.filter(({ counts, name }, at) => counts === 'phase' && name && !counted[at]);
+  const isOdd = phases.length > 1 && phases.some(({ name }) => !hasStageWord(name));
+  const oddPhases = isOdd && !areInARow && !chart.stages ? phases.map(({ name }) => name) : [];
+  return { ...chart, parts, lines, offer, question, oddPhases };
+}
