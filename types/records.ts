@@ -103,6 +103,8 @@ export const shapes = {
     lastCopyAt: optional(orNull(instant), null),
     // Remembered for the next mix and the next standard plan.
     canMl: optional(amountOrNull, null),
+    // Null follows the plan.
+    canIn: optional(orNull(oneOf('litres', 'gallons')), null),
     ownFeedId: optional(textOrNull, null),
     // The grower's day for new growth. Null follows the device's region.
     spring: optional(orNull(monthDay), null),

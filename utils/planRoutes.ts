@@ -10,3 +10,5 @@ export const openPlanEditor = (id?: string, crop?: string) => openEditor({ id, c
 export const openPlanCopy = (copy: string) => openEditor({ copy });
 
 export const openStandardCopy = (species: string) => openEditor({ species });
+export const openFedChart = (id: string) =>
+  router.navigate({ pathname: '/crop/fed', params: { id } });

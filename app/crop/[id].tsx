@@ -1,10 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
 import { CropDetail } from '@/components/CropDetail/CropDetail';
-import { Missing } from '@/components/ui/Missing';
-import { useSelect } from '@/hooks/useStore';
-import { selectCrop } from '@/redux/selectors/records';
+import { cropRoute } from '@/components/shared/cropRoute';
 
-export default function CropRoute() {
-  const crop = useSelect(selectCrop, useLocalSearchParams<{ id: string }>().id);
-  return crop ? <CropDetail crop={crop} /> : <Missing what="crop" />;
-}
+export default cropRoute(CropDetail);

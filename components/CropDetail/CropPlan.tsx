@@ -12,12 +12,13 @@ import { useSelect } from '@/hooks/useStore';
 import { useUndoable } from '@/hooks/useUndoable';
 import { chosenPlan } from '@/redux/selectors/chosenPlan';
 import { selectCropDay } from '@/redux/selectors/feeding';
+import { selectWasFed } from '@/redux/selectors/given';
 import type { RootState } from '@/redux/store';
 import { choosePlan } from '@/redux/thunks/cropPlans';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import { routineText, weekText } from '@/rules/plans/planWeek';
 import type { Crop, Plant } from '@/types/records';
-import { openPlanEditor } from '@/utils/planRoutes';
+import { openFedChart, openPlanEditor } from '@/utils/planRoutes';
 import { PlanLengths } from './PlanLengths';
 import { RepeatOffer } from './RepeatOffer';
 import { UnusedRows } from './UnusedRows';
@@ -29,6 +30,7 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
   const store = useStore<RootState>();
   const { rows, season } = useCropPlan(crop);
   const day = useSelect(selectCropDay, crop);
+  const wasFed = useSelect(selectWasFed, crop);
 
   async function attach(choice: PlanChoice) {
     if (!choice.standard && choice.planId === crop.planId) return;
@@ -57,7 +59,12 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
           {!crop.archived && <UnusedRows crop={crop} />}
           {!crop.archived && <PlanLengths crop={crop} />}
           <Wrap>
-            <MixButton rows={rows} dosesPer={day.plan.dosesPer} crops={[{ ...crop, season }]} />
+            <MixButton
+              rows={rows}
+              phases={day.plan.phases}
+              dosesPer={day.plan.dosesPer}
+              crops={[{ ...crop, season }]}
+            />
             <Button
               label="Edit plan"
               icon="pencil-outline"
@@ -66,6 +73,9 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
             />
           </Wrap>
         </>
+      )}
+      {(day || wasFed) && (
+        <Button label="What was fed" icon="table-check" onPress={() => openFedChart(crop.id)} />
       )}
     </Card>
   );

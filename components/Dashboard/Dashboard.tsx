@@ -39,7 +39,7 @@ export function Dashboard() {
   return (
     <Screen
       title="Fertilizer dashboard"
-      context={`Doses on ${dayText(dayIn(offset), today)}`}
+      context={`${offset < 0 ? 'Given in the week of' : 'Doses on'} ${dayText(dayIn(offset), today)}`}
       footer={
         <Row>
           <IconButton

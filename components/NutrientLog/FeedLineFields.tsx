@@ -1,4 +1,5 @@
 import { MeasureToggle } from '@/components/shared/products/MeasureToggle';
+import { SpoonFractions } from '@/components/shared/products/SpoonFractions';
 import { NumberField } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
 import { Fields, layout, Stack } from '@/components/ui/layout';
@@ -65,6 +66,11 @@ export function FeedLineFields({
           }
         />
       </Fields>
+      <SpoonFractions
+        measure={line}
+        text={field.value.text}
+        onChange={(text) => onChange({ ...line, typed: { text } })}
+      />
       {notFor?.[0] && <Label kind="small">Not for {nameList(notFor)}.</Label>}
     </Stack>
   );

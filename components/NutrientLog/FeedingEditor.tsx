@@ -29,7 +29,7 @@ export function FeedingEditor({ plant, feeding }: { plant: Plant; feeding: Feedi
   const notation = useNotation();
   const undoable = useUndoable();
   const products = useSelect(selectProducts);
-  const dosesPer = useSelect(selectDosesPer, plant);
+  const dosesPer = useSelect(selectDosesPer, plant.cropId);
   const hasRepot = useSelect(selectPastPots, plant.id).some(
     ({ entryId }) => entryId === feeding.wateringId,
   );

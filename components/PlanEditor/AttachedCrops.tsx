@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { OtherSpeciesHint } from '@/components/shared/plans/OtherSpeciesHint';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
@@ -6,7 +7,7 @@ import { Heading, Label } from '@/components/ui/Label';
 import { Card, layout, Row } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
 import { useSelect } from '@/hooks/useStore';
-import { selectActiveCrops, selectPlans } from '@/redux/selectors/records';
+import { selectActiveCrops, selectPlans, selectPlants } from '@/redux/selectors/records';
 import type { Doses, PlanFields } from '@/rules/plans/planDraft';
 import type { Crop } from '@/types/records';
 import type { ChangeDoses } from './usePlanDraft';
@@ -18,6 +19,7 @@ const FEEDS = [
 
 interface AttachedCropsProps {
   planId: string;
+  speciesKey: string | null;
   attached: readonly Crop[];
   feeds: Doses['feeds'];
   onChange: ChangeDoses;
@@ -25,8 +27,9 @@ interface AttachedCropsProps {
 }
 
 export const AttachedCrops = memo(function AttachedCrops(props: AttachedCropsProps) {
-  const { planId, attached, feeds, onChange, onEdit } = props;
+  const { planId, speciesKey, attached, feeds, onChange, onEdit } = props;
   const plans = useSelect(selectPlans);
+  const plants = useSelect(selectPlants).filter(({ archived }) => !archived);
   const [isPicking, setIsPicking] = useState(false);
   const ids = attached.map((crop) => crop.id);
   const others = useSelect(selectActiveCrops).filter((crop) => !ids.includes(crop.id));
@@ -63,6 +66,17 @@ export const AttachedCrops = memo(function AttachedCrops(props: AttachedCropsPro
           />
         </Row>
       ))}
+      {speciesKey &&
+        attached.map(({ id, name }) => (
+          <OtherSpeciesHint
+            key={id}
+            speciesKey={speciesKey}
+            plantKeys={plants
+              .filter(({ cropId }) => cropId === id)
+              .map((plant) => plant.speciesKey)}
+            crop={name}
+          />
+        ))}
       {others.length > 0 && (
         <Button label="Attach to a crop" icon="link-variant" onPress={() => setIsPicking(true)} />
       )}

@@ -99,6 +99,7 @@ export function PlanEditor({ opening, cropId }: { opening: OpeningPlan; cropId?:
   const use = (
     <AttachedCrops
       planId={opening.plan.id}
+      speciesKey={doses.sourceSpeciesKey}
       feeds={doses.feeds}
       attached={crops.all}
       onChange={draft.change}

@@ -14,6 +14,7 @@ import type { ChartCursor } from './Chart/useChartCursor';
 import type { OpeningPlan } from './openingPlan';
 import { useAttachQuestion } from './useAttachQuestion';
 import type { PlanDraft } from './usePlanDraft';
+import { useStrongDoseQuestion } from './useStrongDoseQuestion';
 
 interface PlanFooterProps {
   opening: OpeningPlan;
@@ -37,8 +38,10 @@ export function PlanFooter({
   const dispatch = useAppDispatch();
   const finish = useFormExit(draft.isDirty);
   const askToAttach = useAttachQuestion();
+  const acceptsDoses = useStrongDoseQuestion(opening.doses.rows, draft.notation);
 
   async function save(checkedName: string) {
+    if (!(await acceptsDoses(rows))) return;
     const { id, source } = opening.plan;
     const { sourceSpeciesKey, dosesPer, feeds, productEdits, ownFeed, isPasted } = doses;
     const plan = {

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MeasureToggle } from '@/components/shared/products/MeasureToggle';
+import { SpoonFractions } from '@/components/shared/products/SpoonFractions';
 import { IconButton } from '@/components/ui/Button';
 import { Chip, Choices } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -113,6 +114,11 @@ export const PlanRowCard = memo(function PlanRowCard(props: PlanRowCardProps) {
           onAsk={errors.dosePerL ? undefined : () => props.onAskUnit(id)}
         />
       </Fields>
+      <SpoonFractions
+        measure={row}
+        text={rowFieldText(row, 'dosePerL', notation)}
+        onChange={(dosePerL) => change({ typed: { dosePerL } })}
+      />
       {(Object.keys(CAPTIONS) as NumberKey[]).map((key) => (
         <ErrorText key={key}>{errors[key] && `${CAPTIONS[key]}: ${errors[key]}`}</ErrorText>
       ))}

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { MixButton } from '@/components/shared/feeding/MixButton';
 import { Button } from '@/components/ui/Button';
 import { Card, layout, Wrap } from '@/components/ui/layout';
+import { phasesOf } from '@/rules/plans/chart/storedPhases';
 import type { GuideSpecies } from '@/types/guide';
 import { ScaleTool, ShiftTool } from './AdaptTools';
 import { StandardTools } from './StandardTools';
@@ -23,6 +24,7 @@ export function PlanTools({ draft, crops, standard, isAdapting, onAdapting }: Pl
       <Wrap>
         <MixButton
           rows={rows}
+          phases={phasesOf(doses)}
           dosesPer={doses.dosesPer}
           crops={crops}
           disabled={rows.length < doses.rows.length}

@@ -5,7 +5,8 @@ import { useSelect } from '@/hooks/useStore';
 import { selectDosesPer } from '@/redux/selectors/feeding';
 import { selectProducts } from '@/redux/selectors/records';
 import { waterText } from '@/rules/input/units';
-import { amountText, doseText } from '@/rules/plans/doseUnits';
+import { loggedAmountText } from '@/rules/plans/amounts';
+import { doseText } from '@/rules/plans/doseUnits';
 import { productName, strengthOf } from '@/rules/plans/feed';
 import { dotted } from '@/rules/watering/statusText';
 import type { Feeding, Plant } from '@/types/records';
@@ -13,7 +14,7 @@ import type { Feeding, Plant } from '@/types/records';
 export function FeedingFigures({ plant, feeding }: { plant: Plant; feeding: Feeding }) {
   const notation = useNotation();
   const products = useSelect(selectProducts);
-  const dosesPer = useSelect(selectDosesPer, plant);
+  const dosesPer = useSelect(selectDosesPer, plant.cropId);
   const { waterMl } = feeding;
   return (
     <>
@@ -22,7 +23,7 @@ export function FeedingFigures({ plant, feeding }: { plant: Plant; feeding: Feed
           key={index}
           name={productName(products, fed)}
           value={dotted(
-            amountText(fed.amount, fed, notation),
+            loggedAmountText(fed.amount, fed, notation),
             waterMl ? doseText(strengthOf(fed, waterMl), notation, dosesPer) : null,
           )}
         />

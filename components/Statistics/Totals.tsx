@@ -5,7 +5,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
 import { selectProductTotals } from '@/redux/selectors/statistics';
 import { totalWaterText } from '@/rules/input/units';
-import { amountText } from '@/rules/plans/doseUnits';
+import { loggedAmountText } from '@/rules/plans/amounts';
 import type { TimeRange } from '@/utils/timeRange';
 
 export function Totals({ range, waterMl }: { range: TimeRange; waterMl: number }) {
@@ -21,7 +21,7 @@ export function Totals({ range, waterMl }: { range: TimeRange; waterMl: number }
           key={product.id}
           name={product.name}
           value={amounts
-            .map(({ amount, unit }) => amountText(amount, { unit }, notation))
+            .map((total) => loggedAmountText(total.amount, total, notation))
             .join(' and ')}
         />
       ))}

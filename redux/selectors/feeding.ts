@@ -92,9 +92,9 @@ export function selectCropFeeds(state: RootState, pours: readonly Pour[], day?: 
   });
 }
 
-/** How the strength of a plant's feed is shown: as its plan's doses are. */
-export const selectDosesPer = (state: RootState, plant: Plant) =>
-  selectPlan(state, selectCrop(state, plant.cropId)?.planId)?.dosesPer ??
+/** How the strength of a crop's feed is shown: as its plan's doses are. */
+export const selectDosesPer = (state: RootState, cropId: string) =>
+  selectPlan(state, selectCrop(state, cropId)?.planId)?.dosesPer ??
   usualDosesPer(selectSettings(state).units);
 
 /** The feed that goes in with this water today unless the grower says otherwise. */

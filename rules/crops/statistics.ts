@@ -1,7 +1,8 @@
 import type { Checked } from '@/rules/input/checked';
 import { readDay } from '@/rules/input/fields';
 import { withoutFloatNoise } from '@/rules/input/numberText';
-import type { DoseUnit, Feeding, WateringEvent } from '@/types/records';
+import type { FedProduct } from '@/types/planRecords';
+import type { Feeding, WateringEvent } from '@/types/records';
 import { addDays, instantOf } from '@/utils/days';
 import { groupBy, sum } from '@/utils/lists';
 import { within, type TimeRange } from '@/utils/timeRange';
@@ -28,15 +29,16 @@ export function wateredFirst<Total extends { ml: number; isArchived: boolean }>(
 export const hasWeighing = (entries: readonly WateringEvent[], range: TimeRange) =>
   within(entries, range).some((entry) => entry.weightBeforeG !== null);
 
-/** One total for each product and unit. */
+/** One total for each product and unit. It is in teaspoons if all of it was. */
 export function productTotals(feedingsByPlant: readonly (readonly Feeding[])[], range: TimeRange) {
   const inRange = feedingsByPlant.flatMap((feedings) =>
     within(feedings, range).flatMap(({ products }) => products),
   );
   return [...groupBy(inRange, ({ productId, unit }) => unit + productId).values()].map(
-    (same): { productId: string; unit: DoseUnit; amount: number } => ({
+    (same): FedProduct => ({
       productId: same[0]!.productId,
       unit: same[0]!.unit,
+      inTeaspoons: same.every((fed) => fed.inTeaspoons),
       amount: withoutFloatNoise(sum(same.map((fed) => fed.amount))),
     }),
   );

@@ -45,8 +45,7 @@ const optionalQuantity =
 
 export const readWeight = optionalQuantity('weight', LIMITS.weightG);
 export const readWater = optionalQuantity('water', LIMITS.waterMl);
-export const readCanVolume = optionalQuantity('can', LIMITS.mixMl);
-export const readCanGallons = optionalQuantity('gallons', LIMITS.mixMl);
+export const readCanIn = (quantity: Quantity) => optionalQuantity(quantity, LIMITS.mixMl);
 
 const aboveZero =
   (most: number, usualUnit?: string) =>

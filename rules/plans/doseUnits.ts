@@ -29,9 +29,6 @@ export const doseLabel = (measure: Measure, per: DosesPer) =>
 export const doseSize = (measure: Measure, per: DosesPer) =>
   measureSize(measure) / (per === 'gallon' ? GALLON_ML / 1000 : 1);
 
-export const amountText = (amount: number, measure: Measure, marks: NumberMarks) =>
-  `${numberText(amount / measureSize(measure), marks)} ${measureLabel(measure)}`;
-
 export const doseText = (
   dose: Measure & { dosePerL: number },
   marks: NumberMarks,

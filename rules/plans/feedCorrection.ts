@@ -1,11 +1,13 @@
 // The form that corrects a logged feeding as a whole.
 import { allPresent, valuesOf, type Checked } from '@/rules/input/checked';
 import { readMoment, readWater, type Moment } from '@/rules/input/fields';
+import { fieldText } from '@/rules/input/numberText';
 import { isBlank, quantityDraft, type Notation, type NumberDraft } from '@/rules/input/units';
 import type { Feeding, Product } from '@/types/records';
+import { asLogged } from './amounts';
 import { measureOf } from './doseUnits';
 import { productName } from './feed';
-import { amountDraft, checkLine, type FeedLine } from './feedLines';
+import { checkLine, type FeedLine } from './feedLines';
 import type { ProductEdit } from './products';
 
 interface Correction {
@@ -24,7 +26,7 @@ export const correctionOf = (
     id: String(index),
     product: productName(products, fed),
     ...measureOf(fed),
-    typed: amountDraft(fed.amount, fed, notation),
+    typed: { text: fieldText(asLogged(fed.amount, fed), notation), stored: fed.amount },
   })),
   water: quantityDraft(feeding.waterMl, 'water', notation),
   moment: null,

@@ -10,7 +10,7 @@ import { distinctNames, type Dose } from './dosing';
 import type { PlanWeek } from './planWeek';
 
 // A new week, or a new phase, asks for nothing this soon after the last feed.
-const DAYS_OF_REST = 2;
+export const DAYS_OF_REST = 2;
 
 /** A day on which a plan has doses. */
 export interface FeedDay {

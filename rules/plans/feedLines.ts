@@ -5,7 +5,8 @@ import { fieldText, type NumberMarks } from '@/rules/input/numberText';
 import { BLANK, isBlank, type NumberDraft } from '@/rules/input/units';
 import type { Product } from '@/types/records';
 import { patchById, withoutId } from '@/utils/lists';
-import { measureLabel, measureSize, type Measure } from './doseUnits';
+import { dropsText, pourable } from './amounts';
+import { measureLabel, measureSize } from './doseUnits';
 import { amountFor, doseKey, type Dose } from './dosing';
 import { strengthOf, type Feed } from './feed';
 import { afterProductEdit, type ProductEdit } from './products';
@@ -99,21 +100,16 @@ export function withProductAdded(
   return removed ? withLineReset(edits, doseKey(removed)) : withLine(edits, addedLine(product, id));
 }
 
-export const amountDraft = (stored: number, measure: Measure, marks: NumberMarks) => ({
-  text: fieldText(stored / measureSize(measure), marks, 3),
-  stored,
-});
-
 export const followsWater = ({ dosePerL, typed }: FeedLine) =>
   dosePerL !== undefined && isBlank(typed ?? BLANK);
 
 /** What a line gives to a plant with this much water. */
 export function checkLine(line: FeedLine, waterMl: number | null, marks: NumberMarks) {
   const { product, unit, inTeaspoons, dosePerL = 0, typed } = line;
-  const draft =
-    followsWater(line) && waterMl
-      ? amountDraft(amountFor(dosePerL, waterMl), line, marks)
-      : (typed ?? BLANK);
+  const stored = followsWater(line) && waterMl ? amountFor(dosePerL, waterMl) : undefined;
+  const draft = stored
+    ? { text: fieldText(pourable(stored, line), marks), stored }
+    : (typed ?? BLANK);
   const { value, error } = readNutrientAmount(draft, marks, measureLabel(line), measureSize(line));
   if (value && waterMl && strengthOf({ amount: value }, waterMl).dosePerL > LIMITS.dosePerL) {
     return { draft, error: 'That is more feed than water.' };
@@ -132,6 +128,7 @@ export function amountField(line: FeedLine, waters: readonly number[], marks: Nu
   return {
     value: line.typed ?? (isAlike ? most.draft : BLANK),
     placeholder: isAlike ? most.draft.text : `${least.draft.text} to ${most.draft.text}`,
+    unit: isAlike && feed ? dropsText(feed.amount, line) : undefined,
     /** The weakest and the strongest that it makes. */
     dosesPerL: followsWater(line)
       ? [line.dosePerL!]

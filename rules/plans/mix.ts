@@ -1,16 +1,9 @@
-import { readCanGallons, readCanVolume } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
 import { numberText } from '@/rules/input/numberText';
-import {
-  GALLON_ML,
-  TEASPOON_ML,
-  unitOf,
-  waterText,
-  type Notation,
-  type NumberDraft,
-} from '@/rules/input/units';
+import { GALLON_ML, TEASPOON_ML, unitOf, waterText, type Notation } from '@/rules/input/units';
 import { nameList } from '@/utils/wording';
-import { amountText, type DosesPer } from './doseUnits';
+import { amountText } from './amounts';
+import type { DosesPer } from './doseUnits';
 import { amountFor, type Dose } from './dosing';
 
 // Half a unit on a syringe or a pocket scale, and the smallest spoon of a set.
@@ -27,8 +20,12 @@ export const canQuantity = (per: DosesPer) => (per === 'gallon' ? 'gallons' : 'c
 export const usualCanMl = (per: DosesPer, { units }: Notation) =>
   per === 'gallon' ? GALLON_ML : units === 'imperial' ? GALLON_ML / 4 : 1000;
 
-export const readCan = (draft: NumberDraft, per: DosesPer, notation: Notation) =>
-  (per === 'gallon' ? readCanGallons : readCanVolume)(draft, notation);
+/** Parts a can's size from the unit that may be typed after it. */
+export function splitCanUnit(typed: string) {
+  const [, text = typed, litres, gallons] =
+    /^(.*[^\sa-z])\s*(?:(l|ltrs?|lit(?:re|er)s?)|(gal(?:lon)?s?))\.?\s*$/i.exec(typed) ?? [];
+  return { text, canIn: litres ? ('litres' as const) : gallons ? ('gallons' as const) : undefined };
+}
 
 export function canText(canMl: number, per: DosesPer, notation: Notation) {
   const { size, label } = unitOf(canQuantity(per), notation);
@@ -48,7 +45,7 @@ export function measuringAdvice(
 ) {
   const small = doses.filter((dose) => !isMeasurable(dose, waterMl));
   if (small.length === 0) return null;
-  const problem = `Too little ${nameList(small.map(({ product }) => ({ name: product })))} to measure.`;
+  const problem = `Too little ${nameList(small.map(({ product }) => ({ name: product })))} to measure exactly.`;
   const unitMl = per === 'gallon' || notation.units === 'imperial' ? GALLON_ML : 1000;
   const canMl = CAN_SIZES.map((size) => size * unitMl).find(
     (ml) => ml <= LIMITS.mixMl && small.every((dose) => isMeasurable(dose, ml)),

@@ -16,7 +16,7 @@ import { dosesOn, isActive, isPhaseRow, weekSpan, type Dose, type Period } from 
 import { doseDays, missingPhases, unusedRows } from './rowDays';
 
 /** The week that holds `day`: its phase's where the plan counts those, or else the crop's. */
-function planWeekOn(rows: readonly Period[], season: Season, day: string) {
+export function planWeekOn(rows: readonly Period[], season: Season, day: string) {
   const position = positionOn(season, day);
   const current = phaseOn(season, day);
   const followsPhase =

@@ -21,17 +21,17 @@ describe('an amount too small to measure', () => {
 
   test.each([
     [dose(0.08, { unit: 'g' }), 300, 'litre', ENGLISH, 'A 10 L can takes 0.8 g.'],
-    [dose(0.2), 1000, 'litre', IMPERIAL, 'A 128 fl oz can takes 0.757 ml.'],
-    [quarterSpoon, 500, 'gallon', ENGLISH, 'A 0.5 gal can takes 0.125 tsp.'],
+    [dose(0.2), 1000, 'litre', IMPERIAL, 'A 128 fl oz can takes 0.76 ml.'],
+    [quarterSpoon, 500, 'gallon', ENGLISH, 'A 0.5 gal can takes 0.13 tsp.'],
   ])('gets a can that works', (small, waterMl, per, notation, advice) => {
     const { text, canMl } = measuringAdvice([small], waterMl, per, notation);
-    expect(text).toBe(`Too little Grow to measure. ${advice}`);
+    expect(text).toBe(`Too little Grow to measure exactly. ${advice}`);
     expect(measuringAdvice([small], canMl, per, notation)).toBeNull();
   });
 
   test('gets no can where none is large enough', () => {
     expect(measuringAdvice([dose(0.0001)], GALLON_ML, 'gallon', ENGLISH)).toEqual({
-      text: 'Too little Grow to measure.',
+      text: 'Too little Grow to measure exactly.',
     });
   });
 });

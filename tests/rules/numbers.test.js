@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import {
-  readCanVolume,
+  readCanIn,
   readDose,
   readNutrientAmount,
   readPercent,
@@ -12,7 +12,8 @@ import {
 import { numberText } from '@/rules/input/numberText';
 import { parseNumber } from '@/rules/input/parseNumber';
 import { numberDraft, quantityDraft, waterText, weightText } from '@/rules/input/units';
-import { amountText, doseText } from '@/rules/plans/doseUnits';
+import { amountText } from '@/rules/plans/amounts';
+import { doseText } from '@/rules/plans/doseUnits';
 import { amountFor } from '@/rules/plans/dosing';
 import { ENGLISH, FRENCH, GERMAN, IMPERIAL, SEEDED, typed } from './fixtures';
 
@@ -121,7 +122,7 @@ describe('limits', () => {
     ['weight', readWeight, GERMAN, ['1', '200.000'], ['0', '200001'], 'Enter 1 to 200.000 g.'],
     ['fl oz', readWater, IMPERIAL, ['0.04', '676.28'], ['0.03', '676.29'], 'Enter 0.04 to 676.28 fl oz.'],
     ['oz', readWeight, IMPERIAL, ['0.04', '7,054.79'], ['0.03', '7054.8'], 'Enter 0.04 to 7,054.79 oz.'],
-    ['a can', readCanVolume, ENGLISH, ['0.001', '1000'], ['0', '1001'], 'Enter 0.001 to 1,000 L.'],
+    ['a can', readCanIn('litres'), ENGLISH, ['0.001', '1000'], ['0', '1001'], 'Enter 0.001 to 1,000 L.'],
     ['a dose', readDose, ENGLISH, ['0,125', '1000'], ['0', '1000.1'], 'Enter more than 0 and at most 1,000.'],
     ['a percentage', readPercent, ENGLISH, ['0.5', '1000'], ['0', '1001'], 'Enter more than 0 and at most 1,000.'],
     ['a feeding', readNutrientAmount, ENGLISH, ['.001', '5000'], ['0', '5001'], 'Enter more than 0 and at most 5,000.'],
@@ -199,8 +200,8 @@ describe('units', () => {
 describe('shown numbers', () => {
   test.each([
     [1.1, 3000, 3.3, '3.3 ml'],
-    [0.15, 300, 0.045, '0.045 ml'],
-    [0.001, 10, 0.00001, '0.00001 ml'],
+    [0.15, 300, 0.045, '0.045 ml (1 drop)'],
+    [0.001, 10, 0.00001, '0.00001 ml (under a drop)'],
   ])('%d ml/L for %d ml is %d', (dose, waterMl, amount, text) => {
     expect(amountFor(dose, waterMl)).toBe(amount);
     expect(amountText(amount, { unit: 'ml' }, ENGLISH)).toBe(text);

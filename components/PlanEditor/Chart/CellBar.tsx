@@ -1,3 +1,4 @@
+import { SpoonFractions } from '@/components/shared/products/SpoonFractions';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Label } from '@/components/ui/Label';
@@ -48,6 +49,7 @@ export function CellBar({ draft, cursor, open, onSave, note, onPastLastLine }: C
         {canSplit(column) && <Button label="Split weeks" disabled={isWrong} onPress={split} />}
         <IconButton label="Done" icon="keyboard-close" onPress={cursor.closeCell} />
       </Row>
+      <SpoonFractions measure={line} text={typing?.text ?? ''} onChange={open.type} />
       {typing?.error && !LONE_MARK.test(typing.text) ? (
         <ErrorText>{typing.error}</ErrorText>
       ) : (

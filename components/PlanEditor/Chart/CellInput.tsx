@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
+import { cellFrame } from '@/components/shared/feedChart/ChartCell';
+import type { ChartSizes } from '@/components/shared/feedChart/useChartViewport';
 import { colors, fontSize, radius } from '@/components/ui/theme';
 import { LIMITS } from '@/rules/input/limits';
 import { periodText } from '@/rules/plans/dosing';
-import { cellFrame } from './ChartCell';
 import type { OpenCell } from './useChartCursor';
-import type { ChartSizes } from './useChartViewport';
 
 interface CellInputProps {
   open: OpenCell;

@@ -1,24 +1,24 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChartHead } from '@/components/shared/feedChart/ChartHead';
+import { useChartViewport } from '@/components/shared/feedChart/useChartViewport';
 import { Button } from '@/components/ui/Button';
 import type { Focusable } from '@/components/ui/Field';
 import { Card, layout, Stack, Wrap } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { space } from '@/components/ui/theme';
 import { useLatest } from '@/hooks/useLatest';
-import { cellIn, type Column } from '@/rules/plans/chart/columns';
+import { cellIn, columnFor, sectionTitle, type Column } from '@/rules/plans/chart/columns';
 import { lineKey, type Line } from '@/rules/plans/chart/layout';
 import { addLine } from '@/rules/plans/chart/lineEdits';
 import { isActive } from '@/rules/plans/dosing';
 import type { PlanCrops } from '../usePlanCrops';
 import type { PlanDraft } from '../usePlanDraft';
 import { ChartBody } from './ChartBody';
-import { ChartHead } from './ChartHead';
 import { ChartNotes } from './ChartNotes';
 import { NewLine } from './NewLine';
 import { PhaseSheet } from './PhaseSheet';
 import type { ChartCursor } from './useChartCursor';
-import { useChartViewport } from './useChartViewport';
 import { useLineActions } from './useLineActions';
 
 interface ChartViewProps {
@@ -37,10 +37,16 @@ export function ChartView(props: ChartViewProps) {
   const { positions, phaseNames } = crops;
   const isCurrent = (column: Column) =>
     !column.isSpare && positions.some((one) => isActive(column, one));
-  const [first] = positions;
-  const { pageProps, onTopLayout, ...viewport } = useChartViewport(cursor, () =>
-    columns.findIndex((column) => first && !column.isSpare && isActive(column, first)),
+  const { pageProps, onTopLayout, ...viewport } = useChartViewport(
+    { lines: chart.lines.length, columns: columns.length },
+    () => (positions[0] ? columnFor(chart, columns, positions[0]) : 0),
+    cursor.open,
   );
+  const sections = chart.sections.map((section) => ({
+    key: section.key,
+    title: sectionTitle(section),
+    length: section.period === 'phaseWeeks' ? `${section.weeks ?? '?'} wk` : undefined,
+  }));
   const { offerFor, picker } = useLineActions(draft, cursor);
   const [phaseSheet, setPhaseSheet] = useState<{ key?: string }>();
 
@@ -56,13 +62,10 @@ export function ChartView(props: ChartViewProps) {
 
   return (
     <>
-      <Page
-        {...pageProps}
-        stickyHeaderIndices={viewport.linesPassed < chart.lines.length ? [1] : []}
-      >
+      <Page {...pageProps}>
         <Stack onLayout={onTopLayout}>{top}</Stack>
         <ChartHead
-          sections={chart.sections}
+          sections={sections}
           columns={columns}
           viewport={viewport}
           isCurrent={isCurrent}

@@ -2,7 +2,8 @@ import { Chip } from '@/components/ui/Chip';
 import { NamedValue } from '@/components/ui/NamedValue';
 import { Hint } from '@/components/ui/Notice';
 import { useNotation } from '@/hooks/useNotation';
-import { amountText, type DosesPer } from '@/rules/plans/doseUnits';
+import { amountText } from '@/rules/plans/amounts';
+import type { DosesPer } from '@/rules/plans/doseUnits';
 import { amountFor, doseKey, type Dose } from '@/rules/plans/dosing';
 import { canText, measuringAdvice } from '@/rules/plans/mix';
 

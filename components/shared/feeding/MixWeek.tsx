@@ -10,9 +10,17 @@ import { selectToday } from '@/redux/selectors/records';
 import type { Season } from '@/rules/crops/phases';
 import { readWeek } from '@/rules/input/fields';
 import type { NumberDraft } from '@/rules/input/units';
-import { dosesIn, isPhaseRow, phaseNamesIn, weekSpan, type Dose } from '@/rules/plans/dosing';
+import {
+  distinctNames,
+  dosesIn,
+  isPhaseRow,
+  phaseNamesIn,
+  weekSpan,
+  type Dose,
+} from '@/rules/plans/dosing';
 import { mixCalendar } from '@/rules/plans/mixCalendar';
 import { planOn, weekText } from '@/rules/plans/planWeek';
+import type { PlanPhase } from '@/types/planRecords';
 import type { DoseRow } from '@/types/records';
 import { addDays } from '@/utils/days';
 import { daySpanText } from '@/utils/wording';
@@ -26,6 +34,7 @@ export interface MixCrop {
 
 interface MixWeekProps {
   rows: readonly DoseRow[];
+  phases: readonly PlanPhase[];
   canField: ReactNode;
   children(doses: readonly Dose[], note?: string): ReactNode;
 }
@@ -42,13 +51,14 @@ function useWeekField(label: string, first: number) {
   };
 }
 
-export function CropWeek({ rows, crop, canField, children }: MixWeekProps & { crop: MixCrop }) {
+export function CropWeek(props: MixWeekProps & { crop: MixCrop }) {
+  const { rows, phases, crop, canField, children } = props;
   const today = useSelect(selectToday);
   const calendar = mixCalendar(rows, crop.season, today);
   const [near, setNear] = useState(calendar.firstDay);
   const week = useWeekField('Week', calendar.weekOf(near));
   const day = week.value ? calendar.dayIn(week.value, near) : undefined;
-  const planDay = day ? planOn(rows, crop.season, day) : undefined;
+  const planDay = day ? planOn(rows, crop.season, day, phases) : undefined;
 
   function moveTo(phaseDay: string) {
     setNear(phaseDay);
@@ -86,8 +96,9 @@ export function CropWeek({ rows, crop, canField, children }: MixWeekProps & { cr
   );
 }
 
-export function PlanWeek({ rows, canField, children }: MixWeekProps) {
-  const phases = phaseNamesIn(rows).map((name) => ({ label: name, value: name }));
+export function PlanWeek({ rows, phases: stored, canField, children }: MixWeekProps) {
+  const names = distinctNames([...stored.map(({ name }) => name), ...phaseNamesIn(rows)]);
+  const phases = names.map((name) => ({ label: name, value: name }));
   const cropWeeks = weekSpan(rows);
   const week = useWeekField('Week', cropWeeks?.from ?? 1);
   const weekOfPhase = useWeekField('Week of the phase', 1);

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { SpoonFractions } from '@/components/shared/products/SpoonFractions';
 import { Button } from '@/components/ui/Button';
 import { Chip, Choices } from '@/components/ui/Chip';
 import { Field, type Focusable } from '@/components/ui/Field';
@@ -42,13 +43,9 @@ export function BottleFields({ draft, onChange }: BottleFieldsProps) {
   const notation = useNotation();
   const inputs = useRef<Partial<Record<keyof BottleDraft, Focusable | null>>>({});
   const { fields } = checkBottle(draft, notation);
-  const {
-    measure: { unit },
-    per,
-  } = labelUnitOf(draft);
-  const units = LABEL_UNITS.filter(({ measure }) => measure.unit === unit).map(
-    ({ label }) => label,
-  );
+  const { measure, per } = labelUnitOf(draft);
+  const { unit } = measure;
+  const units = LABEL_UNITS.filter((each) => each.measure.unit === unit).map(({ label }) => label);
   const nextUnit = units[units.indexOf(draft.doseUnit) + 1] ?? units[0]!;
   const otherBottles = useSelect(selectProducts)
     .flatMap((product) => bottleOf(product) ?? [])
@@ -121,6 +118,7 @@ export function BottleFields({ draft, onChange }: BottleFieldsProps) {
           onPress={() => change('doseUnit')(nextUnit)}
         />
       </Fields>
+      <SpoonFractions measure={measure} text={draft.dose} onChange={change('dose')} />
       <ErrorText>{fields.labelDosePerL.error}</ErrorText>
     </>
   );

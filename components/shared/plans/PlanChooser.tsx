@@ -11,7 +11,7 @@ import { StandardPlanSheet } from './StandardPlanSheet';
 interface PlanChooserProps {
   choice: PlanChoice;
   /** Their species are offered first. */
-  plants: readonly { speciesKey: string | null }[];
+  plants: readonly { speciesKey: string | null; archived?: boolean }[];
   onChoose(choice: PlanChoice): void;
 }
 
@@ -46,7 +46,7 @@ export function PlanChooser({ choice: { planId, standard }, plants, onChoose }: 
       {sheet === 'own' && <Picker title="Your plans" options={options} onClose={close} />}
       {sheet === 'standard' && (
         <StandardPlanSheet
-          preferred={plants.map((plant) => plant.speciesKey)}
+          preferred={plants.filter(({ archived }) => !archived).map((plant) => plant.speciesKey)}
           replaces={present?.name}
           onUse={(chosen) => onChoose({ planId: null, standard: chosen })}
           onClose={close}

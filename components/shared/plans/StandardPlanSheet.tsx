@@ -7,9 +7,11 @@ import { Hint } from '@/components/ui/Notice';
 import { Sheet, SheetPage } from '@/components/ui/Sheet';
 import type { StandardChoice } from '@/rules/plans/planChoice';
 import type { GuideSpecies } from '@/types/guide';
+import { OtherSpeciesHint } from './OtherSpeciesHint';
 import { StandardPreview } from './StandardPreview';
 
 interface StandardPlanSheetProps {
+  /** The species of each of the crop's plants. */
   preferred: readonly (string | null)[];
   /** The name of the plan that the crop has now. */
   replaces?: string;
@@ -36,6 +38,7 @@ export function StandardPlanSheet({ preferred, replaces, onUse, onClose }: Stand
       {species ? (
         <SheetPage>
           <Heading>{species.commonName}</Heading>
+          <OtherSpeciesHint speciesKey={species.key} plantKeys={preferred} />
           <StandardPreview species={species} buttonLabel="Use this plan" onUse={choose}>
             {replaces ? (
               <Hint

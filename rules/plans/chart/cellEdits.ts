@@ -50,13 +50,13 @@ function withDose(chart: Chart, line: ChartLine, columns: Column[], dosePerL: nu
   const { section, period, phaseName, weekFrom } = columns[0]!;
   const weeks = { period, phaseName, weekFrom, weekTo: columns.at(-1)!.weekTo };
 
-  // Rows go section by section, as the Rows view lists them.
+  // Rows go line by line, since their order is the only record of the lines'.
   const order = new Map([...chart.sections, ...chart.lines].map(({ key }, index) => [key, index]));
   const placeOf = (row: RowDraft) =>
     row.errors
       ? -1
-      : order.get(sectionKey(row))! - order.get(section)! ||
-        order.get(lineKey(row))! - order.get(line.key)!;
+      : order.get(lineKey(row))! - order.get(line.key)! ||
+        order.get(sectionKey(row))! - order.get(section)!;
   const places = chart.rows.map(placeOf);
   const own = chart.rows.filter((_, index) => places[index] === 0);
   const rows = chart.rows.filter((_, index) => places[index] !== 0);

@@ -1,7 +1,8 @@
 // Weeks in which nothing changes share a column, which keeps a year as readable as a month.
+import type { CropPosition } from '@/rules/crops/phases';
 import { LIMITS } from '@/rules/input/limits';
-import type { Period } from '../dosing';
-import type { Chart, ChartSection } from './layout';
+import { isActive, type Period } from '../dosing';
+import { cellOf, type Chart, type ChartSection } from './layout';
 
 // Between two sections one further week is enough. After the last there is room to skip ahead,
 // and more of it while typing, so that a season of one dose takes a swipe.
@@ -61,6 +62,16 @@ export const columnsOf = (sections: readonly ChartSection[], cursor?: Cell) =>
     const afterCursor = cursor?.section === section.key ? cursor.week + whileTyping : 0;
     return sectionColumns(section, Math.max(firstSpareWeek(section) + usual - 1, afterCursor));
   });
+
+/** Where a crop stands: in a column with doses if there is one, and else at the plan's end. */
+export function columnFor({ lines }: Chart, columns: readonly Column[], position: CropPosition) {
+  const active = columns.filter((column) => !column.isSpare && isActive(column, position));
+  const hasDose = ({ section, weekFrom }: Column) =>
+    lines.some((line) => cellOf(line, section, weekFrom).dosePerL);
+  const isPastEnd = !position.phaseName || columns.some(({ period }) => period === 'cropWeeks');
+  const end = isPastEnd ? columns.findLast(({ isSpare }) => !isSpare) : undefined;
+  return columns.indexOf((active.findLast(hasDose) ?? active.at(-1) ?? end)!);
+}
 
 export function columnLabel({ weekFrom, weekTo, isSpare }: Column) {
   if (isSpare || weekFrom === weekTo) return String(weekFrom);

@@ -99,7 +99,7 @@ function planOf(chart: SettledChart): PastedPlan {
     name ? { name, weeks: end === Infinity ? null : end - skipped } : [],
   );
   if (phases.length > LIMITS.phases) throw new Refusal(`A plan can have ${LIMITS.phases} phases.`);
-  const rows = periods.flatMap((period) => products.flatMap((product) => rowsOf(product, period)));
+  const rows = products.flatMap((product) => periods.flatMap((period) => rowsOf(product, period)));
   if (rows.length === 0) throw new Refusal(NO_DOSES);
   const gallons = sum(dosesOf(lines).map((dose) => (dose.water!.per === 'gallon' ? 1 : -1)));
   return { rows, phases, dosesPer: gallons > 0 ? 'gallon' : 'litre', title };

@@ -136,10 +136,10 @@ describe('phases', () => {
   });
 
   test('can have any name, and come in the chart’s order even if the first product starts late', () => {
-    const { rows } = paste(lines('ml/L,A,B', 'Indoors', 'Week 1,,1', 'Outside', 'Week 1,2,3'), {
+    const { phases } = paste(lines('ml/L,A,B', 'Indoors', 'Week 1,,1', 'Outside', 'Week 1,2,3'), {
       areInARow: true,
     });
-    expect(rows.map((row) => row.phaseName)).toEqual(['Indoors', 'Outside', 'Outside']);
+    expect(phases.map(({ name }) => name)).toEqual(['Indoors', 'Outside']);
   });
 
   test.each([

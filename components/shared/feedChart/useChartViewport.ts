@@ -10,7 +10,6 @@ import {
 } from 'react-native';
 import { useKeyboardHeight } from '@/components/ui/keyboard';
 import { size, space } from '@/components/ui/theme';
-import type { ChartCursor } from './useChartCursor';
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
@@ -40,8 +39,9 @@ const offsetShowing = (from: number, to: number, room: number, present: number) 
 
 /** Says which columns and lines are worth drawing, and scrolls the open cell into view. */
 export function useChartViewport(
-  { chart, columns, open }: ChartCursor,
+  counts: { lines: number; columns: number },
   currentColumn: () => number,
+  open?: { cell: object; lineIndex: number; columnIndex: number },
 ) {
   const { width, height, fontScale } = useWindowDimensions();
   const sizes = useMemo(() => sizesFor(width, fontScale), [width, fontScale]);
@@ -96,11 +96,12 @@ export function useChartViewport(
   return {
     sizes,
     scrollX,
-    columns: around(firstColumn, sizes.columnsShown + 1, columns.length),
-    lines: around(linesPassed, Math.ceil(pageHeight / sizes.line), chart.lines.length),
-    linesPassed,
+    columns: around(firstColumn, sizes.columnsShown + 1, counts.columns),
+    lines: around(linesPassed, Math.ceil(pageHeight / sizes.line), counts.lines),
     pageProps: {
       ref: page,
+      // The page's second child is the chart's head.
+      stickyHeaderIndices: linesPassed < counts.lines ? [1] : [],
       scrollEventThrottle: 16,
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setPageHeight(nativeEvent.layout.height),
       onScroll({ nativeEvent: { contentOffset } }: ScrollEvent) {

@@ -3,8 +3,7 @@ import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Label } from '@/components/ui/Label';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius, space } from '@/components/ui/theme';
-import { columnLabel, sectionTitle, type Column } from '@/rules/plans/chart/columns';
-import type { ChartSection } from '@/rules/plans/chart/layout';
+import { columnLabel, type Column } from '@/rules/plans/chart/columns';
 import type { ChartViewport } from './useChartViewport';
 
 interface TitleProps {
@@ -29,18 +28,24 @@ const Title = memo(function Title({ text, length, left, slide, scrollX }: TitleP
         {text}
       </Label>
       <Label kind="caption" color={colors.leafInk} style={styles.length}>
-        {length} ▾
+        {length}
       </Label>
     </Animated.View>
   );
 });
 
+interface Section {
+  key: string;
+  title: string;
+  length?: string;
+}
+
 interface ChartHeadProps {
-  sections: readonly ChartSection[];
+  sections: readonly Section[];
   columns: readonly Column[];
   viewport: Pick<ChartViewport, 'sizes' | 'scrollX' | 'columns'>;
   isCurrent(column: Column): boolean;
-  onPress(section: ChartSection): void;
+  onPress?(section: Section): void;
 }
 
 /** Phases over their weeks. It stays at the top of the page, and follows the chart sideways. */
@@ -49,22 +54,18 @@ export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: C
   const { from, to } = viewport.columns;
   const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
 
-  function heading(section: ChartSection) {
+  function heading(section: Section) {
     const first = columns.findIndex((column) => column.section === section.key);
     const end = columns.findLastIndex((column) => column.section === section.key) + 1;
     if (first >= to || end <= from) return null;
     const [left, width] = [first * sizes.column, (end - first) * sizes.column];
     const drawnFrom = Math.max(first, from);
-    return (
-      <Tap
-        key={section.key}
-        aria-label={`Change ${sectionTitle(section)}`}
-        onPress={() => onPress(section)}
-        style={[styles.section, { left, width }]}
-      >
+    const style = [styles.section, { left, width }];
+    const content = (
+      <>
         <Title
-          text={sectionTitle(section)}
-          length={section.period === 'phaseWeeks' ? `${section.weeks ?? '?'} wk` : undefined}
+          text={section.title}
+          length={onPress && `${section.length ?? ''} ▾`}
           left={left}
           slide={Math.max(width - sizes.column, 1)}
           scrollX={scrollX}
@@ -86,7 +87,21 @@ export function ChartHead({ sections, columns, viewport, isCurrent, onPress }: C
             </Label>
           ))}
         </View>
+      </>
+    );
+    return onPress ? (
+      <Tap
+        key={section.key}
+        aria-label={`Change ${section.title}`}
+        onPress={() => onPress(section)}
+        style={style}
+      >
+        {content}
       </Tap>
+    ) : (
+      <View key={section.key} style={style}>
+        {content}
+      </View>
     );
   }
 

@@ -8,10 +8,15 @@ import type { ChartSizes } from './useChartViewport';
 
 const MOST_AT_FULL_SIZE = 5;
 
-interface ChartCellProps extends Cell {
+export interface CellContent {
   label: string;
   text: string;
+  /** In small print under it. */
+  note?: string;
   look: keyof typeof looks;
+}
+
+interface ChartCellProps extends Cell, CellContent {
   lineIndex: number;
   columnIndex: number;
   sizes: ChartSizes;
@@ -29,7 +34,8 @@ export const cellFrame = (lineIndex: number, columnIndex: number, sizes: ChartSi
 
 /** It takes only plain values, so that a keystroke draws just the cells that it changes. */
 export const ChartCell = memo(function ChartCell(props: ChartCellProps) {
-  const { label, text, look, lineIndex, columnIndex, sizes, onPress, ...cell } = props;
+  const { label, text, note, look, lineIndex, columnIndex, sizes, onPress, ...cell } = props;
+  const isFaint = look === 'carried' || look === 'planned' || look === 'missed';
   return (
     <Tap
       aria-label={label}
@@ -38,13 +44,18 @@ export const ChartCell = memo(function ChartCell(props: ChartCellProps) {
     >
       {text !== '' && (
         <Label
-          kind={look === 'carried' ? 'body' : 'name'}
-          color={look === 'carried' ? colors.muted : undefined}
+          kind={isFaint ? 'body' : 'name'}
+          color={isFaint ? colors.muted : undefined}
           style={[styles.text, text.length > MOST_AT_FULL_SIZE && styles.long]}
         >
           {text}
         </Label>
       )}
+      {note ? (
+        <Label kind="caption" color={colors.ink} numberOfLines={2} style={styles.text}>
+          {note}
+        </Label>
+      ) : null}
     </Tap>
   );
 });
@@ -54,7 +65,9 @@ const looks = StyleSheet.create({
   spare: { backgroundColor: colors.field },
   dose: { backgroundColor: colors.leafPale },
   carried: { backgroundColor: colors.leafPale },
-  overlap: { backgroundColor: colors.amberPale },
+  planned: { backgroundColor: colors.white },
+  doubtful: { backgroundColor: colors.amberPale },
+  missed: { backgroundColor: colors.coralPale },
 });
 
 const styles = StyleSheet.create({

@@ -1,0 +1,4 @@
+import { FedChart } from '@/components/FedChart/FedChart';
+import { cropRoute } from '@/components/shared/cropRoute';
+
+export default cropRoute(FedChart);

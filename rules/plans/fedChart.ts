@@ -1,0 +1,111 @@
+// What a crop was fed, week by week, beside its plan as that is now.
+import type { Season } from '@/rules/crops/phases';
+import { withoutFloatNoise } from '@/rules/input/numberText';
+import type { DoseRow, Product } from '@/types/records';
+import { addDays, dayOf, daysBetween } from '@/utils/days';
+import { groupBy } from '@/utils/lists';
+import { columnKey } from './chart/columns';
+import { doseKey, dosesOn, weekSpan } from './dosing';
+import { productName } from './feed';
+import { DAYS_OF_REST } from './feedDue';
+import { givenIn, wasGrowing, type FedPlant } from './given';
+import type { PlanWeek } from './planWeek';
+import { weeksFrom } from './weekRuns';
+
+export interface FedCrop {
+  rows: readonly DoseRow[];
+  season: Season;
+  plants: readonly FedPlant[];
+  products: readonly Product[];
+}
+
+const MOST_DAYS_AHEAD = 182;
+const TOLERANCE = 0.2;
+
+const latest = (days: readonly string[]) => days.reduce((a, b) => (b > a ? b : a));
+
+/** To the end of the crop, its plan and its feedings, or to half a year ahead. */
+export function fedWeeks({ rows, season, plants }: FedCrop, today: string) {
+  const { startDate, phases, growthStart } = season;
+  const ahead = addDays(latest([today, startDate]), MOST_DAYS_AHEAD);
+  const last = latest([
+    phases.at(-1)?.endDate ?? startDate,
+    addDays(startDate, 7 * (weekSpan(rows)?.to ?? 0) - 1),
+    ...plants.flatMap(({ feedings }) => feedings.slice(-1).map(({ at }) => dayOf(at))),
+  ]);
+  const end = growthStart || last > ahead ? ahead : last;
+  return weeksFrom(rows, season, startDate, addDays(end, 7)).filter(({ start }) => start <= end);
+}
+
+export type FedWeek = ReturnType<typeof fedLayout>['columns'][number];
+
+/** A column for each week, and a section for each run of weeks that are counted alike. */
+export function fedLayout(crop: FedCrop, today: string) {
+  const sections: { key: string; title: string }[] = [];
+  const columns = fedWeeks(crop, today).map((week, at, all) => {
+    const { number, phaseName = null, start } = week;
+    if (
+      phaseName !== (all[at - 1]?.phaseName ?? null) ||
+      number !== (all[at - 1]?.number ?? NaN) + 1
+    ) {
+      const year = crop.season.growthStart && `Weeks of ${start.slice(0, 4)}`;
+      sections.push({ key: start, title: phaseName ?? year ?? 'Crop weeks' });
+    }
+    const section = sections.at(-1)!.key;
+    const weeks = { period: 'cropWeeks', phaseName, weekFrom: number, weekTo: number } as const;
+    return { ...weeks, key: columnKey({ section, week: number }), section, isSpare: false, week };
+  });
+  return { sections, columns };
+}
+
+/** The plan's products, and then all others that were given. */
+export function fedLines({ rows, plants, products }: FedCrop) {
+  const fed = plants.flatMap(({ feedings }) => feedings.flatMap((feeding) => feeding.products));
+  const others = [...groupBy(fed, ({ unit, productId }) => unit + productId).values()].map(
+    ([first]) => ({ ...first!, product: productName(products, first!) }),
+  );
+  return [...groupBy([...rows, ...others], doseKey)].map(([key, [first]]) => {
+    const { product, unit, inTeaspoons } = first!;
+    return { key, product, unit, inTeaspoons };
+  });
+}
+
+/** A phase may begin within a crop week, and bring other doses. */
+export function plannedIn({ rows, season }: FedCrop, { start, next }: PlanWeek) {
+  const first = latest([start, season.startDate]);
+  const later = season.phases
+    .map(({ startDate }) => startDate)
+    .filter((day) => first < day && day < next);
+  return [first, ...later].flatMap((day) => dosesOn(rows, season, day));
+}
+
+export type FedCell = ReturnType<ReturnType<typeof fedColumn>>;
+
+/** Gives each line's cell in this week. */
+export function fedColumn(crop: FedCrop, week: PlanWeek, today: string) {
+  const [allPlanned, allGiven] = [plannedIn(crop, week), givenIn(crop.plants, week, crop.products)];
+  const isPast = week.next <= today;
+  // The days of rest can take up a phase's last short week.
+  const couldFeed =
+    daysBetween(week.start, week.next) > DAYS_OF_REST &&
+    crop.plants.some(({ plant }) => wasGrowing(plant, week));
+
+  return (line: string) => {
+    const planned = allPlanned.filter((dose) => doseKey(dose) === line);
+    const given = allGiven.find((dose) => doseKey(dose) === line);
+    const offBy = planned.map(({ dosePerL }) =>
+      withoutFloatNoise((given?.dosePerL ?? dosePerL) / dosePerL),
+    );
+    const mark =
+      planned.length === 0
+        ? undefined
+        : !given && isPast && couldFeed
+          ? ('missed' as const)
+          : offBy.every((ratio) => ratio > 1 + TOLERANCE)
+            ? ('more' as const)
+            : offBy.every((ratio) => ratio < 1 - TOLERANCE)
+              ? ('less' as const)
+              : undefined;
+    return { planned: planned[0], given, mark, isPast };
+  };
+}

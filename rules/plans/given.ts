@@ -1,0 +1,62 @@
+// What a crop was fed in a week, from its feedings alone.
+import { withoutFloatNoise, type NumberMarks } from '@/rules/input/numberText';
+import type { Feeding, Plant, Product } from '@/types/records';
+import { instantOf } from '@/utils/days';
+import { groupBy, sum } from '@/utils/lists';
+import { within } from '@/utils/timeRange';
+import { doseText, type DosesPer } from './doseUnits';
+import { productName } from './feed';
+import type { PlanWeek } from './planWeek';
+
+export interface FedPlant {
+  plant: Plant;
+  feedings: readonly Feeding[];
+}
+
+type Days = Pick<PlanWeek, 'start' | 'next'>;
+export type Given = ReturnType<typeof givenIn>[number];
+
+export const wasGrowing = ({ archived, createdAt }: Plant, { next }: Days) =>
+  !archived && createdAt < instantOf(next);
+
+export function givenIn(all: readonly FedPlant[], week: Days, products: readonly Product[]) {
+  const range = { from: instantOf(week.start), to: instantOf(week.next) - 1 };
+  const plants = all
+    .map(({ plant, feedings }) => ({ plant, feedings: within(feedings, range) }))
+    .filter(({ plant, feedings }) => feedings.length > 0 || wasGrowing(plant, week));
+  const pours = plants.flatMap(({ plant, feedings }) =>
+    feedings.flatMap((feeding) => feeding.products.map((fed) => ({ ...fed, plant, feeding }))),
+  );
+  return [...groupBy(pours, ({ unit, productId }) => unit + productId).values()].map((same) => {
+    const known = same.filter(({ feeding }) => feeding.waterMl);
+    // One feeding may list a product twice, in the same water.
+    const waterMl = sum(
+      [...new Set(known.map(({ feeding }) => feeding))].map((one) => one.waterMl!),
+    );
+    const amount = sum(known.map((pour) => pour.amount));
+    const byPlant = [...groupBy(same, ({ plant }) => plant).values()];
+    return {
+      product: productName(products, same[0]!),
+      unit: same[0]!.unit,
+      inTeaspoons: same.every((pour) => pour.inTeaspoons),
+      /** Null where no feeding's water is known. */
+      dosePerL: waterMl > 0 ? withoutFloatNoise((1000 * amount) / waterMl) : null,
+      times: Math.max(...byPlant.map((own) => new Set(own.map(({ feeding }) => feeding)).size)),
+      fedPlants: byPlant.length,
+      plants: plants.length,
+    };
+  });
+}
+
+/** "×2 · 1 of 6", or nothing where each plant had it once. */
+export const sharingText = ({ times, fedPlants, plants }: Given) =>
+  [times > 1 && `×${times}`, fedPlants < plants && `${fedPlants} of ${plants}`]
+    .filter(Boolean)
+    .join(' · ');
+
+export function givenText(given: Given, marks: NumberMarks, per: DosesPer) {
+  const { dosePerL } = given;
+  const strength =
+    dosePerL === null ? 'water not logged' : doseText({ ...given, dosePerL }, marks, per);
+  return [strength, sharingText(given)].filter(Boolean).join(' · ');
+}
