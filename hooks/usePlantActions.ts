@@ -3,7 +3,7 @@ import { selectUsualFeed } from '@/redux/selectors/feeding';
 import { selectStatus } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { changePlant } from '@/redux/thunks/plants';
-import { archivingText } from '@/rules/crops/plantForm';
+import { archiving, archivingText } from '@/rules/crops/plantForm';
 import { waterText } from '@/rules/input/units';
 import { respiteDays } from '@/rules/watering/checkDay';
 import { inDaysText } from '@/rules/watering/statusText';
@@ -22,7 +22,7 @@ export function usePlantActions(plant: Plant) {
   const run = useSingleRun();
   const undoable = useUndoable();
   const save = useEntrySaving(run);
-  const { id, name, archived } = plant;
+  const { id, name } = plant;
   return {
     water(waterMl: number) {
       const { feeds, error } = selectUsualFeed(store.getState(), [{ plant, waterMl }]);
@@ -39,6 +39,6 @@ export function usePlantActions(plant: Plant) {
     },
 
     toggleArchive: () =>
-      run(() => undoable(changePlant(id, { archived: !archived }), archivingText(plant))),
+      run(() => undoable(changePlant(id, archiving(plant, Date.now())), archivingText(plant))),
   };
 }

@@ -58,6 +58,8 @@ export const shapes = {
     rhythm: optional(rhythm, null),
     stillMoistAt: optional(orNull(instant), null),
     archived: optional(flag, false),
+    // Null for one that was archived before this was kept.
+    archivedAt: optional(orNull(instant), null),
     createdAt: instant,
   },
   // A pot that its plant has left. An entry at `until` is already in the next one.

@@ -24,7 +24,7 @@ export const dayText = (day: string, today: string) =>
   format(instantOf(day), day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 
 export const daySpanText = (from: string, to: string, today: string) =>
-  `${dayText(from, today)} – ${dayText(to, today)}`;
+  [...new Set([from, to])].map((day) => dayText(day, today)).join(' – ');
 
 export function relativeDayText(instant: number, today: string) {
   const days = daysBetween(today, dayOf(instant));

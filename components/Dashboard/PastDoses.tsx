@@ -35,7 +35,7 @@ export function PastDoses({ crop, day }: { crop: Crop; day: string }) {
     return (
       <Stack key={week.start} style={at > 0 && layout.divided}>
         <Label kind="caption">
-          {stageText(season, week.start > day ? week.start : day, week)} · given {days}
+          {stageText(season, week.start > day ? week.start : day, week)} · {days}
         </Label>
         {given.length === 0 && <Label kind="small">No feed was logged.</Label>}
         {given.map((dose) => (

@@ -37,7 +37,8 @@ export function FedChart({ crop }: { crop: Crop }) {
   const current = columns.findLastIndex(({ week }) => week.start <= today);
   const { pageProps, onTopLayout, ...viewport } = useChartViewport(
     { lines: lines.length, columns: columns.length },
-    () => current,
+    // This week comes last, so that the weeks before it show.
+    () => current - 1,
   );
   const [tapped, setTapped] = useState<Cell>();
   const line = lines.find(({ key }) => key === tapped?.line);

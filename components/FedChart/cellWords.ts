@@ -22,7 +22,7 @@ export function cellWords(cell: FedCell, line: Measure, notation: DoseNotation) 
   const content: Omit<CellContent, 'label'> = given
     ? {
         text: given.dosePerL === null ? '✓' : figure(given.dosePerL) + arrow,
-        note: sharingText(given),
+        note: sharingText(given).replace(' · ', '\n'),
         look: mark ? 'doubtful' : 'dose',
       }
     : {

@@ -1,69 +1,16 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Chip, Choices } from '@/components/ui/Chip';
 import { Label } from '@/components/ui/Label';
 import { layout, Stack } from '@/components/ui/layout';
-import { Hint } from '@/components/ui/Notice';
 import { sheetScrolling } from '@/components/ui/Sheet';
-import { chartRemarks, quotedList } from '@/rules/plans/pastedChart/chartSummary';
-import { unitLabel } from '@/rules/plans/pastedChart/chartUnits';
-import type { ChartChoices, SettledChart } from '@/rules/plans/pastedChart/choices';
-import { ACROSS, DOWN } from '@/rules/plans/pastedChart/orientation';
+import { quotedList } from '@/rules/plans/pastedChart/chartSummary';
+import type { SettledChart } from '@/rules/plans/pastedChart/choices';
 import { groupBy } from '@/utils/lists';
+import { ChartQuestions, type Settling } from './ChartQuestions';
 import { LineChoice } from './LineChoice';
 import { PartChoice } from './PartChoice';
-import { UnitChoice } from './UnitChoice';
 
 const MOST_LEFT_OUT = 20;
-const WAYS = [
-  { label: 'Stages run across', value: ACROSS },
-  { label: 'Stages run down', value: DOWN },
-];
-
-interface Settling {
-  chart: SettledChart;
-  choices: ChartChoices;
-  onChoose(changed: Partial<ChartChoices>): void;
-}
-
-function Questions({ chart, choices, onChoose }: Settling) {
-  const { stages, question, oddPhases } = chart;
-  const says = question?.quotes[0] ? `The chart says ${quotedList(question.quotes, 4)}. ` : '';
-  return (
-    <>
-      {stages && (
-        <Choices<(typeof stages)['way']>
-          label="Which way the stages run"
-          options={WAYS}
-          value={stages.way}
-          onChange={(way) => onChoose({ stagesRun: way!, lines: {}, parts: {} })}
-        />
-      )}
-      {oddPhases[0] && (
-        <Hint
-          text={`Are ${quotedList(oddPhases, 4)} phases in a row? If not, tap a table’s heading below to leave it out, or give two one name to join them.`}
-        >
-          <Chip label="Yes, phases in a row" onPress={() => onChoose({ areInARow: true })} />
-        </Hint>
-      )}
-      {question && (
-        <Hint
-          text={`${says}Which unit is meant for ${quotedList(question.names, 3)}? Each line’s can be changed below.`}
-        >
-          <UnitChoice
-            {...question}
-            label="Unit of the chart"
-            chosen={unitLabel(choices.answer ?? {})}
-            onChoose={(answer) => onChoose({ answer })}
-          />
-        </Hint>
-      )}
-      {chartRemarks(chart).map((remark) => (
-        <Hint key={remark} text={remark} />
-      ))}
-    </>
-  );
-}
 
 /** Each table's parts, and then its lines. */
 function rowsOf({ chart: { parts, lines, offer }, choices, onChoose }: Settling) {
@@ -103,7 +50,7 @@ export function ChartPreview({ chart, children, ...settling }: ChartPreviewProps
       ListHeaderComponent={
         <Stack>
           {children}
-          {chart && <Questions chart={chart} {...settling} />}
+          {chart && <ChartQuestions chart={chart} {...settling} />}
         </Stack>
       }
       ListFooterComponent={

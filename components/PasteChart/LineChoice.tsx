@@ -5,8 +5,7 @@ import { Label } from '@/components/ui/Label';
 import { Fill, layout, Row, Stack } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { colors } from '@/components/ui/theme';
-import { useNotation } from '@/hooks/useNotation';
-import { amountSpanText, lineUnitText } from '@/rules/plans/pastedChart/chartSummary';
+import { lineUnitText, printedDoses } from '@/rules/plans/pastedChart/chartSummary';
 import { lacksUnit, type ChartChoices, type SettledChart } from '@/rules/plans/pastedChart/choices';
 import { UnitChoice } from './UnitChoice';
 
@@ -19,7 +18,7 @@ interface LineChoiceProps {
 export function LineChoice({ line, offer, onChoose }: LineChoiceProps) {
   const { name, isTicked, doubt, fault } = line;
   const [isOpen, setIsOpen] = useState(false);
-  const amounts = amountSpanText(line, useNotation());
+  const amounts = fault ? 'Cannot be read' : printedDoses(line);
   const unit = lacksUnit(line) ? 'Unit?' : lineUnitText(line);
   const hasUnit = isTicked && !fault;
   return (
@@ -28,7 +27,7 @@ export function LineChoice({ line, offer, onChoose }: LineChoiceProps) {
         <Tap
           role="checkbox"
           aria-checked={isTicked}
-          aria-label={`${name}: ${fault ? 'cannot be read' : amounts}`}
+          aria-label={`${name}: ${amounts}`}
           onPress={() => onChoose({ isTicked: !isTicked })}
           style={[layout.row, layout.fill]}
         >
@@ -37,14 +36,17 @@ export function LineChoice({ line, offer, onChoose }: LineChoiceProps) {
             color={isTicked ? colors.leafDark : colors.muted}
           />
           <Fill>
-            <Label color={isTicked ? undefined : colors.muted}>{name}</Label>
+            <Label kind={isTicked ? 'name' : 'body'} color={isTicked ? undefined : colors.muted}>
+              {name}
+            </Label>
+            <Label
+              kind="small"
+              numberOfLines={3}
+              color={fault && isTicked ? colors.coralDark : undefined}
+            >
+              {amounts}
+            </Label>
           </Fill>
-          <Label
-            kind={isTicked ? 'name' : 'small'}
-            color={fault && isTicked ? colors.coralDark : undefined}
-          >
-            {fault ? 'Cannot be read' : amounts}
-          </Label>
         </Tap>
         {hasUnit && (
           <Button

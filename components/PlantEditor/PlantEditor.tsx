@@ -12,7 +12,13 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useThresholdReview } from '@/hooks/useThresholdReview';
 import { useUndoable } from '@/hooks/useUndoable';
 import { deletePlant, savePlant } from '@/redux/thunks/plants';
-import { archivingText, checkPlant, plantDraft, type PlantInput } from '@/rules/crops/plantForm';
+import {
+  archiving,
+  archivingText,
+  checkPlant,
+  plantDraft,
+  type PlantInput,
+} from '@/rules/crops/plantForm';
 import { valuesOf } from '@/rules/input/checked';
 import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
@@ -40,7 +46,7 @@ export function PlantEditor({ plant }: { plant: Plant }) {
 
   // What was typed is saved along with it.
   const toggleArchive = () =>
-    save({ ...(input ?? plant), archived: !plant.archived }, archivingText(plant));
+    save({ ...(input ?? plant), ...archiving(plant, Date.now()) }, archivingText(plant));
 
   async function remove() {
     const answer = await ask<{ label: string; isDestructive?: boolean }>({

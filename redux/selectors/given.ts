@@ -17,12 +17,14 @@ const fedCropOf = weakMapMemoize(
     rows: readonly PlanRow[],
     season: Season,
     products: readonly Product[],
+    isArchived: boolean,
     ...plants: FedPlant[]
   ): FedCrop => ({
     rows,
     season,
     products,
     plants,
+    isArchived,
   }),
 );
 
@@ -31,6 +33,7 @@ export const selectFedCrop = (state: RootState, crop: Crop) =>
     selectPlanRows(state, crop.planId),
     selectSeason(state, crop),
     selectProducts(state),
+    crop.archived,
     ...selectPlantsOfCrop(state, crop.id).map((plant) =>
       fedPlantOf(plant, selectFeedings(state, plant.id)),
     ),

@@ -13,7 +13,7 @@ export const savePlant = (input: PlantInput) =>
 
 export const changePlant = (
   id: string,
-  patch: Partial<Pick<Plant, 'rhythm' | 'stillMoistAt' | 'archived'>>,
+  patch: Partial<Pick<Plant, 'rhythm' | 'stillMoistAt' | 'archived' | 'archivedAt'>>,
 ) => commitWithUndo((garden) => [put('plants', { ...storedPlant(garden, id), ...patch })]);
 
 export const deletePlant =

@@ -47,7 +47,14 @@ export const checkPlant = (plant: PlantDraft, notation: Notation) => ({
 
 /** A checked plant. With `isNewPot`, its threshold is that of a pot that starts now. */
 export type PlantInput = Pick<Plant, 'id' | 'name' | 'speciesKey' | 'dryThresholdG'> &
-  Omit<PotChange, 'thresholdG'> & { archived?: boolean };
+  Omit<PotChange, 'thresholdG'> &
+  Partial<ReturnType<typeof archiving>>;
+
+/** Archives a plant, or brings it back. */
+export const archiving = ({ archived }: Plant, now: number) => ({
+  archived: !archived,
+  archivedAt: archived ? null : now,
+});
 
 /** For the toast after a plant is archived or brought back. */
 export const archivingText = (before: Plant) =>

@@ -22,6 +22,7 @@ const UNITS = {
   weight: { metric: GRAM, imperial: OUNCE },
   water: { metric: MILLILITRE, imperial: FLUID_OUNCE },
   can: { metric: LITRE, imperial: FLUID_OUNCE },
+  millilitres: { metric: MILLILITRE, imperial: MILLILITRE },
   litres: { metric: LITRE, imperial: LITRE },
   gallons: { metric: GALLON, imperial: GALLON },
   muchWater: { metric: { ...LITRE, decimals: 2 }, imperial: { ...GALLON, decimals: 2 } },

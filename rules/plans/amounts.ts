@@ -16,7 +16,7 @@ export function pourable(amount: number, measure: Measure) {
 /** What may have been typed, such as 1.25, stays as it is. */
 export function asLogged(amount: number, measure: Measure) {
   const exact = withoutFloatNoise(amount / measureSize(measure));
-  return Number(exact.toFixed(2)) === exact ? exact : pourable(amount, measure);
+  return Number(exact.toFixed(3)) === exact ? exact : pourable(amount, measure);
 }
 
 export function dropsText(amount: number, measure: Measure) {

@@ -1,11 +1,12 @@
 // What a crop was fed, week by week, beside its plan as that is now.
-import type { Season } from '@/rules/crops/phases';
+import { planStartOn, type Season } from '@/rules/crops/phases';
 import { withoutFloatNoise } from '@/rules/input/numberText';
 import type { DoseRow, Product } from '@/types/records';
 import { addDays, dayOf, daysBetween } from '@/utils/days';
 import { groupBy } from '@/utils/lists';
+import { dayText } from '@/utils/wording';
 import { columnKey } from './chart/columns';
-import { doseKey, dosesOn, weekSpan } from './dosing';
+import { doseKey, dosesOn, weekSpan, type Dose } from './dosing';
 import { productName } from './feed';
 import { DAYS_OF_REST } from './feedDue';
 import { givenIn, wasGrowing, type FedPlant } from './given';
@@ -17,6 +18,7 @@ export interface FedCrop {
   season: Season;
   plants: readonly FedPlant[];
   products: readonly Product[];
+  isArchived?: boolean;
 }
 
 const MOST_DAYS_AHEAD = 182;
@@ -24,16 +26,15 @@ const TOLERANCE = 0.2;
 
 const latest = (days: readonly string[]) => days.reduce((a, b) => (b > a ? b : a));
 
-/** To the end of the crop, its plan and its feedings, or to half a year ahead. */
-export function fedWeeks({ rows, season, plants }: FedCrop, today: string) {
+/** To the crop's or its plan's end, at most half a year ahead. If archived, to its last feeding. */
+export function fedWeeks({ rows, season, plants, isArchived }: FedCrop, today: string) {
   const { startDate, phases, growthStart } = season;
   const ahead = addDays(latest([today, startDate]), MOST_DAYS_AHEAD);
-  const last = latest([
-    phases.at(-1)?.endDate ?? startDate,
-    addDays(startDate, 7 * (weekSpan(rows)?.to ?? 0) - 1),
-    ...plants.flatMap(({ feedings }) => feedings.slice(-1).map(({ at }) => dayOf(at))),
-  ]);
-  const end = growthStart || last > ahead ? ahead : last;
+  const fed = plants.flatMap(({ feedings }) => feedings.slice(-1).map(({ at }) => dayOf(at)));
+  const planEnd = addDays(startDate, 7 * (weekSpan(rows)?.to ?? 0) - 1);
+  const ends = growthStart ? [ahead] : [phases.at(-1)?.endDate ?? startDate, planEnd];
+  const last = latest([startDate, ...fed, ...(isArchived ? [] : ends)]);
+  const end = last > ahead ? ahead : last;
   return weeksFrom(rows, season, startDate, addDays(end, 7)).filter(({ start }) => start <= end);
 }
 
@@ -48,7 +49,9 @@ export function fedLayout(crop: FedCrop, today: string) {
       phaseName !== (all[at - 1]?.phaseName ?? null) ||
       number !== (all[at - 1]?.number ?? NaN) + 1
     ) {
-      const year = crop.season.growthStart && `Weeks of ${start.slice(0, 4)}`;
+      const year =
+        crop.season.growthStart &&
+        `From ${dayText(planStartOn(crop.season, addDays(week.next, -1)), today)}`;
       sections.push({ key: start, title: phaseName ?? year ?? 'Crop weeks' });
     }
     const section = sections.at(-1)!.key;
@@ -79,6 +82,13 @@ export function plannedIn({ rows, season }: FedCrop, { start, next }: PlanWeek) 
   return [first, ...later].flatMap((day) => dosesOn(rows, season, day));
 }
 
+function wayOff(given: number | null | undefined, planned: readonly Dose[]) {
+  if (!given || planned.length === 0) return undefined;
+  const ratios = planned.map(({ dosePerL }) => withoutFloatNoise(given / dosePerL));
+  if (ratios.every((ratio) => ratio > 1 + TOLERANCE)) return 'more' as const;
+  return ratios.every((ratio) => ratio < 1 - TOLERANCE) ? ('less' as const) : undefined;
+}
+
 export type FedCell = ReturnType<ReturnType<typeof fedColumn>>;
 
 /** Gives each line's cell in this week. */
@@ -93,19 +103,8 @@ export function fedColumn(crop: FedCrop, week: PlanWeek, today: string) {
   return (line: string) => {
     const planned = allPlanned.filter((dose) => doseKey(dose) === line);
     const given = allGiven.find((dose) => doseKey(dose) === line);
-    const offBy = planned.map(({ dosePerL }) =>
-      withoutFloatNoise((given?.dosePerL ?? dosePerL) / dosePerL),
-    );
-    const mark =
-      planned.length === 0
-        ? undefined
-        : !given && isPast && couldFeed
-          ? ('missed' as const)
-          : offBy.every((ratio) => ratio > 1 + TOLERANCE)
-            ? ('more' as const)
-            : offBy.every((ratio) => ratio < 1 - TOLERANCE)
-              ? ('less' as const)
-              : undefined;
+    const isMissed = planned.length > 0 && !given && isPast && couldFeed;
+    const mark = isMissed ? ('missed' as const) : wayOff(given?.dosePerL, planned);
     return { planned: planned[0], given, mark, isPast };
   };
 }

@@ -16,8 +16,8 @@ export interface FedPlant {
 type Days = Pick<PlanWeek, 'start' | 'next'>;
 export type Given = ReturnType<typeof givenIn>[number];
 
-export const wasGrowing = ({ archived, createdAt }: Plant, { next }: Days) =>
-  !archived && createdAt < instantOf(next);
+export const wasGrowing = ({ archived, archivedAt, createdAt }: Plant, { next }: Days) =>
+  createdAt < instantOf(next) && (!archived || (archivedAt ?? 0) >= instantOf(next));
 
 export function givenIn(all: readonly FedPlant[], week: Days, products: readonly Product[]) {
   const range = { from: instantOf(week.start), to: instantOf(week.next) - 1 };

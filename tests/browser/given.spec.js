@@ -98,3 +98,15 @@ test('What was fed opens on this week of a long crop, and needs no plan', async 
   await expect(cell(page, 'Kelp, week 12')).toHaveText('3');
   expect(await app.figure('Feed chart').getByRole('button').count()).toBeLessThan(30);
 });
+
+test('a plant that is archived still counts in the weeks before', async ({ app }) => {
+  await app.open(
+    garden([fedPlant('Basil', [[5, 'Grow', 2]]), fedPlant('Mint', [])]),
+    '/plant/Mint/edit',
+  );
+  await app.tap('Archive');
+  await expect(app.toast()).toContainText('Mint is archived');
+  await app.goTo('/dashboard');
+  await app.tap('Week before');
+  await expect(app.figure('Grow: 2 ml/L · 1 of 2')).toBeVisible();
+});

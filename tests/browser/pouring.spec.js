@@ -52,6 +52,8 @@ test('a plan in gallons is mixed for a can in litres, which is remembered', asyn
 }) => {
   await app.open(chartGarden(chillies()), '/crop/Chillies');
   await app.tap('Mix for my can');
+  await app.type('Water in the can', '500ml');
+  await expect(app.figure('Base: 0.73 ml')).toBeVisible();
   await app.type('Water in the can', '5 l');
   await expect(app.figure('Base: 7.3 ml')).toBeVisible();
   await app.type('Water in the can', '10');

@@ -12,10 +12,11 @@ import type { ChartCursor } from './useChartCursor';
 
 function describe(line: ChartLine, column: Column, notation: DoseNotation) {
   const name = `${line.product}, ${periodText(column)}`;
-  if (column.isSpare) return { label: `${name}: add`, text: '', look: 'spare' } as const;
   const { dosePerL, isOverlap } = cellOf(line, column.section, column.weekFrom);
-  if (dosePerL === 0) return { label: `${name}: none`, text: '', look: 'empty' } as const;
-  const text = numberText(dosePerL / doseSize(line, notation.per), notation);
+  const text = dosePerL ? numberText(dosePerL / doseSize(line, notation.per), notation) : '';
+  // After "3+", week 4 has that dose too.
+  if (column.isSpare) return { label: `${name}: add`, text, look: 'spare' } as const;
+  if (!text) return { label: `${name}: none`, text, look: 'empty' } as const;
   const isCarried = line.typedIn && !line.typedIn.includes(column.key);
   const look = isOverlap ? 'doubtful' : isCarried ? 'carried' : 'dose';
   return { label: `${name}: ${text} ${doseLabel(line, notation.per)}`, text, look } as const;

@@ -35,7 +35,7 @@ export const cellFrame = (lineIndex: number, columnIndex: number, sizes: ChartSi
 /** It takes only plain values, so that a keystroke draws just the cells that it changes. */
 export const ChartCell = memo(function ChartCell(props: ChartCellProps) {
   const { label, text, note, look, lineIndex, columnIndex, sizes, onPress, ...cell } = props;
-  const isFaint = look === 'carried' || look === 'planned' || look === 'missed';
+  const isFaint = look !== 'dose' && look !== 'doubtful';
   return (
     <Tap
       aria-label={label}

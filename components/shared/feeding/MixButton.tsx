@@ -24,7 +24,7 @@ interface MixProps {
 }
 
 function Mix({ rows, phases, dosesPer, crops, onCan }: MixProps & { onCan(can: Can): void }) {
-  const { canMl, field, pick } = useCan(dosesPer, onCan);
+  const { canMl, per, field, pick } = useCan(dosesPer, onCan);
   const growing = crops.filter(({ archived }) => !archived);
   const [crop, setCrop] = useState(growing[0]);
   const week = { rows, phases, canField: field };
@@ -35,7 +35,7 @@ function Mix({ rows, phases, dosesPer, crops, onCan }: MixProps & { onCan(can: C
         Add to the can
       </Label>
       {note && <Label kind="small">{note}</Label>}
-      {canMl && <MixAmounts doses={doses} dosesPer={dosesPer} waterMl={canMl} onPickCan={pick} />}
+      {canMl && <MixAmounts doses={doses} dosesPer={per} waterMl={canMl} onPickCan={pick} />}
     </>
   );
 

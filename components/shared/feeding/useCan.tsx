@@ -26,7 +26,7 @@ export function useCan(dosesPer: DosesPer, onChange: (can: Can) => void) {
   );
 
   const read = (typed: NumberDraft, unit: Can['canIn']) =>
-    readCanIn(unit ?? canQuantity(dosesPer))(
+    readCanIn(/ml\W*$/i.test(typed.text) ? 'millilitres' : (unit ?? canQuantity(dosesPer)))(
       { ...typed, text: splitCanUnit(typed.text).text },
       notation,
     );
@@ -40,7 +40,10 @@ export function useCan(dosesPer: DosesPer, onChange: (can: Can) => void) {
 
   const { value, error } = read(draft, canIn);
   const { label } = unitOf(quantity, notation);
-  const other = label === 'L' ? 'gallons' : 'litres';
+  const labelOf = (unit: Can['canIn']) => unitOf(unit ?? canQuantity(dosesPer), notation).label;
+  // After gallons comes the plan's own unit again, which may be fluid ounces.
+  const afterGallons = labelOf(null) === 'gal' ? 'litres' : null;
+  const other = label === 'gal' ? afterGallons : label === 'L' ? 'gallons' : 'litres';
   const field = (
     <>
       <NumberField
@@ -54,11 +57,12 @@ export function useCan(dosesPer: DosesPer, onChange: (can: Can) => void) {
       <FieldFrame label="Unit">
         <Button
           label={label}
-          aria-label={`Unit: ${label}. Change to ${unitOf(other, notation).label}`}
-          onPress={() => change({ text: splitCanUnit(draft.text).text }, other)}
+          aria-label={`Unit: ${label}. Change to ${labelOf(other)}`}
+          onPress={() => change({ text: draft.text.replace(/[a-z ]+$/i, '') }, other)}
         />
       </FieldFrame>
     </>
   );
-  return { canMl: value, field, pick: (canMl: number) => change(draftOf(canMl)) };
+  const per: DosesPer = label === 'gal' ? 'gallon' : 'litre';
+  return { canMl: value, per, field, pick: (canMl: number) => change(draftOf(canMl)) };
 }

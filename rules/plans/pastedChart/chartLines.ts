@@ -51,7 +51,7 @@ export function readLine(line: Line, table: SortedTable, notes: Cell[], marks: N
   const doubt =
     (disagree(units) || units.some(isOdd) ? own.join(' ') : undefined) ??
     [...doses.values()].find(({ problem }) => problem)?.cell.text ??
-    notes.find((note) => !isWhole && isNoteFor(note, line))?.text;
+    notes.find((note) => isNoteFor(note, line))?.text;
   return {
     name: withoutUnits(label).replace(/ ?[*†‡:]{1,3}$/, '') || 'No name',
     isTicked: Boolean(isWhole && !/total|sum/i.test(label)) || !isReading(label),

@@ -76,7 +76,7 @@ function checkDose(dose: ChartDose, _at: number, [first]: ChartDose[]) {
 }
 
 function planOf(chart: SettledChart): PastedPlan {
-  const { lines: all, parts, question, stages, oddPhases, title } = chart;
+  const { lines: all, parts, question, stages, unsureParts, title } = chart;
   const lines = all.filter(({ isTicked }) => isTicked);
   const varies = (line: ChartLine) => new Set(dosesOf([line]).map(({ amount }) => amount)).size > 1;
   const water = question?.waters[0] && all.find((line) => isWaterLabel(line.name) && varies(line));
@@ -84,7 +84,7 @@ function planOf(chart: SettledChart): PastedPlan {
   const faulty = lines.find(({ fault }) => fault);
   const blocker =
     (stages?.way === null && 'Say which way the stages run.') ||
-    (oddPhases[0] && 'Say whether the tables are phases in a row.') ||
+    (unsureParts.length > 0 && 'Say what the weeks count.') ||
     (faulty && `${faulty.fault} Or untick “${faulty.name}”.`) ||
     (water && `“${water.name}” ${MAY_BE_WATER}`) ||
     (open[0] && `Choose the unit of ${nameList(open, 3)}.`);

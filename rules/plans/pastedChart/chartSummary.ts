@@ -1,12 +1,11 @@
 // What the preview says of a chart.
 import { LIMITS } from '@/rules/input/limits';
-import { numberText, type NumberMarks } from '@/rules/input/numberText';
 import { textList, weekSpanText } from '@/utils/wording';
 import type { ChartLine } from './chartLines';
 import { unitLabel } from './chartUnits';
 import { dosesOf, type SettledChart } from './choices';
 import type { ChartPart } from './parts';
-import { hasStageWord } from './words';
+import { hasStageWord, isStageName } from './words';
 
 export const quotedList = (texts: readonly string[], most: number) =>
   textList(
@@ -19,12 +18,9 @@ export function weeksText({ weeks }: ChartPart) {
   return isStage ? 'No weeks' : `${weekSpanText(weeks[0]!.from, to ?? from)}${to ? '' : '+'}`;
 }
 
-/** "2–7", as printed, so that it can be held against the chart. */
-export function amountSpanText(line: ChartLine, marks: NumberMarks) {
-  const amounts = dosesOf([line]).map(({ amount }) => amount);
-  const ends = new Set(amounts.length > 0 ? [Math.min(...amounts), Math.max(...amounts)] : []);
-  return [...ends].map((end) => numberText(end, marks)).join('–');
-}
+/** As printed, so that they can be held against the chart. */
+export const printedDoses = ({ table, doses }: SettledChart['lines'][number]) =>
+  table.weeks.map((week) => doses.get(week)?.cell.text ?? '–').join(' · ');
 
 export const lineUnitText = (line: ChartLine) =>
   [...new Set(dosesOf([line]).map(unitLabel))].join(', ');
@@ -35,7 +31,7 @@ export function chartRemarks({ lines, parts, said, question }: SettledChart) {
   const ranges = doses.filter(({ isRange }) => isRange).map(({ cell }) => cell.text);
   const phases = parts.filter(({ counts, name }) => counts === 'phase' && name);
   const ofCrop = parts.filter(({ counts }) => counts === 'cropWeeks');
-  const [lone, other] = ofCrop.filter(({ name }) => hasStageWord(name));
+  const [lone, other] = ofCrop.filter(({ name }) => hasStageWord(name) && !isStageName(name));
   const gaps = [...phases, ...ofCrop].flatMap(({ weeks }) =>
     weeks
       .slice(0, -1)

@@ -3,18 +3,16 @@ import { shortened } from './cells';
 import type { ChartLine } from './chartLines';
 import { firstOf, halvesOf, OUNCES, USUAL_UNITS, type ChartUnit } from './chartUnits';
 import type { Way } from './orientation';
-import type { ChartPart } from './parts';
+import { settleParts, type PartChoices } from './partChoices';
 import type { Chart } from './readChart';
-import { hasStageWord } from './words';
 
 /** Lines and parts go by their place in the chart. */
 export interface ChartChoices {
   stagesRun?: Way;
-  areInARow?: boolean;
   /** For the lines that lack a unit. */
   answer?: ChartUnit;
   lines: Record<number, { isTicked?: boolean; unit?: ChartUnit }>;
-  parts: Record<number, Partial<Pick<ChartPart, 'counts' | 'name'>>>;
+  parts: PartChoices;
 }
 
 export const NO_CHOICES: ChartChoices = { lines: {}, parts: {} };
@@ -51,8 +49,8 @@ function unitsToOffer({ said, lines }: Chart) {
 export type SettledChart = ReturnType<typeof withChoices>;
 
 export function withChoices(chart: Chart, choices: ChartChoices) {
-  const { answer, areInARow, lines: chosen, parts: counted } = choices;
-  const parts = chart.parts.map((part, at) => ({ ...part, ...counted[at] }));
+  const { answer, lines: chosen, parts: counted } = choices;
+  const { parts, unsureParts } = settleParts(chart, counted);
   const settle = (usual: ChartUnit) =>
     chart.lines.map((line, at) => {
       const { isTicked = line.isTicked, unit } = chosen[at] ?? {};
@@ -73,9 +71,5 @@ export function withChoices(chart: Chart, choices: ChartChoices) {
     waters: lacks('water') ? offer.waters : [],
   };
   const lines = settle(firstOf(chart.unit, answer)).filter(({ isInUse }) => isInUse);
-  // Tables for soil and for coco start again at week 1, as phases do.
-  const phases = parts.filter(({ counts, name }, at) => counts === 'phase' && name && !counted[at]);
-  const isOdd = phases.length > 1 && phases.some(({ name }) => !hasStageWord(name));
-  const oddPhases = isOdd && !areInARow && !chart.stages ? phases.map(({ name }) => name) : [];
-  return { ...chart, parts, lines, offer, question, oddPhases };
+  return { ...chart, parts, lines, offer, question, unsureParts };
 }

@@ -5,7 +5,7 @@ import type { Cell } from './cells';
 import type { Run } from './parts';
 import type { ChartWeek } from './tableLines';
 import { withoutUnits } from './unitText';
-import { canHead, isStageName } from './words';
+import { canHead, isNoDose, isStageName } from './words';
 
 /** "Bloom phase (12 h)" is "Bloom". */
 export const phaseNameIn = ({ text }: Cell) =>
@@ -13,7 +13,7 @@ export const phaseNameIn = ({ text }: Cell) =>
     .replace(/ ?\([^()]*\)|[:*]+$/g, '')
     .replace(/ (?:phase|stage|period|weeks?)$/i, '');
 
-const isHeading = (cell?: Cell) => canHead(cell?.text ?? '');
+const isHeading = (cell?: Cell) => Boolean(cell && canHead(cell.text) && !isNoDose(cell.text));
 
 export function findHeadings(runs: readonly Run[], captions: readonly Cell[]) {
   /** A heading spans the weeks up to the next. It must span most of a phase, or all of a chart. */
@@ -45,6 +45,8 @@ export function findHeadings(runs: readonly Run[], captions: readonly Cell[]) {
   const inWeeks = (part: 'phase' | 'remark') =>
     runs.map((run) => spanning(run, (week) => ({ ...week.cell, text: week[part] })));
   const lines = runs[0]!.table.others;
+  // A product with only dashes heads nothing.
+  const worded = lines.filter(({ byWeek }) => ![...byWeek.values()].some((c) => isNoDose(c.text)));
 
   const sources = [
     inWeeks('phase'),
@@ -55,7 +57,7 @@ export function findHeadings(runs: readonly Run[], captions: readonly Cell[]) {
     ),
     inWeeks('remark'),
     // A web page's merged cells are copied as one cell each, so only their order is left.
-    ...lines.map(({ cells }) => cells.filter(isHeading)).filter((c) => c.length === runs.length),
+    ...worded.map(({ cells }) => cells.filter(isHeading)).filter((c) => c.length === runs.length),
     runs.map(({ table }) => table.corners.find(isHeading)),
   ].map((cells) =>
     cells.map((cell, at) => (runs[at]!.weeks[0]!.isStage ? runs[at]!.weeks[0]!.cell : cell)),

@@ -46,7 +46,12 @@ function read(text: string, marks: NumberMarks, stagesRun: Way | undefined) {
 
   const general = unitNotes.filter((note) => !figureLines.some((line) => isNoteFor(note, line)));
   const forAll = [...captions.filter(({ row }) => row < top), ...general];
-  const forSome = captions.filter((cell) => !forAll.includes(cell));
+  // A note that a comma split reads as a line with a fault.
+  const unread = figureLines.flatMap(({ byWeek }, at) =>
+    lines[at]!.fault ? [...byWeek.values()] : [],
+  );
+  const forSome = [...captions.filter((cell) => !forAll.includes(cell)), ...unread];
+  const { said, unit } = findUnit(tables, forAll, forSome, marks);
   const headings = parts.flatMap(({ heading, counts }) => (counts === 'phase' && heading) || []);
   const labels = tables.flatMap(({ others }) => others.flatMap(({ label }) => label ?? []));
   const unused = [...captions, ...labels].filter(
@@ -55,8 +60,9 @@ function read(text: string, marks: NumberMarks, stagesRun: Way | undefined) {
   );
   const heads = unused.find((c) => c.row < top && captions.includes(c) && !/[:=]$/.test(c.text));
   const title = heads && readName(withoutUnits(heads.text)).value;
-  const leftOut = [...new Set(unused.map((cell) => shortened(cell.text)))];
-  return { title, stages, parts, lines, leftOut, ...findUnit(tables, forAll, forSome, marks) };
+  const rest = unused.filter((cell) => cell !== heads && !said.some((one) => one.cell === cell));
+  const leftOut = rest.map((cell) => shortened(cell.text));
+  return { title, stages, parts, lines, leftOut, said, unit };
 }
 
 export const readChart = (text: string, marks: NumberMarks, stagesRun?: Way) =>

@@ -36,7 +36,7 @@ const WATER =
   `(?:((?<![\\d.,])\\d[\\d.,]{0,8}(?: \\d{3})?|\\d/\\d|[¼-¾])[ -]?)?(?:${SYSTEM} ?)?${word(Object.keys(WATERS))}` +
   `(?: \\(${SYSTEM}\\)| ${SYSTEM}(?![a-z]))?(?:(?: of)? (?:water(?:ing can)?|can|bucket|tank|reservoir))?`;
 const UNIT = new RegExp(
-  `(?:${MEASURE} ?)?(?:${LINK}(?! ?ml)|(?=[\\d.,]+[ -]?[lg][a-z]*\\b|${SYSTEM} ?g))${WATER}|${MEASURE}`,
+  `(?:${MEASURE} ?)?(?:${LINK}(?! ?ml)|(?=[\\d.,]+[ -]?[lg][a-z]*\\b|${SYSTEM} ?g|lit[er]|gallon))${WATER}|${MEASURE}`,
   'gi',
 );
 
@@ -45,8 +45,8 @@ export const UNKNOWN_UNIT =
 const OF_SOIL = /^(?: of)? (?:soil|compost|substrate|medi(?:um|a))/i;
 
 export interface UnitWords extends units.ChartUnit {
-  /** "oz" may be fluid or dry. */
-  problem?: 'ounce' | 'unknown';
+  /** "oz" may be fluid or dry, and "a ten litre can" has no figure. */
+  problem?: 'open' | 'unknown';
   /** "10 L" may be a pot or a bottle. */
   isVolume?: boolean;
   /** "Add 2 ml/L" gives one dose. */
@@ -82,13 +82,17 @@ function waterOf(phrase: string, name: string, times: number | undefined, marks:
 }
 
 export const unitsIn = (text: string, marks: NumberMarks) =>
-  phrasesIn(text).phrases.map(({ phrase, name, amount = '1', waterName, ...place }): UnitWords => {
+  phrasesIn(text).phrases.map(({ phrase, name, amount, waterName, ...place }): UnitWords => {
     const measure = measureNamed(name);
-    const times = parseNumber(amount, marks).value;
+    const times = parseNumber(amount ?? '1', marks).value;
     const water = waterName ? waterOf(phrase, waterName, times, marks) : undefined;
     const isOunce = /^o/i.test(name ?? '') && !measure;
     const isUnknown = place.isUnknown || (name && !measure && !isOunce) || (waterName && !water);
-    const problem = isUnknown ? 'unknown' : isOunce ? 'ounce' : undefined;
+    const problem = isUnknown
+      ? 'unknown'
+      : isOunce || (place.isVolume && !amount)
+        ? 'open'
+        : undefined;
     return { measure, water, problem, isVolume: place.isVolume, hasAmount: place.hasAmount };
   });
 

@@ -21,7 +21,7 @@ const WHOLE_STAGE = new RegExp(`^${STAGE}(?: weeks?)?:?$`, 'i');
 export const isStageName = (text: string) => WHOLE_STAGE.test(bare(text));
 export const hasStageWord = hasWord(STAGE);
 export const hasPhaseWord = hasWord(PHASE);
-export const hasWeekWord = hasWord(`(?:${WEEK})(?!/)`);
+const hasWeekWord = hasWord(`(?:${WEEK})(?!/)`);
 
 export const isWeekLabel = (text: string) =>
   hasWeekWord(text) && !/\d|\b(?:per|pro|a|every|each|other) |(?: \S+){4}/i.test(bare(text));
@@ -36,10 +36,10 @@ export const isWaterLabel = (text: string) =>
 
 const namesReading = hasWord(
   'ec|ph|cf|tds|conductivity|temp\\w*|humidity|rh|vpd|dli|hours|hrs|photoperiod|days|duration|npk|' +
-    'totals?|price|cost|notes|comments?|remarks?|(?:day|date|month|length|height|size|strength|sum)$',
+    'leitwert|\\w*feuchte|totals?|price|cost|notes|comments?|remarks?|(?:day|date|month|length|height|size|strength|sum)$',
 );
 const READING_UNIT =
-  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°|^(?:[npk]|light)$/i;
+  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°|[^\d ] %|^(?:[npk]|light)$/i;
 const BOTTLED = /^(?:ph|ec)[ -]?(?:up|down|plus|minus|perfect|[+−–-]$)/i;
 
 /** EC, pH, light hours, totals, notes and the like. */

@@ -137,7 +137,7 @@ describe('phases', () => {
 
   test('can have any name, and come in the chart’s order even if the first product starts late', () => {
     const { phases } = paste(lines('ml/L,A,B', 'Indoors', 'Week 1,,1', 'Outside', 'Week 1,2,3'), {
-      areInARow: true,
+      parts: [{ counts: 'phase' }, { counts: 'phase' }],
     });
     expect(phases.map(({ name }) => name)).toEqual(['Indoors', 'Outside']);
   });
@@ -197,6 +197,9 @@ describe('products', () => {
     'Temperature °C',
     'Total (ml/L)',
     'Feeds per week',
+    'Leitwert',
+    'Luftfeuchte',
+    'Runoff %',
   ])('“%s” starts unticked', (name) => {
     expect(brief(withLine(name))).toEqual({ Grow: '1-2: 1 ml/L' });
     expect(paste(withLine(name)).unticked).toHaveLength(1);

@@ -75,7 +75,9 @@ test('a chart printed in any layout is read back dose for dose', () => {
       const { products, unit } = chart;
       const columns = columnsOf(chart);
       fc.pre(columns.some(({ amounts }) => products.some((_, at) => amounts[at])));
-      const { rows, error, asked } = paste(print(chart), { areInARow: true });
+      const { rows, error, asked } = paste(print(chart), {
+        parts: chart.phases.map(() => (chart.phases[1] ? { counts: 'phase' } : {})),
+      });
       expect(error ?? asked).toBeUndefined();
       for (const { amounts, phaseName, from, to, isLast } of columns) {
         for (let week = from; week <= to + Number(isLast); week++) {

@@ -40,7 +40,6 @@ export function paste(text, options = {}) {
   const chart = withChoices(read, {
     lines: chosen,
     parts,
-    areInARow: options.areInARow,
     answer: question && answer && pick(question, answer),
   });
   const { value: plan, error } = chartPlan(chart);
