@@ -67,7 +67,11 @@ export function fedLines({ rows, plants, products }: FedCrop) {
   const others = [...groupBy(fed, ({ unit, productId }) => unit + productId).values()].map(
     ([first]) => ({ ...first!, product: productName(products, first!) }),
   );
-  return [...groupBy([...rows, ...others], doseKey)].map(([key, [first]]) => {
+  // Rows repeat a few names, and a name's key is slow to make.
+  const planned = [...groupBy(rows, ({ unit, product }) => unit + product).values()].map(
+    ([first]) => first!,
+  );
+  return [...groupBy([...planned, ...others], doseKey)].map(([key, [first]]) => {
     const { product, unit, inTeaspoons } = first!;
     return { key, product, unit, inTeaspoons };
   });

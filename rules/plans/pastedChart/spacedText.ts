@@ -7,7 +7,7 @@ import * as words from './words';
 
 const { hasPhaseWord, isName, isProductLabel, isReading, isWeekLabel, NO_DOSE, STAGE, WEEK } =
   words;
-const LONGEST_LINE = 1200;
+const [LONGEST_LINE, LONGEST_DOSE] = [1200, 24];
 const RUN_TOGETHER = 'The products’ names cannot be told apart. Put a comma between them.';
 const TOO_MANY = 'has more figures than there are weeks. Put a comma between the cells.';
 const NUMBER = '(?:(?:[1357]/[2348]|2/3)(?!\\d)|\\d*[¼-¾⅐-⅞]|\\d*[.,]?\\d+)';
@@ -25,11 +25,13 @@ const stagesIn = (text: string) => allOf(`\\b${STAGE}(?: \\([^()]*\\))?(?= |$)`,
 /** Takes up to `most` doses off a line's end. */
 function takeDoses(line: string, most = Infinity, last = LAST_MIXED_DOSE) {
   const doses: string[] = [];
-  let [name, match] = [line, last.exec(line)];
-  while (match && doses.length < most && !WEEK_END.test(name.slice(0, match.index))) {
-    doses.unshift(match[1]!);
-    name = name.slice(0, match.index);
-    match = last.exec(name);
+  let name = line;
+  while (doses.length < most) {
+    const dose = last.exec(name.slice(-LONGEST_DOSE))?.[1];
+    const rest = dose && name.slice(0, -dose.length - 1);
+    if (!rest || WEEK_END.test(rest.slice(-LONGEST_DOSE))) break;
+    doses.unshift(dose);
+    name = rest;
   }
   return { name, doses: doses.some((dose) => !/^[a-z]/i.test(dose)) ? doses : [] };
 }
