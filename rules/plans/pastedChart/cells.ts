@@ -41,6 +41,9 @@ export const plainText = (text: string) =>
 
 const withoutFrame = (line: string) => (MARKDOWN_RULE.test(line) ? '' : line.replace(/^\s*\|/, ''));
 
+/** "Grow: 1, 2" */
+const withoutColon = (line: string) => line.replace(/^([^,:]+):(?= ?[\d.-][^,: ]*,)/, '$1,');
+
 /** Empty cells are dropped, so size follows the text. */
 export function cellsOf(rows: readonly string[][]) {
   const sizes = rows.map((texts) => texts.filter(Boolean).length).filter(Boolean);
@@ -60,7 +63,9 @@ export function cellsOf(rows: readonly string[][]) {
 /** The text as each delimiter would split it. */
 export const possibleSplits = (lines: readonly string[]) =>
   DELIMITERS.filter((mark) => lines.some((line) => line.includes(mark))).map((delimiter) => {
-    const bare = (delimiter === '|' ? lines.map(withoutFrame) : lines).join('\n');
+    const bare = lines
+      .map(delimiter === '|' ? withoutFrame : delimiter === ',' ? withoutColon : String)
+      .join('\n');
     const parsed = papa().parse<string[]>(bare, { delimiter, newline: '\n' });
     return { cells: cellsOf(parsed.data), check: (row: number) => refuseBadSplit(parsed, row) };
   });

@@ -1,7 +1,7 @@
 import { nameKey } from '@/rules/input/fields';
 import type { ChartPart } from './parts';
 import type { Chart } from './readChart';
-import { hasStageWord, isStageName } from './words';
+import { isStageName } from './words';
 
 export type PartChoices = Record<number, Partial<Pick<ChartPart, 'counts' | 'name'>>>;
 
@@ -12,7 +12,7 @@ export function settleParts({ parts: read, stages }: Chart, chosen: PartChoices)
   const isOdd = (at: number) =>
     !stages &&
     read[at]!.counts === 'phase' &&
-    !hasStageWord(read[at]!.name) &&
+    !isStageName(read[at]!.name) &&
     (read[at]!.name !== '' || read.some(({ table }) => table !== read[at]!.table));
   const parts = read.map((part, at): ChartPart => {
     const isLone = inUse.length === 1 && isOdd(at) && !chosen[at]?.name;

@@ -5,6 +5,7 @@ import { numberText, type NumberMarks } from '@/rules/input/numberText';
 import { attempt, Refusal } from '@/utils/refusal';
 import { faultAt, shortened } from './cells';
 import { isNoteFor, readLine } from './chartLines';
+import { disagree } from './chartUnits';
 import type { Way } from './orientation';
 import { findParts } from './parts';
 import { findUnit } from './statedUnit';
@@ -15,7 +16,7 @@ import { isName, isProductLabel, isReading, isWeekLabel } from './words';
 
 export type Chart = ReturnType<typeof read>;
 
-export const NO_DOSES = 'No doses were found. Copy the whole chart, with its products and weeks.';
+export const NO_DOSES = 'No doses were found. Paste a table, with a cell for each dose.';
 const TWO_FIGURES = /[ ,;|][\d.]+(?: {1,3}|[;|] ?|, )[\d.]+(?: |$)|,[\d.]+,[\d.]+$/;
 
 function read(text: string, marks: NumberMarks, stagesRun: Way | undefined) {
@@ -52,6 +53,12 @@ function read(text: string, marks: NumberMarks, stagesRun: Way | undefined) {
   );
   const forSome = [...captions.filter((cell) => !forAll.includes(cell)), ...unread];
   const { said, unit } = findUnit(tables, forAll, forSome, marks);
+  // The answer for the chart must not reach lines under a later heading in another unit.
+  const later = disagree(said) ? said.filter(({ cell }) => cell.row > top) : [];
+  for (const [at, line] of lines.entries()) {
+    const over = later.findLast(({ cell }) => cell.row < (figureLines[at]!.label?.row ?? 0));
+    if (over && !line.unit.water) line.doubt ??= shortened(over.cell.text);
+  }
   const headings = parts.flatMap(({ heading, counts }) => (counts === 'phase' && heading) || []);
   const labels = tables.flatMap(({ others }) => others.flatMap(({ label }) => label ?? []));
   const unused = [...captions, ...labels].filter(

@@ -64,11 +64,13 @@ function phrasesIn(typed: string) {
     if (alone && isWord && !isApart && !/^ ?\//.test(after)) return [];
     const isVolume = !first && !alone && !/^(?:\/|p..)$/i.test(link ?? '') && !isApart;
     const hasAmount = /(?:\b(?:\d{1,3}|an?|[Oo]ne|[Tt]wo|[Hh]alf)|[¼-¾]) ?$/.test(before);
+    const isPerCan = /^ per (?:watering )?(?:can|bucket|tank|reservoir)/i.test(after);
     const isUnknown = alone
-      ? /^ ?(?:\/|per\b)/i.test(after)
+      ? /^ ?(?:\/|per\b)/i.test(after) && !isPerCan
       : OF_SOIL.test(after) || (!first && link === '/' && /\b[a-z]{1,3} ?$/i.test(before));
     const [name, amount, waterName] = [first ?? alone, match[3], match[4]];
-    return { phrase, index, name, amount, waterName, isUnknown, isVolume, hasAmount };
+    const isOpen = isPerCan || (isVolume && !amount);
+    return { phrase, index, name, amount, waterName, isUnknown, isOpen, isVolume, hasAmount };
   });
   return { text, phrases };
 }
@@ -88,11 +90,7 @@ export const unitsIn = (text: string, marks: NumberMarks) =>
     const water = waterName ? waterOf(phrase, waterName, times, marks) : undefined;
     const isOunce = /^o/i.test(name ?? '') && !measure;
     const isUnknown = place.isUnknown || (name && !measure && !isOunce) || (waterName && !water);
-    const problem = isUnknown
-      ? 'unknown'
-      : isOunce || (place.isVolume && !amount)
-        ? 'open'
-        : undefined;
+    const problem = isUnknown ? 'unknown' : isOunce || place.isOpen ? 'open' : undefined;
     return { measure, water, problem, isVolume: place.isVolume, hasAmount: place.hasAmount };
   });
 

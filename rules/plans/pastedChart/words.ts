@@ -39,7 +39,7 @@ const namesReading = hasWord(
     'leitwert|\\w*feuchte|totals?|price|cost|notes|comments?|remarks?|(?:day|date|month|length|height|size|strength|sum)$',
 );
 const READING_UNIT =
-  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°|[^\d ] %|^(?:[npk]|light)$/i;
+  /\bppm|\bppfd\b|\bmg ?\/ ?l\b|[mµμud]s ?\/ ?c?m\b|\((?:ms|%|h)\)|°|[^\d ] %|^(?:[npk]|light)(?:$| \()/i;
 const BOTTLED = /^(?:ph|ec)[ -]?(?:up|down|plus|minus|perfect|[+−–-]$)/i;
 
 /** EC, pH, light hours, totals, notes and the like. */

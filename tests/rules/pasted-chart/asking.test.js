@@ -20,7 +20,7 @@ describe('the worked cases', () => {
     [['ml/L', ',,ml/10 L,', 'Week,Grow,Roots,Boost', '1,2,5,10']],
   ])('so is a heading in another volume: %j', (rows) => {
     const { asked } = paste(lines(...rows));
-    expect(asked.products).toContain('Boost');
+    expect(asked.quotes).toHaveLength(2);
     expect(asked.answers).toEqual(expect.arrayContaining(['ml/L', 'ml/10 L']));
   });
 
@@ -69,6 +69,14 @@ test.each([
   ['a note that a comma split', ['ml/L,Week 1', 'Roots,1', '(for the whole can, 5 litres)']],
 ])('%s is asked about', (_, rows) => {
   expect(paste(lines(...rows), { ticks: { '(for the whole can': false } }).asked).toBeDefined();
+});
+
+test('a unit per can asks how much that is', () => {
+  expect(brief(lines('ml per can,Week 1', 'A,30')).quotes).toEqual(['ml per can']);
+});
+
+test('a colon after a name parts it from its doses', () => {
+  expect(brief(lines('ml/L', 'weeks: 1, 2', 'A: .5, 2')).A).toBe('1: 0.5 ml/L, 2: 2 ml/L');
 });
 
 describe('a line', () => {
@@ -139,6 +147,16 @@ describe('a table', () => {
   test('with no heading is not made a phase by a name alone', () => {
     const text = lines(...table('', 'A,1,1'), ...table('Extras', 'B,2,2'));
     expect(brief(text, { parts: [{ name: 'Main' }] })).toBe('Say what the weeks count.');
+  });
+
+  test('whose heading only holds a stage’s word is asked about', () => {
+    const text = lines(...table('Growing in soil', 'A,1,2'), ...table('Growing in coco', 'A,3,4'));
+    expect(brief(text)).toBe('Say what the weeks count.');
+  });
+
+  test('in another unit does not take the answer for the first', () => {
+    const text = lines('ml/L,W1,W2', 'A,1,1', 'ml/10 L,W3,W4', 'B,5,5', 'C (g/L),1,1');
+    expect(brief(text, { answer: 'ml/L' })).toBe('Choose the unit of B.');
   });
 
   test('can be wider than the one before', () => {

@@ -104,7 +104,7 @@ describe('the unit', () => {
   });
 
   test('that no line has after the answer is pointed out', () => {
-    const text = lines('ml/L,Week 1', 'Grow,2', 'Extras (ml/10 L)', 'Roots,5');
+    const text = lines('ml/L', ',,Extras (ml/10 L)', 'Week,Grow,Roots', '1,2,5');
     expect(paste(text, { answer: 'ml/L' }).remarks[0]).toContain('No line is per 10 L yet');
     expect(paste(text, { answer: 'ml/L', units: { Roots: 'ml/10 L' } }).remarks).toEqual([]);
   });

@@ -198,6 +198,7 @@ describe('products', () => {
     'Total (ml/L)',
     'Feeds per week',
     'Leitwert',
+    'Light (hours)',
     'Luftfeuchte',
     'Runoff %',
   ])('“%s” starts unticked', (name) => {
