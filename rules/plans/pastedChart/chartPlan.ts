@@ -29,6 +29,8 @@ const MAY_BE_WATER = 'changes, and the amounts may be for it. If not, add a titl
 const perLitre = ({ amount, measure, water }: ChartDose) =>
   withoutFloatNoise((amount * measure!.times * measureSize(measure!)) / water!.litres);
 
+const lastWeekIn = (weeks: ChartPart['weeks']) => Math.max(...weeks.map((w) => w.to ?? w.from));
+
 /** Parts of one name are one phase. One whose weeks ran on from the part before counts from 1. */
 function periodOf([first, ...others]: readonly ChartPart[], all: readonly ChartPart[]) {
   const { value: name = null, error } = first!.counts === 'phase' ? readName(first!.name) : {};
@@ -95,6 +97,8 @@ function planOf(chart: SettledChart): PastedPlan {
   const used = parts.filter(({ counts }) => counts !== 'nothing');
   const joined = groupBy(used, ({ counts, name }) => counts === 'phase' && nameKey(name));
   const periods = [...joined.values()].map((each) => periodOf(each, parts));
+  const weeks = sum(periods.map(({ weeks: own, skipped }) => lastWeekIn(own) - skipped));
+  if (weeks > LIMITS.chartWeeks) throw new Refusal(`A chart can have ${LIMITS.chartWeeks} weeks.`);
   const phases = periods.flatMap(({ name, end, skipped }) =>
     name ? { name, weeks: end === Infinity ? null : end - skipped } : [],
   );

@@ -15,8 +15,8 @@ export function settleParts({ parts: read, stages }: Chart, chosen: PartChoices)
     !isStageName(read[at]!.name) &&
     (read[at]!.name !== '' || read.some(({ table }) => table !== read[at]!.table));
   const parts = read.map((part, at): ChartPart => {
-    const isLone = inUse.length === 1 && isOdd(at) && !chosen[at]?.name;
-    return { ...part, ...(isLone && { counts: 'cropWeeks' }), ...chosen[at] };
+    const isLastLeft = inUse.length === 1 && read.length > 1 && isOdd(at) && !chosen[at]?.name;
+    return { ...part, ...(isLastLeft && { counts: 'cropWeeks' }), ...chosen[at] };
   });
   const open = inUse.filter((at) => !chosen[at]?.counts);
   const names = new Set(open.map((at) => nameKey(parts[at]!.name) || at));

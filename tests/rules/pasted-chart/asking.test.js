@@ -159,6 +159,11 @@ describe('a table', () => {
     expect(brief(text, { answer: 'ml/L' })).toBe('Choose the unit of B.');
   });
 
+  test('whose weeks name their phase is that phase, also alone', () => {
+    const text = lines('ml/L,Main bloom week 1,Main bloom week 2', 'A,1,1');
+    expect(brief(text).A).toBe('Main bloom 1+: 1 ml/L');
+  });
+
   test('can be wider than the one before', () => {
     const text = lines(...table('Veg', 'A,1,1'), 'Bloom', 'Week,1,2,3', 'A,3,3,3');
     expect(brief(text).A).toBe('Veg 1+: 1 ml/L, Bloom 1+: 3 ml/L');

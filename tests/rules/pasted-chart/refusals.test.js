@@ -100,6 +100,10 @@ describe('limits', () => {
     ['A chart can have 40 products and 104 weeks, and this is far larger.', chart(5000, 2)],
     ['“105” in row 1, column 106 is past the 104 weeks', chart(1, 105)],
     ['“Weeks 1-9999” in row 1, column 2 is past the 104 weeks', 'ml/L,Weeks 1-9999\nGrow,1'],
+    [
+      'A chart can have 104 weeks.',
+      'ml/L,Veg 1-30,Veg 31-60\nA,1,2\nml/L,Bloom 1-20,Bloom 21-45\nA,1,2',
+    ],
     ['“Bloom 1-45” in row 1, column 3 is past the 104 weeks', 'ml/L,Veg 1-60,Bloom 1-45\nA,1,2'],
   ])('%s', (message, text) => {
     expect(brief(text)).toContain(message);
