@@ -2,12 +2,17 @@
 export class Refusal extends Error {
   /** What to do about it, shown under the message. */
   advice?: string;
+
+  constructor(message?: string, options?: ErrorOptions & { advice?: string }) {
+    super(message, options);
+    this.advice = options?.advice;
+  }
 }
 
 export const HOW_TO_MAKE_ROOM = 'Delete old crops or photos, or free up space on this device.';
 
 export const notEnoughSpace = (cause: unknown) =>
-  Object.assign(new Refusal('Not enough space', { cause }), { advice: HOW_TO_MAKE_ROOM });
+  new Refusal('Not enough space', { cause, advice: HOW_TO_MAKE_ROOM });
 
 /** Gives a refusal back as a message. */
 export function attempt<Value>(work: () => Value) {

@@ -1,9 +1,16 @@
+import { instantOf } from './days';
 import { firstIndex } from './order';
 
 export interface TimeRange {
   from: number;
   to: number;
 }
+
+/** From the start of one day to just before the start of another. */
+export const daysUpTo = (first: string, next: string): TimeRange => ({
+  from: instantOf(first),
+  to: instantOf(next) - 1,
+});
 
 export const within = <Timed extends { at: number }>(
   sorted: readonly Timed[],

@@ -6,6 +6,9 @@ export const count = (amount: number, noun: string, plural = `${noun}s`) =>
 
 export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
+
 /** "A, B and 3 more", for sentences that must stay short. */
 export function textList(texts: readonly string[], most = 6) {
   const shown = texts.slice(0, most);

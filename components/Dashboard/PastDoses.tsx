@@ -10,11 +10,11 @@ import { doseText } from '@/rules/plans/doseUnits';
 import { doseKey } from '@/rules/plans/dosing';
 import { plannedIn } from '@/rules/plans/fedChart';
 import { givenIn, givenText } from '@/rules/plans/given';
-import { stageText } from '@/rules/plans/planWeek';
+import { stageText, weekDaysText } from '@/rules/plans/planWeek';
 import { weeksFrom } from '@/rules/plans/weekRuns';
 import type { Crop } from '@/types/records';
 import { addDays } from '@/utils/days';
-import { daySpanText, textList } from '@/utils/wording';
+import { textList } from '@/utils/wording';
 
 /** The week that holds `day`, and any short one before the week after. */
 export function PastDoses({ crop, day }: { crop: Crop; day: string }) {
@@ -31,7 +31,7 @@ export function PastDoses({ crop, day }: { crop: Crop; day: string }) {
     const planned = plannedIn(fed, week).map(
       (dose) => `${dose.product} ${doseText(dose, notation, per)}`,
     );
-    const days = daySpanText(week.start, addDays(week.next, -1), today);
+    const days = weekDaysText(week, today);
     return (
       <Stack key={week.start} style={at > 0 && layout.divided}>
         <Label kind="caption">

@@ -16,10 +16,9 @@ import { selectFedCrop } from '@/redux/selectors/given';
 import { selectToday } from '@/redux/selectors/records';
 import { columnKey, type Cell } from '@/rules/plans/chart/columns';
 import { fedColumn, fedLayout, fedLines, type FedWeek } from '@/rules/plans/fedChart';
-import { weekText } from '@/rules/plans/planWeek';
+import { weekDaysText, weekText } from '@/rules/plans/planWeek';
 import type { Crop } from '@/types/records';
-import { addDays } from '@/utils/days';
-import { capitalise, daySpanText } from '@/utils/wording';
+import { capitalise } from '@/utils/wording';
 import { cellWords } from './cellWords';
 
 export function FedChart({ crop }: { crop: Crop }) {
@@ -52,8 +51,7 @@ export function FedChart({ crop }: { crop: Crop }) {
   const detail = line && column && (
     <Stack aria-live="polite">
       <Label kind="strong">
-        {line.product}, {weekText(column.week)} (
-        {daySpanText(column.week.start, addDays(column.week.next, -1), today)})
+        {line.product}, {weekText(column.week)} ({weekDaysText(column.week, today)})
       </Label>
       <Label kind="small">
         {capitalise(cellWords(cellsIn(column)(line.key), line, notation).sentence)}

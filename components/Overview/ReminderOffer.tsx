@@ -20,9 +20,7 @@ export function ReminderOffer() {
 
   async function turnOn() {
     if (await switchReminder(true)) return showDone('Daily reminder on. Its time is in Settings');
-    throw Object.assign(new Refusal('Notifications are off for this app'), {
-      advice: HOW_TO_ALLOW,
-    });
+    throw new Refusal('Notifications are off for this app', { advice: HOW_TO_ALLOW });
   }
 
   return (

@@ -2,9 +2,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { ErrorText } from '@/components/ui/FieldFrame';
 import { Label } from '@/components/ui/Label';
 import { layout, Stack } from '@/components/ui/layout';
-import { colors, space } from '@/components/ui/theme';
+import { space } from '@/components/ui/theme';
 import { useNotation } from '@/hooks/useNotation';
 import { LIMITS } from '@/rules/input/limits';
 import { chartPlan, type PastedPlan } from '@/rules/plans/pastedChart/chartPlan';
@@ -81,11 +82,7 @@ export function ChartForm({ firstText, onType, onUse }: ChartFormProps) {
         </>
       </ChartPreview>
       <Stack style={styles.footer}>
-        {blocker && (
-          <Label aria-live="polite" kind="caption" color={colors.coralDark}>
-            {blocker}
-          </Label>
-        )}
+        <ErrorText>{blocker}</ErrorText>
         <Button
           label="Use this chart"
           tone="primary"

@@ -8,8 +8,8 @@ import { waterText } from '@/rules/input/units';
 import { loggedAmountText } from '@/rules/plans/amounts';
 import { doseText } from '@/rules/plans/doseUnits';
 import { productName, strengthOf } from '@/rules/plans/feed';
-import { dotted } from '@/rules/watering/statusText';
 import type { Feeding, Plant } from '@/types/records';
+import { dotted } from '@/utils/wording';
 
 export function FeedingFigures({ plant, feeding }: { plant: Plant; feeding: Feeding }) {
   const notation = useNotation();

@@ -9,7 +9,8 @@ import { useSelect } from '@/hooks/useStore';
 import { selectToday } from '@/redux/selectors/records';
 import { weightText } from '@/rules/input/units';
 import type { PlantStatus } from '@/rules/watering/plantStatus';
-import { dotted, estimateText, wateredText } from '@/rules/watering/statusText';
+import { estimateText, wateredText } from '@/rules/watering/statusText';
+import { dotted } from '@/utils/wording';
 
 /** A result lies over the second line, so that no row moves. */
 export function RoundTitle({ status, advice }: { status: PlantStatus; advice: EntryAdvice }) {

@@ -1,18 +1,19 @@
 import type { Checked } from '@/rules/input/checked';
 import { readDay } from '@/rules/input/fields';
 import { withoutFloatNoise } from '@/rules/input/numberText';
+import { byProduct } from '@/rules/plans/feed';
 import type { FedProduct } from '@/types/planRecords';
 import type { Feeding, WateringEvent } from '@/types/records';
-import { addDays, instantOf } from '@/utils/days';
-import { groupBy, sum } from '@/utils/lists';
-import { within, type TimeRange } from '@/utils/timeRange';
+import { addDays } from '@/utils/days';
+import { sum } from '@/utils/lists';
+import { daysUpTo, within, type TimeRange } from '@/utils/timeRange';
 
 /** Both end days count in full. */
 export function readDayRange(firstDay: string, lastDay: string): Checked<TimeRange> {
   const error = readDay(firstDay).error ?? readDay(lastDay).error;
   if (error) return { error };
   if (firstDay > lastDay) return { error: 'The first day is after the last.' };
-  return { value: { from: instantOf(firstDay), to: instantOf(addDays(lastDay, 1)) - 1 } };
+  return { value: daysUpTo(firstDay, addDays(lastDay, 1)) };
 }
 
 export const waterTotal = (entries: readonly WateringEvent[], range: TimeRange) =>
@@ -34,12 +35,10 @@ export function productTotals(feedingsByPlant: readonly (readonly Feeding[])[], 
   const inRange = feedingsByPlant.flatMap((feedings) =>
     within(feedings, range).flatMap(({ products }) => products),
   );
-  return [...groupBy(inRange, ({ productId, unit }) => unit + productId).values()].map(
-    (same): FedProduct => ({
-      productId: same[0]!.productId,
-      unit: same[0]!.unit,
-      inTeaspoons: same.every((fed) => fed.inTeaspoons),
-      amount: withoutFloatNoise(sum(same.map((fed) => fed.amount))),
-    }),
-  );
+  return byProduct(inRange).map((same): FedProduct => ({
+    productId: same[0]!.productId,
+    unit: same[0]!.unit,
+    inTeaspoons: same.every((fed) => fed.inTeaspoons),
+    amount: withoutFloatNoise(sum(same.map((fed) => fed.amount))),
+  }));
 }

@@ -7,7 +7,7 @@ import { groupBy } from '@/utils/lists';
 import { dayText } from '@/utils/wording';
 import { columnKey } from './chart/columns';
 import { doseKey, dosesOn, weekSpan, type Dose } from './dosing';
-import { productName } from './feed';
+import { byProduct, productName } from './feed';
 import { DAYS_OF_REST } from './feedDue';
 import { givenIn, wasGrowing, type FedPlant } from './given';
 import type { PlanWeek } from './planWeek';
@@ -64,9 +64,10 @@ export function fedLayout(crop: FedCrop, today: string) {
 /** The plan's products, and then all others that were given. */
 export function fedLines({ rows, plants, products }: FedCrop) {
   const fed = plants.flatMap(({ feedings }) => feedings.flatMap((feeding) => feeding.products));
-  const others = [...groupBy(fed, ({ unit, productId }) => unit + productId).values()].map(
-    ([first]) => ({ ...first!, product: productName(products, first!) }),
-  );
+  const others = byProduct(fed).map(([first]) => ({
+    ...first!,
+    product: productName(products, first!),
+  }));
   // Rows repeat a few names, and a name's key is slow to make.
   const planned = [...groupBy(rows, ({ unit, product }) => unit + product).values()].map(
     ([first]) => first!,

@@ -1,6 +1,7 @@
 import { LIMITS } from '@/rules/input/limits';
 import type { FedProduct } from '@/types/planRecords';
 import type { Product } from '@/types/records';
+import { groupBy } from '@/utils/lists';
 import { amountFor, type Dose } from './dosing';
 
 /** An amount of a product for one plant, as a form knows it: by name. */
@@ -8,6 +9,11 @@ export type Feed = Omit<FedProduct, 'productId'> & { product: string };
 
 export const productName = (products: readonly Product[], { productId }: FedProduct) =>
   products.find(({ id }) => id === productId)?.name ?? 'Unknown product';
+
+/** Millilitres and grams of one product are kept apart. */
+export const byProduct = <Fed extends FedProduct>(fed: readonly Fed[]) => [
+  ...groupBy(fed, ({ unit, productId }) => unit + productId).values(),
+];
 
 export const feedFor = (doses: readonly Dose[], waterMl: number): Feed[] =>
   doses.map(({ dosePerL, ...dose }) => ({ ...dose, amount: amountFor(dosePerL, waterMl) }));

@@ -4,7 +4,7 @@ import { nameKey } from '@/rules/input/fields';
 import type { DoseRow, Feeding, FertPlan, Plant, Product } from '@/types/records';
 import { addDays, dayOf, daysBetween, instantOf } from '@/utils/days';
 import { groupBy, NONE } from '@/utils/lists';
-import { within } from '@/utils/timeRange';
+import { daysUpTo, within } from '@/utils/timeRange';
 import { dayText, nameList, textList } from '@/utils/wording';
 import { distinctNames, type Dose } from './dosing';
 import type { PlanWeek } from './planWeek';
@@ -51,8 +51,7 @@ export function plantFeed(
   feedings: readonly Feeding[],
   today: string,
 ): PlantFeed {
-  const between = (first: string, next: string) =>
-    within(feedings, { from: instantOf(first), to: instantOf(next) - 1 });
+  const between = (first: string, next: string) => within(feedings, daysUpTo(first, next));
   const isPlanned = ({ products }: Feeding) => products.some((fed) => ofPlan.has(fed.productId));
   function givenBy(some: readonly Feeding[]) {
     const ids = new Set(some.flatMap(({ products }) => products.map((fed) => fed.productId)));

@@ -3,9 +3,10 @@ import { withoutFloatNoise, type NumberMarks } from '@/rules/input/numberText';
 import type { Feeding, Plant, Product } from '@/types/records';
 import { instantOf } from '@/utils/days';
 import { groupBy, sum } from '@/utils/lists';
-import { within } from '@/utils/timeRange';
+import { daysUpTo, within } from '@/utils/timeRange';
+import { dotted } from '@/utils/wording';
 import { doseText, type DosesPer } from './doseUnits';
-import { productName } from './feed';
+import { byProduct, productName } from './feed';
 import type { PlanWeek } from './planWeek';
 
 export interface FedPlant {
@@ -20,14 +21,14 @@ export const wasGrowing = ({ archived, archivedAt, createdAt }: Plant, { next }:
   createdAt < instantOf(next) && (!archived || (archivedAt ?? 0) >= instantOf(next));
 
 export function givenIn(all: readonly FedPlant[], week: Days, products: readonly Product[]) {
-  const range = { from: instantOf(week.start), to: instantOf(week.next) - 1 };
+  const range = daysUpTo(week.start, week.next);
   const plants = all
     .map(({ plant, feedings }) => ({ plant, feedings: within(feedings, range) }))
     .filter(({ plant, feedings }) => feedings.length > 0 || wasGrowing(plant, week));
   const pours = plants.flatMap(({ plant, feedings }) =>
     feedings.flatMap((feeding) => feeding.products.map((fed) => ({ ...fed, plant, feeding }))),
   );
-  return [...groupBy(pours, ({ unit, productId }) => unit + productId).values()].map((same) => {
+  return byProduct(pours).map((same) => {
     const known = same.filter(({ feeding }) => feeding.waterMl);
     // One feeding may list a product twice, in the same water.
     const waterMl = sum(
@@ -50,13 +51,11 @@ export function givenIn(all: readonly FedPlant[], week: Days, products: readonly
 
 /** "×2 · 1 of 6", or nothing where each plant had it once. */
 export const sharingText = ({ times, fedPlants, plants }: Given) =>
-  [times > 1 && `×${times}`, fedPlants < plants && `${fedPlants} of ${plants}`]
-    .filter(Boolean)
-    .join(' · ');
+  dotted(times > 1 && `×${times}`, fedPlants < plants && `${fedPlants} of ${plants}`);
 
 export function givenText(given: Given, marks: NumberMarks, per: DosesPer) {
   const { dosePerL } = given;
   const strength =
     dosePerL === null ? 'water not logged' : doseText({ ...given, dosePerL }, marks, per);
-  return [strength, sharingText(given)].filter(Boolean).join(' · ');
+  return dotted(strength, sharingText(given));
 }

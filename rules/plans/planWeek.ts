@@ -11,7 +11,7 @@ import { findByName, sameName } from '@/rules/input/fields';
 import type { PlanPhase } from '@/types/planRecords';
 import type { DoseRow, FertPlan } from '@/types/records';
 import { addDays } from '@/utils/days';
-import { dayText } from '@/utils/wording';
+import { daySpanText, dayText } from '@/utils/wording';
 import { dosesOn, isActive, isPhaseRow, weekSpan, type Dose, type Period } from './dosing';
 import { doseDays, missingPhases, unusedRows } from './rowDays';
 
@@ -39,6 +39,9 @@ export type PlanWeek = ReturnType<typeof planWeekOn>;
 /** "week 5", or "Bloom week 1" */
 export const weekText = ({ number, phaseName }: PlanWeek) =>
   phaseName ? `${phaseName} week ${number}` : `week ${number}`;
+
+export const weekDaysText = ({ start, next }: PlanWeek, today: string) =>
+  daySpanText(start, addDays(next, -1), today);
 
 /** Where a crop stands, counted as its plan counts: "Week 5 · Bloom week 1". */
 export function stageText(season: Season, day: string, planWeek?: PlanWeek) {

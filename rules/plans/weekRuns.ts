@@ -5,7 +5,7 @@ import type { Period } from './dosing';
 import { planWeekOn, type PlanWeek } from './planWeek';
 
 /** The first day of each phase, and the day after the last. */
-export const phaseChanges = ({ phases }: Season) => [
+const phaseChanges = ({ phases }: Season) => [
   ...phases.map(({ startDate }) => startDate),
   ...phases.slice(-1).map(({ endDate }) => addDays(endDate, 1)),
 ];

@@ -1,7 +1,6 @@
 import { groupBy } from '@/utils/lists';
-import { nameList } from '@/utils/wording';
+import { dotted, nameList } from '@/utils/wording';
 import { compareStatuses, isDue, type PlantStatus } from './plantStatus';
-import { dotted } from './statusText';
 
 /** A crop shows its worst plant. */
 export function worstOf(plants: readonly PlantStatus[]) {

@@ -1,5 +1,5 @@
 import { roughWeightText, weightText, type Notation } from '@/rules/input/units';
-import { capitalise, count, relativeDayText } from '@/utils/wording';
+import { capitalise, count, dotted, relativeDayText } from '@/utils/wording';
 import { dailyLoss, INTERVALS_NEEDED } from './dailyLoss';
 import type { Estimate } from './estimate';
 import type { LogSummary } from './logSummary';
@@ -23,9 +23,6 @@ export const MISSING_ACTIONS = {
   recentWeight: 'Weigh again',
   drainedWeight: 'Weigh it once it has drained',
 };
-
-export const dotted = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 export function estimateText({ estimateG, basis }: Estimate, notation: Notation) {
   if (estimateG === null) return 'Not known';

@@ -23,9 +23,7 @@ interface Cursor extends Cell {
 }
 
 const mistyped = ({ text, error }: Typing) =>
-  Object.assign(new Refusal(`“${text}” was not taken, so that dose is as it was.`), {
-    advice: error,
-  });
+  new Refusal(`“${text}” was not taken, so that dose is as it was.`, { advice: error });
 
 export type ChartCursor = ReturnType<typeof useChartCursor>;
 export type OpenCell = NonNullable<ChartCursor['open']>;

@@ -19,11 +19,9 @@ import {
   type Dose,
 } from '@/rules/plans/dosing';
 import { mixCalendar } from '@/rules/plans/mixCalendar';
-import { planOn, weekText } from '@/rules/plans/planWeek';
+import { planOn, weekDaysText, weekText } from '@/rules/plans/planWeek';
 import type { PlanPhase } from '@/types/planRecords';
 import type { DoseRow } from '@/types/records';
-import { addDays } from '@/utils/days';
-import { daySpanText } from '@/utils/wording';
 
 export interface MixCrop {
   id: string;
@@ -87,8 +85,7 @@ export function CropWeek(props: MixWeekProps & { crop: MixCrop }) {
       )}
       {planDay?.week && (
         <Label kind="small">
-          {crop.name}, {weekText(planDay.week)}:{' '}
-          {daySpanText(planDay.week.start, addDays(planDay.week.next, -1), today)}
+          {crop.name}, {weekText(planDay.week)}: {weekDaysText(planDay.week, today)}
         </Label>
       )}
       {planDay ? children(planDay.coming ?? planDay.doses, planDay.note) : children([], NO_WEEK)}

@@ -95,7 +95,7 @@ function refuseBadSplit({ data, errors, meta }: Papa.ParseResult<string[]>, head
 export const shortened = (text: string) =>
   text.length > MOST_QUOTED ? `${[...text].slice(0, MOST_QUOTED).join('').trimEnd()}…` : text;
 
-export const cellName = ({ text, row, column }: Cell) =>
+const cellName = ({ text, row, column }: Cell) =>
   `“${shortened(text)}” in row ${row}, column ${column}`;
 
 export const faultAt = (cell: Cell, problem: string) => new Refusal(`${cellName(cell)} ${problem}`);

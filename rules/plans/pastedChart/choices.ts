@@ -52,16 +52,13 @@ export function withChoices(chart: Chart, choices: ChartChoices) {
   const { answer, lines: chosen, parts: counted } = choices;
   const { parts, unsureParts } = settleParts(chart, counted);
   const settle = (usual: ChartUnit) =>
-    chart.lines.map((line, at) => {
+    chart.lines.flatMap((line, at) => {
       const { isTicked = line.isTicked, unit } = chosen[at] ?? {};
-      const isInUse = parts.some(
-        ({ table, counts }) => table === line.table && counts !== 'nothing',
-      );
-      return { ...line, doses: withUnit(line, unit, usual), isTicked, isInUse, at };
+      const isInUse = parts.some((part) => part.table === line.table && part.counts !== 'nothing');
+      return isInUse ? { ...line, doses: withUnit(line, unit, usual), isTicked, at } : [];
     });
-  const open = settle(chart.unit).filter(
-    (line) => line.isTicked && line.isInUse && !line.doubt && lacksUnit(line),
-  );
+  const stated = settle(chart.unit);
+  const open = stated.filter((line) => line.isTicked && !line.doubt && lacksUnit(line));
   const offer = unitsToOffer(chart);
   const lacks = (half: keyof ChartUnit) => open.some((line) => lacksUnit(line, half));
   const question = open[0] && {
@@ -70,6 +67,6 @@ export function withChoices(chart: Chart, choices: ChartChoices) {
     measures: lacks('measure') ? offer.measures : [],
     waters: lacks('water') ? offer.waters : [],
   };
-  const lines = settle(firstOf(chart.unit, answer)).filter(({ isInUse }) => isInUse);
+  const lines = answer ? settle(firstOf(chart.unit, answer)) : stated;
   return { ...chart, parts, lines, offer, question, unsureParts };
 }

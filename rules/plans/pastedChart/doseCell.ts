@@ -35,9 +35,10 @@ export function readDoseCell(cell: Cell, marks: NumberMarks): ChartDose | undefi
   const endings = [afterLow.trim(), afterHigh.trim()];
   const units = endings.flatMap((ending) => unitsIn(ending, marks));
   if (units.some(({ problem }) => problem === 'unknown')) throw faultAt(cell, UNKNOWN_UNIT);
-  const [amount, top] = [low, high?.trim() ?? low].map((end) =>
-    end.includes('/') && !SPOON_FRACTION.test(end) ? undefined : parseNumber(end, marks).value,
-  );
+  const numberIn = (end: string) =>
+    end.includes('/') && !SPOON_FRACTION.test(end) ? undefined : parseNumber(end, marks).value;
+  const amount = numberIn(low);
+  const top = high ? numberIn(high.trim()) : amount;
   if (amount === undefined || top === undefined || endings.some(withoutUnits) || disagree(units)) {
     throw faultAt(cell, NOT_A_DOSE);
   }

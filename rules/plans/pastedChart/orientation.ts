@@ -22,8 +22,8 @@ const weeksIn = (cells: readonly Cell[]) => cells.flatMap(({ text }) => readWeek
 
 /** Bare numbers count only where the line says that they are weeks. */
 export function countWeeks(line: readonly Cell[]) {
-  const label = line.findIndex(({ text }) => words.isWeekLabel(text));
   if (line.length < 2) return 0;
+  const label = line.findIndex(({ text }) => words.isWeekLabel(text));
   if (label >= 0) return weeksIn(line.slice(label)).length;
   return weeksIn(line.filter(({ text }) => /[a-z]/i.test(text))).filter((w) => w.isWorded).length;
 }

@@ -82,19 +82,20 @@ export function splitAtSpaces(typed: readonly string[]) {
     if (weeks || found === 0) continue;
 
     const headings = isAcross || (found === 1 && width > 1) ? [] : above;
-    const heading = headings.find((row) => namesHeading(typed[row]!, lines[row]!, found));
-    if (heading !== undefined)
-      [rows[heading], width] = [namesHeading(typed[heading]!, lines[heading]!, found)!, found];
+    for (const row of headings) {
+      const names = namesHeading(typed[row]!, lines[row]!, found);
+      if (!names) continue;
+      [rows[row], width] = [names, found];
+      break;
+    }
     const isNote = found < width && /[:=*]|(?: \S+){4}/.test(start);
     if (width === 0 || isNote) continue;
 
     // "1 1/2" is one dose, unless the line needs it to be two.
     const { name, doses } = takeDoses(line, width, found < width ? LAST_DOSE : LAST_MIXED_DOSE);
     // "Part 1" and "Part 2" are names. "Grow 1" and "Bloom 2" have a dose that no week heads.
-    const {
-      name: stem,
-      doses: [extra],
-    } = takeDoses(name, 1);
+    const { name: stem, doses: surplus } = takeDoses(name, 1);
+    const [extra] = surplus;
     if (extra && !isReading(name)) stems.add(/^\d+$/.test(extra) ? stem : '');
     if (stems.size > 1 || stems.has('')) refusal ||= `“${shortened(line)}” ${TOO_MANY}`;
     const lack = `needs ${count(width, 'dose')}, and has ${doses.length}. Write a dash for none.`;
