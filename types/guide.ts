@@ -29,3 +29,9 @@ export interface SpeciesMatch {
   /** The name or group that was searched for, where the plant's own two names don't show it. */
   matchedName?: string;
 }
+
+export interface SpeciesFound {
+  found: SpeciesMatch[];
+  /** None of them has the name that was typed. */
+  isGuess: boolean;
+}

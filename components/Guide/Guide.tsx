@@ -1,5 +1,6 @@
 import { memo, useEffect, useRef } from 'react';
 import type { FlatList } from 'react-native';
+import { NoExactMatch } from '@/components/shared/guide/NoExactMatch';
 import { detailOf, NO_SPECIES } from '@/components/shared/guide/SpeciesList';
 import { useSpeciesSearch } from '@/components/shared/guide/useSpeciesSearch';
 import { SearchField } from '@/components/ui/Field';
@@ -26,7 +27,7 @@ const SpeciesRow = memo(function SpeciesRow({ species, matchedName }: SpeciesMat
 });
 
 export function Guide() {
-  const { found, field } = useSpeciesSearch();
+  const { found, isGuess, field } = useSpeciesSearch();
   const list = useRef<FlatList<SpeciesMatch>>(null);
   // The best match comes first, so it must not be left scrolled out of sight.
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [found]);
@@ -43,6 +44,7 @@ export function Guide() {
         renderItem={({ item }) => (
           <SpeciesRow species={item.species} matchedName={item.matchedName} />
         )}
+        ListHeaderComponent={isGuess ? <NoExactMatch /> : null}
         ListEmptyComponent={
           <Card>
             <Label kind="small">{NO_SPECIES}</Label>

@@ -5,9 +5,16 @@ import { Heading, Label } from './Label';
 import { Card, Stack } from './layout';
 import { colors, radius, space } from './theme';
 
+interface HintProps {
+  title?: string;
+  text: string;
+  children?: ReactNode;
+}
+
 /** Points something out without standing in the way. */
-export const Hint = ({ text, children }: { text: string; children?: ReactNode }) => (
+export const Hint = ({ title, text, children }: HintProps) => (
   <Stack style={styles.hint}>
+    {title && <Heading color={colors.amberInk}>{title}</Heading>}
     <Label aria-live="polite" kind="small" color={colors.amberInk}>
       {text}
     </Label>

@@ -1,8 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { allSpecies, findSpecies, firstCheckDays } from '@/db/guide';
 import type * as SpeciesSearch from '@/rules/guide/speciesSearch';
+import { createNameLookup } from '@/rules/guide/speciesNames';
 import { createSearch } from '@/rules/input/search';
-import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
+import type { GuideSpecies, SpeciesFound } from '@/types/guide';
 
 export { findSpecies, firstCheckDays };
 
@@ -19,11 +20,15 @@ export const loadNameSearch = weakMapMemoize(() => {
   return createSpeciesSearch(allSpecies());
 });
 
+const loadNameLookup = weakMapMemoize(() => createNameLookup(allSpecies()));
+
+export const speciesNamed = (name: string) => (name ? loadNameLookup()(name) : undefined);
+
 /** With no query, the `preferred` species come first. */
 export function searchGuide(
   query: string,
   preferred: readonly (string | null)[] = [],
-): SpeciesMatch[] {
+): SpeciesFound {
   const typed = query.trim();
   if (typed.length >= SHORTEST_NAME) return loadNameSearch()(typed);
   const first = new Set(preferred);
@@ -31,5 +36,5 @@ export function searchGuide(
   const found = typed
     ? loadTitleSearch()(typed)
     : [...allSpecies()].sort((a, b) => rank(a) - rank(b));
-  return found.map((species) => ({ species }));
+  return { found: found.map((species) => ({ species })), isGuess: false };
 }

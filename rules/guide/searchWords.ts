@@ -1,8 +1,6 @@
 import type { Query } from 'minisearch';
 import { fold } from '@/rules/input/search';
 
-const LONGEST_LABEL = 100;
-
 // Labels add these to any name, so they alone say nothing of the plant.
 const FILLER = new Set(
   `plant tree bush vine leaf seed seedling root bulb pot basket patio the and common garden
@@ -29,7 +27,7 @@ export function vocabularyOf(words: string[]) {
   };
 }
 
-type Vocabulary = ReturnType<typeof vocabularyOf>;
+export type Vocabulary = ReturnType<typeof vocabularyOf>;
 
 const placesIn = (word: string) => Array.from(word, (_, place) => place);
 
@@ -54,8 +52,8 @@ function asKnown(word: string, known: Vocabulary) {
   return readings.find((words) => words.every((each) => known.has(each))) ?? [word];
 }
 
-export const typedWords = (query: string, known: Vocabulary) =>
-  wordsOf(query.trim().slice(0, LONGEST_LABEL)).flatMap((word) => asKnown(word, known));
+export const typedWords = (label: string, known: Vocabulary) =>
+  wordsOf(label).flatMap((word) => asKnown(word, known));
 
 const typosIn = (word: string) => (word.length < 4 ? 0 : word.length < 7 ? 1 : 2);
 

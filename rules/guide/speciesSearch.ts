@@ -1,8 +1,11 @@
 import MiniSearch, { type SearchResult } from 'minisearch';
 import { fold } from '@/rules/input/search';
-import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
+import type { GuideSpecies, SpeciesFound } from '@/types/guide';
+import { createExactSearch } from './exactMatch';
 import { isFiller, queryFor, typedWords, vocabularyOf, wordsOf } from './searchWords';
+import { titlesOf } from './speciesNames';
 
+const LONGEST_LABEL = 100;
 const WEIGHTS = { title: 1.5, name: 1, genus: 0.9, group: 0.4 };
 /** A plant that only shares a word with what was typed needs this part of the best score. */
 const LEAST_SHARE = 0.25;
@@ -13,14 +16,18 @@ const weighted = (weight: number) => (text: string) => ({ text, weight, words: w
 
 function entryOf(species: GuideSpecies) {
   const { commonName, scientificName, otherNames, group } = species;
-  const names = [
-    // "Eggplant (aubergine)" is two names.
-    ...commonName.split(' (').map(weighted(WEIGHTS.title)),
+  const fullNames = [
+    ...titlesOf(species).map(weighted(WEIGHTS.title)),
     ...[scientificName, ...otherNames].map(weighted(WEIGHTS.name)),
+  ];
+  const latin = wordsOf(scientificName);
+  const names = [
+    ...fullNames,
     ...scientificName.split(' ', 1).map(weighted(WEIGHTS.genus)),
     ...[group, ...(commonName.match(ENDINGS) ?? [])].map(weighted(WEIGHTS.group)),
   ];
-  return { species, names, words: [...new Set(names.flatMap(({ words }) => words))] };
+  const words = [...new Set(names.flatMap((name) => name.words))];
+  return { species, names, fullNames, latin, words };
 }
 
 /** The library scores a plant's words as one heap. A name that was typed whole counts for more. */
@@ -54,8 +61,13 @@ export function createSpeciesSearch(guide: readonly GuideSpecies[]) {
   });
   index.addAll(entries.map(({ words }, id) => ({ id, text: words.join(' ') })));
 
-  return (query: string): SpeciesMatch[] => {
-    const words = typedWords(query, known);
+  const findExact = createExactSearch(entries, known);
+  const genera = new Set(entries.map(({ latin }) => latin[0]));
+
+  return (query: string): SpeciesFound => {
+    const label = query.slice(0, LONGEST_LABEL);
+    const words = typedWords(label, known);
+    const exact = findExact(label);
     const rated = index
       .search(queryFor(words, known))
       .filter((hit) => words.every(isFiller) || !hit.queryTerms.every(isFiller))
@@ -63,9 +75,20 @@ export function createSpeciesSearch(guide: readonly GuideSpecies[]) {
       .sort((a, b) => b.score - a.score);
     const hasAll = (answered: string[]) =>
       answered.includes(words.join('')) || words.every((word) => answered.includes(word));
-    return rated.filter(
+    const likely = rated.filter(
       ({ score, answered, isNamed }) =>
         isNamed || hasAll(answered) || score >= rated[0]!.score * LEAST_SHARE,
     );
+    // A genus outweighs the words of its cultivar.
+    const rank = ({ species, answered }: (typeof rated)[number]) =>
+      exact.has(species) ? 0 : genera.has(words[0]) && answered.includes(words[0]!) ? 1 : 2;
+    const unlisted = [...exact].filter((one) => !likely.some(({ species }) => species === one));
+    return {
+      found: [
+        ...unlisted.map((species) => ({ species })),
+        ...likely.sort((a, b) => rank(a) - rank(b)),
+      ],
+      isGuess: exact.size === 0,
+    };
   };
 }

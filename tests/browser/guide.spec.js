@@ -29,3 +29,21 @@ test('an entry warns of poison without scrolling, and never reads as safe', asyn
   await app.goTo('/guide/spider-plant');
   await expect(page.getByText(/does not rule out harm/)).toBeInViewport();
 });
+
+test('other plants are listed under "No exact match", in the guide and the picker', async ({
+  app,
+}) => {
+  await app.open({}, '/guide');
+  await app.type('Search species', 'Taxus baccata');
+  await expect(app.heading('No exact match')).toBeInViewport();
+  await expect(app.text(/^These are other plants/)).toBeInViewport();
+  await app.type('Search species', 'Sweet potatoe 9cm');
+  await expect(app.card('Sweet potato')).toBeVisible();
+  await expect(app.heading('No exact match')).toBeHidden();
+
+  await app.goTo('/crop/edit');
+  await app.tap('Species: Optional');
+  await app.type('Search species', 'Castor oil plant');
+  await expect(app.heading('No exact match')).toBeInViewport();
+  await expect(app.card('Cast-iron plant')).toBeVisible();
+});

@@ -4,14 +4,14 @@ import first from './labels/first.json';
 import second from './labels/second.json';
 import third from './labels/third.json';
 
-const keysFor = (query) => searchGuide(query).map(({ species }) => species.key);
+const keysFor = (query) => searchGuide(query).found.map(({ species }) => species.key);
 const missed = (pairs, within) =>
   pairs.filter(([query, key]) => !keysFor(query).slice(0, within).includes(key));
 
 test.each([
   ['cherry tomato', 'tomato', 'Cherry tomato'],
   ['tomato plant', 'tomato', undefined],
-  ['lemon tree', 'lemon', undefined],
+  ['lemon tree', 'lemon', 'Lemon tree'],
   ['golden pothos', 'pothos', 'Golden pothos'],
   ['Monstera Thai Constellation', 'monstera', 'Monstera Thai Constellation'],
   ['Swiss cheese plant', 'monstera', 'Swiss cheese plant'],
@@ -32,7 +32,7 @@ test.each([
   ['zz', 'zz-plant', undefined],
   ['ZZ Chameleon', 'zz-plant', undefined],
 ])('%j finds %s first', (query, key, matchedName) => {
-  const [best] = searchGuide(query);
+  const [best] = searchGuide(query).found;
   expect([best.species.key, best.matchedName]).toEqual([key, matchedName]);
 });
 
@@ -95,7 +95,7 @@ test('text stays text, however odd or long', () => {
 });
 
 test('with nothing typed, the whole guide is listed, the grower’s own species first', () => {
-  const keys = searchGuide(' ', [null, 'tomato']).map(({ species }) => species.key);
+  const keys = searchGuide(' ', [null, 'tomato']).found.map(({ species }) => species.key);
   expect(keys).toEqual([
     'tomato',
     ...guide.map(({ key }) => key).filter((key) => key !== 'tomato'),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OptionList } from '@/components/ui/Picker';
 import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
+import { NoExactMatch } from './NoExactMatch';
 import { useSpeciesSearch } from './useSpeciesSearch';
 
 export const NO_SPECIES = 'No species matches. Try its Latin name, or a group such as “cactus”.';
@@ -16,12 +17,19 @@ interface SpeciesListProps {
 
 /** The guide's search, inside a sheet. */
 export function SpeciesList({ preferred, header, onPick }: SpeciesListProps) {
-  const { found, field } = useSpeciesSearch(preferred);
+  const { found, isGuess, field } = useSpeciesSearch(preferred);
   const options = found.map((match) => ({
     key: match.species.key,
     title: match.species.commonName,
     detail: detailOf(match),
     onPick: () => onPick(match.species),
   }));
-  return <OptionList options={options} header={header} search={field} emptyText={NO_SPECIES} />;
+  return (
+    <OptionList
+      options={options}
+      header={isGuess ? <NoExactMatch /> : header}
+      search={field}
+      emptyText={NO_SPECIES}
+    />
+  );
 }

@@ -8,10 +8,17 @@ const INDEX_AFTER_MS = 450;
 export function useSpeciesSearch(preferred?: readonly (string | null)[]) {
   const [query, setQuery] = useState('');
   const settledQuery = useDeferredValue(query);
-  const found = useMemo(() => searchGuide(settledQuery, preferred), [settledQuery, preferred]);
+  const { found, isGuess } = useMemo(
+    () => searchGuide(settledQuery, preferred),
+    [settledQuery, preferred],
+  );
   useEffect(() => {
     const timer = setTimeout(() => loadNameSearch(), INDEX_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
-  return { found, field: { label: 'Search species', value: query, onChange: setQuery } };
+  return {
+    found,
+    isGuess: isGuess && found.length > 0,
+    field: { label: 'Search species', value: query, onChange: setQuery },
+  };
 }
