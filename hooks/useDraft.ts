@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 // A field that was typed in and then put back counts as unchanged.
 const asTyped = (draft: unknown) =>
-  JSON.stringify(draft, (key, value) => (key === 'stored' ? undefined : value));
+  JSON.stringify(draft, (key, value) => (key === 'stored' || key === 'was' ? undefined : value));
 
 export type EditDraft<Draft> = (patch: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
 

@@ -1,5 +1,5 @@
 import { useStore } from 'react-redux';
-import { repotLoggedWith, selectPastPots, selectPlant } from '@/redux/selectors/records';
+import { repotLoggedWith, selectPlant } from '@/redux/selectors/records';
 import { selectLogSummary } from '@/redux/selectors/status';
 import type { RootState } from '@/redux/store';
 import { weightText } from '@/rules/input/units';
@@ -75,7 +75,7 @@ export function usePotQuestion() {
       if (change.isNewPot)
         inputs[index] = { ...input, isNewPot: true, newPotFrom: change.newPotFrom };
       const text = wording();
-      if (text) changes.push({ plant, pastPots: selectPastPots(state, id), text });
+      if (text) changes.push({ plant, text });
     }
     const sentences = changes.map(({ plant, text }) => `${plant.name}: ${text}`);
     return { inputs, changes, sentences };

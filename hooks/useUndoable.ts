@@ -5,14 +5,14 @@ import { hapticSaved } from '@/utils/haptics';
 import { showDone, showFailure } from '@/utils/toast';
 import { useAppDispatch } from './useStore';
 
-/** Runs a change to the logs, and offers to take it back. */
+/** Runs a change, and offers to take it back if it can be. */
 export function useUndoable() {
   const dispatch = useAppDispatch();
   return useCallback(
-    async (change: AppThunk<Undo>, message: string) => {
+    async (change: AppThunk<Undo | undefined>, message: string) => {
       const undo = await dispatch(change);
       hapticSaved();
-      showDone(message, () => dispatch(undo).then(() => showDone('Undone'), showFailure));
+      showDone(message, undo && (() => dispatch(undo).then(() => showDone('Undone'), showFailure)));
     },
     [dispatch],
   );

@@ -10,6 +10,8 @@ export const openDuePlants = () => router.navigate('/due');
 export const openCrop = (id: string) => router.navigate({ pathname: '/crop/[id]', params: { id } });
 export const openCropEditor = (id?: string, location?: string) =>
   router.navigate({ pathname: '/crop/edit', params: { id, location } });
+export const growAgain = (again: string) =>
+  router.navigate({ pathname: '/crop/edit', params: { again } });
 export const openPlant = (id: string) =>
   router.navigate({ pathname: '/plant/[id]', params: { id } });
 export const openPlantEditor = (id: string) =>

@@ -5,7 +5,12 @@ import { useOpeningState } from '@/hooks/useStore';
 import { selectCrop } from '@/redux/selectors/records';
 
 export default function CropEditorRoute() {
-  const { id, location } = useLocalSearchParams<{ id?: string; location?: string }>();
-  const crop = useOpeningState((state) => selectCrop(state, id));
-  return id && !crop ? <Missing what="crop" /> : <CropEditor crop={crop} locationId={location} />;
+  const { id, again, location } = useLocalSearchParams<{
+    id?: string;
+    again?: string;
+    location?: string;
+  }>();
+  const crop = useOpeningState((state) => selectCrop(state, id ?? again));
+  if ((id || again) && !crop) return <Missing what="crop" />;
+  return id ? <CropEditor crop={crop} /> : <CropEditor model={crop} locationId={location} />;
 }

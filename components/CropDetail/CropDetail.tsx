@@ -4,6 +4,7 @@ import { PlantRow } from '@/components/shared/plants/PlantRow';
 import { WaterAndFeed } from '@/components/shared/plants/WaterAndFeed';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
+import { layout, Wrap } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ import { selectProgress } from '@/redux/selectors/feeding';
 import { selectLocation, selectPlantsOfCrop } from '@/redux/selectors/records';
 import { selectGrowingPlants, selectLastAmount } from '@/redux/selectors/status';
 import type { Crop } from '@/types/records';
-import { openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
+import { growAgain, openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
 import { CropPlan } from './CropPlan';
 import { NewPhase } from './NewPhase';
 import { PhaseTimeline } from './PhaseTimeline';
@@ -67,7 +68,8 @@ export function CropDetail({ crop }: { crop: Crop }) {
       context={[crop.archived && 'Archived', location?.name, progress].filter(Boolean).join(' · ')}
       actions={<IconButton label="Edit" icon="pencil-outline" onPress={edit} />}
       footer={
-        plants.length > 0 && (
+        plants.length > 0 &&
+        !crop.archived && (
           <>
             <FeedLabel crop={crop} />
             <WaterAndFeed
@@ -89,11 +91,20 @@ export function CropDetail({ crop }: { crop: Crop }) {
           </>
         }
         ListFooterComponent={
-          <Button
-            label={crop.archived ? 'Bring back' : 'Archive'}
-            icon="archive-outline"
-            onPress={() => toggleArchive(crop)}
-          />
+          <Wrap>
+            <Button
+              label="Grow again"
+              icon="sprout-outline"
+              onPress={() => growAgain(crop.id)}
+              style={layout.grow}
+            />
+            <Button
+              label={crop.archived ? 'Bring back' : 'Archive'}
+              icon="archive-outline"
+              onPress={() => toggleArchive(crop)}
+              style={layout.grow}
+            />
+          </Wrap>
         }
       />
     </Screen>

@@ -2,6 +2,7 @@ import { useStore } from 'react-redux';
 import { DayDoses } from '@/components/shared/feeding/DoseList';
 import { MixButton } from '@/components/shared/feeding/MixButton';
 import { useCalendarQuestion } from '@/components/shared/feeding/useCalendarQuestion';
+import { useRepeatEachYear } from '@/components/shared/feeding/useRepeatEachYear';
 import { PlanChooser } from '@/components/shared/plans/PlanChooser';
 import { Button } from '@/components/ui/Button';
 import { Heading, Label } from '@/components/ui/Label';
@@ -13,6 +14,7 @@ import { useUndoable } from '@/hooks/useUndoable';
 import { chosenPlan } from '@/redux/selectors/chosenPlan';
 import { selectCropDay } from '@/redux/selectors/feeding';
 import { selectWasFed } from '@/redux/selectors/given';
+import { selectIsPutAway } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
 import { choosePlan } from '@/redux/thunks/cropPlans';
 import type { PlanChoice } from '@/rules/plans/planChoice';
@@ -20,7 +22,6 @@ import { routineText, weekText } from '@/rules/plans/planWeek';
 import type { Crop, Plant } from '@/types/records';
 import { openFedChart, openPlanEditor } from '@/utils/planRoutes';
 import { PlanLengths } from './PlanLengths';
-import { RepeatOffer } from './RepeatOffer';
 import { UnusedRows } from './UnusedRows';
 
 export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[] }) {
@@ -30,6 +31,8 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
   const store = useStore<RootState>();
   const { rows, season } = useCropPlan(crop);
   const day = useSelect(selectCropDay, crop);
+  const repeat = useRepeatEachYear(crop);
+  const isPutAway = useSelect(selectIsPutAway, crop);
   const wasFed = useSelect(selectWasFed, crop);
 
   async function attach(choice: PlanChoice) {
@@ -46,7 +49,7 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
     <Card>
       <Heading>Fertilizer plan</Heading>
       <PlanChooser choice={crop} plants={plants} onChoose={(choice) => run(() => attach(choice))} />
-      {day && (
+      {day && !isPutAway && (
         <>
           <Label kind="caption" style={layout.divided}>
             {day.week ? `This week (${weekText(day.week)})` : 'This week'}
@@ -55,9 +58,11 @@ export function CropPlan({ crop, plants }: { crop: Crop; plants: readonly Plant[
           {day.doses.length > 0 && (
             <Label kind="small">{routineText(day.plan, rows, season)}</Label>
           )}
-          {day.canRepeat && !crop.archived && <RepeatOffer crop={crop} plan={day.plan} />}
-          {!crop.archived && <UnusedRows crop={crop} />}
-          {!crop.archived && <PlanLengths crop={crop} />}
+          {day.canRepeat && (
+            <Button label="Repeat it each year" icon="repeat" onPress={() => run(repeat)} />
+          )}
+          <UnusedRows crop={crop} />
+          <PlanLengths crop={crop} />
           <Wrap>
             <MixButton
               rows={rows}

@@ -11,11 +11,14 @@ import { useCropActions } from '@/hooks/useCropActions';
 import { useDraft } from '@/hooks/useDraft';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useNotation } from '@/hooks/useNotation';
-import { useAppDispatch, useOpeningState } from '@/hooks/useStore';
+import { useSpring } from '@/hooks/useSpring';
+import { useOpeningState } from '@/hooks/useStore';
 import { useThresholdReview } from '@/hooks/useThresholdReview';
+import { useUndoable } from '@/hooks/useUndoable';
+import { findSpecies, speciesNamed } from '@/redux/selectors/guide';
 import { saveCrop } from '@/redux/thunks/crops';
 import { checkCrop, cropFault, type CropInput } from '@/rules/crops/cropForm';
-import { hapticSaved } from '@/utils/haptics';
+import { settleCrop } from '@/rules/crops/newCrop';
 import { goBack, goHome } from '@/utils/routes';
 import { openingDraft, type EditedCrop } from './openingDraft';
 import { PhaseRows } from './PhaseRows';
@@ -27,11 +30,17 @@ import { usePlanFit } from './usePlanFit';
 const FOLDED_ROW_HEIGHT = 46;
 const PART_ROWS = (['addPlants', 'place', 'phases', 'plan'] as const).map((id) => ({ id }));
 
-export function CropEditor({ crop, locationId }: EditedCrop) {
-  const dispatch = useAppDispatch();
+export function CropEditor(edited: EditedCrop) {
+  const { crop } = edited;
   const notation = useNotation();
-  const opening = useOpeningState((state) => openingDraft(state, { crop, locationId }, notation));
-  const { draft, edit, isDirty } = useDraft(() => opening);
+  const opening = useOpeningState((state) => openingDraft(state, edited, notation));
+  const { draft: typed, edit, isDirty } = useDraft(() => opening);
+  const spring = useSpring();
+  const draft = useMemo(
+    () => settleCrop(typed, { speciesNamed, findSpecies }, spring),
+    [typed, spring],
+  );
+  const undoable = useUndoable();
   const finish = useFormExit(isDirty);
   const { askToDelete } = useCropActions();
   const { choosePlan, askAboutLostPhases } = usePlanFit(draft, edit);
@@ -46,11 +55,11 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
     if (!reviewed) return;
     const { phases, renames } = await askAboutLostPhases();
     await finish(
-      async () => {
-        await dispatch(saveCrop({ ...checked, plants: reviewed.plants, phases }, renames));
-        hapticSaved();
-        reviewed.announce('Crop saved');
-      },
+      () =>
+        undoable(
+          saveCrop({ ...checked, plants: reviewed.plants, phases }, renames),
+          reviewed.naming('Crop saved'),
+        ),
       crop ? goBack : () => router.replace({ pathname: '/crop/[id]', params: { id: checked.id } }),
     );
   }
@@ -120,7 +129,7 @@ export function CropEditor({ crop, locationId }: EditedCrop) {
                 ref={fieldRef('top', 'name')}
                 label="Crop name"
                 placeholder="Balcony tomatoes"
-                autoFocus={!crop}
+                autoFocus={!opening.name}
                 value={draft.name}
                 onChange={(name) => edit({ name })}
                 error={fields.name.error}

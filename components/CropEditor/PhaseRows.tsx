@@ -15,6 +15,7 @@ import {
   withPhaseAt,
   type PhaseDraft,
 } from '@/rules/crops/phaseForm';
+import { numberedName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
 import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
@@ -34,7 +35,14 @@ export const PhaseRows = memo(function PhaseRows(props: PhaseRowsProps) {
   const dates = draftPhaseDates({ startDate, phases }, useNotation());
   const [removed, setRemoved] = useState<readonly { phase: PhaseDraft; index: number }[]>([]);
   const hasRoom = phases.length < LIMITS.phases;
-  const added = { name: `Phase ${phases.length + 1}`, durationDays: ADDED_PHASE_DAYS };
+
+  function add() {
+    const taken = [...phases, ...removed.map(({ phase }) => phase)];
+    const name = numberedName('Phase', taken, (number) => ` ${phases.length + number}`);
+    edit({
+      phases: [...phases, ...phaseDrafts([{ name, durationDays: ADDED_PHASE_DAYS }], newId)],
+    });
+  }
 
   const remove = useLatest((index: number) => {
     const phase = phases[index]!;
@@ -80,11 +88,7 @@ export const PhaseRows = memo(function PhaseRows(props: PhaseRowsProps) {
       <Heading>Phases</Heading>
       {rows}
       {hasRoom ? (
-        <Button
-          label="Add phase"
-          icon="plus"
-          onPress={() => edit({ phases: [...phases, ...phaseDrafts([added], newId)] })}
-        />
+        <Button label="Add phase" icon="plus" onPress={add} />
       ) : (
         <Label kind="small">A crop has at most {LIMITS.phases} phases.</Label>
       )}

@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useSpring } from '@/hooks/useSpring';
-import type { CropDraft } from '@/rules/crops/cropForm';
+import type { CropDraft, SettledCrop } from '@/rules/crops/cropForm';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 
-interface PlanFieldsProps extends Pick<CropDraft, 'plan' | 'plants' | 'growthStart'> {
+interface PlanFieldsProps extends Pick<SettledCrop, 'plan' | 'plants' | 'growthStart'> {
   edit: EditDraft<CropDraft>;
   onChoose(choice: PlanChoice): void;
 }
@@ -18,9 +18,10 @@ export const PlanFields = memo(function PlanFields(props: PlanFieldsProps) {
   const { plan, plants, growthStart, edit, onChoose } = props;
   const spring = useSpring();
   const [lastDay, setLastDay] = useState<string | null>(null);
+  const hasPlan = Boolean(plan.planId || plan.standard);
 
   function setPerennial(isOn: boolean) {
-    setLastDay(growthStart);
+    if (!isOn) setLastDay(growthStart);
     edit({ growthStart: isOn ? (lastDay ?? spring) : null });
   }
 
@@ -28,14 +29,14 @@ export const PlanFields = memo(function PlanFields(props: PlanFieldsProps) {
     <Card>
       <Heading>Fertilizer plan (optional)</Heading>
       <PlanChooser choice={plan} plants={plants} onChoose={onChoose} />
-      {(plan.planId || plan.standard || growthStart) && (
+      {(hasPlan || growthStart || lastDay) && (
         <SwitchRow
-          label="Perennial: repeat the plan each year"
+          label={`Perennial: ${hasPlan ? 'repeat the plan each year' : 'it grows all year'}`}
           isOn={growthStart !== null}
           onChange={setPerennial}
         />
       )}
-      {growthStart && (
+      {hasPlan && growthStart && (
         <GrowthStartField value={growthStart} onChange={(day) => edit({ growthStart: day })} />
       )}
     </Card>

@@ -9,11 +9,13 @@ import { Tap } from '@/components/ui/Tap';
 import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
 import { useSelect } from '@/hooks/useStore';
+import { findSpecies } from '@/redux/selectors/guide';
 import { selectCrop, selectPlant } from '@/redux/selectors/records';
 import { type CropDraft } from '@/rules/crops/cropForm';
-import { isUnusedRow, type PlantDraft } from '@/rules/crops/plantForm';
+import { blankPlant, isUnusedRow, type PlantDraft } from '@/rules/crops/plantForm';
 import { confirm } from '@/utils/dialog';
 import { patchById, withoutId } from '@/utils/lists';
+import { newId } from '@/utils/newId';
 
 interface PlantFieldsProps {
   plant: PlantDraft;
@@ -23,10 +25,11 @@ interface PlantFieldsProps {
   fieldRef: FieldRef;
   /** Given while the plant is one line, with no fields. */
   onUnfold?(id: string): void;
+  onNames(plant: PlantDraft, text: string): void;
 }
 
 export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
-  const { plant, cropId, autoFocus, edit, fieldRef, onUnfold } = props;
+  const { plant, cropId, autoFocus, edit, fieldRef, onUnfold, onNames } = props;
   const storedIn = useSelect(selectCrop, plant.storedIn);
   const mark = useSelect(selectPlant, plant.id)?.archived && <Label kind="caption">Archived</Label>;
 
@@ -39,7 +42,10 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
           : storedIn && `It stays in ${storedIn.name}.`,
     };
     if (isUnusedRow(plant) || (await confirm('Remove', question))) {
-      edit(({ plants }) => ({ plants: withoutId(plants, plant.id) }));
+      const blank = blankPlant(newId());
+      edit(({ isNew, plants }) => ({
+        plants: isNew && plants.length === 1 ? [blank] : withoutId(plants, plant.id),
+      }));
     }
   }
 
@@ -50,8 +56,12 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
         onPress={() => onUnfold(plant.id)}
         style={[layout.card, layout.row]}
       >
-        <Label kind="name" style={layout.fill}>
-          {plant.name}
+        <Label style={layout.fill}>
+          <Label kind="name">{plant.name}</Label>
+          <Label kind="caption">
+            {' '}
+            · {findSpecies(plant.speciesKey)?.commonName ?? 'No species'}
+          </Label>
         </Label>
         {mark}
         <Icon name="chevron-down" />
@@ -66,8 +76,11 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
         autoFocus={autoFocus}
         fieldRef={fieldRef}
         besideName={
-          <RemoveButton label={`Remove ${plant.name.trim() || 'plant'}`} onPress={remove} />
+          plant.standIn === undefined && (
+            <RemoveButton label={`Remove ${plant.name.trim() || 'plant'}`} onPress={remove} />
+          )
         }
+        onNames={plant.storedIn ? undefined : (text) => onNames(plant, text)}
         onChange={(patch) => edit(({ plants }) => ({ plants: patchById(plants, plant.id, patch) }))}
       />
       {storedIn && storedIn.id !== cropId && (

@@ -6,11 +6,21 @@ import { layout, Wrap } from '@/components/ui/layout';
 import { colors } from '@/components/ui/theme';
 import type { FieldRef } from '@/components/ui/useListFocus';
 import type { EditDraft } from '@/hooks/useDraft';
+import { useLatest } from '@/hooks/useLatest';
 import { useNotation } from '@/hooks/useNotation';
 import { useSelect } from '@/hooks/useStore';
+import { speciesNamed } from '@/redux/selectors/guide';
 import { selectPlants } from '@/redux/selectors/records';
 import { type CropDraft } from '@/rules/crops/cropForm';
-import { blankPlant, isUnusedRow, plantDraft, type PlantDraft } from '@/rules/crops/plantForm';
+import {
+  blankPlant,
+  checkPlant,
+  isUnusedRow,
+  plantDraft,
+  rowPerLine,
+  type PlantDraft,
+} from '@/rules/crops/plantForm';
+import { valuesOf } from '@/rules/input/checked';
 import { THRESHOLD_HELP } from '@/rules/watering/statusText';
 import type { Plant } from '@/types/records';
 import { newId } from '@/utils/newId';
@@ -38,6 +48,13 @@ export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>, field
     edit({ plants: [...draft.plants, blankPlant(id)] });
   }
 
+  const typeNames = useLatest((plant: PlantDraft, text: string) => {
+    const rows = rowPerLine(plant, text, speciesNamed, newId);
+    const done = rows.slice(0, -1).filter((row) => valuesOf(checkPlant(row, notation)));
+    if (done.length > 0) setFoldedIds([...foldedIds, ...done.map(({ id }) => id)]);
+    edit(({ plants }) => ({ plants: plants.flatMap((row) => (row.id === plant.id ? rows : row)) }));
+  });
+
   const moveIn = (plant: Plant) =>
     edit(({ plants }) => ({
       plants: [...plants.filter((row) => !isUnusedRow(row)), plantDraft(plant, notation)],
@@ -52,9 +69,10 @@ export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>, field
         fieldRef={fieldRef}
         autoFocus={item.id === addedId && isUnusedRow(item)}
         onUnfold={foldedIds.includes(item.id) ? unfold : undefined}
+        onNames={typeNames}
       />
     ),
-    [draft.id, edit, fieldRef, addedId, foldedIds, unfold],
+    [draft.id, edit, fieldRef, addedId, foldedIds, unfold, typeNames],
   );
 
   const plantsFooter = (

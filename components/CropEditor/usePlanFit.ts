@@ -8,7 +8,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { chosenPlan } from '@/redux/selectors/chosenPlan';
 import { selectCropsOnPlan, selectToday } from '@/redux/selectors/records';
 import type { RootState } from '@/redux/store';
-import type { CropDraft } from '@/rules/crops/cropForm';
+import type { CropDraft, SettledCrop } from '@/rules/crops/cropForm';
 import { phaseDrafts, phaseLengths } from '@/rules/crops/phaseForm';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import { lostPhases, phasesHolding } from '@/rules/plans/planFit';
@@ -16,7 +16,7 @@ import { withoutId } from '@/utils/lists';
 import { newId } from '@/utils/newId';
 
 /** Keeps the form's phases and its plan in step, when a plan is chosen and when it is saved. */
-export function usePlanFit(draft: CropDraft, edit: EditDraft<CropDraft>) {
+export function usePlanFit(draft: SettledCrop, edit: EditDraft<CropDraft>) {
   const store = useStore<RootState>();
   const notation = useNotation();
   const askForCalendar = useCalendarQuestion();

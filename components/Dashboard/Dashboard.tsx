@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Button, IconButton } from '@/components/ui/Button';
 import { layout, Row } from '@/components/ui/layout';
 import { MessageCard } from '@/components/ui/Notice';
@@ -6,8 +7,8 @@ import { ListPage } from '@/components/ui/Page';
 import { Picker } from '@/components/ui/Picker';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
-import { useSelect } from '@/hooks/useStore';
-import { selectActiveCrops, selectToday } from '@/redux/selectors/records';
+import { useAppSelector, useSelect } from '@/hooks/useStore';
+import { selectActiveCrops, selectIsPutAway, selectToday } from '@/redux/selectors/records';
 import { addDays } from '@/utils/days';
 import { openCropEditor } from '@/utils/routes';
 import { dayText } from '@/utils/wording';
@@ -23,8 +24,12 @@ function weekName(offset: number) {
 
 export function Dashboard() {
   const today = useSelect(selectToday);
-  const crops = useSelect(selectActiveCrops);
   const [offset, setOffset] = useState(0);
+  const crops = useAppSelector(
+    (state) =>
+      selectActiveCrops(state).filter((crop) => offset < 0 || !selectIsPutAway(state, crop)),
+    shallowEqual,
+  );
   const [isPicking, setIsPicking] = useState(false);
   const dayIn = (weeks: number) => addDays(today, 7 * weeks);
 

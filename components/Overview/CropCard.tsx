@@ -16,7 +16,7 @@ import { cropWords, worstOf } from '@/rules/watering/cropStatus';
 import { nextText, offerText } from '@/rules/watering/statusText';
 import { dayOf } from '@/utils/days';
 import { offerActions } from '@/utils/dialog';
-import { openCrop, openCropEditor, openWatering } from '@/utils/routes';
+import { growAgain, openCrop, openCropEditor, openWatering } from '@/utils/routes';
 import { dayText } from '@/utils/wording';
 
 export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: CropSummary) {
@@ -32,6 +32,7 @@ export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: 
   const offerMore = () =>
     offerActions(crop.name, [
       { label: 'Edit', run: () => openCropEditor(crop.id) },
+      { label: 'Grow again', run: () => growAgain(crop.id) },
       { label: crop.archived ? 'Bring back' : 'Archive', run: () => toggleArchive(crop) },
       { label: 'Delete', isDestructive: true, run: () => askToDelete(crop) },
     ]);
@@ -72,10 +73,12 @@ export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: 
       <Wrap style={styles.figures}>
         <Figure caption="Location" value={location?.name ?? 'None'} />
         <Figure caption="Plants" value={String(growing.length)} />
-        <Figure
-          caption="Watered"
-          value={!lastDay ? 'Never' : lastDay === today ? 'Today' : dayText(lastDay, today)}
-        />
+        {growing.length > 0 && (
+          <Figure
+            caption="Watered"
+            value={!lastDay ? 'Never' : lastDay === today ? 'Today' : dayText(lastDay, today)}
+          />
+        )}
       </Wrap>
     </StatusCard>
   );

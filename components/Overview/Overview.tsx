@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { RestoreBackupButton } from '@/components/shared/backup/BackupButtons';
 import { Button, IconButton } from '@/components/ui/Button';
 import { MessageCard } from '@/components/ui/Notice';
@@ -19,18 +18,16 @@ import { DueBanner } from './DueBanner';
 import { ReminderOffer } from './ReminderOffer';
 import { Sections } from './Sections';
 import { StartupNotices } from './StartupNotices';
+import { useCropFilter } from './useCropFilter';
 
 export function Overview() {
   const dispatch = useAppDispatch();
   const summaries = useSelect(selectCropSummaries);
-  const [chosenFilter, setFilter] = useState(ALL);
+  const { keys, filter, setFilter } = useCropFilter();
   const order = useAppSelector((state) => selectSettings(state).sortOrder);
   const setOrder = (sortOrder: SortOrder) =>
     dispatch(changeSettings({ sortOrder })).catch(showFailure);
 
-  const filterKeys = new Set(summaries.map(({ crop }) => filterKeyOf(crop)));
-  // A chip goes when its last crop does.
-  const filter = filterKeys.has(chosenFilter) ? chosenFilter : ALL;
   const active = summaries.filter(({ crop }) => !crop.archived);
   const shown =
     filter === ALL ? active : summaries.filter(({ crop }) => filterKeyOf(crop) === filter);
@@ -71,7 +68,7 @@ export function Overview() {
             <ReminderOffer />
             {summaries.length > 0 && (
               <CropFilters
-                keys={filterKeys}
+                keys={keys}
                 filter={filter}
                 onFilter={setFilter}
                 order={order}

@@ -112,7 +112,7 @@ export const NumberField = ({ value, onChange, ...props }: NumberFieldProps) => 
     look="compact"
     {...props}
     value={value.text}
-    onChange={(text) => onChange({ text })}
+    onChange={(text) => onChange({ text, was: value.stored ?? value.was })}
   />
 );
 

@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
   },
   floating: {
     position: 'absolute',
-    right: space.l,
+    // At the right it would lie over the cards' own buttons.
+    alignSelf: 'center',
     width: size.floating,
     height: size.floating,
     borderRadius: radius.floating,

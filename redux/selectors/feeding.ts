@@ -49,7 +49,7 @@ export function selectCropDay(state: RootState, crop: Crop, day = selectToday(st
 export function selectProgress(state: RootState, crop: Crop) {
   const cropDay = selectCropDay(state, crop);
   const resting = cropDay?.isResting ? cropDay.note : undefined;
-  return resting ?? progressText(selectSeason(state, crop), selectToday(state));
+  return resting ?? progressText(selectSeason(state, crop), selectToday(state), Boolean(cropDay));
 }
 
 const hasDoses = (cropDay?: CropDay): cropDay is CropDay & FeedDay =>

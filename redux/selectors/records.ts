@@ -1,6 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { recordsIn, type Garden } from '@/db/garden';
-import { newRecord, type Collection, type Feeding, type WateringEvent } from '@/types/records';
+import {
+  newRecord,
+  type Collection,
+  type Crop,
+  type Feeding,
+  type WateringEvent,
+} from '@/types/records';
 import { groupBy, NONE } from '@/utils/lists';
 import type { RootState } from '../store';
 
@@ -59,6 +65,12 @@ export const selectCropsAtLocation = grouped(selectCrops, (crop) => crop.locatio
 export const selectActiveCrops = createSelector(selectCrops, (crops) =>
   crops.filter((crop) => !crop.archived),
 );
+
+/** It is archived, or all of its plants are. */
+export function selectIsPutAway(state: RootState, crop: Crop) {
+  const plants = selectPlantsOfCrop(state, crop.id);
+  return crop.archived || (plants.length > 0 && plants.every(({ archived }) => archived));
+}
 
 export const feedLoggedWith = (garden: Garden, { id, plantId }: WateringEvent) =>
   recordsIn(garden, 'feedings', plantId).filter(({ wateringId }) => wateringId === id);

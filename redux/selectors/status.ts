@@ -86,7 +86,10 @@ function selectCropSummary(state: RootState, crop: Crop) {
   );
   const last = summaries.get(crop);
   if (last && shallowEqual(last.plants, plants)) return last;
-  const latest = Math.max(0, ...plants.map(({ summary }) => summary.lastWatering?.at ?? 0));
+  const latest = Math.max(
+    0,
+    ...plants.map(({ plant, summary }) => (!plant.archived && summary.lastWatering?.at) || 0),
+  );
   const summary = { crop, plants, lastWateredAt: latest || null };
   summaries.set(crop, summary);
   return summary;

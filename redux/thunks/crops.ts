@@ -12,6 +12,7 @@ import { standardCopyChanges } from '../changes/plans';
 import { plantChanges } from '../changes/plants';
 import type { AppThunk } from '../store';
 import { eraseLooseFiles } from './photos';
+import { commitWithUndo, type Undo } from './undo';
 
 /** The plan's other crops take the new name too, so that none of them loses a dose. */
 function phaseRenameChanges(before: Garden, planId: string, renames: readonly PhaseRename[]) {
@@ -31,10 +32,12 @@ function phaseRenameChanges(before: Garden, planId: string, renames: readonly Ph
   return inSteps(before, steps).changes;
 }
 
+/** An edit can be undone, unless it removes plants, whose photos are erased. */
 export const saveCrop =
-  (input: CropInput, phaseRenames: readonly PhaseRename[] = []): AppThunk =>
+  (input: CropInput, phaseRenames: readonly PhaseRename[] = []): AppThunk<Undo | undefined> =>
   async (dispatch, _, { repository }) => {
-    await repository.commit((garden) => {
+    const canUndo = repository.get('crops', input.id) && input.removedPlantIds.length === 0;
+    const commit = commitWithUndo((garden) => {
       const { id, name, startDate, growthStart, locationName, plan } = input;
       const createdAt = Date.now();
       const known = findByName(recordsIn(garden, 'locations'), locationName);
@@ -61,7 +64,9 @@ export const saveCrop =
         ...plantChanges(garden, input),
       ];
     });
+    const undo = await dispatch(commit);
     await dispatch(eraseLooseFiles());
+    return canUndo ? undo : undefined;
   };
 
 export const changeCrop =

@@ -4,19 +4,13 @@ import { LIMITS } from '@/rules/input/limits';
 import { numberDraft, type Notation } from '@/rules/input/units';
 import type { PlanChoice } from '@/rules/plans/planChoice';
 import type { Crop, Location, Phase, Plant } from '@/types/records';
-import { checkPhase, phaseDrafts, type PhaseDraft } from './phaseForm';
-import { DEFAULT_PHASE, type PhaseLength } from './phases';
-import {
-  blankPlant,
-  checkPlant,
-  isUnusedRow,
-  plantDraft,
-  type PlantDraft,
-  type PlantInput,
-} from './plantForm';
+import { checkPhase, type PhaseDraft } from './phaseForm';
+import type { PhaseLength } from './phases';
+import { checkPlant, isUnusedRow, plantDraft, type PlantDraft, type PlantInput } from './plantForm';
 
 export interface CropDraft {
   id: string;
+  isNew: boolean;
   name: string;
   locationName: string;
   startDate: string;
@@ -25,33 +19,22 @@ export interface CropDraft {
   openingPlants: readonly PlantDraft[];
   phases: readonly PhaseDraft[];
   plan: PlanChoice;
-  growthStart: string | null;
+  /** Undefined until the grower or a plan has said, and the plants decide. */
+  growthStart: string | null | undefined;
 }
 
-export const newCropDraft = (
-  newId: () => string,
-  today: string,
-  location?: Location,
-): CropDraft => ({
-  id: newId(),
-  name: '',
-  locationName: location?.name ?? 'Home',
-  startDate: today,
-  plants: [blankPlant(newId())],
-  openingPlants: [],
-  phases: phaseDrafts([DEFAULT_PHASE], newId),
-  plan: { planId: null },
-  growthStart: null,
-});
+/** A draft with what follows from the rest filled in. */
+export type SettledCrop = CropDraft & Pick<Crop, 'growthStart'>;
 
 export function cropDraft(
   crop: Crop,
   parts: { location?: Location; plants: readonly Plant[]; phases: readonly Phase[] },
   notation: Notation,
-): CropDraft {
+): SettledCrop {
   const plants = parts.plants.map((plant) => plantDraft(plant, notation));
   return {
     id: crop.id,
+    isNew: false,
     name: crop.name,
     locationName: parts.location?.name ?? '',
     startDate: crop.startDate,
@@ -71,7 +54,7 @@ export function cropDraft(
 const rowName = ({ name }: { name: string }, otherwise: string) =>
   readName(name).value ?? otherwise;
 
-export function checkCrop(draft: CropDraft, notation: Notation) {
+export function checkCrop(draft: SettledCrop, notation: Notation) {
   const fields = {
     name: readName(draft.name),
     locationName: readName(draft.locationName),
@@ -106,7 +89,7 @@ export function checkCrop(draft: CropDraft, notation: Notation) {
 }
 
 /** The first error from the top of the editor, whose rows are the plants, "place" and "phases". */
-export function cropFault(draft: CropDraft, notation: Notation) {
+export function cropFault(draft: SettledCrop, notation: Notation) {
   const { name, locationName, startDate } = checkCrop(draft, notation).fields;
   const plants = draft.plants.map((plant, index) =>
     isUnusedRow(plant)

@@ -67,12 +67,19 @@ export function positionOn(season: Season, day: string): CropPosition {
   };
 }
 
-export function progressText(season: Season, today: string) {
+const isDefault = ([first, second]: readonly PhaseLength[]) =>
+  !second &&
+  first?.name === DEFAULT_PHASE.name &&
+  first.durationDays === DEFAULT_PHASE.durationDays;
+
+export function progressText(season: Season, today: string, hasPlan = true) {
   const wait = daysBetween(today, season.startDate);
   if (wait > 0) return `Starts in ${count(wait, 'day')}`;
   const phase = phaseOn(season, today);
-  if (phase) {
+  // A perennial's "day 1 of 90" would promise an end.
+  if (phase && !(season.growthStart && isDefault(season.phases))) {
     return `${phase.name}, day ${daysBetween(phase.startDate, today) + 1} of ${phase.durationDays}`;
   }
-  return season.growthStart ? `Week ${positionOn(season, today).week} of its year` : 'Finished';
+  if (!season.growthStart) return 'Finished';
+  return hasPlan ? `Week ${positionOn(season, today).week} of its year` : 'Perennial';
 }

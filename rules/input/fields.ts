@@ -5,7 +5,14 @@ import type { Checked } from './checked';
 import { LIMITS } from './limits';
 import { numberText, withoutFloatNoise, type NumberMarks } from './numberText';
 import { parseNumber } from './parseNumber';
-import { isBlank, unitOf, type Notation, type NumberDraft, type Quantity } from './units';
+import {
+  isBlank,
+  quantityDraft,
+  unitOf,
+  type Notation,
+  type NumberDraft,
+  type Quantity,
+} from './units';
 
 /** `size` is one typed unit in stored ones. */
 function readNumber(
@@ -30,8 +37,13 @@ const optionalQuantity =
   (draft: NumberDraft, notation: Notation): Checked<number | null> => {
     if (isBlank(draft)) return { value: null };
     const { size, decimals, label } = unitOf(quantity, notation);
+    const read = (typed: NumberDraft) => readNumber(typed, notation, label, size);
+    const { was = null } = draft;
+    const isRetyped =
+      was !== null &&
+      read({ text: quantityDraft(was, quantity, notation).text }).value === read(draft).value;
     return requiring(
-      readNumber(draft, notation, label, size),
+      isRetyped ? { value: was } : read(draft),
       (value) => value >= 1 && value <= most,
       () => {
         // Rounded inwards, so that both numbers in the message are accepted.
@@ -84,10 +96,14 @@ export const readNote = (typed: string) => readText(typed, LIMITS.noteLength);
 // Pasted text can hold nothing but zero-width and direction marks.
 const VISIBLE = /[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
 
-export const readName = (typed: string): Checked<string> =>
-  VISIBLE.test(typed) ? readText(typed, LIMITS.nameLength) : { error: 'Enter a name.' };
+export const isNamed = (typed: string) => VISIBLE.test(typed);
 
-export const nameKey = (name: string) => name.trim().normalize('NFC').toLowerCase();
+const singleSpaced = (name: string) => name.trim().replace(/\s+/g, ' ');
+
+export const readName = (typed: string): Checked<string> =>
+  isNamed(typed) ? readText(singleSpaced(typed), LIMITS.nameLength) : { error: 'Enter a name.' };
+
+export const nameKey = (name: string) => singleSpaced(name).normalize('NFC').toLowerCase();
 
 export const sameName = (a: string, b: string) => nameKey(a) === nameKey(b);
 
@@ -95,6 +111,23 @@ export const findByName = <Named extends { name: string }>(
   records: readonly Named[],
   name: string,
 ) => records.find((record) => sameName(record.name, name));
+
+/** The name with the first of its endings that is free, cut to fit. */
+export function numberedName(
+  name: string,
+  taken: readonly { name: string }[],
+  ending: (number: number) => string,
+) {
+  for (let number = 1; ; number++) {
+    const suffix = ending(number);
+    const candidate =
+      [...name]
+        .slice(0, LIMITS.nameLength - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
+    if (!findByName(taken, candidate)) return candidate;
+  }
+}
 
 export function readUniqueName(
   typed: string,

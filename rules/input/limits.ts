@@ -3,6 +3,7 @@ import { PHASE_DAYS, PHASES, WEEKS } from '@/types/calendarLimits';
 export const LIMITS = {
   nameLength: 80,
   noteLength: 1000,
+  namesAtOnce: 200,
   waterMl: 20_000,
   weightG: 200_000,
   nutrientAmount: 5000,

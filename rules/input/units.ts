@@ -56,6 +56,8 @@ export function roughWeightText(grams: number, notation: Notation) {
 export interface NumberDraft {
   text: string;
   stored?: number;
+  /** What it held before that. Typed again as it was shown, it is still that. */
+  was?: number;
 }
 
 export const BLANK: NumberDraft = { text: '' };

@@ -1,5 +1,5 @@
 import type { Checked } from '@/rules/input/checked';
-import { findByName, readName, readWeek, sameName } from '@/rules/input/fields';
+import { numberedName, readName, readWeek, sameName } from '@/rules/input/fields';
 import { LIMITS } from '@/rules/input/limits';
 import type { DoseRow } from '@/types/records';
 import { newId } from '@/utils/newId';
@@ -89,15 +89,7 @@ export function nextRow(
   return checkRow({ id, product, period, weekFrom, ...end, ...dose }, notation);
 }
 
-export function copyName(name: string, taken: readonly { name: string }[]) {
-  const base = [...name.replace(/ \(copy(?: \d+)?\)$/i, '')];
-  for (let number = 1; ; number++) {
-    const suffix = number === 1 ? ' (copy)' : ` (copy ${number})`;
-    const candidate =
-      base
-        .slice(0, LIMITS.nameLength - suffix.length)
-        .join('')
-        .trimEnd() + suffix;
-    if (!findByName(taken, candidate)) return candidate;
-  }
-}
+export const copyName = (name: string, taken: readonly { name: string }[]) =>
+  numberedName(name.replace(/ \(copy(?: \d+)?\)$/i, ''), taken, (number) =>
+    number === 1 ? ' (copy)' : ` (copy ${number})`,
+  );

@@ -211,3 +211,68 @@ test('a much changed threshold asks whether the pot is new', async ({ app }) => 
   await expect(app.toast()).toContainText('1,700 g');
   expect(await app.stored('pastPots')).toMatchObject([{ dryThresholdG: 800 }]);
 });
+
+test('Undo on "Crop saved" takes back the whole save', async ({ app }) => {
+  await app.open(basil({ entries: steady(0) }), '/crop/Herbs');
+  const everything = () =>
+    Promise.all(['locations', 'crops', 'phases', 'plants', 'pastPots'].map(app.stored));
+  const before = await everything();
+  await app.tap('Edit');
+  await app.type('Crop name', 'Kitchen');
+  await app.type('Dry threshold', '1700');
+  await app.type('Location', 'Sill');
+  await app.tap('Add phase');
+  await app.tap('Add plant');
+  await app.field('Plant name').last().fill('Dill');
+  await app.tap('Save');
+  await app.answer('New pot');
+  await app.tap('Undo');
+  await expect(app.heading('Herbs')).toBeVisible();
+  expect(await everything()).toEqual(before);
+});
+
+test('a save that removes a plant offers no Undo, as its photos are gone', async ({ app }) => {
+  await app.open(showcase, '/crop/edit?id=Tomatoes');
+  await app.field('Dry threshold').first().fill('810');
+  await app.tap('Remove Roma');
+  await app.answer('Remove');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('Crop saved');
+  await expect(app.button('Undo')).toBeHidden();
+});
+
+test('a threshold that is retyped as it is shown stays as it is stored', async ({ app }) => {
+  await app.open({ ...basil(), units: 'imperial' }, '/crop/edit?id=Herbs');
+  await app.type('Crop name', 'Kitchen');
+  await app.type('Dry threshold', '28');
+  await app.type('Dry threshold', '28,22');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('Crop saved');
+  expect(await app.stored('plants')).toMatchObject([{ dryThresholdG: 800 }]);
+});
+
+test('an added phase gets a name that no other has', async ({ app }) => {
+  await app.open({}, '/crop/edit');
+  await app.tap('Add phase');
+  await app.tap('Add phase');
+  await app.tap('Remove phase 2');
+  await app.tap('Add phase');
+  await expect(app.field('Phase name').last()).toHaveValue('Phase 4');
+  await app.tap('Remove phase 3');
+  await app.tap('Add phase');
+  await expect(app.field('Phase name').last()).toHaveValue('Phase 5');
+});
+
+test('spaces inside a name count as one, also in a stored name', async ({ app }) => {
+  const crops = ['Shelf 2', 'Top  shelf'].map((location) => ({ name: location, location }));
+  await app.open({ crops });
+  for (const location of ['Shelf  2', 'top\u00a0shelf']) {
+    await app.goTo('/crop/edit');
+    await app.type('Crop name', 'Sweet  peas');
+    await app.type('Location', location);
+    await app.tap('Save');
+    await expect(app.heading('Sweet peas')).toBeVisible();
+  }
+  expect(await app.stored('locations')).toHaveLength(2);
+  expect((await app.stored('crops')).at(-1).name).toBe('Sweet peas');
+});

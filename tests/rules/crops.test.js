@@ -1,4 +1,5 @@
-import { checkCrop, cropDraft, newCropDraft } from '@/rules/crops/cropForm';
+import { checkCrop, cropDraft } from '@/rules/crops/cropForm';
+import { newCropDraft } from '@/rules/crops/newCrop';
 import { sortByLastWatering } from '@/rules/crops/cropOrder';
 import { draftPhaseDates } from '@/rules/crops/phaseForm';
 import { blankPlant } from '@/rules/crops/plantForm';
@@ -6,7 +7,12 @@ import { ENGLISH, IMPERIAL, PLANT, typed } from './fixtures';
 
 const phase = (days, name = 'Growing') => ({ id: name, name, days: typed(days) });
 const plant = (more) => ({ ...blankPlant('p'), ...more });
-const draft = (more) => ({ ...newCropDraft(() => 'id', '2026-03-01'), name: ' Herbs ', ...more });
+const draft = (more) => ({
+  ...newCropDraft(() => 'id', '2026-03-01'),
+  name: ' Herbs ',
+  growthStart: null,
+  ...more,
+});
 const inputOf = (more) => checkCrop(draft(more), ENGLISH).input;
 
 describe('the crop form', () => {

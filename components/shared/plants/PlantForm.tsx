@@ -11,10 +11,17 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { FieldRef } from '@/components/ui/useListFocus';
 import { useNotation } from '@/hooks/useNotation';
 import { useAppSelector } from '@/hooks/useStore';
-import { findSpecies } from '@/redux/selectors/guide';
+import { findSpecies, speciesNamed } from '@/redux/selectors/guide';
 import { selectPlant } from '@/redux/selectors/records';
 import { selectLogSummary } from '@/redux/selectors/status';
-import { checkPlant, isUnusedRow, withSpecies, type PlantDraft } from '@/rules/crops/plantForm';
+import {
+  checkPlant,
+  isUnusedRow,
+  withName,
+  withSpecies,
+  type PlantDraft,
+} from '@/rules/crops/plantForm';
+import { LIMITS } from '@/rules/input/limits';
 import type { GuideSpecies } from '@/types/guide';
 
 interface PlantFormProps {
@@ -23,10 +30,20 @@ interface PlantFormProps {
   besideName?: ReactNode;
   fieldRef?: FieldRef;
   onChange(patch: Partial<PlantDraft>): void;
+  /** Given where each line of the name's field is a plant. */
+  onNames?(text: string): void;
 }
 
+const NAME_LIST = {
+  caption: 'Plant name, or several: one to a line',
+  multiline: true,
+  numberOfLines: 1,
+  limit: LIMITS.namesAtOnce * LIMITS.nameLength,
+};
+
 /** A plant's name, species and threshold, for its own editor and its crop's. */
-export function PlantForm({ plant, autoFocus, besideName, fieldRef, onChange }: PlantFormProps) {
+export function PlantForm(props: PlantFormProps) {
+  const { plant, autoFocus, besideName, fieldRef, onChange, onNames } = props;
   const fields = checkPlant(plant, useNotation());
   const [isPicking, setIsPicking] = useState(false);
   const species = findSpecies(plant.speciesKey);
@@ -48,7 +65,9 @@ export function PlantForm({ plant, autoFocus, besideName, fieldRef, onChange }: 
           label="Plant name"
           autoFocus={autoFocus}
           value={plant.name}
-          onChange={(name) => onChange({ name })}
+          placeholder={plant.standIn}
+          {...(onNames && NAME_LIST)}
+          onChange={onNames ?? ((name) => onChange(withName(plant, name, speciesNamed)))}
           blocksSave
           error={isUnusedRow(plant) ? undefined : fields.name.error}
           style={layout.fill}

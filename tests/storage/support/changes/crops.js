@@ -25,6 +25,8 @@ export const CROP_CHANGES = {
       ]),
     'setPhases that delays a shared plan': () =>
       setPhases('herbs', [{ name: 'Grow', durationDays: 28 }], 1),
+    'saveCrop that moves and adds plants': () =>
+      saveCrop(cropInput('herbs', ['roma', 'chili'], { locationName: 'Attic' })),
     repeatEachYear: () => repeatEachYear('herbs', '03-01'),
   }),
   'saveCrop with a new location and a standard plan': () =>

@@ -1,20 +1,23 @@
-import { Button } from '@/components/ui/Button';
-import { useSingleRun } from '@/hooks/useSingleRun';
+import { useCropPlan } from '@/hooks/useCropPlan';
 import { useSpring } from '@/hooks/useSpring';
 import { useUndoable } from '@/hooks/useUndoable';
 import { findSpecies } from '@/redux/selectors/guide';
 import { repeatEachYear } from '@/redux/thunks/cropPlans';
 import { growthStartText, likelyGrowthStarts } from '@/rules/crops/growthStart';
-import type { Crop, FertPlan } from '@/types/records';
+import { weekSpan } from '@/rules/plans/dosing';
+import type { Crop } from '@/types/records';
 import { ask } from '@/utils/dialog';
 
-/** Makes a perennial of a crop whose plan has run out. */
-export function RepeatOffer({ crop, plan }: { crop: Crop; plan: FertPlan }) {
-  const run = useSingleRun();
+/** Makes a perennial of a crop. Its day of growth is asked for where doses depend on it. */
+export function useRepeatEachYear(crop: Crop) {
   const undoable = useUndoable();
   const spring = useSpring();
+  const { plan, rows } = useCropPlan(crop);
 
-  async function offer() {
+  return async () => {
+    if (!plan || !weekSpan(rows)) {
+      return undoable(repeatEachYear(crop.id, spring), `${crop.name} is a perennial`);
+    }
     const growth = findSpecies(plan.sourceSpeciesKey)?.growth ?? null;
     const choice = await ask({
       title: 'When does growth start?',
@@ -29,7 +32,5 @@ export function RepeatOffer({ crop, plan }: { crop: Crop; plan: FertPlan }) {
       repeatEachYear(crop.id, choice.day),
       `The plan repeats from every ${choice.label}`,
     );
-  }
-
-  return <Button label="Repeat it each year" icon="repeat" onPress={() => run(offer)} />;
+  };
 }
