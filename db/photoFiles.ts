@@ -33,10 +33,11 @@ export const photoFiles: PhotoFiles = {
 };
 
 export const BACKUP_CACHE = 'backup';
+export const SHARED_CACHE = 'shared';
 
 /** What a kill has left in the cache, such as a camera's original with its location. */
 export const leftInCache = () =>
-  ['ImagePicker', 'ImageManipulator', BACKUP_CACHE]
+  ['ImagePicker', 'ImageManipulator', BACKUP_CACHE, SHARED_CACHE]
     .map((name) => new Directory(Paths.cache, name))
     .flatMap((folder) => (folder.exists ? folder.list().map((file) => file.uri) : []));
 

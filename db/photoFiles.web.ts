@@ -1,6 +1,7 @@
 // A browser has no documents folder, and localStorage is too small for photos.
 import { del, get, set } from 'idb-keyval';
 import type { PhotoFiles } from '@/types/photoFiles';
+import { isPng } from './photoUri';
 
 const addresses = new Map<string, string>();
 
@@ -12,7 +13,8 @@ export const photoFiles: PhotoFiles = {
     const blob = await get<Blob>(uri);
     return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
   },
-  write: (uri, bytes) => set(uri, new Blob([bytes as BlobPart], { type: 'image/jpeg' })),
+  write: (uri, bytes) =>
+    set(uri, new Blob([bytes as BlobPart], { type: isPng(uri) ? 'image/png' : 'image/jpeg' })),
   async erase(uri) {
     await del(uri);
     URL.revokeObjectURL(addresses.get(uri) ?? '');

@@ -20,9 +20,10 @@ function pickerFailure(cause: { code?: string }) {
 }
 
 const photosOf = ({ assets }: ImagePicker.ImagePickerResult) =>
-  (assets ?? []).map(({ uri, fileName, exif }): PickedPhoto => ({
+  (assets ?? []).map(({ uri, fileName, mimeType, exif }): PickedPhoto => ({
     uri,
     name: fileName ?? null,
+    mimeType,
     exifDate: exif?.DateTimeOriginal ?? exif?.DateTime,
   }));
 

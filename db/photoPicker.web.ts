@@ -7,7 +7,12 @@ const DATE_TIME_ORIGINAL = 0x9003;
 
 async function photoOf(file: File): Promise<PickedPhoto> {
   const tags = await parse(file, { reviveValues: false }).catch(() => undefined);
-  return { uri: URL.createObjectURL(file), name: file.name, exifDate: tags?.[DATE_TIME_ORIGINAL] };
+  return {
+    uri: URL.createObjectURL(file),
+    name: file.name,
+    mimeType: file.type,
+    exifDate: tags?.[DATE_TIME_ORIGINAL],
+  };
 }
 
 export async function pickPhotos(source: PhotoSource) {

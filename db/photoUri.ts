@@ -1,5 +1,7 @@
 import { newId } from '@/utils/newId';
 
-export const newPhotoUri = () => `photos/${newId()}.jpg`;
+export const isPng = (uri: string) => uri.endsWith('.png');
 
-export const isPhotoUri = (uri: string) => /^photos\/[\w-]{1,40}\.jpg$/.test(uri);
+export const newPhotoUri = (asPng: boolean) => `photos/${newId()}.${asPng ? 'png' : 'jpg'}`;
+
+export const isPhotoUri = (uri: string) => /^photos\/[\w-]{1,40}\.(jpg|png)$/.test(uri);

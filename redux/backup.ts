@@ -1,10 +1,11 @@
 import { format } from 'date-fns/format';
 import { backupFiles } from '@/db/backup/files';
 import { readBackup } from '@/db/backup/read';
-import { BadFile, notReadBack } from '@/db/backup/refusals';
+import { BadFile, noRoomForBoth, notReadBack } from '@/db/backup/refusals';
 import { writeBackup } from '@/db/backup/write';
 import { everyRecordIn, put, withChanges, type Garden } from '@/db/garden';
-import type { BackupJob, GardenCounts } from '@/types/backup';
+import type { BackupJob, Destination, GardenCounts } from '@/types/backup';
+import { NoRoom } from '@/utils/refusal';
 import { count } from '@/utils/wording';
 import { selectSettings } from './selectors/records';
 import type { AppThunk } from './store';
@@ -14,11 +15,9 @@ import { changeSettings } from './thunks/settings';
 /** Each of these gives the words for its success, or nothing if the grower backed out. */
 type BackupThunk = (job: BackupJob) => AppThunk<string | undefined>;
 
-export const saveBackup: BackupThunk =
-  (job) =>
-  async (dispatch, getState, { photoFiles }) => {
-    const folder = await backupFiles.pickFolder();
-    if (!folder) return;
+const copyTo =
+  (destination: Destination, job: BackupJob): AppThunk<{ savedAt: number; without: string }> =>
+  async (_, getState, { photoFiles }) => {
     const savedAt = Date.now();
     // The copy knows its own date, so that a restored garden does too.
     const settings = { ...selectSettings(getState()), lastCopyAt: savedAt };
@@ -26,7 +25,7 @@ export const saveBackup: BackupThunk =
     const [saving, checking] = [job.stage('Saving a copy'), job.stage('Checking the copy')];
     let missing = 0;
 
-    await folder.save({
+    await destination.save({
       name: `home-plant-care-${format(savedAt, 'yyyy-MM-dd-HHmmss')}.zip`,
       async write(append) {
         missing = await writeBackup({ garden, photoFiles, savedAt }, append, saving);
@@ -39,10 +38,23 @@ export const saveBackup: BackupThunk =
         if (damage.photos > 0) throw notReadBack();
       },
     });
-    // On a full disk the copy matters all the more, and it is saved even if its date is not.
-    await dispatch(changeSettings({ lastCopyAt: savedAt })).catch(() => {});
-    return missing > 0 ? `Copy saved, without ${count(missing, 'missing photo')}` : 'Copy saved';
+    return { savedAt, without: missing > 0 ? `, without ${count(missing, 'missing photo')}` : '' };
   };
+
+export const saveBackup: BackupThunk = (job) => async (dispatch) => {
+  const folder = await backupFiles.pickFolder();
+  if (!folder) return;
+  const { savedAt, without } = await dispatch(copyTo(folder, job));
+  // On a full disk the copy matters all the more, and it is saved even if its date is not.
+  await dispatch(changeSettings({ lastCopyAt: savedAt })).catch(() => {});
+  return `Copy saved${without}`;
+};
+
+/** The sheet does not say whether anything was sent, so this does not count as the last copy. */
+export const shareBackup: BackupThunk = (job) => async (dispatch) => {
+  const { without } = await dispatch(copyTo(backupFiles.shareSheet, job));
+  return `Copy made${without}. Check that it has arrived`;
+};
 
 function countsOf(garden: Garden): GardenCounts {
   const counted = ['crops', 'plants', 'waterings', 'feedings', 'plans', 'photos'] as const;
@@ -58,9 +70,13 @@ export const restoreBackup: BackupThunk = (job) => async (dispatch, getState) =>
   return picked.open(async (file) => {
     const backup = await readBackup(file, checking);
     const { savedAt, damage, garden } = backup;
-    const counts = { inBackup: countsOf(garden), present: countsOf(getState().garden) };
-    if (!(await job.offer({ savedAt, damage, ...counts }))) return;
-    await dispatch(restoreGarden(backup, job.stage('Restoring your garden')));
+    const photos = everyRecordIn(garden, 'photos').filter(({ uri }) => backup.hasPhoto(uri));
+    const inBackup = { ...countsOf(garden), photos: photos.length };
+    const present = countsOf(getState().garden);
+    if (!(await job.offer({ savedAt, damage, inBackup, present }))) return;
+    await dispatch(restoreGarden(backup, job.stage('Restoring your garden'))).catch((error) => {
+      throw error instanceof NoRoom && present.crops > 0 ? noRoomForBoth(error) : error;
+    });
     return 'Garden restored';
   });
 };

@@ -11,8 +11,14 @@ import type { AppThunk } from './store';
 import { addPhoto } from './thunks/photos';
 import { changeSettings } from './thunks/settings';
 
+// A JPEG would turn their clear parts black.
+const MAY_BE_CLEAR = /png|gif|webp|avif|svg/;
+
+/** Hears which photo is being added, from 1. */
+type OnAdding = (place: number, total: number) => void;
+
 /** Encoding the pixels anew drops all metadata, the location included. */
-async function shrink(source: string, name: string) {
+async function shrink(source: string, name: string, asPng: boolean) {
   const context = ImageManipulator.manipulate(source);
   // A decoded photo takes some 50 MB of native memory, too much to leave to the collector.
   const held: { release(): void }[] = [context];
@@ -33,7 +39,7 @@ async function shrink(source: string, name: string) {
       image = await render();
     }
     const saved = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })
+      .saveAsync({ format: asPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: 0.8 })
       .catch((cause) => Promise.reject(notEnoughSpace(cause)));
     return saved.uri;
   } finally {
@@ -43,16 +49,20 @@ async function shrink(source: string, name: string) {
 
 /** One at a time, to spare memory. A file that fails does not stop those after it. */
 const keep =
-  (plantId: string, picked: PickedPhoto[]): AppThunk =>
+  (plantId: string, picked: PickedPhoto[], onAdding?: OnAdding): AppThunk =>
   async (dispatch) => {
     const failures: unknown[] = [];
-    for (const { uri, name, exifDate } of picked) {
+    for (const [index, { uri, name, mimeType = '', exifDate }] of picked.entries()) {
+      onAdding?.(index + 1, picked.length);
+      const asPng = MAY_BE_CLEAR.test(mimeType);
       const called = picked.length === 1 ? 'That file' : (name ?? 'A file');
       try {
         // The picker's copy is at full size, and still says where it was taken.
-        const shrunk = await shrink(uri, called).finally(() => eraseCachedFile(uri));
+        const shrunk = await shrink(uri, called, asPng).finally(() => eraseCachedFile(uri));
         const takenAt = timeTaken(exifDate, Date.now());
-        await dispatch(addPhoto(plantId, shrunk, takenAt)).finally(() => eraseCachedFile(shrunk));
+        await dispatch(addPhoto(plantId, shrunk, takenAt, asPng)).finally(() =>
+          eraseCachedFile(shrunk),
+        );
       } catch (error) {
         failures.push(error);
       }
@@ -67,11 +77,11 @@ const keep =
   };
 
 export const importPhotos =
-  (plantId: string, source: PhotoSource): AppThunk =>
+  (plantId: string, source: PhotoSource, onAdding: OnAdding): AppThunk =>
   async (dispatch) => {
     // Android may close the app's screen while the picker is open, so the plant has to outlive it.
     if (Platform.OS === 'android') await dispatch(changeSettings({ cameraPlantId: plantId }));
-    await dispatch(keep(plantId, await pickPhotos(source)));
+    await dispatch(keep(plantId, await pickPhotos(source), onAdding));
   };
 
 export const recoverPhotos: AppThunk = async (dispatch, getState) => {

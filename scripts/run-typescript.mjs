@@ -14,7 +14,12 @@ buildSync({
   outfile,
   bundle: true,
   platform: 'node',
-  alias: { 'expo-file-system': './bench/diskFileSystem.ts' },
+  alias: Object.fromEntries(
+    ['expo-file-system', 'expo-document-picker', 'expo-sharing'].map((name) => [
+      name,
+      './bench/diskFileSystem.ts',
+    ]),
+  ),
   define: { 'process.env.NODE_ENV': '"production"' },
 });
 

@@ -18,9 +18,14 @@ export interface NewFile {
   check: Reader<void>;
 }
 
+export interface Destination {
+  save(file: NewFile): Promise<void>;
+}
+
 /** Files outside the app. Each picker gives null when the grower backs out of it. */
 export interface BackupFiles {
-  pickFolder(): Promise<{ save(file: NewFile): Promise<void> } | null>;
+  pickFolder(): Promise<Destination | null>;
+  shareSheet: Destination;
   pickFile(): Promise<{ open<Result>(read: Reader<Result>): Promise<Result> } | null>;
 }
 

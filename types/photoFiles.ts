@@ -17,5 +17,6 @@ export type PhotoSource = 'camera' | 'library';
 export interface PickedPhoto {
   uri: string;
   name: string | null;
+  mimeType: string | undefined;
   exifDate: unknown;
 }

@@ -36,7 +36,7 @@ export function ask<const Option extends Choice>(question: Question<Option>) {
       ...question,
       answer(choice) {
         resolve(choice as Option | undefined);
-        // A follow-up question takes over this dialog: iOS drops a modal shown while one closes.
+        // A follow-up question takes over this dialog, so the screen does not flash between them.
         setTimeout(() => {
           if (open === asked) open = null;
           notify();

@@ -11,8 +11,10 @@ export class Refusal extends Error {
 
 export const HOW_TO_MAKE_ROOM = 'Delete old crops or photos, or free up space on this device.';
 
+export class NoRoom extends Refusal {}
+
 export const notEnoughSpace = (cause: unknown) =>
-  new Refusal('Not enough space', { cause, advice: HOW_TO_MAKE_ROOM });
+  new NoRoom('Not enough space', { cause, advice: HOW_TO_MAKE_ROOM });
 
 /** Gives a refusal back as a message. */
 export function attempt<Value>(work: () => Value) {

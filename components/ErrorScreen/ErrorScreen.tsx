@@ -1,5 +1,5 @@
 import { usePathname, type ErrorBoundaryProps } from 'expo-router';
-import { RestoreBackupButton, SaveBackupButton } from '@/components/shared/backup/BackupButtons';
+import { CopyButton, RestoreBackupButton } from '@/components/shared/backup/BackupButtons';
 import { Button } from '@/components/ui/Button';
 import { Label } from '@/components/ui/Label';
 import { MessageCard } from '@/components/ui/Notice';
@@ -25,7 +25,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
         <Button label="Try again" tone="primary" onPress={retry} />
         {/* When a sheet throws, the navigator goes with it, and only the retry brings it back. */}
         {!isOverview && <Button label="Go to my crops" onPress={() => retry().then(goHome)} />}
-        <SaveBackupButton />
+        <CopyButton job="saveBackup" />
         {/* Without the overview, Settings cannot be reached. */}
         {isOverview && <RestoreBackupButton />}
       </Page>

@@ -11,6 +11,7 @@ import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { importPhotos } from '@/redux/photoImport';
 import { selectPhotos } from '@/redux/selectors/records';
 import { galleryLines } from '@/rules/crops/photos';
+import type { PhotoSource } from '@/types/photoFiles';
 import { count } from '@/utils/wording';
 import { GalleryLine } from './GalleryLine';
 
@@ -23,11 +24,18 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
   const photos = useSelect(selectPhotos, plant.id);
   const lines = useMemo(() => galleryLines(photos, crop.startDate), [photos, crop.startDate]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const [progress, setProgress] = useState<string>();
+
+  const showProgress = (place: number, total: number) => setProgress(`Adding ${place} of ${total}`);
+  const add = (source: PhotoSource) =>
+    run(() =>
+      dispatch(importPhotos(plant.id, source, showProgress)).finally(() => setProgress(undefined)),
+    );
 
   async function takePhoto() {
     const isAllowed = await mayUseCamera();
     setIsCameraDenied(!isAllowed);
-    if (isAllowed) await run(() => dispatch(importPhotos(plant.id, 'camera')));
+    if (isAllowed) await add('camera');
   }
 
   return (
@@ -37,17 +45,20 @@ export function Gallery({ plant, crop }: PlantScreenProps) {
       footer={
         <>
           {isCameraDenied && <Hint text={CAMERA_DENIED} />}
+          {progress && <Hint text={progress} />}
           <Row>
             <Button
               label="Choose from library"
               icon="image-outline"
-              onPress={() => run(() => dispatch(importPhotos(plant.id, 'library')))}
+              disabled={Boolean(progress)}
+              onPress={() => add('library')}
               style={layout.grow}
             />
             <Button
               label="Add photo"
               icon="camera"
               tone="primary"
+              disabled={Boolean(progress)}
               onPress={takePhoto}
               style={layout.grow}
             />

@@ -3,6 +3,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Fill, layout, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/components/ui/theme';
+import { isPng } from '@/db/photoUri';
 import { useFormExit } from '@/hooks/useFormExit';
 import { useAppDispatch, useSelect } from '@/hooks/useStore';
 import { selectPhotos, selectToday } from '@/redux/selectors/records';
@@ -72,7 +73,7 @@ export function PhotoViewer({ plant, first }: { plant: Plant; first: Photo }) {
         )
       }
     >
-      <Fill style={{ backgroundColor: colors.ink }}>
+      <Fill style={{ backgroundColor: isPng(photo.uri) ? colors.white : colors.ink }}>
         <PhotoImage key={photo.id} photo={photo} fit="contain" />
       </Fill>
     </Screen>

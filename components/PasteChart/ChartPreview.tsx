@@ -1,5 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { SheetScroller } from '@/components/ui/keyboard';
 import { Label } from '@/components/ui/Label';
 import { layout, Stack } from '@/components/ui/layout';
 import { sheetScrolling } from '@/components/ui/Sheet';
@@ -11,6 +13,8 @@ import { LineChoice } from './LineChoice';
 import { PartChoice } from './PartChoice';
 
 const MOST_LEFT_OUT = 20;
+
+const renderScroller = (props: ScrollViewProps) => <SheetScroller {...props} />;
 
 /** Each table's parts, and then its lines. */
 function rowsOf({ chart: { parts, lines, offer }, choices, onChoose }: Settling) {
@@ -42,6 +46,7 @@ export function ChartPreview({ chart, children, ...settling }: ChartPreviewProps
   return (
     <BottomSheetFlatList
       {...sheetScrolling}
+      renderScrollComponent={renderScroller}
       data={chart ? rowsOf({ chart, ...settling }) : []}
       keyExtractor={(row: ReactElement) => row.key!}
       renderItem={({ item }: { item: ReactElement }) => item}

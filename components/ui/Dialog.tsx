@@ -1,31 +1,18 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Heading } from './Label';
+import { Overlay, type OverlayProps } from './Overlay';
 import { colors, radius, shadow, space } from './theme';
 
-interface DialogProps {
-  title: string;
-  /** Android's back button, or a browser's Escape. */
-  onClose(): void;
-  children: ReactNode;
-}
-
 /** A centred card over everything, open for as long as it is rendered. */
-export const Dialog = ({ title, onClose, children }: DialogProps) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={title}
-    onRequestClose={onClose}
-  >
+export const Dialog = ({ title, onClose, children }: OverlayProps) => (
+  <Overlay title={title} onClose={onClose}>
     <View style={styles.dim}>
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
         <Heading kind="title">{title}</Heading>
         {children}
       </ScrollView>
     </View>
-  </Modal>
+  </Overlay>
 );
 
 const styles = StyleSheet.create({

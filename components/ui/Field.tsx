@@ -5,7 +5,7 @@ import type { NumberDraft } from '@/rules/input/units';
 import { forgetLastTap } from './doubleTap';
 import { FieldFrame, fieldStyles, type FrameProps } from './FieldFrame';
 import { Icon } from './Icon';
-import { SheetInput } from './keyboard';
+import { focusInput, SheetInput } from './keyboard';
 import { Label } from './Label';
 import { Tap } from './Tap';
 import { colors, fontSize, size, space } from './theme';
@@ -38,7 +38,7 @@ export function Field(props: FieldProps) {
   const { limit, onChange, onNext, onFocus, onBlur, ref, ...input } = typing;
   const Input = use(IsInSheet) ? SheetInput : TextInput;
   const inputRef = useRef<TextInput>(null);
-  const focus = () => inputRef.current?.focus();
+  const focus = () => focusInput(inputRef.current);
   useImperativeHandle(ref, () => ({ focus }));
   const [isFocused, setIsFocused] = useState(false);
   const [wasEdited, setWasEdited] = useState(false);

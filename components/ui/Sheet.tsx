@@ -1,7 +1,6 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast } from '@/utils/toast';
 import { IconButton } from './Button';
 import { IsInSheet } from './Field';
+import { SheetScrollView } from './keyboard';
 import { Heading } from './Label';
 import { layout, Row } from './layout';
 import { useCoverScreens } from './SheetHost';
@@ -123,5 +123,5 @@ export const sheetScrolling = {
 } as const;
 
 export const SheetPage = ({ children }: { children: ReactNode }) => (
-  <BottomSheetScrollView {...sheetScrolling}>{children}</BottomSheetScrollView>
+  <SheetScrollView {...sheetScrolling}>{children}</SheetScrollView>
 );

@@ -1,12 +1,18 @@
 // The parts that make room for a phone's keyboard. A browser does that itself: see the web twin.
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetTextInput,
+  createBottomSheetScrollableComponent,
+  SCROLLABLE_TYPE,
+} from '@gorhom/bottom-sheet';
 import { createContext, use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import type { ScrollViewProps, TextInput, TextInputProps } from 'react-native';
+import { Keyboard, type ScrollViewProps, type TextInput, type TextInputProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from './theme';
 
@@ -16,6 +22,12 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 export const SheetInput = BottomSheetTextInput as ComponentType<
   TextInputProps & { ref?: Ref<TextInput> }
 >;
+
+/** Android's Back hides the keyboard but leaves the focus, and `focus()` then does nothing. */
+export const focusInput = (input: TextInput | null) =>
+  input?.isFocused() && !Keyboard.isVisible()
+    ? KeyboardController.setFocusTo('current')
+    : input?.focus();
 
 export const useKeyboardHeight = () => useKeyboardState((state) => state.height);
 
@@ -54,3 +66,21 @@ export function Scroller(props: ScrollViewProps) {
     />
   );
 }
+
+/** A sheet only shrinks for the keyboard, which on iOS leaves a low field out of sight. */
+export function SheetScroller(props: ScrollViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  // Some sheets have a button under the part that scrolls.
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      bottomOffset={bottom + 2 * ROOM_BELOW}
+      disableScrollOnKeyboardHide
+    />
+  );
+}
+
+export const SheetScrollView = createBottomSheetScrollableComponent<unknown, ScrollViewProps>(
+  SCROLLABLE_TYPE.SCROLLVIEW,
+  Animated.createAnimatedComponent(SheetScroller),
+);

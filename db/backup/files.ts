@@ -1,10 +1,12 @@
 // A zip is written and read in the cache, and the system carries it to and from the picked place.
 // A handle on one of Android's content:// files won't do: expo-file-system drops the descriptor
 // behind it, which the garbage collector may then close at any time.
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import type { BackupFiles, NewFile, Reader } from '@/types/backup';
 import { notEnoughSpace } from '@/utils/refusal';
-import { BACKUP_CACHE } from '../photoFiles';
+import { BACKUP_CACHE, SHARED_CACHE } from '../photoFiles';
 import { notFetched, notReadBack, notStored } from './refusals';
 
 const PICKER_CANCELLED = /^ERR_(PICKER|FILE_PICKING)_CANCELLED$/;
@@ -21,9 +23,9 @@ function needingRoom<Result>(write: () => Result) {
 }
 
 /** Never fails, so that it cannot hide how the job itself went. */
-function discard(item: File | Directory | undefined) {
+function discard(item: File | Directory) {
   try {
-    item?.delete();
+    item.delete();
   } catch {}
 }
 
@@ -70,43 +72,55 @@ function writeCached(file: File, write: NewFile['write']) {
 }
 
 /**
- * Android can only copy into a folder, does not say which file that made, and may keep names out
- * of its addresses. A file that another app has just put there must not be taken for ours.
+ * Android does not say which file a copy made, and hangs while it looks through a crowded folder.
+ * So each copy gets a folder of its own.
  */
-function watchForFile(folder: Directory, name: string) {
-  const before = new Set(folder.list().map((item) => item.uri));
-  return () => {
-    const added = folder
-      .list()
-      .filter((item): item is File => item instanceof File && !before.has(item.uri));
-    const unnamed = added.filter((file) => /zip/.test(file.type) && file.extension !== '.zip');
-    return added.find((file) => file.uri.endsWith(name)) ?? (unnamed[1] ? undefined : unnamed[0]);
-  };
+function newFolderIn(picked: Directory, name: string) {
+  try {
+    const folder = picked.createDirectory(name);
+    // It is deleted if the save fails, so it must hold nothing of the grower's.
+    if (folder.list().length > 0) throw new Error('The new folder is not empty.');
+    return folder;
+  } catch (cause) {
+    throw notStored(cause);
+  }
 }
 
 async function copyInto(folder: Directory, cached: File) {
-  const findStored = watchForFile(folder, cached.name);
-  try {
-    await cached.copy(folder);
-  } catch (error) {
-    discard(findStored());
-    throw error;
-  }
-  return findStored() ?? Promise.reject(new Error('The folder does not list the new file.'));
+  await cached.copy(folder);
+  const stored = folder.list().find((item) => item instanceof File);
+  return stored ?? Promise.reject(new Error('The folder does not list the new file.'));
 }
 
-const saveIn = (folder: Directory, { name, write, check }: NewFile) =>
+const saveIn = (picked: Directory, { name, write, check }: NewFile) =>
   withCachedFile(name, async (cached) => {
     await writeCached(cached, write);
-    const stored = await copyInto(folder, cached).catch(refuseAs(notStored));
+    const folder = newFolderIn(picked, name.replace(/\.zip$/, ''));
     try {
+      const stored = await copyInto(folder, cached).catch(refuseAs(notStored));
       await stored.copy(cached, { overwrite: true }).catch(refuseAs(notReadBack));
       await readCached(cached, check);
     } catch (error) {
-      discard(stored);
+      discard(folder);
       throw error;
     }
   });
+
+/** The chosen app may read the file long after the sheet has closed, so it stays for now. */
+async function share({ name, write, check }: NewFile) {
+  const folder = new Directory(Paths.cache, SHARED_CACHE);
+  const cached = new File(folder, name);
+  discard(folder);
+  try {
+    needingRoom(() => folder.create());
+    await writeCached(cached, write);
+    await readCached(cached, check);
+    await shareAsync(cached.uri, { mimeType: 'application/zip' });
+  } catch (error) {
+    discard(folder);
+    throw error;
+  }
+}
 
 const openPicked = <Result>(picked: File, read: Reader<Result>) =>
   withCachedFile('picked.zip', async (cached) => {
@@ -130,9 +144,13 @@ export const backupFiles: BackupFiles = {
     );
     return folder && { save: (file) => saveIn(folder, file) };
   },
+  shareSheet: { save: share },
   async pickFile() {
-    // Any type, as a renamed file may no longer pass for a zip.
-    const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    return result && { open: (read) => openPicked(result, read) };
+    // expo-file-system's own picker reports every error as a cancel.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false }).catch(
+      refuseAs(notFetched),
+    );
+    const uri = assets?.[0]?.uri;
+    return uri ? { open: (read) => openPicked(new File(uri), read) } : null;
   },
 };

@@ -22,6 +22,7 @@ async function download({ name, write, check }: NewFile) {
 
 export const backupFiles: BackupFiles = {
   pickFolder: async () => ({ save: download }),
+  shareSheet: { save: download },
   async pickFile() {
     const [file] = await chooseFiles();
     return file ? { open: (read) => read(sourceOf(file)) } : null;

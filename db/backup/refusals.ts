@@ -23,3 +23,10 @@ export const notReadBack = refusal(
   'The copy did not read back whole, so it was not kept. Try again, or pick another folder.',
 );
 export const severalBackups = refusal('That zip holds several copies. Zip one of them by itself.');
+
+export const noRoomForBoth = (cause: unknown) =>
+  new Refusal('Not enough space', {
+    cause,
+    advice:
+      'A restore needs room for both gardens. Save a copy of this one, delete its crops, and restore again. On a phone, you can free up space instead.',
+  });

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { allSpecies, findSpecies, firstCheckDays } from '@/db/guide';
-import type * as SpeciesSearch from '@/rules/guide/speciesSearch';
 import { createNameLookup } from '@/rules/guide/speciesNames';
+import type * as SpeciesSearch from '@/rules/guide/speciesSearch';
 import { createSearch } from '@/rules/input/search';
 import type { GuideSpecies, SpeciesFound } from '@/types/guide';
 

@@ -53,9 +53,9 @@ export const commitWithFiles =
   };
 
 export const addPhoto =
-  (plantId: string, source: string, takenAt: number): AppThunk =>
+  (plantId: string, source: string, takenAt: number, asPng = false): AppThunk =>
   (dispatch, _, { photoFiles }) => {
-    const uri = newPhotoUri();
+    const uri = newPhotoUri(asPng);
     const describe = (garden: Garden) => [
       put('photos', { id: newId(), plantId: storedPlant(garden, plantId).id, uri, takenAt }),
     ];

@@ -1,6 +1,6 @@
 import type { Backup } from '@/db/backup/read';
 import { everyRecordIn, put, withChanges } from '@/db/garden';
-import { isPhotoUri, newPhotoUri } from '@/db/photoUri';
+import { isPhotoUri, isPng, newPhotoUri } from '@/db/photoUri';
 import { replacementChanges } from '@/db/wholeGarden';
 import type { Report } from '@/types/backup';
 import type { PhotoFiles } from '@/types/photoFiles';
@@ -20,7 +20,7 @@ async function placeOf(uri: string, backup: Backup, photoFiles: PhotoFiles, held
     if (present && backup.isSamePhoto(uri, present)) return { uri, needsWriting: false };
     if (present === null && !held.has(uri)) return { uri, needsWriting: true };
   }
-  return { uri: newPhotoUri(), needsWriting: hasBytes };
+  return { uri: newPhotoUri(isPng(uri)), needsWriting: hasBytes };
 }
 
 export const restoreGarden =

@@ -1,7 +1,8 @@
 import { collections } from '@/db/garden';
 import { createApp, expect, test } from './support/app';
 import { pickCopy, saveCopy } from './support/backup';
-import { basil, showcase } from './support/garden';
+import { fillStorage } from './support/fillStorage';
+import { basil, showcase, steady } from './support/garden';
 import { drawPhoto, pickFile, storedBytes } from './support/photos';
 
 async function everything(app, page) {
@@ -72,4 +73,31 @@ test('a file that is refused or declined changes nothing, and a restore replaces
   await app.answer('Restore');
   await expect(app.toast()).toHaveText('Garden restored');
   expect(await everything(app, page)).toEqual(saved);
+});
+
+test('a copy that does not fit beside the garden says what to do, and that works', async ({
+  app,
+  page,
+  browser,
+}) => {
+  const otherPage = await browser.newPage();
+  const other = createApp(otherPage);
+  const entries = (first) =>
+    Array.from({ length: 100 }, (_, day) => steady(first + 12 * day)).flat();
+  await other.open(basil({ id: 'other', entries: entries(1) }), '/settings');
+  const zip = await saveCopy(other, otherPage);
+  await otherPage.close();
+
+  await app.open(basil({ entries: [...entries(0), ...entries(2)] }), '/settings');
+  await fillStorage(page);
+  await pickCopy(app, zip);
+  await app.answer('Restore');
+  await expect(app.toast()).toContainText(/room for both gardens.*delete its crops/);
+  await app.tap('Back');
+  await app.hold(app.card('Herbs'));
+  await app.answer('Delete');
+  await app.answer('Delete');
+  await pickCopy(app, zip);
+  await app.answer('Restore');
+  await expect(app.toast()).toHaveText('Garden restored');
 });

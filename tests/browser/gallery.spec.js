@@ -98,3 +98,28 @@ test('acceptance 10: deleting a crop removes its events and photo files, and the
   expect(await storedFiles(page)).toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Sungold|Tomatoes/);
 });
+
+test('adding several photos says how far it is', async ({ app, page }) => {
+  await app.open(basil(), '/plant/Basil/gallery');
+  await pickFile(app, 'Choose from library', Array(4).fill(await drawPhoto(page)));
+  await expect(app.text(/^Adding [1-4] of 4$/)).toBeVisible();
+  await expect(app.toast()).toHaveText('4 photos added', { timeout: 30_000 });
+  await expect(app.text(/^Adding/)).toBeHidden();
+});
+
+test('a transparent PNG does not turn black', async ({ app, page }) => {
+  await app.open(basil(), '/plant/Basil/gallery');
+  await pickFile(app, 'Choose from library', await drawPhoto(page, null, 'green', 'image/png'));
+  await app.tap(/^Photo of/);
+  const shot = await page.getByRole('img', { name: 'Plant photo' }).screenshot();
+  const edge = await page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const brush = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      brush.drawImage(image, 0, 0);
+      return brush.getImageData(20, image.height / 2, 1, 1).data[0];
+    },
+    [...shot],
+  );
+  expect(edge).toBeGreaterThan(230);
+});

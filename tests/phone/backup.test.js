@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Modal, Platform } from 'react-native';
 import { collections } from '@/db/garden';
 import { photoFiles } from '@/db/photoFiles';
 import { basil } from '../browser/support/garden';
@@ -38,6 +39,7 @@ async function cancelDuring(start, stage) {
     await act(async () => void jest.advanceTimersToNextTimer());
   }
   expect(percent()).toBeLessThan(100);
+  expect(device.wakeLocks.size).toBe(1);
   await press('Cancel');
   expect(screen.queryByRole('progressbar')).toBeNull();
   expect(screen.queryByText(/did not|could not|Not enough|Copy saved|restored/)).toBeNull();
@@ -49,7 +51,9 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
-  expect([Paths.cache.list(), outside.inbox.list(), outside.openHandles]).toEqual([[], [], 0]);
+  const cached = Paths.cache.list().flatMap((folder) => folder.list());
+  expect([cached, outside.inbox.list(), outside.openHandles]).toEqual([[], [], 0]);
+  expect(device.wakeLocks.size).toBe(0);
 });
 
 test('a copy brings every record and photo to a new phone, and stays where it was', async () => {
@@ -71,6 +75,42 @@ test('a copy brings every record and photo to a new phone, and stays where it wa
   expect(outside.folder.list()).toHaveLength(1);
 });
 
+test('a save never lists the picked folder, and Android says which ones work', async () => {
+  expect(screen.queryAllByText(/not Download/)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  await press('Save a copy');
+  expectWords('Copy saved');
+  expect(outside.listed).not.toContain(outside.folder.uri);
+});
+
+test('a shared copy outlasts the sheet, restores, and is gone after a restart', async () => {
+  const saved = await everything();
+  await press('Share a copy');
+  expectWords(/Check that it has arrived/);
+  // The sheet does not say whether anything was sent.
+  expectWords('No copy saved yet');
+  await press('Save a copy');
+  putOutside('sent.zip', outside.shared.bytesSync());
+  await startOnNewPhone('/');
+  expect(outside.shared.exists).toBe(false);
+  await press('Restore from a copy');
+  await press('Restore');
+  expect({ ...(await everything()), settings: saved.settings }).toEqual(saved);
+});
+
+test('a picker that fails is not taken for a cancel', async () => {
+  outside.pickerFails = true;
+  await press('Restore from a copy');
+  expectWords(/could not be opened/);
+});
+
+test('on iOS the question is no Modal, which is dropped while the picker closes', async () => {
+  await press('Save a copy');
+  await press('Restore from a copy');
+  expect(heading('Restore this copy?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  await press('Cancel');
+});
+
 test('backing out of either picker does nothing', async () => {
   outside.backsOut = true;
   await press('Save a copy');
@@ -87,6 +127,7 @@ test('a missing photo and a full database do not block a copy', async () => {
 
   await startOnNewPhone('/settings');
   await press('Restore from a copy');
+  expect(screen.getByLabelText('Photos: 2 in the copy, 0 here now')).toBeOnTheScreen();
   await press('Restore');
   const { photos, files } = await everything();
   expect([photos.length, Object.keys(files).length]).toEqual([3, 2]);
@@ -109,8 +150,8 @@ describe('a save that does not finish leaves no file', () => {
   });
 
   test('the folder fills up', async () => {
-    outside.store = (name, bytes) => {
-      putOutside(name, bytes.slice(0, 100));
+    outside.store = (name, bytes, folder) => {
+      putOutside(name, bytes.slice(0, 100), folder);
       throw new Error('No space left on device');
     };
     await press('Save a copy');
@@ -121,7 +162,7 @@ describe('a save that does not finish leaves no file', () => {
     ['drops its end', (bytes) => bytes.slice(0, -1)],
     ['changes a photo', (bytes) => bytes.map((byte, at) => byte ^ (at === bytes.length >> 1))],
   ])('the folder silently %s', async (_, spoil) => {
-    outside.store = (name, bytes) => putOutside(name, spoil(bytes));
+    outside.store = (name, bytes, folder) => putOutside(name, spoil(bytes), folder);
     await press('Save a copy');
     expectWords(/did not read back whole/);
   });
@@ -131,9 +172,9 @@ test('a failed save touches neither an earlier copy nor a file that arrived mean
   await press('Save a copy');
   await settle(1000);
   const kept = [outside.folder.list()[0].uri];
-  outside.store = (name) => {
-    kept.push(putOutside('bill.pdf', 'A bill', 'application/pdf').uri);
-    putOutside(name, 'PK');
+  outside.store = (name, _, folder) => {
+    kept.push(putOutside('bill.zip', 'A bill').uri);
+    putOutside(name, 'PK', folder);
   };
   await press('Save a copy');
   expectWords(/did not read back whole/);

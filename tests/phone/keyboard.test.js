@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { ScrollView, TextInput } from 'react-native';
 import { basil } from '../browser/support/garden';
-import { button, press, settle, startApp } from './support/app';
+import { button, press, restartApp, settle, startApp } from './support/app';
 import { viewsAround } from './support/finger';
 
 const around = (element, prop) => viewsAround(element).findLast(({ props }) => prop in props);
@@ -20,6 +20,18 @@ test("a field in a sheet is the sheet's own input, and no other is", async () =>
   expect(screen.queryByTestId('sheet input')).toBeNull();
   await press(/^Species/);
   expect(screen.getByTestId('sheet input')).toHaveAccessibleName('Search species');
+});
+
+test('a sheet’s page and its list scroll a low field clear of the keyboard', async () => {
+  await startApp('/plans/edit', {});
+  await press('Paste a chart');
+  expect(around(screen.getByLabelText('Chart text'), 'bottomOffset')).toBeDefined();
+  await restartApp('/guide/monstera');
+  await press('Use standard plan');
+  await press('Adapt');
+  await press('My own feed');
+  const page = around(screen.getByLabelText(/^Dose on the label/), 'bottomOffset');
+  expect(page.props.bottomOffset).toBeGreaterThan(44);
 });
 
 test('"next" scrolls to a row that is not drawn yet, and focuses it once it is', async () => {

@@ -71,6 +71,13 @@ test.each([
   expect(device.heldImages.size).toBe(0);
 });
 
+test('a transparent PNG stays one', async () => {
+  const image = { width: 800, height: 600, isClear: true };
+  await addPhoto('Choose from library', { ...image, mimeType: 'image/png' });
+  expect(imagesIn(Paths.document)).toEqual([image]);
+  expect(shownAddress()).toMatch(/\.png$/);
+});
+
 test('a library photo keeps the date it was taken, and one without is from today', async () => {
   const exif = { DateTimeOriginal: '2026:05:06 09:30:00', DateTime: '2026:05:19 20:00:00' };
   await addPhoto('Choose from library', { width: 800, height: 600, exif });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { press, startApp, stored, type } from './support/app';
 
 test('a line is typed with "Next", in one input that keeps the keyboard up', async () => {
@@ -22,6 +23,17 @@ test('a line is typed with "Next", in one input that keeps the keyboard up', asy
     { product: 'Base', weekFrom: 1, weekTo: 2, dosePerL: 2 },
     { product: 'Base', weekFrom: 3, weekTo: 3, dosePerL: 0.5 },
   ]);
+});
+
+test('another cell asks for the keypad, which Back may have hidden', async () => {
+  await startApp('/plans/edit', {});
+  type('Add a product', 'Base');
+  await press('Add to the chart');
+  KeyboardController.setFocusTo.mockClear();
+  // Back leaves the input focused, and `focus()` then does nothing.
+  TextInput.prototype.isFocused.mockReturnValueOnce(true);
+  await press(/^Base, Week 2/);
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('current');
 });
 
 test('a standard copy is stored by Save, and not before', async () => {

@@ -13,6 +13,12 @@ jest.mock('@/assets/guide/species.json', () => require('../fixtures/three-specie
 jest.mock('@react-native-async-storage/async-storage', () => require('./support/device').storage);
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-haptics', () => require('./support/device').haptics);
+jest.doMock(
+  `${dirname(require.resolve('expo-keep-awake'))}/ExpoKeepAwake`,
+  () => require('./support/device').keepAwake,
+);
+jest.mock('expo-document-picker', () => require('./support/files').documentPicker);
+jest.mock('expo-sharing', () => require('./support/files').sharing);
 jest.mock('expo-network', () => require('./support/device').network);
 jest.mock('expo-web-browser', () => require('./support/device').browser);
 jest.mock('expo-image-picker', () => require('./support/images').picker);

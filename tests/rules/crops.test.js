@@ -1,6 +1,6 @@
 import { checkCrop, cropDraft } from '@/rules/crops/cropForm';
-import { newCropDraft } from '@/rules/crops/newCrop';
 import { sortByLastWatering } from '@/rules/crops/cropOrder';
+import { newCropDraft } from '@/rules/crops/newCrop';
 import { draftPhaseDates } from '@/rules/crops/phaseForm';
 import { blankPlant } from '@/rules/crops/plantForm';
 import { ENGLISH, IMPERIAL, PLANT, typed } from './fixtures';

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { cellFrame } from '@/components/shared/feedChart/ChartCell';
 import type { ChartSizes } from '@/components/shared/feedChart/useChartViewport';
+import { focusInput } from '@/components/ui/keyboard';
 import { colors, fontSize, radius } from '@/components/ui/theme';
 import { LIMITS } from '@/rules/input/limits';
 import { periodText } from '@/rules/plans/dosing';
@@ -21,7 +22,7 @@ interface CellInputProps {
 export function CellInput({ open, shown, sizes }: CellInputProps) {
   const { cell, line, column, typing } = open;
   const input = useRef<TextInput>(null);
-  useEffect(() => input.current?.focus(), [cell]);
+  useEffect(() => focusInput(input.current), [cell]);
   return (
     <TextInput
       ref={input}

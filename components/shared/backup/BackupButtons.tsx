@@ -5,11 +5,16 @@ import { Tap } from '@/components/ui/Tap';
 import { useBackupJob } from '@/hooks/useBackupJob';
 import { BackupDialog } from './BackupDialog';
 
-export function SaveBackupButton() {
-  const { step, start, cancel } = useBackupJob('saveBackup');
+const WAYS = {
+  saveBackup: { label: 'Save a copy', icon: 'content-save-outline' },
+  shareBackup: { label: 'Share a copy', icon: 'share-variant-outline' },
+} as const;
+
+export function CopyButton({ job }: { job: keyof typeof WAYS }) {
+  const { step, start, cancel } = useBackupJob(job);
   return (
     <>
-      <Button label="Save a copy" icon="content-save-outline" onPress={start} />
+      <Button {...WAYS[job]} onPress={start} />
       {step && <BackupDialog step={step} onCancel={cancel} />}
     </>
   );

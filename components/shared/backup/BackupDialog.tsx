@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Label } from '@/components/ui/Label';
@@ -5,8 +6,9 @@ import type { BackupStep } from '@/hooks/useBackupJob';
 import { ProgressBar } from './ProgressBar';
 import { RestoreSummary } from './RestoreSummary';
 
-/** One dialog through all of a job's steps: iOS drops a modal that is shown while one closes. */
 export function BackupDialog({ step, onCancel }: { step: BackupStep; onCancel(): void }) {
+  // A job stalls once the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   if ('offer' in step) {
     const { offer, answer } = step;
     const isWhole = offer.damage.records + offer.damage.photos === 0;

@@ -33,18 +33,21 @@ function exifSegment(taken) {
 }
 
 /** A 3,000 by 1,500 photo, as a camera would save it. */
-export async function drawPhoto(page, taken, colour = 'green') {
-  const address = await page.evaluate((fillStyle) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 });
-    const brush = Object.assign(canvas.getContext('2d'), { fillStyle });
-    brush.fillRect(500, 300, 2000, 900);
-    return canvas.toDataURL('image/jpeg');
-  }, colour);
+export async function drawPhoto(page, taken, colour = 'green', mimeType = 'image/jpeg') {
+  const address = await page.evaluate(
+    ([fillStyle, type]) => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 });
+      const brush = Object.assign(canvas.getContext('2d'), { fillStyle });
+      brush.fillRect(500, 300, 2000, 900);
+      return canvas.toDataURL(type);
+    },
+    [colour, mimeType],
+  );
   const jpeg = Buffer.from(address.split(',')[1], 'base64');
   const buffer = taken
     ? Buffer.concat([jpeg.subarray(0, 2), exifSegment(taken), jpeg.subarray(2)])
     : jpeg;
-  return { name: 'plant.jpg', mimeType: 'image/jpeg', buffer };
+  return { name: 'plant', mimeType, buffer };
 }
 
 export async function pickFile(app, button, file) {

@@ -17,6 +17,7 @@ export const resetDevice = () =>
     pendingResult: null,
     killsAppInPicker: false,
     heldImages: new Set(),
+    wakeLocks: new Set(),
     androidDatePicker: null,
     notificationStatus: 'undetermined',
     /** How the grower answers the system's question. */
@@ -56,6 +57,11 @@ export const haptics = {
   selectionAsync: () => feel('tick'),
   performAndroidHapticsAsync: feel,
   notificationAsync: feel,
+};
+
+export const keepAwake = {
+  activate: async (tag) => void device.wakeLocks.add(tag),
+  deactivate: async (tag) => void device.wakeLocks.delete(tag),
 };
 
 export const network = { getNetworkStateAsync: async () => device.network };

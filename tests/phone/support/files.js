@@ -19,10 +19,10 @@ function emptied(uri) {
 let lastId = 0;
 
 /** An Android provider may give a file an address that does not hold its name. */
-export function putOutside(name, bytes, type = 'application/zip') {
-  const file = outside.folder.createFile(isAndroid ? `id-${++lastId}` : name, type);
+export function putOutside(name, bytes, folder = outside.folder) {
+  const file = folder.createFile(isAndroid ? `id-${++lastId}` : name, 'application/zip');
   file.write(bytes);
-  return file;
+  return (outside.newest = file);
 }
 
 async function pickFolder() {
@@ -31,19 +31,35 @@ async function pickFolder() {
   throw Object.assign(new Error('Cancelled by the user'), { code });
 }
 
-async function pickFile() {
-  if (outside.backsOut) return { canceled: true, result: null };
-  const chosen = outside.folder.list().at(-1);
-  if (isAndroid) return { canceled: false, result: chosen };
-  chosen.copySync(outside.inbox, { overwrite: true });
-  return { canceled: false, result: new File(outside.inbox, chosen.name) };
-}
+export const documentPicker = {
+  async getDocumentAsync() {
+    if (outside.pickerFails) throw new Error('Failed to read the document.');
+    if (outside.backsOut) return { canceled: true, assets: null };
+    const chosen = outside.newest;
+    if (!isAndroid) chosen.copySync(outside.inbox, { overwrite: true });
+    const { uri } = isAndroid ? chosen : new File(outside.inbox, chosen.name);
+    return { canceled: false, assets: [{ uri }] };
+  },
+};
+
+/** It resolves as the sheet closes. The app that was chosen may read the file later. */
+export const sharing = {
+  async shareAsync(uri) {
+    if (!uri.startsWith('file://')) throw new Error('Only local file URLs are supported.');
+    outside.shared = new File(uri);
+  },
+};
 
 /** Call once in a test file. Each test starts with an empty folder, and picks its newest file. */
 export function standInForOutsideFiles() {
   const { open } = File.prototype;
+  const { list } = Directory.prototype;
   Directory.pickDirectoryAsync = pickFolder;
-  File.pickFileAsync = pickFile;
+
+  Directory.prototype.list = function () {
+    outside.listed?.push(this.uri);
+    return list.call(this);
+  };
 
   File.prototype.open = function (mode) {
     if (isContent(this)) throw new Error('Bad file descriptor');
@@ -63,7 +79,11 @@ export function standInForOutsideFiles() {
   };
 
   File.prototype.copy = async function (target, options) {
-    if (target === outside.folder) return outside.store(this.name, this.bytesSync());
+    if (target instanceof Directory && target.uri.startsWith(FOLDER)) {
+      // CopyMoveStrategy.kt first looks through the folder for a file of that name.
+      if (isAndroid) target.list();
+      return outside.store(this.name, this.bytesSync(), target);
+    }
     // Android deletes such a target, and then fails to write to it.
     if (isContent(target)) throw new Error('The document does not exist.');
     this.copySync(target, options);
@@ -75,7 +95,10 @@ export function standInForOutsideFiles() {
       folder: emptied(FOLDER),
       inbox: emptied(INBOX),
       store: putOutside,
+      listed: [],
+      shared: null,
       backsOut: false,
+      pickerFails: false,
       fetchesNothing: false,
       writesLeft: Infinity,
       openHandles: 0,

@@ -55,7 +55,7 @@ function held(object) {
 }
 
 function manipulate(source) {
-  let { width, height } = readImage(source);
+  let { width, height, isClear } = readImage(source);
   const context = held({
     resize(size) {
       const scale = size.width ? size.width / width : size.height / height;
@@ -67,11 +67,18 @@ function manipulate(source) {
       const pixels = { width, height };
       return held({
         ...pixels,
-        saveAsync: async () => ({ ...pixels, uri: cacheImage(pixels, 'ImageManipulator') }),
+        // Android's JPEG encoder turns clear pixels black.
+        async saveAsync({ format }) {
+          const saved = { ...pixels, isClear: (isClear && format === 'png') || undefined };
+          return { ...pixels, uri: cacheImage(saved, 'ImageManipulator') };
+        },
       });
     },
   });
   return context;
 }
 
-export const manipulator = { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+export const manipulator = {
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  ImageManipulator: { manipulate },
+};

@@ -1,7 +1,7 @@
 // Stand-ins for the views that are drawn or animated natively.
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
-import { FlatList, ScrollView, TextInput, View } from 'react-native';
+import { FlatList, TextInput, View } from 'react-native';
 import { device } from './device';
 
 function BottomSheetModal({ ref, onDismiss, children }) {
@@ -21,7 +21,8 @@ export const bottomSheet = {
   BottomSheetModalProvider: PortalProvider,
   BottomSheetBackdrop: View,
   BottomSheetFlatList: FlatList,
-  BottomSheetScrollView: ScrollView,
+  SCROLLABLE_TYPE: {},
+  createBottomSheetScrollableComponent: (_, Scrollable) => Scrollable,
   BottomSheetTextInput: (props) => <TextInput {...props} testID="sheet input" />,
 };
 
