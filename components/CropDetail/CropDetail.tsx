@@ -13,7 +13,9 @@ import { useCropActions } from '@/hooks/useCropActions';
 import { useAppSelector, useSelect } from '@/hooks/useStore';
 import { selectProgress } from '@/redux/selectors/feeding';
 import { selectLocation, selectPlantsOfCrop } from '@/redux/selectors/records';
+import { selectSeason } from '@/redux/selectors/seasons';
 import { selectGrowingPlants, selectLastAmount } from '@/redux/selectors/status';
+import { isEndless } from '@/rules/crops/phases';
 import type { Crop } from '@/types/records';
 import { growAgain, openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
 import { CropPlan } from './CropPlan';
@@ -23,6 +25,7 @@ import { PhaseTimeline } from './PhaseTimeline';
 export function CropDetail({ crop }: { crop: Crop }) {
   const location = useSelect(selectLocation, crop.locationId);
   const progress = useSelect(selectProgress, crop);
+  const season = useSelect(selectSeason, crop);
   const plants = useSelect(selectGrowingPlants, crop.id);
   const archived = useSelect(selectPlantsOfCrop, crop.id).filter((plant) => plant.archived);
   const canRepeat = useAppSelector((state) =>
@@ -57,7 +60,7 @@ export function CropDetail({ crop }: { crop: Crop }) {
     ...plants,
     ...part('swipeHint', canRepeat && !crop.archived),
     ...part('plan'),
-    ...part('phases'),
+    ...part('phases', !isEndless(season)),
     ...part('archivedPlants', archived.length > 0),
     ...archived,
   ];

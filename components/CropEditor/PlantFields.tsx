@@ -50,6 +50,7 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
   }
 
   if (onUnfold) {
+    const { commonName = 'No species', scientificName } = findSpecies(plant.speciesKey) ?? {};
     return (
       <Tap
         aria-label={`Edit ${plant.name}`}
@@ -58,10 +59,7 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
       >
         <Label style={layout.fill}>
           <Label kind="name">{plant.name}</Label>
-          <Label kind="caption">
-            {' '}
-            · {findSpecies(plant.speciesKey)?.commonName ?? 'No species'}
-          </Label>
+          <Label kind="caption"> · {commonName === plant.name ? scientificName : commonName}</Label>
         </Label>
         {mark}
         <Icon name="chevron-down" />

@@ -16,7 +16,7 @@ import { cropWords, worstOf } from '@/rules/watering/cropStatus';
 import { nextText, offerText } from '@/rules/watering/statusText';
 import { dayOf } from '@/utils/days';
 import { offerActions } from '@/utils/dialog';
-import { growAgain, openCrop, openCropEditor, openWatering } from '@/utils/routes';
+import { openCrop, openCropEditor, openWatering } from '@/utils/routes';
 import { dayText } from '@/utils/wording';
 
 export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: CropSummary) {
@@ -32,7 +32,6 @@ export const CropCard = memo(function CropCard({ crop, plants, lastWateredAt }: 
   const offerMore = () =>
     offerActions(crop.name, [
       { label: 'Edit', run: () => openCropEditor(crop.id) },
-      { label: 'Grow again', run: () => growAgain(crop.id) },
       { label: crop.archived ? 'Bring back' : 'Archive', run: () => toggleArchive(crop) },
       { label: 'Delete', isDestructive: true, run: () => askToDelete(crop) },
     ]);

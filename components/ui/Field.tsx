@@ -84,7 +84,12 @@ export function Field(props: FieldProps) {
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[fieldStyles.text, styles.input, look === 'large' && styles.large]}
+          style={[
+            fieldStyles.text,
+            styles.input,
+            look === 'large' && styles.large,
+            input.multiline && styles.lines,
+          ]}
         />
         {unit && (
           <Label aria-hidden kind="small" style={styles.unit}>
@@ -133,6 +138,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // A first line stands where a single one would.
+  lines: { paddingVertical: space.m },
   large: { fontSize: fontSize.figure, fontWeight: '600', minHeight: size.target + space.s },
   focused: { borderColor: colors.leafDark, boxShadow: `0 0 0 1px ${colors.leafDark}` },
   wrong: { borderColor: colors.coralDark, boxShadow: `0 0 0 1px ${colors.coralDark}` },

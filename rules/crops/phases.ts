@@ -67,7 +67,9 @@ export function positionOn(season: Season, day: string): CropPosition {
   };
 }
 
-const isDefault = ([first, second]: readonly PhaseLength[]) =>
+/** A perennial's untouched default phase is not shown: "day 1 of 90" would promise an end. */
+export const isEndless = ({ growthStart, phases: [first, second] }: Season) =>
+  growthStart !== null &&
   !second &&
   first?.name === DEFAULT_PHASE.name &&
   first.durationDays === DEFAULT_PHASE.durationDays;
@@ -76,8 +78,7 @@ export function progressText(season: Season, today: string, hasPlan = true) {
   const wait = daysBetween(today, season.startDate);
   if (wait > 0) return `Starts in ${count(wait, 'day')}`;
   const phase = phaseOn(season, today);
-  // A perennial's "day 1 of 90" would promise an end.
-  if (phase && !(season.growthStart && isDefault(season.phases))) {
+  if (phase && !isEndless(season)) {
     return `${phase.name}, day ${daysBetween(phase.startDate, today) + 1} of ${phase.durationDays}`;
   }
   if (!season.growthStart) return 'Finished';

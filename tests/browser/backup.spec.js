@@ -84,12 +84,13 @@ test('a copy that does not fit beside the garden says what to do, and that works
   const other = createApp(otherPage);
   const entries = (first) =>
     Array.from({ length: 100 }, (_, day) => steady(first + 12 * day)).flat();
-  await other.open(basil({ id: 'other', entries: entries(1) }), '/settings');
+  await other.open(basil({ id: 'other', entries: [...entries(1), [0, 900, 100]] }), '/settings');
   const zip = await saveCopy(other, otherPage);
   await otherPage.close();
 
-  await app.open(basil({ entries: [...entries(0), ...entries(2)] }), '/settings');
+  await app.open(basil({ entries: entries(0) }), '/settings');
   await fillStorage(page);
+  await page.evaluate(() => (localStorage.filler = localStorage.filler.slice(20_000)));
   await pickCopy(app, zip);
   await app.answer('Restore');
   await expect(app.toast()).toContainText(/room for both gardens.*delete its crops/);

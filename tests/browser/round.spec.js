@@ -120,8 +120,10 @@ const house = (entries) => ({
 async function scrollTo(page, target) {
   await page.mouse.move(200, 400);
   await expect(async () => {
-    if (!(await target.isVisible())) await page.mouse.wheel(0, 300);
-    await expect(target).toBeVisible({ timeout: 300 });
+    // A row that is drawn but out of sight may be dropped again as those above it are measured.
+    if (await target.isVisible()) await target.scrollIntoViewIfNeeded({ timeout: 300 });
+    else await page.mouse.wheel(0, 300);
+    await expect(target).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
 }
 

@@ -176,13 +176,14 @@ test('next year’s crop takes 3 actions, and has no history', async ({ app }) =
   await expect(app.card('Sungold')).not.toContainText('Not watered yet');
 });
 
-test('an archived crop of archived plants is grown again from its card', async ({ app }) => {
+test('an archived crop of archived plants is grown again', async ({ app }) => {
   await app.open(basil({ entries: steady(0), fields: { archived: true } }, { archived: true }));
   await app.choose('Archived');
-  await app.hold(app.card('Herbs'));
-  await app.answer('Grow again');
+  await app.tap(app.card('Herbs'));
+  await app.tap('Grow again');
   await app.tap('Save');
   await expect(app.card('Basil')).toContainText('Not watered yet');
+  await app.tap('Back');
   await app.tap('Back');
   await expect(app.card('Herbs 2026')).toBeVisible();
 });
