@@ -28,6 +28,8 @@ export interface SpeciesMatch {
   species: GuideSpecies;
   /** The name or group that was searched for, where the plant's own two names don't show it. */
   matchedName?: string;
+  /** It is listed under an exact match, and is not one. */
+  isOther?: boolean;
 }
 
 export interface SpeciesFound {

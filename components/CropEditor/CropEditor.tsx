@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Card } from '@/components/ui/layout';
@@ -20,6 +20,7 @@ import { saveCrop } from '@/redux/thunks/crops';
 import { checkCrop, cropFault, type CropInput } from '@/rules/crops/cropForm';
 import { settleCrop } from '@/rules/crops/newCrop';
 import { goBack, goHome } from '@/utils/routes';
+import { hideToast } from '@/utils/toast';
 import { openingDraft, type EditedCrop } from './openingDraft';
 import { PhaseRows } from './PhaseRows';
 import { PlaceAndStart } from './PlaceAndStart';
@@ -43,21 +44,24 @@ export function CropEditor(edited: EditedCrop) {
   const undoable = useUndoable();
   const finish = useFormExit(isDirty);
   const { askToDelete } = useCropActions();
-  const { choosePlan, askAboutLostPhases } = usePlanFit(draft, edit);
+  const { choosePlan, askBeforeSaving } = usePlanFit(draft, edit);
   const rows = useMemo(() => [...draft.plants, ...PART_ROWS], [draft.plants]);
   const { listProps, fieldRef, focus } = useListFocus(rows, FOLDED_ROW_HEIGHT);
   const { renderPlant, plantsHeading, plantsFooter } = usePlantRows(draft, edit, fieldRef);
   const review = useThresholdReview();
   const { fields, input } = checkCrop(draft, notation);
+  // Only changed plants are saved, so an earlier save must not be undone under this form.
+  useEffect(hideToast, []);
 
   async function save(checked: CropInput) {
     const reviewed = await review(checked.plants);
-    if (!reviewed) return;
-    const { phases, renames } = await askAboutLostPhases();
+    const fit = reviewed && (await askBeforeSaving());
+    if (!reviewed || !fit) return;
+    const { renames, ...calendar } = fit;
     await finish(
       () =>
         undoable(
-          saveCrop({ ...checked, plants: reviewed.plants, phases }, renames),
+          saveCrop({ ...checked, ...calendar, plants: reviewed.plants }, renames),
           reviewed.naming('Crop saved'),
         ),
       crop ? goBack : () => router.replace({ pathname: '/crop/[id]', params: { id: checked.id } }),

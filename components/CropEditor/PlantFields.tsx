@@ -78,7 +78,7 @@ export const PlantFields = memo(function PlantFields(props: PlantFieldsProps) {
             <RemoveButton label={`Remove ${plant.name.trim() || 'plant'}`} onPress={remove} />
           )
         }
-        onNames={plant.storedIn ? undefined : (text) => onNames(plant, text)}
+        onNames={(text) => onNames(plant, text)}
         onChange={(patch) => edit(({ plants }) => ({ plants: patchById(plants, plant.id, patch) }))}
       />
       {storedIn && storedIn.id !== cropId && (

@@ -18,6 +18,7 @@ import {
   isUnusedRow,
   plantDraft,
   rowPerLine,
+  withName,
   type PlantDraft,
 } from '@/rules/crops/plantForm';
 import { valuesOf } from '@/rules/input/checked';
@@ -45,12 +46,19 @@ export function usePlantRows(draft: CropDraft, edit: EditDraft<CropDraft>, field
   function add() {
     const id = newId();
     setAddedId(id);
-    edit({ plants: [...draft.plants, blankPlant(id)] });
+    // A plant that shows the crop's name and its species is not dropped for the next one.
+    const kept = draft.plants.map((row) =>
+      row.standIn === undefined
+        ? row
+        : withName(row, row.speciesKey ? row.standIn : '', speciesNamed),
+    );
+    edit({ plants: [...kept, blankPlant(id)] });
   }
 
   const typeNames = useLatest((plant: PlantDraft, text: string) => {
     const rows = rowPerLine(plant, text, speciesNamed, newId);
     const done = rows.slice(0, -1).filter((row) => valuesOf(checkPlant(row, notation)));
+    if (plant.storedIn && rows.length > 1) setAddedId(rows.at(-1)!.id);
     if (done.length > 0) setFoldedIds([...foldedIds, ...done.map(({ id }) => id)]);
     edit(({ plants }) => ({ plants: plants.flatMap((row) => (row.id === plant.id ? rows : row)) }));
   });

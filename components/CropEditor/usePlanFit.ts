@@ -22,6 +22,8 @@ export function usePlanFit(draft: SettledCrop, edit: EditDraft<CropDraft>) {
   const askForCalendar = useCalendarQuestion();
   // The phases that the grower last agreed to for this plan.
   const agreed = useRef(draft.phases);
+  // A perennial that is grown again brings last time's day of growth.
+  const unconfirmed = useRef(draft.isNew && draft.plan.planId ? draft.growthStart : null);
   const crop = () => ({ ...draft, phases: phaseLengths(draft.phases, notation) });
 
   const choosePlan = useLatest(async (choice: PlanChoice) => {
@@ -31,17 +33,27 @@ export function usePlanFit(draft: SettledCrop, edit: EditDraft<CropDraft>) {
     const answer = await askForCalendar(crop(), plan);
     if (!answer) return;
     const phases = phasesHolding(plan.rows, answer, chosenPlan(garden, draft.plan).rows);
+    unconfirmed.current = null;
     agreed.current = phaseDrafts(phases, newId);
     edit({ plan: choice, growthStart: answer.growthStart, phases: agreed.current });
   });
 
-  function askAboutLostPhases() {
+  /** Undefined if the grower cancels. */
+  async function askBeforeSaving() {
     const state = store.getState();
     const plan = chosenPlan(state.garden, draft.plan);
     const others = withoutId(selectCropsOnPlan(state, draft.plan.planId ?? undefined), draft.id);
     const { lost, offers } = lostPhases(plan, agreed.current, draft.phases, others);
-    return askForPhases(crop(), plan, selectToday(state), lost, offers);
+    const isOpen = draft.growthStart && draft.growthStart === unconfirmed.current;
+    const calendar = isOpen ? await askForCalendar(crop(), plan, []) : draft;
+    if (!calendar) return undefined;
+    const { growthStart } = calendar;
+    const today = selectToday(state);
+    return {
+      growthStart,
+      ...(await askForPhases({ ...crop(), growthStart }, plan, today, lost, offers)),
+    };
   }
 
-  return { choosePlan, askAboutLostPhases };
+  return { choosePlan, askBeforeSaving };
 }

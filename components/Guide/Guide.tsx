@@ -10,16 +10,22 @@ import { Card, Fill, layout, Stack } from '@/components/ui/layout';
 import { ListPage } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
-import type { SpeciesMatch } from '@/types/guide';
+import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
 import { openSpecies } from '@/utils/routes';
 import { count } from '@/utils/wording';
 
-const SpeciesRow = memo(function SpeciesRow({ species, matchedName }: SpeciesMatch) {
+const SpeciesRow = memo(function SpeciesRow({
+  species,
+  detail,
+}: {
+  species: GuideSpecies;
+  detail: string;
+}) {
   return (
     <Tap onPress={() => openSpecies(species.key)} style={[layout.card, layout.row]}>
       <Fill>
         <Label kind="name">{species.commonName}</Label>
-        <Label kind="small">{detailOf({ species, matchedName })}</Label>
+        <Label kind="small">{detail}</Label>
       </Fill>
       <Icon name="chevron-right" />
     </Tap>
@@ -41,9 +47,7 @@ export function Guide() {
         data={found}
         keyExtractor={({ species }) => species.key}
         rowHeight={67}
-        renderItem={({ item }) => (
-          <SpeciesRow species={item.species} matchedName={item.matchedName} />
-        )}
+        renderItem={({ item }) => <SpeciesRow species={item.species} detail={detailOf(item)} />}
         ListHeaderComponent={isGuess ? <NoExactMatch /> : null}
         ListEmptyComponent={
           <Card>

@@ -49,11 +49,11 @@ export const isUnusedRow = (plant: PlantDraft) =>
   isBlank(plant.threshold);
 
 const LINE_END = /[\r\n\u2028]/;
-const BULLET = /^\s*([-–*•·]|\d+[.)])\s+/;
+const LIST_MARKS = /^\s*(([-–*•·☐☑✓]|\[[ x]?\]|\d+[.)])\s+)+|[,;]\s*$/gi;
 
 /** The names of a list, and its last line, which may still be typed in. */
 function splitNames(text: string) {
-  const lines = text.split(LINE_END).map((line) => line.replace(BULLET, ''));
+  const lines = text.split(LINE_END).map((line) => line.replace(LIST_MARKS, ''));
   const [ended, last] = [lines.slice(0, -1).filter(isNamed), lines.at(-1)!];
   return { ended, last, isTooMany: ended.length + Number(isNamed(last)) > LIMITS.namesAtOnce };
 }
@@ -107,7 +107,7 @@ export const withName = (
   speciesKey: plant.isSpeciesSet ? plant.speciesKey : (speciesNamed(name)?.key ?? null),
 });
 
-/** A row for each line. The last takes this row's id, so that the cursor stays in its field. */
+/** A row for each line. A new plant's id goes to the last, so that the cursor stays in its field. */
 export function rowPerLine(
   plant: PlantDraft,
   text: string,
@@ -116,8 +116,9 @@ export function rowPerLine(
 ) {
   const { ended, last, isTooMany } = splitNames(text);
   if (isTooMany || !LINE_END.test(text)) return [withName(plant, text, speciesNamed)];
+  const own = plant.storedIn ? 0 : ended.length;
   return [...ended, last].map((name, index) => {
-    const id = index < ended.length ? newId() : plant.id;
+    const id = index === own ? plant.id : newId();
     return withName(index === 0 ? { ...plant, id } : blankPlant(id), name, speciesNamed);
   });
 }

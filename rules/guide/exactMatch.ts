@@ -11,7 +11,7 @@ const POT_SIZE = new RegExp(
   `(\\bin (an? )?)?\\b([a-z]?\\d[\\d.,/]*[ -]?(${UNIT})? ?(${POT})?|${POT}\\W*$)`,
   'gi',
 );
-const CULTIVAR = /(^|[\s(])(['"‘’‚“”„«](.*['"‘’“”»](?![a-z])|.*)|cv\b.*)/i;
+const CULTIVAR = /(^|[\s(])(['"‘’‚“”„«].*?['"‘’“”»](?![a-z])|cv\b.*)/gi;
 const SOLD_AS = ['plant', 'seed', 'seedling', 'cutting', 'bulb'];
 
 const typosIn = (name: string) => (name.length < 5 ? 0 : name.length < 16 ? 1 : 2);

@@ -86,7 +86,9 @@ export function createSpeciesSearch(guide: readonly GuideSpecies[]) {
     return {
       found: [
         ...unlisted.map((species) => ({ species })),
-        ...likely.sort((a, b) => rank(a) - rank(b)),
+        ...likely
+          .sort((a, b) => rank(a) - rank(b))
+          .map((match) => ({ ...match, isOther: exact.size > 0 && !exact.has(match.species) })),
       ],
       isGuess: exact.size === 0,
     };

@@ -1,6 +1,7 @@
 // What a plan asks of one crop on a day, and in the weeks to come.
 import { growthStartText, growthYearOn } from '@/rules/crops/growthStart';
 import {
+  isEndless,
   firstDayOfWeek,
   phaseOn,
   planStartOn,
@@ -47,8 +48,9 @@ export const weekDaysText = ({ start, next }: PlanWeek, today: string) =>
 export function stageText(season: Season, day: string, planWeek?: PlanWeek) {
   const { week, phaseName } = positionOn(season, day);
   if (week < 1) return `Starts on ${dayText(season.startDate, day)}`;
-  const phase = planWeek?.phaseName ? weekText(planWeek) : phaseName;
-  return phase || !season.growthStart ? `Week ${week} · ${phase ?? 'Finished'}` : `Week ${week}`;
+  const phase = planWeek?.phaseName ? weekText(planWeek) : !isEndless(season) && phaseName;
+  if (phase || !season.growthStart) return `Week ${week} · ${phase || 'Finished'}`;
+  return planWeek ? `Week ${week}` : 'Perennial';
 }
 
 export function routineText({ feeds }: FertPlan, rows: readonly Period[], { growthStart }: Season) {

@@ -276,3 +276,13 @@ test('spaces inside a name count as one, also in a stored name', async ({ app })
   expect(await app.stored('locations')).toHaveLength(2);
   expect((await app.stored('crops')).at(-1).name).toBe('Sweet peas');
 });
+
+test('the Crop Editor takes Undo away, which would leave it out of date', async ({ app }) => {
+  await app.open(basil(), '/crop/Herbs');
+  await app.tap('Edit');
+  await app.type('Crop name', 'Wrong');
+  await app.tap('Save');
+  await expect(app.button('Undo')).toBeVisible();
+  await app.tap('Edit');
+  await expect(app.button('Undo')).toBeHidden({ timeout: 2000 });
+});

@@ -47,3 +47,10 @@ test('other plants are listed under "No exact match", in the guide and the picke
   await expect(app.heading('No exact match')).toBeInViewport();
   await expect(app.card('Cast-iron plant')).toBeVisible();
 });
+
+test('beside an exact match, the other plants are marked', async ({ app }) => {
+  await app.open({}, '/guide');
+  await app.type('Search species', "Lilium 'Apricot Fudge'");
+  await expect(app.card('Apricot')).toContainText('Another plant');
+  await expect(app.card('Regal lily')).not.toContainText('Another plant');
+});

@@ -187,3 +187,51 @@ test('an archived crop of archived plants is grown again', async ({ app }) => {
   await app.tap('Back');
   await expect(app.card('Herbs 2026')).toBeVisible();
 });
+
+test('a perennial that is grown again asks when its plan starts', async ({ app }) => {
+  const crop = { start: '2025-04-01', plan: 'Tomato feed', fields: { growthStart: '03-01' } };
+  await app.open({ ...basil({}, crop), plans: showcase.plans }, '/crop/Herbs');
+  await app.tap('Grow again');
+  await app.tap('Save');
+  await app.answer('Once, from its start on 20 May');
+  await expect(app.text('This week (week 1)')).toBeVisible();
+});
+
+test('lines after a saved plant’s name are new plants, and it keeps its own', async ({
+  app,
+  page,
+}) => {
+  await app.open(basil({ entries: steady(0) }), '/crop/edit?id=Herbs');
+  await app.field('Plant name').press('End');
+  await page.keyboard.type('\n☐ Dill,\n[ ] Thyme\n', { delay: 30 });
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('Crop saved');
+  expect(await plantsOf(app)).toEqual([
+    ['Basil', 'basil'],
+    ['Dill', 'dill'],
+    ['Thyme', 'thyme'],
+  ]);
+  expect(await app.stored('plants')).toContainEqual(
+    expect.objectContaining({ id: 'Basil', name: 'Basil' }),
+  );
+});
+
+test('a perennial with no plan has no week on the Dashboard', async ({ app }) => {
+  await app.open(basil({}, { fields: { growthStart: '03-01' } }), '/dashboard');
+  await expect(app.card('Herbs')).toContainText('HerbsPerennialNo plan');
+});
+
+test('Add plant keeps a plant that the crop’s name gave a species, and no other', async ({
+  app,
+}) => {
+  await app.open();
+  for (const name of ['Snake plant', 'Hall']) {
+    await app.goTo('/crop/edit');
+    await app.type('Crop name', name);
+    await app.tap('Add plant');
+    await app.field('Plant name').last().fill('Pothos');
+    await app.tap('Save');
+    await expect(app.heading(name)).toBeVisible();
+  }
+  expect((await plantsOf(app)).map(([name]) => name)).toEqual(['Snake plant', 'Pothos', 'Pothos']);
+});

@@ -25,6 +25,8 @@ test.each([
   "Solanum 'Glasnevin'",
   "Laburnum 'Lemon'",
   'Angel’s trumpet',
+  "Apricot 'Fudge lily",
+  "Apricot 'Fudge' Lily 'Asiatic'",
 ])('what %j finds is a guess', (query) => {
   expect(outcome(query)).toEqual({ first: expect.any(String), isGuess: true });
 });

@@ -6,8 +6,8 @@ import { useSpeciesSearch } from './useSpeciesSearch';
 
 export const NO_SPECIES = 'No species matches. Try its Latin name, or a group such as “cactus”.';
 
-export const detailOf = ({ species, matchedName }: SpeciesMatch) =>
-  [matchedName, species.scientificName].filter(Boolean).join(' · ');
+export const detailOf = ({ species, matchedName, isOther }: SpeciesMatch) =>
+  [isOther && 'Another plant', matchedName, species.scientificName].filter(Boolean).join(' · ');
 
 interface SpeciesListProps {
   preferred?: readonly (string | null)[];
