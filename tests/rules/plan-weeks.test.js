@@ -100,7 +100,8 @@ describe('a perennial', () => {
       phaseWeek: 2,
     });
     expect(progressText(season, '2027-05-10')).toBe('Week 11 of its year');
-    expect(stageText(season, '2027-05-10')).toBe('Week 11');
+    const { week } = planOn(rows, season, '2027-05-10');
+    expect(stageText(season, '2027-05-10', week)).toBe('Week 11');
     const titles = upcomingEvents(season, rows, '2026-06-01').map(({ title }) => title);
     expect(titles).not.toContain('Crop is finished');
   });
