@@ -18,6 +18,7 @@ import { selectGrowingPlants, selectLastAmount } from '@/redux/selectors/status'
 import { isEndless } from '@/rules/crops/phases';
 import type { Crop } from '@/types/records';
 import { growAgain, openCropEditor, openNutrientLog, openWatering } from '@/utils/routes';
+import { dotted } from '@/utils/wording';
 import { CropPlan } from './CropPlan';
 import { NewPhase } from './NewPhase';
 import { PhaseTimeline } from './PhaseTimeline';
@@ -68,7 +69,7 @@ export function CropDetail({ crop }: { crop: Crop }) {
   return (
     <Screen
       title={crop.name}
-      context={[crop.archived && 'Archived', location?.name, progress].filter(Boolean).join(' · ')}
+      context={dotted(crop.archived && 'Archived', location?.name, progress)}
       actions={<IconButton label="Edit" icon="pencil-outline" onPress={edit} />}
       footer={
         plants.length > 0 &&

@@ -55,8 +55,9 @@ export function CropEditor(edited: EditedCrop) {
 
   async function save(checked: CropInput) {
     const reviewed = await review(checked.plants);
-    const fit = reviewed && (await askBeforeSaving());
-    if (!reviewed || !fit) return;
+    if (!reviewed) return;
+    const fit = await askBeforeSaving();
+    if (!fit) return;
     const { renames, ...calendar } = fit;
     await finish(
       () =>

@@ -17,6 +17,7 @@ import {
 } from '@/redux/selectors/records';
 import { pastEvents } from '@/rules/watering/pastEvents';
 import { openHistory, openNutrientLog, openPlantEditor, openWateringLog } from '@/utils/routes';
+import { dotted } from '@/utils/wording';
 import { LogRow } from './LogRow';
 import { PlantActions } from './PlantActions';
 import { PlantChart } from './PlantChart';
@@ -50,7 +51,7 @@ export function PlantDetail({ plant, crop }: PlantScreenProps) {
   return (
     <Screen
       title={plant.name}
-      context={[crop.name, species?.commonName].filter(Boolean).join(' · ')}
+      context={dotted(crop.name, species?.commonName)}
       actions={
         <IconButton label="Edit" icon="pencil-outline" onPress={() => openPlantEditor(plant.id)} />
       }

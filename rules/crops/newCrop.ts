@@ -5,6 +5,7 @@ import type { Crop, Location, Phase, Plant } from '@/types/records';
 import type { CropDraft, SettledCrop } from './cropForm';
 import { growthStartFor } from './growthStart';
 import { phaseDrafts } from './phaseForm';
+import { atOwnLength } from './phaseMoves';
 import { DEFAULT_PHASE } from './phases';
 import { blankPlant, withName, type PlantDraft, type SpeciesNamed } from './plantForm';
 
@@ -31,7 +32,6 @@ interface Grown {
   phases: readonly Phase[];
 }
 
-/** A phase that was cut short or drawn out has its own length again. */
 export function grownAgain(
   blank: CropDraft,
   { crop, plants, phases }: Grown,
@@ -51,13 +51,7 @@ export function grownAgain(
       number === 1 ? ` ${year}` : ` ${year} (${number})`,
     ),
     plants: rows.length > 0 ? rows : blank.plants,
-    phases: phaseDrafts(
-      phases.map(({ name, ownDays, durationDays }) => ({
-        name,
-        durationDays: ownDays ?? durationDays,
-      })),
-      newId,
-    ),
+    phases: phaseDrafts(phases.map(atOwnLength), newId),
     plan: { planId: crop.planId },
     growthStart: crop.growthStart,
   };

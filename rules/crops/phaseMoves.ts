@@ -4,6 +4,12 @@ import { LIMITS } from '@/rules/input/limits';
 import { addDays, daysBetween } from '@/utils/days';
 import type { DatedPhase, PhaseLength, Season } from './phases';
 
+/** As it was before it was cut short or drawn out. */
+export const atOwnLength = ({ name, durationDays, ownDays }: PhaseLength): PhaseLength => ({
+  name,
+  durationDays: ownDays ?? durationDays,
+});
+
 function endingBefore(phase: DatedPhase | undefined, day: string): PhaseLength | null {
   if (!phase) return null;
   const durationDays = daysBetween(phase.startDate, day);
@@ -16,9 +22,7 @@ function endingBefore(phase: DatedPhase | undefined, day: string): PhaseLength |
 /** The phase at `index` starts on `day`. It and those after it have their own lengths again. */
 export function withPhaseStarted({ phases }: Season, index: number, day: string) {
   const before = endingBefore(phases[index - 1], day);
-  const later = phases
-    .slice(index)
-    .map(({ name, durationDays, ownDays }) => ({ name, durationDays: ownDays ?? durationDays }));
+  const later = phases.slice(index).map(atOwnLength);
   return before && [...phases.slice(0, index - 1), before, ...later];
 }
 

@@ -37,13 +37,14 @@ const optionalQuantity =
   (draft: NumberDraft, notation: Notation): Checked<number | null> => {
     if (isBlank(draft)) return { value: null };
     const { size, decimals, label } = unitOf(quantity, notation);
-    const read = (typed: NumberDraft) => readNumber(typed, notation, label, size);
-    const { was = null } = draft;
+    const read = (field: NumberDraft) => readNumber(field, notation, label, size);
+    const typed = read(draft);
+    const { was } = draft;
     const isRetyped =
-      was !== null &&
-      read({ text: quantityDraft(was, quantity, notation).text }).value === read(draft).value;
+      was !== undefined &&
+      read({ text: quantityDraft(was, quantity, notation).text }).value === typed.value;
     return requiring(
-      isRetyped ? { value: was } : read(draft),
+      isRetyped ? { value: was } : typed,
       (value) => value >= 1 && value <= most,
       () => {
         // Rounded inwards, so that both numbers in the message are accepted.

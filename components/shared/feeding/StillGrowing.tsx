@@ -16,7 +16,7 @@ import { count, dayText } from '@/utils/wording';
 import { useRepeatEachYear } from './useRepeatEachYear';
 
 const MORE_WEEKS = [1, 2, 4];
-const ALL_YEAR = { label: 'It grows all year' };
+const ALL_YEAR = { label: 'It grows all year', phases: null };
 
 interface StillGrowingProps {
   crop: Crop;
@@ -47,10 +47,9 @@ export function StillGrowing({ crop, loggedDay }: StillGrowingProps) {
     const stays = weekSpan(rows) && !hadFeed ? ' The plan’s own weeks stay as they are.' : '';
     const message = longer[0] && `${last.name} goes on from the week that it has reached.${stays}`;
     const answer = await ask({ title: 'For how long?', message, choices });
-    if (answer === ALL_YEAR) return repeat();
-    const more = longer.find((choice) => choice === answer);
-    if (more)
-      await undoable(setPhases(crop.id, more.phases), `${last.name} lasts until ${more.until}`);
+    if (!answer) return;
+    if (answer.phases === null) return repeat();
+    await undoable(setPhases(crop.id, answer.phases), `${last.name} lasts until ${answer.until}`);
   };
   const ended = `${last.name} ended on ${dayText(last.endDate, today)}`;
   return (

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { OptionList } from '@/components/ui/Picker';
 import type { GuideSpecies, SpeciesMatch } from '@/types/guide';
+import { dotted } from '@/utils/wording';
 import { NoExactMatch } from './NoExactMatch';
 import { useSpeciesSearch } from './useSpeciesSearch';
 
 export const NO_SPECIES = 'No species matches. Try its Latin name, or a group such as “cactus”.';
 
 export const detailOf = ({ species, matchedName, isOther }: SpeciesMatch) =>
-  [isOther && 'Another plant', matchedName, species.scientificName].filter(Boolean).join(' · ');
+  dotted(isOther && 'Another plant', matchedName, species.scientificName);
 
 interface SpeciesListProps {
   preferred?: readonly (string | null)[];
